@@ -1,5 +1,7 @@
-import type { BreathPattern } from '@/models/cues';
-import { MAX_BPM, MIN_BPM } from '@/models/settings';
+import type { SessionRecord } from '@/lib/session/record';
+import { getInterventionTimeMs, isInArrest, type SessionState } from '@/lib/session/state';
+import type { BreathPattern, MetronomeConfig } from '@/models/cues';
+import { MAX_BPM, MIN_BPM, type Settings } from '@/models/settings';
 
 /** The tempo at which the tracks are generated. Other tempos change the playback rate. */
 export const TRACK_BPM = 110;
@@ -19,4 +21,21 @@ export function getTrackLayout(breathPattern: BreathPattern): TrackLayout {
 
 export function clampBpm(bpm: number): number {
   return Math.min(MAX_BPM, Math.max(MIN_BPM, bpm));
+}
+
+export function getBreathRatio(state: SessionState): Exclude<BreathPattern, 'none'> {
+  return getInterventionTimeMs(state, 'airway') === null ? 'thirty_to_two' : 'every_six_seconds';
+}
+
+/** What the metronome should be playing, or null for silence. */
+export function getMetronomeConfig(
+  { state, extras }: SessionRecord,
+  settings: Settings,
+): MetronomeConfig | null {
+  if (!isInArrest(state) || extras.metronome.isPaused) return null;
+  return {
+    sound: settings.metronomeSound,
+    bpm: extras.metronome.bpm,
+    breathPattern: settings.breathCuesOn ? getBreathRatio(state) : 'none',
+  };
 }

@@ -1,0 +1,74 @@
+import { getStep } from '@/lib/protocols/steps';
+import {
+  type AclsContext,
+  countFirstRhythmReminders,
+  getCycleStage,
+  getShockStage,
+  isRhythmCheckDue,
+} from '@/lib/rules/cpr-cycle';
+import type { DrugStatus } from '@/lib/rules/drug-status';
+import { formatDose, formatDoseList } from '@/lib/rules/drug-text';
+import { capitalizeText, fillPlaceholders, joinSentences } from '@/lib/text';
+import type { Message } from '@/models/protocol';
+
+import { getCoachingMessage } from './coaching';
+import type { PromptKind } from './types';
+
+export interface Lead extends Message {
+  kind: PromptKind;
+}
+
+function getStepLead({ state, protocol }: AclsContext): Lead {
+  const { headline, dialogue, afterAnaphylaxis } = getStep(protocol, state.stepId);
+  const addition = state.protocolIds.includes('anaphylaxis') && afterAnaphylaxis?.dialogue;
+  return { kind: 'step', headline, dialogue: joinSentences(dialogue, addition) };
+}
+
+function getDrugLead({ protocol }: AclsContext, topDrug: DrugStatus, dueDrugs: DrugStatus[]): Lead {
+  const isSingleDose = dueDrugs.length === 1 || topDrug.drug.id !== 'epinephrine_iv';
+  return {
+    kind: 'drug',
+    headline: fillPlaceholders(protocol.phrases.giveDrug, { drug: formatDose(topDrug) }),
+    dialogue: joinSentences(
+      topDrug.urgency === 'overdue' && 'Overdue.',
+      `${capitalizeText(formatDoseList(dueDrugs))}.`,
+      isSingleDose && protocol.phrases.closeLoop,
+    ),
+  };
+}
+
+/** The top item: shock, rhythm check, pre-charge, epinephrine, antiarrhythmic, the step's text. */
+export function getAclsLead(context: AclsContext, dueDrugs: DrugStatus[]): Lead {
+  const { state, protocol } = context;
+  const { messages } = protocol;
+  if (state.stepId === 'post_arrest') return getStepLead(context);
+  // Starting compressions and finding the rhythm is this step's rhythm check, so it outranks a drug.
+  if (state.stepId === 'start_cpr') {
+    return countFirstRhythmReminders(context) > 0
+      ? { kind: 'rhythm_check', ...messages.firstRhythm }
+      : getStepLead(context);
+  }
+
+  const shockStage = getShockStage(context);
+  if (shockStage === 'requested') {
+    return {
+      ...(state.stepId === 'shock' ? getStepLead(context) : messages.shockDeferred),
+      kind: 'shock',
+    };
+  }
+  const cycleStage = getCycleStage(context);
+  if (isRhythmCheckDue(context)) {
+    return {
+      kind: 'rhythm_check',
+      ...(cycleStage === 'check_late' ? messages.rhythmCheckLate : messages.rhythmCheck),
+    };
+  }
+  if (cycleStage === 'precharge') return { kind: 'precharge', ...messages.precharge };
+  const [topDrug] = dueDrugs;
+  if (topDrug) return getDrugLead(context, topDrug, dueDrugs);
+  if (shockStage === 'unanswered') return { kind: 'shock_unanswered', ...messages.shockUnanswered };
+
+  const { headline, dialogue } =
+    state.mode === 'guided' ? getCoachingMessage(context) : getStep(protocol, state.stepId);
+  return { kind: 'coaching', headline, dialogue };
+}

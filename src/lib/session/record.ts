@@ -1,0 +1,122 @@
+import { fillPlaceholders } from '@/lib/text';
+import { getElapsedSec, toIsoTime } from '@/lib/time';
+import type { LogEntry } from '@/models/log-entry';
+import type { Session, SessionExtras } from '@/models/session';
+
+import { deriveSessionState } from './derive-state';
+import type { SessionState } from './state';
+
+/** A session in memory. `state` is always derived from `log`. */
+export interface SessionRecord {
+  id: string;
+  log: LogEntry[];
+  state: SessionState;
+  extras: SessionExtras;
+}
+
+/** An entry before it joins a log. `{number}` in the text of an action is filled in later. */
+export interface EntryDraft extends Pick<
+  LogEntry,
+  'kind' | 'text' | 'effects' | 'timing' | 'reminderKey'
+> {
+  /** Defaults to the time at which the entry is recorded. */
+  atMs?: number;
+}
+
+export function createExtras(bpm: number): SessionExtras {
+  return {
+    note: '',
+    metronome: { bpm, isPaused: false },
+    checklist: { cycleKey: '', checkedItems: [] },
+  };
+}
+
+export function createEntry(
+  { atMs, ...draft }: EntryDraft,
+  { id, sessionId, nowMs }: { id: string; sessionId: string; nowMs: number },
+): LogEntry {
+  const entry: LogEntry = {
+    id,
+    sessionId,
+    at: toIsoTime(atMs ?? nowMs),
+    elapsedSec: 0,
+    undone: false,
+    ...draft,
+  };
+  if (draft.kind === 'action' && draft.text.includes('{number}')) entry.template = draft.text;
+  if (draft.kind !== 'reminder' && atMs !== undefined && atMs !== nowMs)
+    entry.recordedAt = toIsoTime(nowMs);
+  return entry;
+}
+
+/** Brings the stored elapsed time and the shock or dose number in line with `state`. */
+function refreshEntry(entry: LogEntry, state: SessionState): LogEntry {
+  const elapsedSec = getElapsedSec(state.startedAtMs, Date.parse(entry.at));
+  const number = state.numberByEntryId.get(entry.id);
+  const text = entry.template && number ? fillPlaceholders(entry.template, { number }) : entry.text;
+  return elapsedSec === entry.elapsedSec && text === entry.text
+    ? entry
+    : { ...entry, elapsedSec, text };
+}
+
+export function createRecord(id: string, log: LogEntry[], extras: SessionExtras): SessionRecord {
+  const state = deriveSessionState(log);
+  return { id, log: log.map((entry) => refreshEntry(entry, state)), state, extras };
+}
+
+export function appendEntries(
+  record: SessionRecord,
+  drafts: EntryDraft[],
+  nowMs: number,
+  createId: () => string,
+): SessionRecord {
+  if (drafts.length === 0) return record;
+  const entries = drafts.map((draft) =>
+    createEntry(draft, { id: createId(), sessionId: record.id, nowMs }),
+  );
+  return createRecord(record.id, [...record.log, ...entries], record.extras);
+}
+
+export function updateEntry(
+  record: SessionRecord,
+  entryId: string,
+  changes: Partial<LogEntry>,
+): SessionRecord {
+  const log = record.log.map((entry) => (entry.id === entryId ? { ...entry, ...changes } : entry));
+  return createRecord(record.id, log, record.extras);
+}
+
+export function updateExtras(
+  record: SessionRecord,
+  changes: Partial<SessionExtras>,
+): SessionRecord {
+  return { ...record, extras: { ...record.extras, ...changes } };
+}
+
+export function projectSession({ id, state, extras }: SessionRecord): Session {
+  const drugCounts: Session['drugCounts'] = {};
+  const lastDrugAt: Session['lastDrugAt'] = {};
+  for (const [drugId, doses] of Object.entries(state.dosesByDrugId)) {
+    const lastDose = doses.at(-1);
+    drugCounts[drugId] = doses.length;
+    if (lastDose) lastDrugAt[drugId] = toIsoTime(lastDose.atMs);
+  }
+  return {
+    id,
+    protocolId: state.protocolId,
+    protocolIds: state.protocolIds,
+    mode: state.mode,
+    state: state.endedAtMs === null ? 'active' : 'ended',
+    isPractice: state.isPractice,
+    startedAt: toIsoTime(state.startedAtMs),
+    endedAt: state.endedAtMs === null ? null : toIsoTime(state.endedAtMs),
+    clockOffsetMs: state.clockOffsetMs,
+    currentStepId: state.stepId,
+    rhythm: state.rhythm,
+    shockCount: state.shockTimesMs.length,
+    drugCounts,
+    lastDrugAt,
+    outcome: state.outcome,
+    ...extras,
+  };
+}

@@ -1,0 +1,43 @@
+const UNDER_TWENTY = (
+  'zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen ' +
+  'fifteen sixteen seventeen eighteen nineteen'
+).split(' ');
+const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
+
+/** Applied in order: a compound unit comes before its parts. */
+const EXPANSIONS: [RegExp, string][] = [
+  [/\bmg\/kg\b/g, 'milligrams per kilogram'],
+  [/(^|[^\d.])1 mg\b/g, '$11 milligram'],
+  [/\bmg\b/g, 'milligrams'],
+  [/\bmm Hg\b/g, 'millimeters of mercury'],
+  [/\bcm\b/g, 'centimeters'],
+  [/\bEtCO2\b/g, 'end-tidal carbon dioxide'],
+  [/\bROSC\b/g, 'return of circulation'],
+  [/\bIM\b/g, 'intramuscular'],
+  [/\bIV\/IO\b/g, 'IV or IO'],
+  [/(\d)–(\d)/g, '$1 to $2'],
+];
+const INITIALISM_PATTERN = /\b(?:CPR|ECG|IV|IO)\b/g;
+const NUMBER_PATTERN = /(\d+)(?:\.(\d+))?/g;
+
+function spellInteger(value: number): string {
+  if (value < 20) return UNDER_TWENTY[value] ?? '';
+  const [head, remainder] =
+    value < 100
+      ? [TENS[Math.floor(value / 10) - 2], value % 10]
+      : [`${spellInteger(Math.floor(value / 100))} hundred`, value % 100];
+  return remainder === 0 ? `${head}` : `${head} ${spellInteger(remainder)}`;
+}
+
+function spellNumber(_match: string, integer: string, decimals?: string): string {
+  const words = spellInteger(Number(integer));
+  if (decimals === undefined) return words;
+  return `${words} point ${Array.from(decimals, (digit) => spellInteger(Number(digit))).join(' ')}`;
+}
+
+/** Speech engines receive text unchanged, so every abbreviation, range and number is written out. */
+export function expandForSpeech(text: string): string {
+  return EXPANSIONS.reduce((result, [pattern, words]) => result.replace(pattern, words), text)
+    .replace(INITIALISM_PATTERN, (letters) => Array.from(letters).join(' '))
+    .replace(NUMBER_PATTERN, spellNumber);
+}
