@@ -1,0 +1,46 @@
+import { getMetronomeConfig } from '@/lib/metronome';
+import type { MetronomeConfig } from '@/models/cues';
+import type { Unsubscribe } from '@/services/types';
+import type { App } from '@/stores/create-app';
+
+import { combineSubscriptions, subscribeToSession } from './subscribe-to-session';
+
+/** Keeps the beat and background playback in step with the session. */
+export function connectPlayback(app: App): Unsubscribe {
+  const { audioCues, appLifecycle } = app.services;
+  const { setPlaybackStalled } = app.deviceStore.getState();
+  let isRunning = false;
+  let playingConfig: MetronomeConfig | null = null;
+
+  function syncMetronome(config: MetronomeConfig | null): void {
+    const previous = playingConfig;
+    playingConfig = config;
+    if (!config) {
+      if (previous) audioCues.stopMetronome();
+    } else if (
+      config.sound !== previous?.sound ||
+      config.breathPattern !== previous.breathPattern
+    ) {
+      audioCues.startMetronome(config);
+    } else if (config.bpm !== previous.bpm) {
+      audioCues.setMetronomeRate(config.bpm);
+    }
+  }
+
+  audioCues.prepare();
+  return combineSubscriptions(
+    audioCues.subscribe(({ isStalled }) => setPlaybackStalled(isStalled)),
+    appLifecycle.subscribe((isActive) => {
+      if (isActive) audioCues.repairPlayback();
+    }),
+    subscribeToSession(app, ({ record, settings }) => {
+      syncMetronome(record && getMetronomeConfig(record, settings));
+      if (isRunning === (record !== null)) return;
+      isRunning = record !== null;
+      if (isRunning) return audioCues.startBackgroundPlayback();
+      audioCues.stop();
+      setPlaybackStalled(false);
+    }),
+    () => audioCues.stop(),
+  );
+}

@@ -1,0 +1,19 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+export type ToastMessage =
+  'copied' | 'copyFailed' | 'saveFailed' | 'settingsUnreadable' | 'sessionDeleted';
+
+export interface ToastState {
+  /** A new object for each toast, so that a repeated message is shown again. */
+  toast: { message: ToastMessage } | null;
+  showToast(message: ToastMessage): void;
+  hideToast(): void;
+}
+
+export function createToastStore(): StoreApi<ToastState> {
+  return createStore<ToastState>((set) => ({
+    toast: null,
+    showToast: (message) => set({ toast: { message } }),
+    hideToast: () => set({ toast: null }),
+  }));
+}
