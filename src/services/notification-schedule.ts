@@ -16,6 +16,8 @@ import type { ReminderNotification } from './types';
 const TRIGGER_DELAY_MS = 2_000;
 /** iOS rejects a trigger date that is nearer than this. */
 const MIN_LEAD_TIME_MS = 2_000;
+/** Android shows no heads-up banner for content with neither a sound nor a vibration pattern. */
+const VIBRATION_PATTERN_MS = [0, 250, 250, 250];
 
 interface NotificationSchedule {
   /** Makes the system's schedule equal `notifications`. Calls must not overlap. */
@@ -46,7 +48,13 @@ export function createNotificationSchedule(): NotificationSchedule {
     if (triggerAtMs - Date.now() < MIN_LEAD_TIME_MS) return;
     await scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, sound: isAudible, interruptionLevel: 'timeSensitive' },
+      content: {
+        title,
+        body,
+        sound: isAudible,
+        vibrate: VIBRATION_PATTERN_MS,
+        interruptionLevel: 'timeSensitive',
+      },
       trigger: {
         type: SchedulableTriggerInputTypes.DATE,
         date: triggerAtMs,
