@@ -1,0 +1,5 @@
+<!-- Merged into release builds only: a development build loads its JavaScript over the network. -->
+<manifest xmlns:android="http://schemas.android.com/apk/res/android"
+  xmlns:tools="http://schemas.android.com/tools">
+  <uses-permission android:name="android.permission.INTERNET" tools:node="remove" />
+</manifest>
