@@ -11,13 +11,19 @@ export function connectPlayback(app: App): Unsubscribe {
   const { setPlaybackStalled } = app.deviceStore.getState();
   let isRunning = false;
   let playingConfig: MetronomeConfig | null = null;
+  let lastCycleStartMs: number | null = null;
 
-  function syncMetronome(config: MetronomeConfig | null): void {
+  function syncMetronome(config: MetronomeConfig | null, cycleStartMs: number | null): void {
     const previous = playingConfig;
+    // A new cycle must start at compression 1, never in the pause for breaths.
+    const restartsCount =
+      config?.breathPattern === 'thirty_to_two' && cycleStartMs !== lastCycleStartMs;
     playingConfig = config;
+    lastCycleStartMs = cycleStartMs;
     if (!config) {
       if (previous) audioCues.stopMetronome();
     } else if (
+      restartsCount ||
       config.sound !== previous?.sound ||
       config.breathPattern !== previous.breathPattern
     ) {
@@ -34,7 +40,10 @@ export function connectPlayback(app: App): Unsubscribe {
       if (isActive) audioCues.repairPlayback();
     }),
     subscribeToSession(app, ({ record, settings }) => {
-      syncMetronome(record && getMetronomeConfig(record, settings));
+      syncMetronome(
+        record && getMetronomeConfig(record, settings),
+        record?.state.cprStartedAtMs ?? null,
+      );
       if (isRunning === (record !== null)) return;
       isRunning = record !== null;
       if (isRunning) return audioCues.startBackgroundPlayback();

@@ -1,0 +1,67 @@
+import { createAppLifecycle } from '@/services/app-lifecycle';
+import { createAudioCues } from '@/services/audio-cues';
+import { createClipboard } from '@/services/clipboard';
+import { createClock } from '@/services/clock';
+import { createKeepAwake } from '@/services/keep-awake';
+import type {
+  KeyValueStore,
+  NotificationPermission,
+  Notifications,
+  Services,
+} from '@/services/types';
+
+function openLocalStorageArea(area: string): KeyValueStore {
+  const prefix = `${area}/`;
+  return {
+    getString: (key) => localStorage.getItem(prefix + key) ?? undefined,
+    getAllKeys: () =>
+      Object.keys(localStorage)
+        .filter((key) => key.startsWith(prefix))
+        .map((key) => key.slice(prefix.length)),
+    set: (key, value) => localStorage.setItem(prefix + key, value),
+    remove: (key) => localStorage.removeItem(prefix + key),
+  };
+}
+
+/** Grants permission on request, and writes what a phone would do to the console. */
+function createConsoleNotifications(): Notifications {
+  const permissionKey = 'notification-permission';
+  const getPermission = async (): Promise<NotificationPermission> =>
+    localStorage.getItem(permissionKey) ? 'granted' : 'undetermined';
+  return {
+    getPermission,
+    requestPermission() {
+      localStorage.setItem(permissionKey, 'granted');
+      return getPermission();
+    },
+    replaceSchedule: (notifications) => console.debug('Scheduled notifications', notifications),
+    openSystemSettings: () => console.debug('Open the system settings'),
+    openExactAlarmSettings: null,
+  };
+}
+
+/** The real audio, speech and clipboard adapters, with stand-ins for what a browser lacks. */
+export function createBrowserServices(): Services {
+  // expo-audio's web player drops the promise of play(), which rejects if it is blocked or stopped.
+  window.addEventListener(
+    'unhandledrejection',
+    (event) => {
+      if (!['NotAllowedError', 'AbortError'].includes(event.reason?.name)) return;
+      event.preventDefault();
+      event.stopImmediatePropagation();
+    },
+    { capture: true },
+  );
+  return {
+    clock: createClock(),
+    appLifecycle: createAppLifecycle(),
+    audioCues: createAudioCues(),
+    clipboard: createClipboard(),
+    keepAwake: createKeepAwake(),
+    storage: { openArea: openLocalStorageArea },
+    notifications: createConsoleNotifications(),
+    haptics: { signalReminder: () => console.debug('Haptic') },
+    volume: { getOutputVolume: () => null },
+    createId: () => crypto.randomUUID(),
+  };
+}

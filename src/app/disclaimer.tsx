@@ -1,0 +1,57 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { DisclaimerPoints } from '@/components/common/disclaimer-points';
+import { Screen, ScreenHeader } from '@/components/common/screen';
+import { Button } from '@/components/ui/button';
+import { IconTile } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { useApp } from '@/hooks/use-app';
+import { useSessionActions } from '@/hooks/use-session';
+import { toIsoTime } from '@/lib/time';
+import { protocolIdSchema } from '@/models/clinical';
+
+export default function DisclaimerScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { settingsStore, services } = useApp();
+  const { startSession } = useSessionActions();
+  const params = useLocalSearchParams<{ protocolId?: string; isPractice?: string }>();
+
+  function handleAccept(): void {
+    settingsStore
+      .getState()
+      .updateSettings({ disclaimerAcceptedAt: toIsoTime(services.clock.getWallTimeMs()) });
+    const protocolId = protocolIdSchema.safeParse(params.protocolId).data;
+    const result =
+      protocolId && startSession({ protocolId, isPractice: params.isPractice === 'true' });
+    if (result === 'started') router.replace('/session');
+    else if (result !== 'ignored') router.dismissTo('/');
+  }
+
+  return (
+    <Screen
+      footer={
+        <Button
+          label={t('disclaimer.accept')}
+          tone="primary"
+          sizeClassName="min-h-14"
+          onPress={handleAccept}
+        />
+      }
+    >
+      <ScreenHeader title={t('disclaimer.title')} />
+      <ScrollView contentContainerClassName="w-full max-w-[592px] grow justify-center gap-4 self-center px-4 pb-4">
+        <View className="items-center gap-3">
+          <IconTile icon={ShieldAlert} tint="red" size="large" />
+          <Text className="text-center font-extrabold text-xl tracking-tight">
+            {t('disclaimer.statement')}
+          </Text>
+        </View>
+        <DisclaimerPoints />
+      </ScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import { router, useFocusEffect } from 'expo-router';
+import Copy from 'lucide-react-native/icons/copy';
+import { type ReactNode, useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { StorageBanner } from '@/components/common/banner';
+import { Screen, ScreenHeader } from '@/components/common/screen';
+import { HandoverCard } from '@/components/log/handover-card';
+import { LogView } from '@/components/log/log-view';
+import { TimerStrip } from '@/components/session/timer-strip';
+import { Button } from '@/components/ui/button';
+import { SheetBoundsContext } from '@/components/ui/sheet';
+import { useApp, useSetting } from '@/hooks/use-app';
+import { useCopyText } from '@/hooks/use-copy-text';
+import { useActiveRecord, useRule, useSessionActions } from '@/hooks/use-session';
+import { getPrompt } from '@/lib/prompts/get-prompt';
+import { formatSessionLog } from '@/lib/record/copy-text';
+import { formatAlgorithms } from '@/lib/record/labels';
+import { isSessionIdle } from '@/lib/rules/reminders';
+import { preventDoseWrapping } from '@/lib/text';
+
+export default function LiveLogScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { sessionStore } = useApp();
+  const record = useActiveRecord();
+  const weightUnit = useSetting('weightUnit');
+  const headline = useRule((context) =>
+    isSessionIdle(context.state, context.nowMs) ? null : getPrompt(context, weightUnit).headline,
+  );
+  const { correctLog } = useSessionActions();
+  const copyText = useCopyText();
+  const { top } = useSafeAreaInsets();
+  const [headerHeight, setHeaderHeight] = useState(0);
+
+  const hasSession = record !== null;
+  useFocusEffect(
+    useCallback(() => {
+      if (!hasSession) router.back();
+    }, [hasSession]),
+  );
+  if (!record) return null;
+
+  const summary = (
+    <>
+      <StorageBanner />
+      <HandoverCard />
+    </>
+  );
+  return (
+    <Screen
+      footer={
+        <Button
+          label={t('log.copy')}
+          icon={Copy}
+          onPress={() => copyText(formatSessionLog(record, sessionStore.getState().nowMs))}
+        />
+      }
+    >
+      <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
+        <ScreenHeader
+          title={t('liveLog.title')}
+          subtitle={
+            record.state.isPractice ? t('log.practice') : formatAlgorithms(record.state.protocolIds)
+          }
+        />
+        <View className="px-4 pb-2.5">
+          <TimerStrip
+            title={preventDoseWrapping(headline ?? t('common.resumeSession'))}
+            subtitle={t('liveLog.backToCode')}
+            onPress={() => router.dismissTo('/session')}
+          />
+        </View>
+      </View>
+      <SheetBoundsContext value={{ top: top + headerHeight, left: 0 }}>
+        <LogView record={record} summary={summary} isNewestFirst onCorrect={correctLog} />
+      </SheetBoundsContext>
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import { vars } from 'nativewind';
+import { type ReactNode, useEffect, useMemo } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { connectDevice } from '@/hooks/device/connect-device';
+import { AppContext } from '@/hooks/use-app';
+import type { App } from '@/stores/create-app';
+import { getColorVariables, useColors } from '@/theme';
+import { i18n } from '@/translations';
+
+interface AppProviderProps {
+  app: App;
+  children: ReactNode;
+}
+
+/** Sits above the router, so that the beat and the reminders outlive a render error. */
+export function AppProvider({ app, children }: AppProviderProps): ReactNode {
+  const colors = useColors();
+  const style = useMemo(
+    () => [vars(getColorVariables(colors)), { flex: 1, backgroundColor: colors.page }],
+    [colors],
+  );
+  useEffect(() => connectDevice(app), [app]);
+  return (
+    <AppContext value={app}>
+      <I18nextProvider i18n={i18n}>
+        <GestureHandlerRootView>
+          <View style={style}>{children}</View>
+        </GestureHandlerRootView>
+      </I18nextProvider>
+    </AppContext>
+  );
+}

@@ -1,0 +1,40 @@
+import type { LucideIcon } from 'lucide-react-native';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { type Tint, TINTS } from '@/components/ui/tones';
+import { useApp } from '@/hooks/use-app';
+
+interface BannerProps {
+  text: string;
+  icon?: LucideIcon;
+  tint?: Tint;
+  /** A button at the end. */
+  children?: ReactNode;
+}
+
+export function Banner({
+  text,
+  icon = TriangleAlert,
+  tint = 'amber',
+  children,
+}: BannerProps): ReactNode {
+  return (
+    <View className={`flex-row items-center gap-2.5 rounded-xl px-3 ${TINTS[tint].fill}`}>
+      <Icon icon={icon} color={TINTS[tint].color} size={18} />
+      <Text className={`flex-1 py-2.5 font-semibold text-sm ${TINTS[tint].text}`}>{text}</Text>
+      {children}
+    </View>
+  );
+}
+
+export function StorageBanner(): ReactNode {
+  const { t } = useTranslation();
+  const isFailing = useStore(useApp().storageStore, (state) => state.isFailing);
+  return isFailing ? <Banner text={t('common.storageFailing')} /> : null;
+}

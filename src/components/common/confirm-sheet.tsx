@@ -1,0 +1,43 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Sheet, SheetHeader } from '@/components/ui/sheet';
+import { FixedTextScale, Text } from '@/components/ui/text';
+import { preventDoseWrapping } from '@/lib/text';
+
+interface ConfirmSheetProps {
+  icon: LucideIcon;
+  title: string;
+  description: string;
+  confirmLabel: string;
+  tone: 'due' | 'danger';
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+export function ConfirmSheet({
+  icon,
+  title,
+  description,
+  confirmLabel,
+  tone,
+  onConfirm,
+  onCancel,
+}: ConfirmSheetProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Sheet label={title} onClose={onCancel}>
+      <SheetHeader icon={icon} tint={tone === 'due' ? 'amber' : 'red'} title={title} />
+      <Text className="text-lg text-body">{preventDoseWrapping(description)}</Text>
+      <FixedTextScale>
+        <View className="mt-1 flex-row gap-2">
+          <Button label={t('common.cancel')} className="flex-1" onPress={onCancel} />
+          <Button label={confirmLabel} tone={tone} className="flex-1" onPress={onConfirm} />
+        </View>
+      </FixedTextScale>
+    </Sheet>
+  );
+}

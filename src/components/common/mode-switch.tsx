@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { MODE_LABELS } from '@/lib/record/labels';
+import { type Mode, modeSchema } from '@/models/settings';
+
+const OPTIONS = modeSchema.options.map((value) => ({ value, label: MODE_LABELS[value] }));
+
+interface ModeSwitchProps {
+  mode: Mode;
+  size: 'small' | 'large';
+  onChange: (mode: Mode) => void;
+}
+
+export function ModeSwitch({ mode, size, onChange }: ModeSwitchProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <SegmentedControl
+      label={t('mode.label')}
+      options={OPTIONS}
+      value={mode}
+      size={size}
+      onChange={onChange}
+    />
+  );
+}

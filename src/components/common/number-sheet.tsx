@@ -1,0 +1,98 @@
+import Delete from 'lucide-react-native/icons/delete';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { Pressable } from '@/components/ui/pressable';
+import { Sheet, SheetHeader } from '@/components/ui/sheet';
+import { FixedTextScale, Text } from '@/components/ui/text';
+import type { ValueRange } from '@/models/event-catalog';
+
+const DIGIT_ROWS = [
+  ['1', '2', '3'],
+  ['4', '5', '6'],
+  ['7', '8', '9'],
+];
+
+interface NumberSheetProps {
+  title: string;
+  range: ValueRange;
+  submitLabel: string;
+  onSubmit: (value: number) => void;
+  onClose: () => void;
+}
+
+/** An integer keypad with keys large enough for gloves, which leaves the timer visible. */
+export function NumberSheet({
+  title,
+  range,
+  submitLabel,
+  onSubmit,
+  onClose,
+}: NumberSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const [digits, setDigits] = useState('');
+  const value = Number(digits);
+  const isOutOfRange = digits !== '' && (value < range.min || value > range.max);
+  const maxDigitCount = String(range.max).length;
+
+  const renderKey = (digit: string): ReactNode => (
+    <Button
+      key={digit}
+      label={digit}
+      className="flex-1"
+      labelClassName="text-xl"
+      onPress={() =>
+        setDigits((current) => String(Number(current + digit)).slice(0, maxDigitCount + 1))
+      }
+    />
+  );
+
+  return (
+    <Sheet label={title} onClose={onClose}>
+      <SheetHeader title={title} onClose={onClose} />
+      <FixedTextScale>
+        <View className="flex-row items-center gap-2 rounded-xl bg-well px-4 py-2">
+          <Text isNumeric aria-live="polite" className="font-extrabold text-3xl">
+            {digits || '–'}
+          </Text>
+          <Text className="text-muted">{range.unit}</Text>
+          <Text
+            className={`flex-1 text-right text-sm ${isOutOfRange ? 'font-semibold text-red' : 'text-muted'}`}
+          >
+            {t(isOutOfRange ? 'keypad.outOfRange' : 'keypad.range', {
+              min: range.min,
+              max: range.max,
+            })}
+          </Text>
+        </View>
+        <View className="gap-2">
+          {DIGIT_ROWS.map((row) => (
+            <View key={row[0]} className="flex-row gap-2">
+              {row.map(renderKey)}
+            </View>
+          ))}
+          <View className="flex-row gap-2">
+            <Pressable
+              aria-label={t('keypad.backspace')}
+              className="flex-1 items-center justify-center rounded-xl border border-well bg-well px-3"
+              onPress={() => setDigits((current) => current.slice(0, -1))}
+            >
+              <Icon icon={Delete} size={24} />
+            </Pressable>
+            {renderKey('0')}
+            <Button
+              label={submitLabel}
+              tone="primary"
+              className="flex-1"
+              disabled={digits === '' || isOutOfRange}
+              onPress={() => onSubmit(value)}
+            />
+          </View>
+        </View>
+      </FixedTextScale>
+    </Sheet>
+  );
+}

@@ -1,0 +1,51 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/ui/button';
+import { FixedTextScale, Text } from '@/components/ui/text';
+
+interface RateStepperProps {
+  bpm: number;
+  isOnPanel?: boolean;
+  onStep: (deltaBpm: number) => void;
+}
+
+export function RateStepper({ bpm, isOnPanel, onStep }: RateStepperProps): ReactNode {
+  const { t } = useTranslation();
+  const buttonProps = isOnPanel ? ({ color: 'on-panel' } as const) : { className: 'bg-well' };
+  return (
+    <FixedTextScale>
+      <View className="flex-row items-center">
+        <IconButton
+          icon={Minus}
+          label={t('metronome.decrease')}
+          {...buttonProps}
+          onPress={() => onStep(-1)}
+        />
+        <View
+          accessible
+          aria-label={t('metronome.rate', { bpm })}
+          className="min-w-11 flex-row items-baseline justify-center"
+        >
+          <Text
+            isNumeric
+            testID={isOnPanel ? 'metronome-rate' : 'default-metronome-rate'}
+            className={`font-bold text-lg ${isOnPanel ? 'text-on-panel' : ''}`}
+          >
+            {bpm}
+          </Text>
+          {isOnPanel && <Text className="text-xs text-on-panel">{t('metronome.unit')}</Text>}
+        </View>
+        <IconButton
+          icon={Plus}
+          label={t('metronome.increase')}
+          {...buttonProps}
+          onPress={() => onStep(1)}
+        />
+      </View>
+    </FixedTextScale>
+  );
+}

@@ -1,0 +1,56 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { Icon } from '@/components/ui/icon';
+import { FixedTextScale, Text } from '@/components/ui/text';
+import { BUTTON_TONES } from '@/components/ui/tones';
+import { useApp } from '@/hooks/use-app';
+
+const SUCCESS_DURATION_MS = 2500;
+const FAILURE_DURATION_MS = 6000;
+/** Clears the tab bar and the session's toolbar, and covers no action button. */
+const BOTTOM_OFFSET = 58;
+
+export function ToastHost(): ReactNode {
+  const { t } = useTranslation();
+  const { toastStore } = useApp();
+  const toast = useStore(toastStore, (state) => state.toast);
+  const { bottom } = useSafeAreaInsets();
+  const isSuccess = toast?.message === 'copied' || toast?.message === 'sessionDeleted';
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(t(`toast.${toast.message}`));
+    const timeout = setTimeout(
+      toastStore.getState().hideToast,
+      isSuccess ? SUCCESS_DURATION_MS : FAILURE_DURATION_MS,
+    );
+    return () => clearTimeout(timeout);
+  }, [isSuccess, t, toast, toastStore]);
+
+  if (!toast) return null;
+  const { fill, text, color } = BUTTON_TONES[isSuccess ? 'primary' : 'due'];
+  return (
+    <View
+      className="pointer-events-none absolute inset-x-3 items-center"
+      style={{ bottom: bottom + BOTTOM_OFFSET + (isSuccess ? 24 : 0) }}
+    >
+      <View
+        role="alert"
+        className={`max-w-full flex-row items-center gap-2.5 rounded-xl px-4 py-3 ${fill}`}
+      >
+        <Icon icon={isSuccess ? CircleCheck : TriangleAlert} color={color} size={18} />
+        <FixedTextScale>
+          <Text className={`shrink font-semibold text-sm ${text}`}>
+            {t(`toast.${toast.message}`)}
+          </Text>
+        </FixedTextScale>
+      </View>
+    </View>
+  );
+}

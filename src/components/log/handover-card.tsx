@@ -1,0 +1,42 @@
+import Copy from 'lucide-react-native/icons/copy';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { LinkButton } from '@/components/ui/button';
+import { Card, SectionTitle } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { useApp } from '@/hooks/use-app';
+import { useCopyText } from '@/hooks/use-copy-text';
+import { useSessionValue } from '@/hooks/use-session';
+import { formatHandover } from '@/lib/record/copy-text';
+import { getHandoverItems } from '@/lib/record/handover';
+
+export function HandoverCard(): ReactNode {
+  const { t } = useTranslation();
+  const { sessionStore } = useApp();
+  const copyText = useCopyText();
+  const items = useSessionValue(({ state }, nowMs) => getHandoverItems(state, nowMs)) ?? [];
+
+  function handleCopy(): void {
+    const { active, nowMs } = sessionStore.getState();
+    if (active) void copyText(formatHandover(active.state, nowMs));
+  }
+
+  return (
+    <Card testID="handover" className="px-3.5 pb-1.5">
+      <View className="flex-row flex-wrap items-center justify-between">
+        <SectionTitle title={t('liveLog.handover')} />
+        <LinkButton label={t('liveLog.copyHandover')} icon={Copy} onPress={handleCopy} />
+      </View>
+      {items.map(({ label, value }) => (
+        <View key={label} accessible className="flex-row gap-3 border-t border-line py-1.5">
+          <Text className="max-w-[50%] text-sm text-muted">{label}</Text>
+          <Text isNumeric={/^\d/.test(value)} className="flex-1 text-right font-semibold text-sm">
+            {value}
+          </Text>
+        </View>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,119 @@
+import { format } from 'date-fns/format';
+import { router } from 'expo-router';
+import Copy from 'lucide-react-native/icons/copy';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, StorageBanner } from '@/components/common/banner';
+import { DeleteSessionSheet } from '@/components/common/delete-session-sheet';
+import { OutcomeBadge, OutcomeSheet } from '@/components/common/outcome';
+import { Screen, ScreenHeader } from '@/components/common/screen';
+import { Button, IconButton } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { Pressable } from '@/components/ui/pressable';
+import { useApp } from '@/hooks/use-app';
+import { useCopyText } from '@/hooks/use-copy-text';
+import { formatSessionLog } from '@/lib/record/copy-text';
+import { formatAlgorithms, formatOutcome } from '@/lib/record/labels';
+import { applyCorrection, type Correction, getOutcomeChoices } from '@/lib/session/corrections';
+import { type SessionRecord, updateExtras } from '@/lib/session/record';
+
+import { LogView } from './log-view';
+import { NoteCard } from './note-card';
+import { ReopenButton } from './reopen-button';
+import { SummaryCard } from './summary-card';
+
+interface SessionLogProps {
+  initialRecord: SessionRecord;
+}
+
+export function SessionLog({ initialRecord }: SessionLogProps): ReactNode {
+  const { t } = useTranslation();
+  const { historyStore } = useApp();
+  const copyText = useCopyText();
+  const [record, setRecord] = useState(initialRecord);
+  const [sheet, setSheet] = useState<'outcome' | 'delete' | null>(null);
+  const { state, extras } = record;
+  const endedAtMs = state.endedAtMs ?? state.lastActivityAtMs;
+  const title = formatAlgorithms(state.protocolIds);
+  const startLabel = format(state.startedAtMs, 'EEE d MMM yyyy, HH:mm');
+
+  function saveRecord(changedRecord: SessionRecord | null): void {
+    if (!changedRecord) return;
+    historyStore.getState().saveSession(changedRecord);
+    setRecord(changedRecord);
+  }
+
+  function handleCorrect(correction: Correction): void {
+    saveRecord(applyCorrection(record, correction, endedAtMs));
+    setSheet(null);
+  }
+
+  const summary = (
+    <>
+      <StorageBanner />
+      {state.isPractice && <Banner icon={GraduationCap} tint="blue" text={t('log.practice')} />}
+      {extras.unreadableRecord !== undefined && <Banner text={t('log.partlyUnreadable')} />}
+      <SummaryCard state={state} endedAtMs={endedAtMs} />
+      <ReopenButton record={record} />
+      <NoteCard
+        sessionId={record.id}
+        note={extras.note}
+        onSave={(note) => saveRecord(updateExtras(record, { note }))}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      footer={
+        <Button
+          label={t('log.copy')}
+          icon={Copy}
+          tone="primary"
+          onPress={() => copyText(formatSessionLog(record, endedAtMs))}
+        />
+      }
+    >
+      <ScreenHeader title={title} subtitle={startLabel}>
+        <Pressable
+          aria-label={t('log.changeOutcome', { outcome: formatOutcome(state.outcome) })}
+          className="h-11 flex-row items-center gap-1"
+          onPress={() => setSheet('outcome')}
+        >
+          <OutcomeBadge outcome={state.outcome} />
+          <Icon icon={PenLine} color="muted" size={14} />
+        </Pressable>
+        <IconButton
+          icon={Trash}
+          color="red"
+          label={t('deletion.button')}
+          onPress={() => setSheet('delete')}
+        />
+      </ScreenHeader>
+      <LogView record={record} summary={summary} onCorrect={handleCorrect} />
+      {sheet === 'outcome' && (
+        <OutcomeSheet
+          title={t('outcome.correctTitle')}
+          outcomes={getOutcomeChoices(state)}
+          onSelect={(outcome) => handleCorrect({ type: 'outcome', outcome })}
+          onClose={() => setSheet(null)}
+        />
+      )}
+      {sheet === 'delete' && (
+        <DeleteSessionSheet
+          sessionId={record.id}
+          sessionLabel={`${title}, ${startLabel}`}
+          onDeleted={() => {
+            setSheet(null);
+            router.back();
+          }}
+          onCancel={() => setSheet(null)}
+        />
+      )}
+    </Screen>
+  );
+}

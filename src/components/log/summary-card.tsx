@@ -1,0 +1,122 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/card';
+import { FixedTextScale, Text } from '@/components/ui/text';
+import { getSummary } from '@/lib/record/summary';
+import type { SessionState } from '@/lib/session/state';
+import { formatElapsed, formatTimer } from '@/lib/time';
+
+interface StatisticProps {
+  label: string;
+  value: string | number;
+}
+
+function Statistic({ label, value }: StatisticProps): ReactNode {
+  return (
+    <View accessible aria-label={`${label}: ${value}`}>
+      <Text isNumeric className="font-extrabold text-2xl tracking-tight">
+        {value}
+      </Text>
+      <Text className="text-xs text-muted">{label}</Text>
+    </View>
+  );
+}
+
+interface TimelineLaneProps {
+  label: string;
+  timesSec: number[];
+  durationSec: number;
+  fill: string;
+}
+
+function TimelineLane({ label, timesSec, durationSec, fill }: TimelineLaneProps): ReactNode {
+  // Marks closer than 1% overlap, so a long log draws each position once.
+  const percents = new Set(
+    timesSec.map((timeSec) => Math.round((100 * timeSec) / Math.max(1, durationSec))),
+  );
+  return (
+    <View aria-hidden className="flex-row items-center">
+      <Text className="w-16 text-xs text-muted">{label}</Text>
+      <View className="mx-1.5 h-0.5 flex-1 bg-line">
+        {[...percents].map((percent) => (
+          <View
+            key={percent}
+            className={`absolute -top-[5px] -ml-1.5 h-3 w-3 rounded-full border border-card ${fill}`}
+            style={{ left: `${percent}%` }}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+interface SummaryCardProps {
+  state: SessionState;
+  endedAtMs: number;
+}
+
+export function SummaryCard({ state, endedAtMs }: SummaryCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { durationSec, drugs, shockTimesSec, doseTimesSec, roscTimesSec, firstEpinephrineSec } =
+    getSummary(state, endedAtMs);
+  const hasArrested = state.protocolIds.includes('acls') || shockTimesSec.length > 0;
+  const milestones = [
+    { label: t('summary.firstShock'), timeSec: shockTimesSec[0], isShown: hasArrested },
+    {
+      label: t('summary.firstEpinephrine'),
+      timeSec: firstEpinephrineSec ?? undefined,
+      isShown: true,
+    },
+    { label: t('summary.rosc'), timeSec: roscTimesSec[0], isShown: hasArrested },
+  ].filter(({ isShown }) => isShown);
+
+  return (
+    <Card testID="session-summary" className="gap-3 p-3.5">
+      <View className="flex-row flex-wrap gap-x-5 gap-y-2">
+        <Statistic label={t('summary.duration')} value={formatElapsed(durationSec)} />
+        {hasArrested && <Statistic label={t('summary.shocks')} value={shockTimesSec.length} />}
+        {drugs.map(({ drugId, name, count }) => (
+          <Statistic key={drugId} label={name} value={count} />
+        ))}
+      </View>
+      <FixedTextScale>
+        <View className="gap-1">
+          {hasArrested && (
+            <TimelineLane
+              label={t('summary.shocks')}
+              timesSec={shockTimesSec}
+              durationSec={durationSec}
+              fill="bg-danger"
+            />
+          )}
+          <TimelineLane
+            label={t('summary.drugs')}
+            timesSec={doseTimesSec}
+            durationSec={durationSec}
+            fill="bg-due"
+          />
+          {hasArrested && (
+            <TimelineLane
+              label={t('summary.rosc')}
+              timesSec={roscTimesSec}
+              durationSec={durationSec}
+              fill="bg-green"
+            />
+          )}
+        </View>
+      </FixedTextScale>
+      <View className="flex-row flex-wrap justify-between gap-x-3 border-t border-line pt-2.5">
+        {milestones.map(({ label, timeSec }) => (
+          <Text key={label} className="text-[13px] text-muted">
+            {label}{' '}
+            <Text className="font-bold text-[13px]">
+              {timeSec === undefined ? t('summary.none') : formatTimer(timeSec)}
+            </Text>
+          </Text>
+        ))}
+      </View>
+    </Card>
+  );
+}

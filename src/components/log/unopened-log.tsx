@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+import FileX from 'lucide-react-native/icons/file-x';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DeleteSessionSheet } from '@/components/common/delete-session-sheet';
+import { MessageState } from '@/components/common/message-state';
+import { Screen, ScreenHeader } from '@/components/common/screen';
+import { Button } from '@/components/ui/button';
+
+interface UnopenedLogProps {
+  sessionId: string;
+  status: 'missing' | 'unreadable' | 'unavailable';
+  onRetry: () => void;
+}
+
+export function UnopenedLog({ sessionId, status, onRetry }: UnopenedLogProps): ReactNode {
+  const { t } = useTranslation();
+  const [isDeleting, setDeleting] = useState(false);
+  const title = t(`log.${status}.title`);
+
+  function handleDeleted(): void {
+    setDeleting(false);
+    router.back();
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('log.title')} />
+      <MessageState
+        icon={FileX}
+        tint="amber"
+        title={title}
+        description={t(`log.${status}.description`)}
+      >
+        {status === 'unavailable' ? (
+          <Button label={t('common.retry')} tone="primary" onPress={onRetry} />
+        ) : (
+          <Button
+            label={t('log.toHistory')}
+            tone="primary"
+            onPress={() => router.dismissTo('/history')}
+          />
+        )}
+        {status === 'unreadable' && (
+          <Button label={t('deletion.button')} onPress={() => setDeleting(true)} />
+        )}
+      </MessageState>
+      {isDeleting && (
+        <DeleteSessionSheet
+          sessionId={sessionId}
+          sessionLabel={title}
+          onDeleted={handleDeleted}
+          onCancel={() => setDeleting(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ModeSwitch } from '@/components/common/mode-switch';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { useApp, useSetting } from '@/hooks/use-app';
+import { useSessionActions, useSessionValue } from '@/hooks/use-session';
+import type { Mode } from '@/models/settings';
+
+/** Shows the current mode: that of the open session if there is one, otherwise the default. */
+export function ModeCard(): ReactNode {
+  const { t } = useTranslation();
+  const { settingsStore } = useApp();
+  const { setMode } = useSessionActions();
+  const defaultMode = useSetting('defaultMode');
+  const mode = useSessionValue(({ state }) => state.mode) ?? defaultMode;
+
+  function handleChange(nextMode: Mode): void {
+    settingsStore.getState().updateSettings({ defaultMode: nextMode });
+    setMode(nextMode);
+  }
+
+  return (
+    <Card className="gap-2 p-2.5">
+      <ModeSwitch mode={mode} size="large" onChange={handleChange} />
+      <Text className="text-center text-[13px] leading-4 text-muted">{t(`mode.${mode}`)}</Text>
+    </Card>
+  );
+}

@@ -1,0 +1,26 @@
+import { format } from 'date-fns/format';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TimerStrip } from '@/components/session/timer-strip';
+import { useSessionValue } from '@/hooks/use-session';
+import { formatAlgorithms } from '@/lib/record/labels';
+
+export function ResumeBanner(): ReactNode {
+  const { t } = useTranslation();
+  const session = useSessionValue(({ state: { protocolId, isPractice, startedAtMs } }) => ({
+    protocolId,
+    isPractice,
+    startedAtMs,
+  }));
+  if (!session) return null;
+  const name = session.isPractice ? t('common.practice') : formatAlgorithms([session.protocolId]);
+  return (
+    <TimerStrip
+      title={t('common.resumeSession')}
+      subtitle={t('run.started', { name, time: format(session.startedAtMs, 'HH:mm') })}
+      onPress={() => router.navigate('/session')}
+    />
+  );
+}

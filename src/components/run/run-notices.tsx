@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { Banner, StorageBanner } from '@/components/common/banner';
+import { LinkButton } from '@/components/ui/button';
+import { useApp } from '@/hooks/use-app';
+import { useSessionValue } from '@/hooks/use-session';
+
+export function RunNotices(): ReactNode {
+  const { t } = useTranslation();
+  const { sessionStore, deviceStore, content } = useApp();
+  const hasUnreadableSession = useStore(sessionStore, (state) => state.hasUnreadableSession);
+  const permission = useStore(deviceStore, (state) => state.notificationPermission);
+  const hasActiveSession = useSessionValue(() => true);
+
+  return (
+    <>
+      <StorageBanner />
+      {Object.values(content.protocols).includes(null) && <Banner text={t('run.protocolFailed')} />}
+      {hasUnreadableSession && (
+        <Banner text={t('run.unreadableSession')}>
+          <LinkButton label={t('run.view')} onPress={() => router.navigate('/history')} />
+        </Banner>
+      )}
+      {permission === 'undetermined' && !hasActiveSession && (
+        <Banner icon={Bell} tint="blue" text={t('run.notificationOffer')}>
+          <LinkButton
+            label={t('soundCheck.allow')}
+            onPress={deviceStore.getState().requestNotificationPermission}
+          />
+        </Banner>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { type LayoutSize, useLayout } from '@/hooks/use-layout';
+import { useRule } from '@/hooks/use-session';
+import { getActionButtons } from '@/lib/rules/buttons';
+import { isInArrest } from '@/lib/session/state';
+import { CARD_ROW, type Position } from '@/models/protocol';
+
+import { ActionButton, GridButton } from './action-button';
+
+const CAUSES_POSITION: Position = { row: 0, column: 2, span: 2 };
+/** In an arrest this row holds the drug buttons, which have three lines. */
+const DRUG_ROW = 1;
+
+const ROW_HEIGHTS: Record<LayoutSize, { standard: string; tall: string }> = {
+  compact: { standard: 'h-11', tall: 'h-14' },
+  regular: { standard: 'h-[52px]', tall: 'h-[60px]' },
+  large: { standard: 'h-20', tall: 'h-24' },
+};
+
+interface ActionGridProps {
+  onOpenCauses: () => void;
+}
+
+export function ActionGrid({ onOpenCauses }: ActionGridProps): ReactNode {
+  const { t } = useTranslation();
+  const heights = ROW_HEIGHTS[useLayout().size];
+  const grid = useRule((context) => ({
+    buttons: getActionButtons(context)
+      .filter(({ position }) => position.row !== CARD_ROW)
+      .sort(
+        (left, right) =>
+          right.position.row - left.position.row || left.position.column - right.position.column,
+      ),
+    isArrest: isInArrest(context.state),
+  }));
+  if (!grid) return null;
+  const rows = [...new Set(grid.buttons.map(({ position }) => position.row))];
+  const causesLabel = t('causes.title');
+
+  return (
+    <View className="-mx-[3px] gap-1.5">
+      {rows.map((row) => (
+        <View
+          key={row}
+          className={
+            (grid.isArrest && row === DRUG_ROW) || rows.length < 3 ? heights.tall : heights.standard
+          }
+        >
+          {grid.buttons
+            .filter(({ position }) => position.row === row)
+            .map((button) => (
+              <ActionButton key={button.actionId} button={button} />
+            ))}
+          {grid.isArrest && row === CAUSES_POSITION.row && (
+            <GridButton
+              button={{
+                name: causesLabel,
+                label: causesLabel,
+                caption: null,
+                position: CAUSES_POSITION,
+                tone: 'neutral',
+                icon: null,
+                urgency: 'none',
+                isMaxReached: false,
+              }}
+              onPress={onOpenCauses}
+            />
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,87 @@
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useState } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { HandoverCard } from '@/components/log/handover-card';
+import { Card } from '@/components/ui/card';
+import { SheetBoundsContext } from '@/components/ui/sheet';
+import { FixedTextScale } from '@/components/ui/text';
+import { useLayout } from '@/hooks/use-layout';
+
+import { ActionGrid } from './action-grid';
+import { AudioBanner } from './audio-banner';
+import { DoseWarningSheet } from './dose-warning-sheet';
+import { MiniLog } from './mini-log';
+import { PromptCard } from './prompt-card';
+import { SessionSheet, type SessionSheetName } from './session-sheets';
+import { SessionToolbar } from './session-toolbar';
+import { TimerPanel } from './timer-panel';
+
+const GUTTER = 8;
+
+export function ActiveSession(): ReactNode {
+  const { hasTwoColumns, size } = useLayout();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const isFocused = useIsFocused();
+  const [sheetName, setSheetName] = useState<SessionSheetName | null>(null);
+  const [panelHeight, setPanelHeight] = useState(0);
+
+  const panel = (
+    <TimerPanel onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)} />
+  );
+  const toolbar = <SessionToolbar onOpenSheet={setSheetName} />;
+  const guidance = (
+    <View className={`flex-1 gap-1.5 ${hasTwoColumns ? '' : 'px-3 pt-1.5'}`}>
+      <AudioBanner />
+      <PromptCard />
+      <ActionGrid onOpenCauses={() => setSheetName('causes')} />
+    </View>
+  );
+  const columnPadding = {
+    paddingTop: insets.top + GUTTER,
+    paddingBottom: Math.max(insets.bottom, GUTTER),
+    paddingLeft: Math.max(insets.left, GUTTER),
+    paddingRight: Math.max(insets.right, GUTTER),
+  };
+
+  return (
+    <View className="flex-1 bg-page">
+      {isFocused && !hasTwoColumns && <StatusBar style="light" />}
+      <FixedTextScale>
+        {hasTwoColumns ? (
+          <View className="flex-1 flex-row gap-2" style={columnPadding}>
+            <View className="flex-1 justify-between">
+              {panel}
+              {size === 'large' && (
+                <ScrollView className="mt-2 flex-1">
+                  <HandoverCard />
+                </ScrollView>
+              )}
+              <MiniLog />
+              <Card>{toolbar}</Card>
+            </View>
+            {guidance}
+          </View>
+        ) : (
+          <>
+            {panel}
+            {guidance}
+            <MiniLog />
+            <View className="border-t border-line bg-card" style={{ paddingBottom: insets.bottom }}>
+              {toolbar}
+            </View>
+          </>
+        )}
+      </FixedTextScale>
+      <SheetBoundsContext
+        value={hasTwoColumns ? { top: 0, left: width / 2 } : { top: panelHeight, left: 0 }}
+      >
+        {sheetName && <SessionSheet name={sheetName} onClose={() => setSheetName(null)} />}
+        <DoseWarningSheet />
+      </SheetBoundsContext>
+    </View>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Sheet, SheetHeader } from '@/components/ui/sheet';
+import { FixedTextScale, Text } from '@/components/ui/text';
+import { useApp } from '@/hooks/use-app';
+import { useSessionActions, useSessionValue } from '@/hooks/use-session';
+
+const STATUSES = ['considered', 'treated'] as const;
+
+interface CausesSheetProps {
+  onClose: () => void;
+}
+
+export function CausesSheet({ onClose }: CausesSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const causes = useApp().content.protocols.acls?.causes ?? [];
+  const statusByCauseId = useSessionValue(({ state }) => state.causeStatuses) ?? {};
+  const { markCause } = useSessionActions();
+
+  return (
+    <Sheet label={t('causes.title')} onClose={onClose}>
+      <SheetHeader title={t('causes.title')} onClose={onClose} />
+      <View>
+        {causes.map((cause) => (
+          <View key={cause.id} className="flex-row items-center gap-1.5 border-t border-line py-2">
+            <View accessible className="flex-1">
+              <Text className="font-bold text-md">{cause.name}</Text>
+              <Text className="text-xs text-muted">{cause.clue}</Text>
+              <Text className="font-semibold text-xs text-blue">{cause.response}</Text>
+            </View>
+            <FixedTextScale>
+              {STATUSES.map((status) => {
+                const isSelected = statusByCauseId[cause.id] === status;
+                return (
+                  <Button
+                    key={status}
+                    role="radio"
+                    aria-checked={isSelected}
+                    aria-label={`${t(`causes.${status}`)}: ${cause.name}`}
+                    label={t(`causes.${status}`)}
+                    tone={isSelected ? 'primary' : 'neutral'}
+                    sizeClassName="h-12 px-2"
+                    labelClassName="text-xs"
+                    onPress={() => markCause(cause, status)}
+                  />
+                );
+              })}
+            </FixedTextScale>
+          </View>
+        ))}
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { Pressable } from '@/components/ui/pressable';
+import { ReadingTextScale, Text } from '@/components/ui/text';
+import { repeatPrompt } from '@/hooks/device/connect-speech';
+import { useApp } from '@/hooks/use-app';
+import { useLayout } from '@/hooks/use-layout';
+import type { Prompt } from '@/lib/prompts/types';
+import { preventDoseWrapping } from '@/lib/text';
+import type { Mode } from '@/models/settings';
+
+import { Checklist } from './checklist';
+import { HintLine } from './hint-line';
+
+const DIALOGUE_SIZES = {
+  compact: 'text-md leading-[19px]',
+  regular: 'text-base leading-[21px]',
+  large: 'text-2xl leading-8',
+};
+
+interface PromptBodyProps {
+  prompt: Omit<Prompt, 'hint'>;
+  mode: Mode;
+  /** Null if there is no hint, or if it is shown beside a button instead. */
+  hintPosition: 'top' | 'bottom' | null;
+}
+
+/** The text under the headline: the only part of the screen that can scroll. */
+export function PromptBody({ prompt, mode, hintPosition }: PromptBodyProps): ReactNode {
+  const { t } = useTranslation();
+  const app = useApp();
+  const { size } = useLayout();
+  const detail = prompt.detail && (
+    <Text className={`text-muted ${size === 'large' ? 'text-base' : 'text-xs leading-[15px]'}`}>
+      {preventDoseWrapping(prompt.detail)}
+    </Text>
+  );
+
+  return (
+    <ReadingTextScale>
+      {/* The key returns a new prompt to the top. */}
+      <ScrollView
+        key={prompt.headline}
+        testID="prompt-body"
+        persistentScrollbar
+        className="flex-1"
+        contentContainerClassName="grow gap-1"
+      >
+        {hintPosition === 'top' && <HintLine />}
+        {mode === 'guided' ? (
+          <Pressable
+            accessibilityHint={t('session.repeatHint')}
+            className={`min-h-11 gap-0.5 ${prompt.targets.length > 0 ? '' : 'grow'}`}
+            onPress={() => repeatPrompt(app)}
+          >
+            <Text testID="prompt-dialogue" className={`text-body ${DIALOGUE_SIZES[size]}`}>
+              “{preventDoseWrapping(prompt.dialogue)}”
+            </Text>
+            {detail}
+          </Pressable>
+        ) : (
+          <View className="grow gap-1">
+            {detail}
+            <Checklist items={prompt.checklist} />
+          </View>
+        )}
+        {mode === 'guided' && prompt.targets.length > 0 && (
+          <View>
+            {prompt.targets.map(({ label, value }) => (
+              <View
+                key={label}
+                accessible
+                className={`flex-row items-center gap-3 border-t border-line ${size === 'compact' ? 'py-[3px]' : 'py-2'}`}
+              >
+                <Text className="max-w-[34%] text-sm text-muted">{label}</Text>
+                <Text className="flex-1 text-right font-semibold text-sm">
+                  {preventDoseWrapping(value)}
+                </Text>
+              </View>
+            ))}
+          </View>
+        )}
+        {hintPosition === 'bottom' && <HintLine />}
+      </ScrollView>
+    </ReadingTextScale>
+  );
+}

@@ -1,0 +1,104 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { MessageState } from '@/components/common/message-state';
+import { ModeSwitch } from '@/components/common/mode-switch';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { useSetting } from '@/hooks/use-app';
+import { useLayout } from '@/hooks/use-layout';
+import { useRule, useSessionActions } from '@/hooks/use-session';
+import { getPrompt } from '@/lib/prompts/get-prompt';
+import { getActionButtons } from '@/lib/rules/buttons';
+import { preventDoseWrapping } from '@/lib/text';
+import { CARD_ROW, type Position } from '@/models/protocol';
+
+import { ActionButton, GridCell } from './action-button';
+import { HintLine } from './hint-line';
+import { PromptBody } from './prompt-body';
+
+const HINT_POSITION: Position = { row: CARD_ROW, column: 0, span: 4 };
+
+const SIZES = {
+  compact: { card: 'px-3 pb-2', header: '-mb-2', headline: 'text-xl', buttons: 'mt-1 h-12' },
+  regular: {
+    card: 'px-3.5 pb-3 pt-0.5',
+    header: '-mb-1.5',
+    headline: 'text-[22px] leading-7',
+    buttons: 'mt-1.5 h-14',
+  },
+  large: { card: 'gap-2 px-5 pb-5 pt-2', header: '', headline: 'text-3xl', buttons: 'h-24' },
+};
+
+export function PromptCard(): ReactNode {
+  const { t } = useTranslation();
+  const weightUnit = useSetting('weightUnit');
+  const sizes = SIZES[useLayout().size];
+  const { setMode } = useSessionActions();
+  const card = useRule((context) => {
+    const { hint, ...prompt } = getPrompt(context, weightUnit);
+    const buttons = getActionButtons(context).filter(({ position }) => position.row === CARD_ROW);
+    return { prompt, hintTone: hint?.tone, buttons, mode: context.state.mode };
+  });
+
+  if (!card) {
+    return (
+      <Card testID="prompt-card" className="flex-1">
+        <MessageState
+          icon={TriangleAlert}
+          tint="amber"
+          title={t('common.protocolUnavailable')}
+          description={t('session.unavailable')}
+        />
+      </Card>
+    );
+  }
+
+  const { prompt, hintTone, buttons, mode } = card;
+  const isOverdue = prompt.urgency === 'overdue';
+  const isHintBesideButton =
+    buttons.length > 0 && buttons.every(({ position }) => position.column >= HINT_POSITION.span);
+  // A due drug or a caution must not be pushed out of view by the checklist.
+  const isHintFirst = hintTone !== 'look_ahead' && (mode === 'experienced' || buttons.length > 0);
+  const bodyHintPosition = isHintFirst ? 'top' : 'bottom';
+
+  return (
+    <Card testID="prompt-card" className={`flex-1 ${sizes.card}`}>
+      <View className={`z-10 flex-row items-center gap-2 ${sizes.header}`}>
+        <Text
+          numberOfLines={1}
+          className={`flex-1 font-bold text-xs uppercase tracking-wider ${isOverdue ? 'text-red' : 'text-muted'}`}
+        >
+          {isOverdue ? t('tile.status.overdue') : prompt.title}
+        </Text>
+        <ModeSwitch mode={mode} size="small" onChange={setMode} />
+      </View>
+      <Text
+        role="heading"
+        testID="prompt-headline"
+        className={`mb-0.5 font-extrabold tracking-tight ${sizes.headline}`}
+      >
+        {preventDoseWrapping(prompt.headline)}
+      </Text>
+      <PromptBody
+        prompt={prompt}
+        mode={mode}
+        hintPosition={hintTone && !isHintBesideButton ? bodyHintPosition : null}
+      />
+      {buttons.length > 0 && (
+        <View className={`-mx-[3px] ${sizes.buttons}`}>
+          {isHintBesideButton && (
+            <GridCell position={HINT_POSITION}>
+              <HintLine isBesideButton />
+            </GridCell>
+          )}
+          {buttons.map((button) => (
+            <ActionButton key={button.actionId} button={button} />
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,114 @@
+import { router } from 'expo-router';
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Zap from 'lucide-react-native/icons/zap';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { useSessionValue } from '@/hooks/use-session';
+import { getDurationSec } from '@/lib/record/summary';
+import { getDoses } from '@/lib/session/state';
+import { formatElapsed } from '@/lib/time';
+
+interface ChipProps {
+  label: string;
+  testID: string;
+  value: string | number;
+  prefix?: string;
+  icon?: LucideIcon;
+}
+
+function Chip({ label, testID, value, prefix, icon }: ChipProps): ReactNode {
+  return (
+    <View
+      accessible
+      aria-label={`${label}: ${value}`}
+      className="h-7 flex-row items-center gap-1 rounded-full bg-on-panel/10 px-2"
+    >
+      {icon && <Icon icon={icon} color="on-panel" size={14} />}
+      {prefix ? <Text className="font-semibold text-[13px] text-on-panel">{prefix}</Text> : null}
+      <Text testID={testID} className="font-bold text-[13px] text-on-panel">
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+function ElapsedTime(): ReactNode {
+  const elapsedSec = useSessionValue(({ state }, nowMs) => getDurationSec(state, nowMs));
+  return (
+    <Text
+      isNumeric
+      testID="elapsed-time"
+      numberOfLines={1}
+      className="font-bold text-xl leading-6 text-on-panel"
+    >
+      {formatElapsed(elapsedSec ?? 0)}
+    </Text>
+  );
+}
+
+export function SessionHeader(): ReactNode {
+  const { t } = useTranslation();
+  const header = useSessionValue(({ state }) => ({
+    protocolId: state.protocolId,
+    isPractice: state.isPractice,
+    rhythm: state.episode.phase === 'post_arrest' ? ('rosc' as const) : state.rhythm,
+    shockCount: state.shockTimesMs.length,
+    doseCount: getDoses(state, state.protocolId === 'acls' ? 'epinephrine_iv' : 'epinephrine_im')
+      .length,
+  }));
+  if (!header) return null;
+
+  return (
+    <View className="min-h-11 flex-row items-center gap-1">
+      <IconButton
+        icon={ChevronDown}
+        color="on-panel"
+        label={t('session.minimize')}
+        className="-ml-2.5 -mr-1"
+        onPress={() => router.dismissTo('/')}
+      />
+      <View className="flex-1">
+        <ElapsedTime />
+        {header.isPractice ? (
+          <Text
+            numberOfLines={1}
+            className="font-extrabold text-xs uppercase tracking-wider text-on-panel"
+          >
+            {t('common.practice')}
+          </Text>
+        ) : (
+          <Text numberOfLines={1} className="text-xs text-on-panel-muted">
+            {t(`session.subtitle.${header.protocolId}`)}
+          </Text>
+        )}
+      </View>
+      {header.protocolId === 'acls' && (
+        <>
+          <Chip
+            label={t('session.rhythmLabel')}
+            testID="rhythm-label"
+            value={t(`session.rhythm.${header.rhythm}`)}
+          />
+          <Chip
+            label={t('summary.shocks')}
+            testID="shock-count"
+            icon={Zap}
+            value={header.shockCount}
+          />
+        </>
+      )}
+      <Chip
+        label={t('session.epinephrineDoses')}
+        testID="epinephrine-count"
+        prefix={t(`session.epinephrinePrefix.${header.protocolId}`)}
+        value={header.doseCount}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Pressable } from '@/components/ui/pressable';
+import { FixedTextScale, Text } from '@/components/ui/text';
+import { useRule } from '@/hooks/use-session';
+import { getMainTimer } from '@/lib/rules/panel';
+import { isSessionIdle } from '@/lib/rules/reminders';
+import { formatTimer } from '@/lib/time';
+
+import { PANEL_FILLS } from './panel-styles';
+
+interface TimerStripProps {
+  title: string;
+  subtitle: string;
+  onPress: () => void;
+}
+
+/** The running session in one line, for the screens that cover it. */
+export function TimerStrip({ title, subtitle, onPress }: TimerStripProps): ReactNode {
+  const { t } = useTranslation();
+  const timer = useRule((context) =>
+    isSessionIdle(context.state, context.nowMs) ? null : getMainTimer(context),
+  );
+  return (
+    <FixedTextScale>
+      <Pressable
+        className={`min-h-16 flex-row items-center gap-2.5 rounded-2xl py-2 pl-4 pr-2 ${PANEL_FILLS[timer?.tone ?? 'running']}`}
+        onPress={onPress}
+      >
+        <View className="h-2.5 w-2.5 rounded-full bg-pulse" />
+        <View className="flex-1">
+          <Text className="font-bold text-on-panel">{title}</Text>
+          <Text className="text-xs text-on-panel-muted">{subtitle}</Text>
+        </View>
+        {timer && (
+          <View className="items-end">
+            <Text isNumeric testID="strip-timer" className="font-extrabold text-2xl text-on-panel">
+              {formatTimer(timer.seconds)}
+            </Text>
+            <Text isNumeric className="text-xs text-on-panel-muted">
+              {t(`timer.${timer.label}`, {
+                cycleNumber: timer.cycleNumber,
+                overdue: formatTimer(timer.overdueSec ?? 0),
+              })}
+            </Text>
+          </View>
+        )}
+        <Icon icon={ChevronRight} color="on-panel" />
+      </Pressable>
+    </FixedTextScale>
+  );
+}

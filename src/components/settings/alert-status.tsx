@@ -1,0 +1,82 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Volume1 from 'lucide-react-native/icons/volume-1';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import VolumeX from 'lucide-react-native/icons/volume-x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { LinkButton } from '@/components/ui/button';
+import { RowGroup } from '@/components/ui/card';
+import { Row } from '@/components/ui/row';
+import { useApp } from '@/hooks/use-app';
+import { useSessionValue } from '@/hooks/use-session';
+
+const LOW_VOLUME = 0.5;
+
+const VOLUME_STYLES = {
+  unknown: { icon: Volume2, tint: 'neutral' },
+  muted: { icon: VolumeX, tint: 'red' },
+  low: { icon: Volume1, tint: 'amber' },
+  good: { icon: Volume2, tint: 'green' },
+} as const;
+
+function getVolumeLevel(volume: number | null): keyof typeof VOLUME_STYLES {
+  if (volume === null) return 'unknown';
+  if (volume === 0) return 'muted';
+  return volume < LOW_VOLUME ? 'low' : 'good';
+}
+
+export function AlertStatus(): ReactNode {
+  const { t } = useTranslation();
+  const {
+    deviceStore,
+    services: { notifications },
+  } = useApp();
+  const volume = useStore(deviceStore, (state) => state.volume);
+  const permission =
+    useStore(deviceStore, (state) => state.notificationPermission) ?? 'undetermined';
+  const hasActiveSession = useSessionValue(() => true);
+  const level = getVolumeLevel(volume);
+  const isGranted = permission === 'granted';
+
+  return (
+    <RowGroup title={t('soundCheck.statusGroup')}>
+      <Row
+        {...VOLUME_STYLES[level]}
+        label={t('soundCheck.volumeLabel')}
+        description={t(`soundCheck.volume.${level}`, { percent: Math.round((volume ?? 0) * 100) })}
+      />
+      <Row
+        icon={isGranted ? Bell : BellOff}
+        tint={isGranted ? 'green' : 'amber'}
+        label={t('soundCheck.notificationsLabel')}
+        description={t(`soundCheck.notifications.${permission}`)}
+      >
+        {permission === 'undetermined' && !hasActiveSession && (
+          <LinkButton
+            label={t('soundCheck.allow')}
+            onPress={deviceStore.getState().requestNotificationPermission}
+          />
+        )}
+        {permission === 'denied' && (
+          <LinkButton
+            label={t('soundCheck.turnOn')}
+            onPress={() => notifications.openSystemSettings()}
+          />
+        )}
+      </Row>
+      {notifications.openExactAlarmSettings && (
+        <Row
+          icon={AlarmClock}
+          label={t('soundCheck.exactAlarmLabel')}
+          description={t('soundCheck.exactAlarm')}
+        >
+          <LinkButton label={t('soundCheck.open')} onPress={notifications.openExactAlarmSettings} />
+        </Row>
+      )}
+    </RowGroup>
+  );
+}

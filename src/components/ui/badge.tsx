@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { FixedTextScale, Text } from './text';
+import { type Tint, TINTS } from './tones';
+
+interface BadgeProps {
+  label: string;
+  tint?: Tint;
+}
+
+export function Badge({ label, tint = 'neutral' }: BadgeProps): ReactNode {
+  return (
+    <View className={`rounded-full px-2.5 py-1 ${TINTS[tint].fill}`}>
+      <FixedTextScale>
+        <Text className={`font-semibold text-xs ${TINTS[tint].text}`}>{label}</Text>
+      </FixedTextScale>
+    </View>
+  );
+}

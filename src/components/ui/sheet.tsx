@@ -1,0 +1,132 @@
+import { OverlayContainer } from '@gluestack-ui/core/overlay/aria';
+import { useKeyboardDismissable } from '@gluestack-ui/utils/aria';
+import BottomSheet, {
+  type BottomSheetBackgroundProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import type { LucideIcon } from 'lucide-react-native';
+import X from 'lucide-react-native/icons/x';
+import { createContext, type ReactNode, useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useLayout } from '@/hooks/use-layout';
+
+import { IconButton } from './button';
+import { IconTile } from './icon';
+import { Pressable } from './pressable';
+import { FixedTextScale, Text } from './text';
+import type { Tint } from './tones';
+
+const OPEN_ANIMATION = { duration: 160 };
+
+export interface SheetBounds {
+  top: number;
+  left: number;
+}
+
+/** The window edges that a sheet and its backdrop must leave uncovered, for a running timer. */
+export const SheetBoundsContext = createContext<SheetBounds>({ top: 0, left: 0 });
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
+  return (
+    <View
+      style={style}
+      className="pointer-events-none rounded-t-3xl border-t border-line bg-card"
+    />
+  );
+}
+
+function SheetHandle(): ReactNode {
+  return <View className="mb-1 mt-2 h-1 w-12 self-center rounded-full bg-line" />;
+}
+
+interface SheetProps {
+  label: string;
+  children: ReactNode;
+  onClose: () => void;
+}
+
+/** Open while mounted. It is drawn in the app's own window, because a native Modal hides toasts. */
+export function Sheet({ label, children, onClose }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const bounds = useContext(SheetBoundsContext);
+  const isCentered = useLayout().hasTwoColumns && bounds.left === 0;
+  useKeyboardDismissable({ enabled: true, callback: onClose });
+
+  const padding = {
+    paddingBottom: insets.bottom + 12,
+    paddingLeft: 16,
+    paddingRight: 16 + (isCentered ? 0 : insets.right),
+  };
+  return (
+    <OverlayContainer role="dialog" aria-modal aria-label={label} style={bounds}>
+      <Pressable
+        aria-label={t('common.dismiss')}
+        className="absolute inset-0 bg-scrim/50"
+        onPress={onClose}
+      />
+      <View
+        pointerEvents="box-none"
+        className={`flex-1 ${isCentered ? 'w-[560px] self-center' : ''}`}
+      >
+        <BottomSheet
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          animationConfigs={OPEN_ANIMATION}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+          // A gloved tap drifts, and a pan on the content would cancel it.
+          enableContentPanningGesture={false}
+          enablePanDownToClose
+          keyboardBlurBehavior="restore"
+          topInset={bounds.top === 0 ? insets.top + 8 : 0}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={padding}
+          >
+            <View className="gap-3">{children}</View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+    </OverlayContainer>
+  );
+}
+
+interface SheetHeaderProps {
+  title: string;
+  icon?: LucideIcon;
+  tint?: Tint;
+  /** Shown before the close button. */
+  children?: ReactNode;
+  onClose?: () => void;
+}
+
+export function SheetHeader({ title, icon, tint, children, onClose }: SheetHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <FixedTextScale>
+      <View className="min-h-11 flex-row items-center gap-3">
+        {icon && <IconTile icon={icon} tint={tint} />}
+        <Text role="heading" className="flex-1 font-extrabold text-xl tracking-tight">
+          {title}
+        </Text>
+        {children}
+        {onClose && (
+          <IconButton
+            icon={X}
+            label={t('common.close')}
+            color="muted"
+            className="bg-well"
+            onPress={onClose}
+          />
+        )}
+      </View>
+    </FixedTextScale>
+  );
+}
