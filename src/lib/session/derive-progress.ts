@@ -43,13 +43,12 @@ function createProgress({ entry, atMs }: TimedEntry, startedAtMs: number): Progr
 
 function resolveLateShock(progress: Progress, effects: Effects, atMs: number): Effects {
   const { stepId, shockRequestedAtMs, episodes } = progress;
-  if (stepId === 'start_cpr') {
-    // A shock dated before an earlier arrest ended says nothing about the current rhythm.
-    const isFromEarlierArrest = episodes.some(
-      ({ phase, endedAtMs }) => phase === 'arrest' && endedAtMs !== null && atMs <= endedAtMs,
-    );
-    return isFromEarlierArrest ? effects : { ...LATE_SHOCK_EFFECTS, rhythm: 'shockable' };
-  }
+  // A shock dated before an earlier arrest ended says nothing about the current rhythm.
+  const isFromEarlierArrest = episodes.some(
+    ({ phase, endedAtMs }) => phase === 'arrest' && endedAtMs !== null && atMs <= endedAtMs,
+  );
+  if (isFromEarlierArrest) return effects;
+  if (stepId === 'start_cpr') return { ...LATE_SHOCK_EFFECTS, rhythm: 'shockable' };
   const answersRequest =
     shockRequestedAtMs !== null && atMs >= shockRequestedAtMs - LATE_SHOCK_WINDOW_MS;
   return answersRequest ? LATE_SHOCK_EFFECTS : effects;
@@ -57,7 +56,7 @@ function resolveLateShock(progress: Progress, effects: Effects, atMs: number): E
 
 /** Gives a shock or an IM dose from "Log event" the step change of its button, where that applies. */
 function resolveEffects(progress: Progress, effects: Effects, atMs: number): Effects {
-  if (effects.stepId) return effects;
+  if (effects.stepId || progress.endedAtMs !== null) return effects;
   if (effects.increments === 'shock') return resolveLateShock(progress, effects, atMs);
   const treatsCurrentReaction =
     effects.dose?.drugId === 'epinephrine_im' &&
