@@ -8,7 +8,6 @@ const { values } = parseArgs({
   options: {
     port: { type: 'string', default: '8081' },
     lan: { type: 'boolean', default: false },
-    production: { type: 'boolean', default: false },
     options: { type: 'string', default: '' },
   },
 });
@@ -21,7 +20,6 @@ const expoArguments = [
   '--port',
   values.port,
   values.lan ? '--lan' : '--localhost',
-  ...(values.production ? ['--no-dev', '--minify'] : []),
 ];
 const env = {
   ...process.env,

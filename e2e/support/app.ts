@@ -1,0 +1,97 @@
+import { expect, type Page } from '@playwright/test';
+
+import { createModeDraft } from '@/lib/session/drafts';
+import { appendEntries } from '@/lib/session/record';
+import { serializeRecord } from '@/lib/storage-format';
+import { DEFAULT_SETTINGS, type Mode, type Settings } from '@/models/settings';
+import type { KeyValueStore } from '@/services/types';
+import { writeSessionKeys } from '@/stores/storage/session-records';
+
+import { loadBundledContent, runScript, type SessionScript } from '../../dev/sample-sessions';
+
+const NOW_MS = new Date(2027, 0, 10, 14, 58, 10).getTime();
+const content = loadBundledContent();
+
+export interface OpenOptions {
+  path?: string;
+  /** A stored open session, and its elapsed time when the app opens. */
+  session?: SessionScript & { elapsedSec: number };
+  mode?: Mode;
+  /** Null for a fresh install. */
+  settings?: Partial<Settings> | null;
+}
+
+function createStoredValues({ session, mode = 'guided', settings = {} }: OpenOptions) {
+  const values: Record<string, string> = {};
+  if (settings) {
+    const disclaimerAcceptedAt = new Date(NOW_MS).toISOString();
+    values['settings/settings'] = serializeRecord({
+      ...DEFAULT_SETTINGS,
+      disclaimerAcceptedAt,
+      ...settings,
+    });
+    values['notification-permission'] = 'granted';
+  }
+  if (session) {
+    let record = runScript(session, 'open', NOW_MS - session.elapsedSec * 1000, content);
+    if (mode !== 'guided')
+      record = appendEntries(
+        record,
+        [createModeDraft(mode)],
+        record.state.lastActivityAtMs,
+        () => 'mode',
+      );
+    const area = { set: (key, value) => void (values[`active/${key}`] = value) } as KeyValueStore;
+    writeSessionKeys(area, record, content);
+  }
+  return values;
+}
+
+/** Opens the dev entry on a clock that runs in real time and that a test can move forward. */
+export async function openApp(page: Page, options: OpenOptions = {}) {
+  await page.clock.install({ time: NOW_MS });
+  await page.addInitScript((values) => {
+    if (localStorage.length === 0) Object.assign(localStorage, values);
+  }, createStoredValues(options));
+  await page.goto(options.path ?? (options.session ? '/session' : '/'));
+  await expect(page.getByRole('button').first()).toBeVisible();
+}
+
+/** The visible button whose accessible name starts with `label`. */
+export function getButton(page: Page, label: string) {
+  return page
+    .getByRole('button', { name: new RegExp(`^${label}`) })
+    .filter({ visible: true })
+    .last();
+}
+
+export async function advanceTime(page: Page, seconds: number) {
+  await page.clock.fastForward(seconds * 1000);
+}
+
+/** Presses each button in turn, a second apart, which is beyond the double-tap lock. */
+export async function pressButtons(page: Page, ...labels: string[]) {
+  for (const label of labels) {
+    await getButton(page, label).click();
+    await advanceTime(page, 1);
+  }
+}
+
+export async function swipeRowLeft(page: Page, label: string) {
+  const row = page
+    .getByRole('button', { name: new RegExp(`^${label}`) })
+    .filter({ visible: true })
+    .first();
+  const box = await row.boundingBox();
+  if (!box) throw new Error(`The row is not visible: label=${label}`);
+  const y = box.y + box.height / 2;
+  await page.mouse.move(box.x + box.width - 30, y);
+  await page.mouse.down();
+  await page.mouse.move(box.x + box.width - 180, y, { steps: 12 });
+  await page.mouse.up();
+  await expect(page.getByRole('button', { name: 'Delete', exact: true })).toBeVisible();
+}
+
+export function readClipboard(page: Page) {
+  return page.evaluate(() => navigator.clipboard.readText());
+}
