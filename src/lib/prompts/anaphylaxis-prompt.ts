@@ -25,6 +25,7 @@ export function getAnaphylaxisPrompt(
   const headline = fillPlaceholders(message.headline, values);
   const dialogue = fillPlaceholders(message.dialogue, values);
   const urgency = dueDrug?.urgency ?? 'none';
+  const guidance = dueDrug?.drug.guidance;
   const speech = joinSentences(
     urgency === 'overdue' && 'Overdue.',
     !dueDrug && `${headline}.`,
@@ -38,7 +39,7 @@ export function getAnaphylaxisPrompt(
     dialogue,
     speech,
     urgency,
-    detail: step.detail ?? null,
+    detail: joinSentences(guidance && `${dueDrug.drug.route}: ${guidance}.`, step.detail) || null,
     hint:
       state.episode.phase === 'reaction'
         ? { tone: 'caution', lines: [protocol.weightCaution[weightUnit]] }

@@ -1,0 +1,225 @@
+import { startAnaphylaxis } from '../../../../test/support/session-driver';
+
+const DUE = 'epinephrine_im 0.5 mg due';
+const OVERDUE = 'epinephrine_im 0.5 mg overdue';
+
+const startSupport = () => startAnaphylaxis().press('first_epinephrine_im');
+/** Doses at 0:00 and 5:00. */
+const startRefractory = () => startSupport().wait(300).press('epinephrine_im', 'not_improving');
+
+describe('Treat', () => {
+  it('prompts IM epinephrine at once, with its site and concentration', () => {
+    expect(startAnaphylaxis().prompt).toMatchObject({
+      headline: 'Give epinephrine 0.5 mg IM',
+      dialogue: expect.stringContaining('outer mid-thigh'),
+      detail: 'IM: 0.5 mL of 1 mg/mL. Sit up if breathing is hard. Left side if pregnant.',
+    });
+  });
+
+  it('counts up while the dose is due', () => {
+    const code = startAnaphylaxis().waitUntil('1:59');
+
+    expect(code.mainTimer).toEqual({ label: 'doseDue', tone: 'running', seconds: 119 });
+    expect(code.tiles[0]).toEqual({ label: 'epinephrineIm', urgency: 'due', status: 'dueNow' });
+  });
+
+  it('is overdue after 120 s', () => {
+    const code = startAnaphylaxis().waitUntil('2:00');
+
+    expect(code.getReminders()).toEqual(['2:00 Epinephrine 0.5 mg IM overdue']);
+    expect(code.mainTimer.tone).toBe('alert');
+    expect(code.prompt.speech).toMatch(/^Overdue\./);
+  });
+
+  it('runs no metronome', () => {
+    expect(startAnaphylaxis().services.audioCues.metronome).toBeNull();
+  });
+
+  it.each([
+    ['kg', 'Under 50 kg: 0.01 mg/kg IM, max 0.5 mg'],
+    ['lb', 'Under 110 lb: 0.01 mg/kg IM, max 0.5 mg'],
+  ])('shows the weight caution in %s', (weightUnit, caution) => {
+    expect(startAnaphylaxis({ settings: { weightUnit } }).prompt.hint.lines).toEqual([caution]);
+  });
+
+  it('leads to Support with the first dose', () => {
+    const code = startSupport();
+
+    expect(code.prompt.title).toBe('Support');
+    expect(code.actionTexts).toEqual(['Epinephrine 0.5 mg IM given (dose 1)']);
+  });
+
+  it('leads to Support with an autoinjector, which starts the same interval', () => {
+    const code = startAnaphylaxis().logEvent('autoinjector', 120);
+
+    expect(code.prompt.title).toBe('Support');
+    expect(code.mainTimer.seconds).toBe(180);
+  });
+
+  it.each(['fluid', 'calcium'])('is not left by logging %s', (optionId) => {
+    expect(startAnaphylaxis().logEvent(optionId).prompt.title).toBe('Treat');
+  });
+});
+
+describe('Support', () => {
+  it.each([
+    ['4:59', []],
+    ['5:00', [DUE]],
+    ['14:59', [DUE]],
+    ['15:00', [OVERDUE]],
+  ])('at %s has the due doses %j', (time, dueDoses) => {
+    expect(startSupport().waitUntil(time).dueDoses).toEqual(dueDoses);
+  });
+
+  it('counts down to the reassessment', () => {
+    expect(startSupport().wait(60).mainTimer).toEqual({
+      label: 'reassessIn',
+      tone: 'running',
+      seconds: 240,
+      remainingFraction: 0.8,
+    });
+  });
+
+  it('says to reassess, and to repeat the dose only if not improving', () => {
+    const code = startSupport().waitUntil('5:20');
+
+    expect(code.prompt.dialogue).toMatch(/^Reassess now\. If not improving, repeat epinephrine/);
+    expect(code.mainTimer).toMatchObject({ label: 'reassessDue', seconds: 0, overdueSec: 20 });
+  });
+
+  it('asks for confirmation of a dose inside 300 s', () => {
+    expect(startSupport().wait(299).store.pressAction('epinephrine_im')).toBe('needs_confirmation');
+  });
+
+  it('logs "Not improving" after one dose and stays', () => {
+    const code = startSupport().press('not_improving');
+
+    expect(code.actionTexts.at(-1)).toBe('Not improving');
+    expect(code.prompt.title).toBe('Support');
+  });
+
+  it('counts fluid boluses', () => {
+    const code = startSupport();
+    const tile = { label: 'fluidBoluses', urgency: 'none' };
+
+    expect(code.tiles[1]).toEqual({ ...tile, status: 'noneGiven', count: 0 });
+    code.press('fluid').wait(60).press('fluid');
+    expect(code.tiles[1]).toEqual({ ...tile, status: 'given', count: 2 });
+  });
+});
+
+describe('Refractory', () => {
+  it('follows "Not improving" after two doses', () => {
+    expect(startRefractory().prompt).toMatchObject({
+      headline: 'Call expert help',
+      detail: 'Beta-blocker? Consider glucagon 1–5 mg IV over 5 minutes.',
+    });
+  });
+
+  it('does not repeat its prompt on another "Not improving"', () => {
+    const code = startRefractory();
+    const { key } = code.prompt;
+
+    expect(code.wait(5).press('not_improving').prompt.key).toBe(key);
+  });
+
+  it('keeps IM doses due every 5 minutes', () => {
+    expect(startRefractory().waitUntil('10:00').dueDoses).toEqual([DUE]);
+  });
+
+  it('stops IM doses when the infusion starts', () => {
+    const code = startRefractory().press('infusion').wait(600);
+
+    expect(code.dueDoses).toEqual([]);
+    expect(code.prompt.headline).toBe('Titrate the infusion');
+    expect(code.mainTimer).toEqual({ label: 'infusion', tone: 'running', seconds: 600 });
+  });
+
+  it('can still log an IM dose during the infusion', () => {
+    const code = startRefractory().press('infusion').wait(600);
+
+    expect(code.store.pressAction('epinephrine_im')).toBe('logged');
+  });
+
+  it('offers no IV epinephrine bolus', () => {
+    expect(startRefractory().store.pressAction('epinephrine_iv')).toBe('ignored');
+  });
+});
+
+describe('Observe', () => {
+  it('stops IM reminders and shows its own clock', () => {
+    const code = startSupport().wait(60).press('improving').wait(1200);
+
+    expect(code.getReminders()).toEqual([]);
+    expect(code.mainTimer).toEqual({ label: 'observing', tone: 'pulse', seconds: 1200 });
+  });
+
+  describe('"Symptoms returned"', () => {
+    const startRelapse = (time: string) =>
+      startSupport().press('improving').waitUntil(time).press('symptoms_returned');
+
+    it('waits until 300 s after the last dose', () => {
+      const code = startRelapse('2:00');
+
+      expect(code.prompt.headline).toBe('Treat the reaction');
+      expect(code.waitUntil('4:59').dueDoses).toEqual([]);
+      expect(code.waitUntil('5:00').dueDoses).toEqual([DUE]);
+    });
+
+    it('makes a dose due at once after that, and overdue 120 s later', () => {
+      const code = startRelapse('20:00');
+
+      expect(code.waitUntil('21:59').dueDoses).toEqual([DUE]);
+      expect(code.waitUntil('22:00').dueDoses).toEqual([OVERDUE]);
+    });
+
+    it('clears "Infusion started"', () => {
+      const code = startRefractory().press('infusion').wait(1).press('improving').wait(600);
+
+      expect(code.press('symptoms_returned').dueDoses).toEqual([DUE]);
+    });
+
+    it('stays on Treat for a late dose that is dated before it', () => {
+      expect(startRelapse('20:00').logEvent('autoinjector', 600).prompt.title).toBe('Treat');
+    });
+  });
+});
+
+describe('"Cardiac arrest"', () => {
+  it.each([
+    ['Treat', startAnaphylaxis],
+    ['Support', startSupport],
+    ['Refractory', startRefractory],
+    ['Observe', () => startSupport().press('improving')],
+  ])('switches the same session to ACLS from %s', (_title, startSession) => {
+    const code = startSession().press('cardiac_arrest');
+
+    expect(code.state).toMatchObject({ stepId: 'start_cpr', protocolIds: ['anaphylaxis', 'acls'] });
+    expect(code.actionTexts.at(-1)).toBe('Cardiac arrest: switched from anaphylaxis to ACLS');
+  });
+
+  it('stops IM reminders', () => {
+    expect(startSupport().press('cardiac_arrest').wait(900).getReminders(/ IM/)).toEqual([]);
+  });
+
+  it('adds a fluid bolus to the arrest prompt', () => {
+    const { prompt } = startSupport().press('cardiac_arrest');
+
+    expect(prompt.dialogue).toContain('Give a rapid fluid bolus.');
+    expect(prompt.checklist).toContain('Fluid bolus');
+  });
+
+  it('adds continued treatment to post-arrest care', () => {
+    const { prompt } = startSupport().press('cardiac_arrest').wait(60).press('rosc');
+
+    expect(prompt.dialogue).toContain('Keep treating the anaphylaxis.');
+    expect(prompt.checklist).toContain('Continue anaphylaxis treatment');
+  });
+
+  it('does not let an IM dose delay the IV dose or ask for confirmation', () => {
+    const code = startSupport().wait(10).press('cardiac_arrest', 'nonshockable');
+
+    expect(code.dueDoses).toEqual(['epinephrine_iv 1 mg due']);
+    expect(code.store.pressAction('epinephrine_iv')).toBe('logged');
+  });
+});
