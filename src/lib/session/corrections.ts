@@ -67,17 +67,19 @@ export function getRetimeRange(
   let minMs = -Infinity;
   let maxMs = state.endedAtMs ?? nowMs;
   if (index !== -1) {
-    minMs = state.stepChanges[index - 1]?.atMs ?? minMs;
-    maxMs =
-      state.stepChanges[index + 1]?.atMs ?? (entry.effects?.end ? getRecordedAtMs(entry) : nowMs);
+    // Every earlier change counts, since a late shock can be dated before the one that precedes it.
+    minMs = Math.max(...state.stepChanges.slice(0, index).map((change) => change.atMs));
+    maxMs = state.stepChanges[index + 1]?.atMs ?? nowMs;
   }
+  // A session can have started or ended before that was recorded, and never after.
+  if (entry.kind === 'system') maxMs = Math.min(maxMs, getRecordedAtMs(entry));
   if (entry.effects?.end) {
     const earlierEntries = log
       .slice(0, log.indexOf(entry))
       .filter((other) => isUserEntry(other) && !other.undone);
     minMs = Math.max(minMs, ...earlierEntries.map((other) => Date.parse(other.at)));
   }
-  // A late shock can be dated before the step change that precedes it.
+  // The range always holds the entry's own time, which a late entry can put outside it.
   const atMs = Date.parse(entry.at);
   return { minMs: Math.min(minMs, atMs), maxMs: Math.max(maxMs, atMs) };
 }
@@ -134,6 +136,7 @@ function getEntryChanges(
       return getDetailInput(entry) ? { detail: correction.detail } : null;
     case 'outcome': {
       if (!entry.effects?.end || entry.effects.end.outcome === correction.outcome) return null;
+      if (!getOutcomeChoices(record.state).includes(correction.outcome)) return null;
       const { text, effects } = createEndDraft(correction.outcome);
       return { text: `${text} [outcome corrected]`, effects };
     }

@@ -1,0 +1,287 @@
+import {
+  canReopenSession,
+  getDetailInput,
+  getOutcomeChoices,
+  getRetimeRange,
+  getUndoTarget,
+} from '@/lib/session/corrections';
+import { formatTimer } from '@/lib/time';
+
+import { startAnaphylaxis, startArrest } from '../../../../test/support/session-driver';
+
+type Driver = ReturnType<typeof startArrest>;
+
+/** Non-shockable at 0:30, epinephrine at 1:00, ROSC at 2:00. It is now 3:00. */
+function startAfterRosc() {
+  const code = startArrest().waitUntil('0:30').press('nonshockable');
+  return code.waitUntil('1:00').press('epinephrine_iv').waitUntil('2:00').press('rosc').wait(60);
+}
+
+function getRange(code: Driver, textStart: string) {
+  const { minMs, maxMs } = getRetimeRange(code.record, code.getEntry(textStart), code.nowMs);
+  return [minMs, maxMs].map((timeMs) =>
+    timeMs === -Infinity ? 'any' : formatTimer((timeMs - code.getTimeMs('0:00')) / 1000),
+  );
+}
+
+describe('undo', () => {
+  it('restores the step, the count and the timer', () => {
+    const code = startArrest().press('shockable').wait(5).press('shock_delivered').wait(5);
+
+    expect(code.undoLast().state).toMatchObject({ stepId: 'shock', shockTimesMs: [] });
+    expect(code.mainTimer.seconds).toBe(110);
+  });
+
+  it('is available for 10 s', () => {
+    const { record, nowMs } = startArrest().press('access');
+
+    expect(getUndoTarget(record, nowMs + 9999)).not.toBeNull();
+    expect(getUndoTarget(record, nowMs + 10_000)).toBeNull();
+  });
+
+  it('counts those 10 s from the recording of a late entry', () => {
+    expect(startArrest().logEvent('shock', 60).wait(9).undoLast().actionTexts).toEqual([]);
+  });
+
+  it('skips a reminder', () => {
+    const code = startArrest().waitUntil('0:55').press('access').waitUntil('1:02').undoLast();
+
+    expect(code.record.log.map(({ undone }) => undone)).toEqual([false, true, false]);
+  });
+
+  it('never targets the start', () => {
+    const { record, nowMs } = startArrest();
+
+    expect(getUndoTarget(record, nowMs)).toBeNull();
+  });
+});
+
+describe('striking out', () => {
+  it('renumbers the later doses', () => {
+    const code = startArrest().press('epinephrine_iv').wait(200).press('epinephrine_iv');
+    code.strikeEntry('Epinephrine 1 mg IV/IO given (dose 1)');
+
+    expect(code.actionTexts).toEqual(['Epinephrine 1 mg IV/IO given (dose 1)']);
+  });
+
+  it('makes a drug due again', () => {
+    const code = startArrest().press('nonshockable', 'epinephrine_iv').wait(60);
+
+    expect(code.strikeEntry('Epinephrine').dueDoses).toEqual(['epinephrine_iv 1 mg due']);
+  });
+
+  it('is allowed for the last step change', () => {
+    expect(startAfterRosc().strikeEntry('ROSC').state.stepId).toBe('cpr_nonshockable');
+  });
+
+  it('is refused for an earlier step change during the session', () => {
+    expect(() => startAfterRosc().strikeEntry('Non-shockable')).toThrow('Refused');
+  });
+
+  it('is allowed for an earlier step change after the end', () => {
+    const code = startAfterRosc().endSession('rosc').strikeEntry('Non-shockable');
+
+    expect(code.state).toMatchObject({ firstRhythm: 'unknown', outcome: 'rosc' });
+  });
+
+  it.each(['Cardiac arrest started', 'Check rhythm', 'Code ended'])(
+    'is refused for "%s"',
+    (text) => {
+      const code = startArrest().wait(60).endSession('terminated');
+
+      expect(() => code.strikeEntry(text)).toThrow('Refused');
+    },
+  );
+});
+
+describe('restoring', () => {
+  it('brings back a dose and its timer', () => {
+    const code = startAfterRosc().strikeEntry('Epinephrine').restoreEntry('Epinephrine');
+
+    expect(code.tiles[1].seconds).toBe(120);
+  });
+
+  it('brings back the last step change', () => {
+    const code = startAfterRosc().strikeEntry('ROSC').restoreEntry('ROSC');
+
+    expect(code.state.stepId).toBe('post_arrest');
+  });
+
+  it('is refused for a step change that another has followed', () => {
+    const code = startAfterRosc().strikeEntry('ROSC').press('nonshockable');
+
+    expect(() => code.restoreEntry('ROSC')).toThrow('Refused');
+  });
+
+  it('is refused for a step change whose own step is struck out', () => {
+    const code = startArrest()
+      .deliverShocks('0:10')
+      .strikeEntry('Shock 1')
+      .strikeEntry('Shockable');
+
+    expect(() => code.restoreEntry('Shock 1')).toThrow('Refused');
+  });
+
+  describe('in an ended session', () => {
+    /** Reopened by mistake, with both later entries struck out again. */
+    function startEnded() {
+      const code = startArrest().endSession('rosc').wait(60).reopenSession().logEvent('shock');
+      return code.strikeEntry('Shock 1').strikeEntry('Pulse lost');
+    }
+
+    it('is refused for a step change after the end', () => {
+      expect(() => startEnded().restoreEntry('Pulse lost')).toThrow('Refused');
+    });
+
+    it('a late shock does not reopen it', () => {
+      expect(startEnded().restoreEntry('Shock 1').state.outcome).toBe('rosc');
+    });
+  });
+});
+
+describe('retiming', () => {
+  it('moves a drug timer', () => {
+    const code = startArrest().wait(100).press('epinephrine_iv').retimeEntry('Epinephrine', '0:40');
+
+    expect(code.tiles[0].seconds).toBe(60);
+  });
+
+  it('moves the CPR timer', () => {
+    const code = startArrest().wait(50).press('nonshockable').retimeEntry('Non-shockable', '0:20');
+
+    expect(code.mainTimer.seconds).toBe(90);
+  });
+
+  it('renumbers doses that change order', () => {
+    const code = startArrest().wait(60).press('epinephrine_iv').wait(200).press('epinephrine_iv');
+    code.retimeEntry('Epinephrine 1 mg IV/IO given (dose 2)', '0:10');
+
+    expect(code.actionTexts.map((text) => text.slice(-8))).toEqual(['(dose 2)', '(dose 1)']);
+  });
+
+  it.each([
+    ['Epinephrine', ['any', '3:00']],
+    ['Non-shockable', ['0:00', '2:00']],
+    ['ROSC', ['0:30', '3:00']],
+    ['Cardiac arrest started', ['any', '0:00']],
+  ])('limits "%s" to %j', (textStart, range) => {
+    expect(getRange(startAfterRosc(), textStart)).toEqual(range);
+  });
+
+  it.each([
+    ['Epinephrine', ['any', '3:00']],
+    ['Code ended', ['2:00', '3:00']],
+  ])('limits "%s" to %j after the end', (textStart, range) => {
+    expect(getRange(startAfterRosc().endSession('rosc').wait(60), textStart)).toEqual(range);
+  });
+
+  it('keeps ROSC after a "Shockable" press that a late shock predates', () => {
+    const code = startArrest().waitUntil('2:00').press('shockable').logEvent('shock', 30);
+
+    expect(getRange(code.wait(60).press('rosc'), 'ROSC')).toEqual(['2:00', '3:00']);
+  });
+
+  it.each(['0:29', '3:01'])('refuses %s, outside the range', (time) => {
+    expect(() => startAfterRosc().retimeEntry('ROSC', time)).toThrow('Refused');
+  });
+
+  it('refuses a reminder', () => {
+    expect(() => startArrest().wait(60).retimeEntry('Check rhythm', '0:30')).toThrow('Refused');
+  });
+});
+
+describe('a detail', () => {
+  it.each([
+    ['Shock 1', { type: 'number', unit: 'J', min: 1, max: 360 }],
+    ['Lidocaine', { type: 'number', unit: 'mg', min: 1, max: 500 }],
+    ['Shockable', { type: 'choice', choices: ['VF', 'pVT'] }],
+    ['Non-shockable', { type: 'choice', choices: ['PEA', 'Asystole'] }],
+    ['Epinephrine', null],
+  ])('of "%s" is entered as %j', (textStart, input) => {
+    const code = startArrest().deliverShocks('0:00').logEvent('lidocaine_1');
+    code.press('nonshockable', 'epinephrine_iv');
+
+    expect(getDetailInput(code.getEntry(textStart))).toEqual(input);
+  });
+
+  it('stays with its shock when the shock is renumbered', () => {
+    const code = startArrest().deliverShocks('0:50');
+    code.correctLog({ type: 'detail', entryId: code.getEntry('Shock 1').id, detail: '200 J' });
+
+    expect(code.logEvent('shock', 30).copiedText).toContain('(+00:50) Shock 2 delivered: 200 J');
+  });
+});
+
+describe('the outcome', () => {
+  it('can be "stabilized" only in a session that began as anaphylaxis', () => {
+    const arrestOutcomes = ['rosc', 'terminated', 'transferred'];
+
+    expect(getOutcomeChoices(startArrest().state)).toEqual(arrestOutcomes);
+    expect(getOutcomeChoices(startAnaphylaxis().press('cardiac_arrest').state)).toEqual([
+      'stabilized',
+      ...arrestOutcomes,
+    ]);
+  });
+
+  it('can be corrected, and the log says so', () => {
+    const code = startArrest().endSession('terminated');
+    code.correctLog({ type: 'outcome', outcome: 'transferred' });
+
+    expect(code.copiedText).toContain('Outcome: Transferred');
+    expect(code.copiedText).toContain('Code ended: Transferred [outcome corrected]');
+  });
+
+  it('cannot be corrected to one that the session does not offer', () => {
+    const code = startArrest().endSession('terminated');
+
+    expect(code.tryCorrection({ type: 'outcome', outcome: 'stabilized' })).toBe(false);
+  });
+
+  it('cannot be corrected before the end', () => {
+    expect(startArrest().tryCorrection({ type: 'outcome', outcome: 'rosc' })).toBe(false);
+  });
+});
+
+describe('reopening', () => {
+  it('is offered for 30 minutes after an end with ROSC', () => {
+    const { state, nowMs } = startAfterRosc().endSession('rosc');
+
+    expect(canReopenSession(state, nowMs + 1_799_999)).toBe(true);
+    expect(canReopenSession(state, nowMs + 1_800_000)).toBe(false);
+  });
+
+  it('is not offered after another outcome', () => {
+    const { state, nowMs } = startAfterRosc().endSession('transferred');
+
+    expect(canReopenSession(state, nowMs)).toBe(false);
+  });
+
+  it('is refused while another session is active', () => {
+    const code = startAfterRosc().endSession('rosc');
+    const endedRecord = code.record;
+    code.store.startSession({ protocolId: 'acls', isPractice: false });
+
+    expect(code.store.reopenSession(endedRecord)).toBe('ignored');
+  });
+
+  it('starts CPR and continues the drug totals', () => {
+    const code = startAfterRosc().endSession('rosc').wait(600).reopenSession();
+
+    expect(code.state).toMatchObject({ stepId: 'start_cpr', endedAtMs: null, outcome: null });
+    expect(code.press('epinephrine_iv').actionTexts.at(-1)).toContain('(dose 2)');
+  });
+
+  it('starts a new arrest even if "ROSC" was never pressed', () => {
+    const code = startArrest().press('nonshockable').wait(60).endSession('rosc').wait(600);
+
+    expect(code.reopenSession().dueDoses).toEqual(['epinephrine_iv 1 mg due']);
+    expect(code.wait(30).press('rosc').tiles[0].seconds).toBe(90);
+  });
+
+  it('can be undone', () => {
+    const code = startAfterRosc().endSession('rosc').wait(60).reopenSession().undoLast();
+
+    expect(code.store.active).toBeNull();
+    expect(code.state.outcome).toBe('rosc');
+  });
+});

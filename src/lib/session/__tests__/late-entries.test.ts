@@ -1,0 +1,172 @@
+import { getEventOptions } from '@/lib/rules/events';
+
+import { startAnaphylaxis, startArrest } from '../../../../test/support/session-driver';
+
+describe('a late shock', () => {
+  it('on "Start CPR" sets the rhythm, and times the cycle from the shock', () => {
+    const code = startArrest().wait(10).logEvent('shock', 30);
+
+    expect(code.state).toMatchObject({ stepId: 'cpr_shockable', rhythm: 'shockable' });
+    expect(code.mainTimer.seconds).toBe(90);
+    expect(code.getButton('shock_delivered')).toBeUndefined();
+  });
+
+  it('answers a "Shockable" press made up to 60 s after it', () => {
+    const code = startArrest().waitUntil('3:00').press('shockable').logEvent('shock', 60);
+
+    expect(code.getButton('shock_delivered')).toBeUndefined();
+    expect(code.mainTimer).toMatchObject({ seconds: 60, cycleNumber: 1 });
+  });
+
+  it('only counts if the press was 61 s after it', () => {
+    const code = startArrest().waitUntil('3:00').press('shockable').logEvent('shock', 61);
+
+    expect(code.prompt).toMatchObject({ kind: 'shock', title: 'Shock 2' });
+    expect(code.mainTimer.seconds).toBe(120);
+  });
+
+  it('only counts in a non-shockable rhythm', () => {
+    const code = startArrest().press('nonshockable').wait(30).logEvent('shock');
+
+    expect(code.state).toMatchObject({ stepId: 'cpr_nonshockable', shockTimesMs: [code.nowMs] });
+    expect(code.mainTimer.seconds).toBe(90);
+  });
+
+  it('does not change the pulse state', () => {
+    expect(startArrest().press('rosc').wait(5).logEvent('shock').state.stepId).toBe('post_arrest');
+  });
+
+  it('does not change the algorithm', () => {
+    expect(startAnaphylaxis().logEvent('shock').state.stepId).toBe('treat');
+  });
+
+  it('acts on "Start CPR" in an arrest from anaphylaxis, even if dated before the switch', () => {
+    const code = startAnaphylaxis().wait(120).press('cardiac_arrest').logEvent('shock', 30);
+
+    expect(code.state.stepId).toBe('cpr_shockable');
+  });
+
+  describe('in a re-arrest, after ROSC at 2:00', () => {
+    const startReArrest = () =>
+      startArrest().waitUntil('2:00').press('rosc').waitUntil('2:20').press('pulse_lost');
+
+    it('only counts if it is dated no later than ROSC', () => {
+      expect(startReArrest().logEvent('shock', 20).state.stepId).toBe('start_cpr');
+    });
+
+    it('does not answer a "Shockable" press if it is dated before ROSC', () => {
+      expect(startReArrest().press('shockable').logEvent('shock', 30).prompt.kind).toBe('shock');
+    });
+
+    it('acts if it is dated after ROSC', () => {
+      expect(startReArrest().logEvent('shock', 19).state.stepId).toBe('cpr_shockable');
+    });
+  });
+
+  it('renumbers the shocks after it', () => {
+    const code = startArrest().deliverShocks('3:00').logEvent('shock', 120);
+
+    expect(code.actionTexts.slice(1)).toEqual(['Shock 2 delivered', 'Shock 1 delivered']);
+  });
+
+  it('can make a drug due', () => {
+    const code = startArrest().deliverShocks('1:00').logEvent('shock', 60);
+
+    expect(code.dueDoses).toEqual(['epinephrine_iv 1 mg due']);
+  });
+});
+
+describe('a late dose', () => {
+  it('does not move the timer if a later dose is logged', () => {
+    const code = startArrest().waitUntil('5:00').press('epinephrine_iv');
+
+    expect(code.logEvent('epinephrine_iv_1', 240).tiles[0].seconds).toBe(0);
+  });
+
+  it('fires the reminder now if its interval is over', () => {
+    expect(startArrest().logEvent('epinephrine_iv_1', 240).getReminders()).toEqual([
+      '0:00 Epinephrine 1 mg IV/IO due',
+    ]);
+  });
+
+  it('keeps the recorded order at an equal time', () => {
+    const code = startArrest().logEvent('amiodarone_1').wait(30).logEvent('amiodarone_2', 30);
+
+    expect(code.actionTexts).toEqual([
+      'Amiodarone 300 mg IV/IO given (dose 1)',
+      'Amiodarone 150 mg IV/IO given (dose 2)',
+    ]);
+  });
+
+  it('of IM epinephrine does not leave the arrest', () => {
+    expect(startArrest().logEvent('autoinjector').state.stepId).toBe('start_cpr');
+  });
+});
+
+describe('the start', () => {
+  it('moves back to an entry that is dated before it', () => {
+    const code = startArrest().wait(10).press('access').logEvent('epinephrine_iv_1', 130);
+
+    expect(code.record.log.map(({ elapsedSec }) => elapsedSec)).toEqual([120, 130, 0]);
+  });
+
+  it('returns when that entry is undone', () => {
+    const code = startArrest().logEvent('epinephrine_iv_1', 120).undoLast();
+
+    expect(code.state.startedAtMs).toBe(code.getTimeMs('0:00'));
+  });
+
+  it('can be moved earlier without moving the "Check rhythm" reminder', () => {
+    const code = startArrest().wait(10);
+    code.store.moveEpisodeStart(180);
+
+    expect(code.state.startedAtMs).toBe(code.getTimeMs('-2:50'));
+    expect(code.waitUntil('1:00').getReminders()).toEqual(['1:00 Check rhythm']);
+  });
+
+  it('of a re-arrest cannot be moved before ROSC', () => {
+    const code = startArrest().wait(300).press('rosc').wait(60).press('pulse_lost');
+
+    expect(code.store.moveEpisodeStart(120)).toBe('ignored');
+    expect(code.store.moveEpisodeStart(30)).toBe('logged');
+  });
+});
+
+describe('"Log event"', () => {
+  const listIdsToConfirm = ({ app, state }: ReturnType<typeof startArrest>) =>
+    getEventOptions(app.content, state)
+      .filter(({ needsConfirmation }) => needsConfirmation)
+      .map(({ id }) => id);
+
+  it('asks for no confirmation during an arrest', () => {
+    expect(listIdsToConfirm(startArrest())).toEqual([]);
+  });
+
+  it.each([
+    ['after ROSC', () => startArrest().press('rosc')],
+    ['in anaphylaxis', startAnaphylaxis],
+  ])('asks for confirmation of each arrest treatment %s', (_name, startSession) => {
+    expect(listIdsToConfirm(startSession())).toEqual([
+      'epinephrine_iv_1',
+      'amiodarone_1',
+      'amiodarone_2',
+      'lidocaine_1',
+      'lidocaine_2',
+      'shock',
+    ]);
+  });
+
+  it('logs an early dose without a confirmation', () => {
+    const code = startArrest().press('epinephrine_iv').wait(30);
+
+    expect(code.store.logEvent('epinephrine_iv_1', 0)).toBe('logged');
+  });
+
+  it('logs a measurement with its value, including 0', () => {
+    expect(startArrest().logEvent('etco2', 0, 0).actionTexts).toEqual(['EtCO2 0 mm Hg']);
+  });
+
+  it('ignores a measurement without a value', () => {
+    expect(startArrest().store.logEvent('etco2', 0)).toBe('ignored');
+  });
+});
