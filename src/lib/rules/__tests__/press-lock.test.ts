@@ -1,0 +1,35 @@
+import { startArrest } from '../../../../test/support/session-driver';
+
+it('ignores the same button for 1 s', () => {
+  const code = startArrest().press('nonshockable');
+
+  expect(code.advanceTime(999).store.pressAction('nonshockable')).toBe('ignored');
+  expect(code.advanceTime(1).store.pressAction('nonshockable')).toBe('logged');
+});
+
+it('ignores a button that appears in the same position', () => {
+  expect(startArrest().press('rosc').store.pressAction('pulse_lost')).toBe('ignored');
+});
+
+it('asks for no confirmation after a double tap on a drug', () => {
+  expect(startArrest().press('epinephrine_iv').store.pressAction('epinephrine_iv')).toBe('ignored');
+});
+
+it.each([
+  ['to the right', 'shockable', 'nonshockable'],
+  ['to the left', 'nonshockable', 'shockable'],
+  ['in another row', 'shockable', 'epinephrine_iv'],
+])('accepts a button %s at once', (_name, firstId, secondId) => {
+  expect(startArrest().press(firstId).store.pressAction(secondId)).toBe('logged');
+});
+
+it('undoes one entry on a double tap', () => {
+  const code = startArrest().press('access', 'airway').undoLast();
+  code.store.undoLast();
+
+  expect(code.actionTexts).toEqual(['IV/IO access placed']);
+});
+
+it('logs one event on a double tap', () => {
+  expect(startArrest().logEvent('shock').store.logEvent('shock', 0)).toBe('ignored');
+});

@@ -1,0 +1,175 @@
+import { isSessionIdle } from '@/lib/rules/reminders';
+import { selectAlert } from '@/lib/rules/transition';
+import { formatTimer } from '@/lib/time';
+
+import { startAnaphylaxis, startArrest } from '../../../../test/support/session-driver';
+
+const HOUR_MS = 3_600_000;
+
+const startWithDose = () => startArrest().press('nonshockable', 'epinephrine_iv');
+
+function listNotifications(code: ReturnType<typeof startArrest>) {
+  return code.services.notifications.scheduled.map(
+    ({ dueAtMs, title }) => `${formatTimer((dueAtMs - code.getTimeMs('0:00')) / 1000)} ${title}`,
+  );
+}
+
+describe('the schedule', () => {
+  it('holds every pending reminder in time order', () => {
+    expect(listNotifications(startWithDose().waitUntil('1:30').press('shockable'))).toEqual([
+      '2:00 No shock logged',
+      '3:00 Epinephrine 1 mg IV/IO due',
+      '3:30 Rhythm check / switch compressor',
+      '5:00 Epinephrine 1 mg IV/IO overdue',
+    ]);
+  });
+
+  it('holds the next five "Check rhythm" reminders', () => {
+    expect(listNotifications(startArrest().waitUntil('2:30'))).toEqual(
+      [3, 4, 5, 6, 7].map((minute) => `${minute}:00 Check rhythm`),
+    );
+  });
+
+  it('logs two reminders that are due at the same time', () => {
+    expect(startArrest().press('nonshockable').wait(120).getReminders()).toEqual([
+      '2:00 Rhythm check / switch compressor',
+      '2:00 Epinephrine 1 mg IV/IO overdue',
+    ]);
+  });
+
+  it.each([
+    ['an arrest', startWithDose],
+    ['anaphylaxis', startAnaphylaxis],
+  ])('is empty after the end of %s', (_name, startSession) => {
+    const code = startSession().endSession('transferred').advanceTime(HOUR_MS);
+
+    expect(code.dueDoses).toEqual([]);
+    expect(code.getReminders()).toEqual([]);
+    expect(listNotifications(code)).toEqual([]);
+  });
+});
+
+describe('after an absence', () => {
+  it('each missed reminder is logged at its due time', () => {
+    expect(startWithDose().relaunch(400).getReminders()).toEqual([
+      '2:00 Rhythm check / switch compressor',
+      '3:00 Epinephrine 1 mg IV/IO due',
+      '5:00 Epinephrine 1 mg IV/IO overdue',
+    ]);
+  });
+
+  it('one tone sounds, for the most urgent', () => {
+    expect(startWithDose().relaunch(400).services.audioCues.tones).toEqual(['overdue']);
+  });
+});
+
+it('ranks a rhythm check above a due drug', () => {
+  const alerts = [
+    { tone: 'drug_due', text: 'Drug' },
+    { tone: 'rhythm_check', text: 'Rhythm' },
+  ];
+
+  expect(selectAlert(alerts).text).toBe('Rhythm');
+});
+
+it('sounds a reminder that is reached at the instant of a press', () => {
+  const code = startArrest().deliverShocks('0:00');
+  code.services.clock.advanceTime(120_000);
+
+  expect(code.press('access').services.audioCues.tones).toEqual(['rhythm_check']);
+});
+
+it('writes nothing on a tick with no reminder', () => {
+  const code = startWithDose();
+  const { writeCount } = code.services.storage;
+
+  expect(code.wait(100).services.storage.writeCount).toBe(writeCount);
+});
+
+describe('a reminder that an undo or a correction puts in the past', () => {
+  it('fires once, now', () => {
+    const code = startWithDose().waitUntil('2:55').press('rosc').waitUntil('3:04').undoLast();
+
+    expect(code.wait(30).getReminders(/Epinephrine/)).toEqual(['3:04 Epinephrine 1 mg IV/IO due']);
+  });
+
+  it('fires if it is due at that instant', () => {
+    const code = startArrest().deliverShocks('0:00').waitUntil('1:55').press('rosc');
+
+    expect(code.waitUntil('2:00').undoLast().getReminders()).toHaveLength(1);
+  });
+
+  it('sounds its own tone', () => {
+    const code = startArrest().deliverShocks('0:00').waitUntil('1:55').press('rosc').wait(8);
+
+    expect(code.undoLast().services.audioCues.tones).toEqual(['rhythm_check']);
+  });
+
+  it('does not fire again if it was logged', () => {
+    const code = startWithDose().waitUntil('3:10').press('epinephrine_iv').wait(5).undoLast();
+
+    expect(code.getReminders(/Epinephrine/)).toEqual(['3:00 Epinephrine 1 mg IV/IO due']);
+  });
+
+  it('does not fire if a later one supersedes it', () => {
+    const code = startWithDose().press('rosc').waitUntil('6:00').strikeEntry('ROSC').wait(5);
+
+    expect(code.getReminders(/Epinephrine/)).toEqual(['6:00 Epinephrine 1 mg IV/IO overdue']);
+  });
+
+  it('fires only the latest "Check rhythm"', () => {
+    const code = startArrest().press('rosc').waitUntil('3:30').strikeEntry('ROSC').wait(30);
+
+    expect(code.getReminders()).toEqual(['3:30 Check rhythm', '4:00 Check rhythm']);
+  });
+});
+
+describe('a session with no entry for 2 hours', () => {
+  it('is idle from that instant', () => {
+    const { state, nowMs } = startArrest().wait(10).press('nonshockable');
+
+    expect(isSessionIdle(state, nowMs + 2 * HOUR_MS - 1)).toBe(false);
+    expect(isSessionIdle(state, nowMs + 2 * HOUR_MS)).toBe(true);
+  });
+
+  it('logs no reminder and plays nothing from then on', () => {
+    const code = startArrest().relaunch(30 * 3600);
+
+    expect(code.getReminders().at(-1)).toBe('119:00 Check rhythm');
+    expect(code.services.audioCues).toMatchObject({ metronome: null, tones: [], utterances: [] });
+  });
+
+  it('prompts again when it is resumed', () => {
+    const code = startArrest().relaunch(3 * 3600);
+    code.store.resumeIdleSession();
+
+    expect(code.getReminders().slice(-2)).toEqual(['119:00 Check rhythm', '180:00 Check rhythm']);
+    expect(code.services.audioCues.metronome).not.toBeNull();
+  });
+
+  it('ends at its last entry', () => {
+    const code = startArrest()
+      .wait(50)
+      .press('rosc')
+      .advanceTime(3 * HOUR_MS);
+
+    expect(code.endSession('rosc').copiedText).toContain('Duration: 00:50');
+  });
+});
+
+describe('"Skip ahead"', () => {
+  it('moves a practice session to its next reminder', () => {
+    const code = startArrest({ isPractice: true }).deliverShocks('0:10');
+    code.store.skipAhead();
+
+    expect(code.getReminders()).toEqual(['2:10 Rhythm check / switch compressor']);
+    expect(code.prompt.kind).toBe('rhythm_check');
+  });
+
+  it('does nothing in a real session', () => {
+    const code = startArrest().deliverShocks('0:10');
+    code.store.skipAhead();
+
+    expect(code.mainTimer.seconds).toBe(120);
+  });
+});

@@ -1,0 +1,136 @@
+import { startArrest } from '../../../../test/support/session-driver';
+
+/** One shock at 0:00, epinephrine at 1:00 and ROSC at 1:30. */
+function startAfterRosc() {
+  const code = startArrest().deliverShocks('0:00').waitUntil('1:00').press('epinephrine_iv');
+  return code.waitUntil('1:30').press('rosc');
+}
+
+describe('"ROSC"', () => {
+  it('keeps the session open, with "Pulse lost" as its only button', () => {
+    const code = startAfterRosc();
+
+    expect(code.store.active).not.toBeNull();
+    expect(code.buttons.map(({ actionId }) => actionId)).toEqual(['pulse_lost']);
+  });
+
+  it('stops the metronome', () => {
+    expect(startAfterRosc().services.audioCues.metronome).toBeNull();
+  });
+
+  it('stops every reminder', () => {
+    const code = startAfterRosc();
+
+    expect(code.services.notifications.scheduled).toEqual([]);
+    expect(code.waitUntil('10:00').getReminders()).toEqual([]);
+  });
+
+  it('cancels an unanswered shock', () => {
+    expect(startArrest().press('shockable', 'rosc').wait(60).state.shockRequestedAtMs).toBeNull();
+  });
+
+  it('starts its own clock', () => {
+    expect(startAfterRosc().wait(75).mainTimer).toEqual({
+      label: 'sinceRosc',
+      tone: 'pulse',
+      seconds: 75,
+    });
+  });
+
+  it('shows the time in arrest and the time since the last dose, with no urgency', () => {
+    expect(startAfterRosc().waitUntil('7:00').tiles).toEqual([
+      { label: 'timeInArrest', urgency: 'none', seconds: 90 },
+      { label: 'lastEpinephrine', urgency: 'none', seconds: 360, status: 'ago' },
+    ]);
+  });
+
+  it('shows that no epinephrine was given', () => {
+    expect(startArrest().press('nonshockable', 'rosc').tiles[1].status).toBe('noneGiven');
+  });
+
+  it('prompts post-arrest care', () => {
+    expect(startAfterRosc().prompt).toMatchObject({
+      kind: 'step',
+      headline: 'Stabilize the patient',
+      hint: null,
+    });
+  });
+
+  it.each([
+    '100% until SpO2 is reliable, then 90–98%',
+    'PaCO2 35–45 mm Hg',
+    'MAP 65 mm Hg or more',
+    '70–180 mg/dL',
+    'Emergency angiography, CT, echo',
+    '32–37.5 °C for at least 36 hours, and EEG',
+  ])('lists the target "%s"', (value) => {
+    expect(startAfterRosc().prompt.targets.map((target) => target.value)).toContain(value);
+  });
+});
+
+describe('"Pulse lost"', () => {
+  const startReArrest = (time: string) => startAfterRosc().waitUntil(time).press('pulse_lost');
+
+  it('returns to "Start CPR" with the rhythm unknown and the timer held', () => {
+    const code = startReArrest('2:00');
+
+    expect(code.state).toMatchObject({ stepId: 'start_cpr', rhythm: 'unknown', cycleCount: 1 });
+    expect(code.mainTimer.label).toBe('cprWaiting');
+  });
+
+  it('restarts the metronome', () => {
+    expect(startReArrest('2:00').services.audioCues.metronome).not.toBeNull();
+  });
+
+  it('asks for the rhythm 60 s later', () => {
+    expect(startReArrest('2:10').wait(60).getReminders()).toEqual(['3:10 Check rhythm']);
+  });
+
+  it('continues the shock numbers', () => {
+    expect(startReArrest('2:00').deliverShocks('2:10').actionTexts.at(-1)).toBe(
+      'Shock 2 delivered',
+    );
+  });
+
+  it('keeps an epinephrine interval that is still running', () => {
+    expect(
+      startReArrest('2:00')
+        .waitUntil('6:00')
+        .getReminders(/Epinephrine/),
+    ).toEqual(['4:00 Epinephrine 1 mg IV/IO due', '6:00 Epinephrine 1 mg IV/IO overdue']);
+  });
+
+  it('makes epinephrine due if its interval ran out, and overdue 120 s later', () => {
+    const code = startReArrest('10:00');
+
+    expect(code.dueDoses).toEqual(['epinephrine_iv 1 mg due']);
+    expect(code.waitUntil('12:00').getReminders(/Epinephrine/)).toEqual([
+      '12:00 Epinephrine 1 mg IV/IO overdue',
+    ]);
+  });
+
+  it('logs no reminder for an interval that ends with the press', () => {
+    const code = startReArrest('4:00');
+
+    expect(code.services.audioCues.tones).toEqual(['drug_due']);
+    expect(code.getReminders()).toEqual([]);
+  });
+
+  it('gives a first dose that was missed 120 s from the press', () => {
+    const code = startArrest().press('nonshockable', 'rosc').waitUntil('10:00').press('pulse_lost');
+
+    expect(code.waitUntil('11:59').dueDoses).toEqual(['epinephrine_iv 1 mg due']);
+  });
+
+  it('keeps "Start CPR" as the headline, and names a due drug after it', () => {
+    const { prompt } = startReArrest('10:00');
+
+    expect(prompt.headline).toBe('Start CPR');
+    expect(prompt.hint).toEqual({ tone: 'due', lines: ['Due: epinephrine 1 mg IV/IO'] });
+    expect(prompt.speech).toMatch(/^Start CPR\..* Epinephrine 1 mg IV\/IO is due\.$/);
+  });
+
+  it('adds the second arrest to the time in arrest', () => {
+    expect(startReArrest('5:00').wait(20).press('rosc').wait(60).tiles[0].seconds).toBe(110);
+  });
+});

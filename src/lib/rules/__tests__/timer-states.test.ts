@@ -1,0 +1,39 @@
+import { projectTimerStates } from '@/lib/rules/timer-states';
+
+import { startAnaphylaxis, startArrest } from '../../../../test/support/session-driver';
+
+function getTimers({ sessionId, context }: ReturnType<typeof startArrest>) {
+  return projectTimerStates(sessionId, context.state, context.protocol);
+}
+
+it('stores the start and the duration of each timer', () => {
+  const code = startArrest().deliverShocks('0:10').waitUntil('0:30').press('epinephrine_iv');
+  const toIso = (time: string) => new Date(code.getTimeMs(time)).toISOString();
+
+  expect(getTimers(code)).toMatchObject([
+    { timerId: 'cpr', startedAt: toIso('0:10'), durationSec: 120, running: true },
+    { timerId: 'epi', startedAt: toIso('0:30'), durationSec: 180, running: true },
+    { timerId: 'antiarrhythmic', startedAt: null, running: false },
+  ]);
+});
+
+it.each([
+  ['amiodarone_1', 180],
+  ['lidocaine_1', 300],
+])('times the antiarrhythmic that was given: %s', (optionId, durationSec) => {
+  const code = startArrest().deliverShocks('0:00').logEvent(optionId);
+
+  expect(getTimers(code)[2]).toMatchObject({ durationSec, running: true });
+});
+
+it('stops every timer at ROSC', () => {
+  const code = startArrest().press('nonshockable', 'epinephrine_iv', 'rosc');
+
+  expect(getTimers(code).map(({ running }) => running)).toEqual([false, false, false]);
+});
+
+it('stores only the IM timer in anaphylaxis', () => {
+  expect(getTimers(startAnaphylaxis().press('first_epinephrine_im'))).toMatchObject([
+    { timerId: 'epi_im', durationSec: 300, running: true },
+  ]);
+});
