@@ -1,0 +1,152 @@
+import fc from 'fast-check';
+
+import type { Outcome, ProtocolId } from '@/models/clinical';
+
+export type EntryCommand =
+  | { type: 'press'; actionId: string; isConfirmed: boolean }
+  | { type: 'event'; optionId: string; agoSec: number }
+  | { type: 'note' };
+
+export type Command =
+  | EntryCommand
+  | { type: 'wait'; durationMs: number }
+  | { type: 'relaunch'; durationMs: number }
+  /** Logs `entry`, and undoes it `durationMs` later. */
+  | { type: 'mistake'; entry: EntryCommand; durationMs: number }
+  | { type: 'give_due_drug'; index: number }
+  | { type: 'undo' | 'toggle_mode' | 'toggle_metronome' | 'reopen' }
+  /** `index` counts back from the last entry that the user made. */
+  | { type: 'strike' | 'restore'; index: number }
+  | { type: 'retime'; index: number; shiftSec: number }
+  | { type: 'move_start'; agoSec: number }
+  | { type: 'end'; outcome: Outcome };
+
+export interface Code {
+  protocolId: ProtocolId;
+  commands: Command[];
+}
+
+const MAX_DURATION_MS = 60 * 60 * 1000;
+
+const ONE_SECOND_WAIT: Command = { type: 'wait', durationMs: 1000 };
+
+const createPress = (actionId: string): EntryCommand => ({
+  type: 'press',
+  actionId,
+  isConfirmed: true,
+});
+
+function chooseByWeight<Value>(...choices: [number, fc.Arbitrary<Value>][]) {
+  return fc.oneof(...choices.map(([weight, arbitrary]) => ({ weight, arbitrary })));
+}
+
+/** At least 1 s, which outlasts the press lock. Round values land on the thresholds. */
+const durationMs = chooseByWeight(
+  [4, fc.integer({ min: 1000, max: 9000 })],
+  [4, fc.constantFrom(10, 15, 30, 60, 105, 120).map((seconds) => seconds * 1000)],
+  [2, fc.integer({ min: 1000, max: 130_000 })],
+  [1, fc.constantFrom(179_999, 180_000, 299_999, 300_000)],
+);
+const shortDurationMs = fc.integer({ min: 1000, max: 9999 });
+const agoSec = fc.constantFrom(0, 30, 60, 120, 180, 300, 600);
+const index = fc.nat(5);
+
+const arrestActionId = chooseByWeight(
+  [4, fc.constantFrom('shockable', 'nonshockable', 'shock_delivered', 'resume_cpr')],
+  [3, fc.constantFrom('epinephrine_iv', 'amiodarone', 'lidocaine')],
+  [2, fc.constantFrom('pulse_lost', 'nonshockable')],
+  [1, fc.constantFrom('rosc', 'access', 'airway', 'epinephrine_im')],
+);
+
+const anaphylaxisActionId = chooseByWeight(
+  [6, fc.constantFrom('epinephrine_im', 'not_improving', 'infusion', 'symptoms_returned')],
+  [2, fc.constantFrom('first_epinephrine_im', 'improving')],
+  [1, fc.constantFrom('fluid', 'epinephrine_iv', 'shockable')],
+);
+
+const event = fc.record({
+  type: fc.constant('event'),
+  optionId: chooseByWeight(
+    [3, fc.constantFrom('shock', 'epinephrine_iv_1')],
+    [1, fc.constantFrom('amiodarone_1', 'amiodarone_2', 'lidocaine_1', 'lidocaine_2')],
+    [2, fc.constantFrom('epinephrine_im_1', 'autoinjector', 'airway', 'fluid', 'calcium')],
+  ),
+  agoSec,
+});
+
+const correction = fc.oneof(
+  fc.record({ type: fc.constantFrom('strike', 'restore'), index }),
+  fc.record({ type: fc.constant('retime'), index, shiftSec: fc.integer({ min: -200, max: 100 }) }),
+);
+
+function createSingleCommand(actionId: fc.Arbitrary<string>) {
+  const press = fc.record({ type: fc.constant('press'), actionId, isConfirmed: fc.boolean() });
+  const entry = chooseByWeight<EntryCommand>(
+    [10, press],
+    [3, event],
+    [1, fc.constant({ type: 'note' })],
+  );
+  return chooseByWeight<Command>(
+    [12, entry],
+    [5, fc.record({ type: fc.constant('give_due_drug'), index })],
+    [4, correction],
+    [3, fc.record({ type: fc.constant('mistake'), entry, durationMs: shortDurationMs })],
+    [2, fc.record({ type: fc.constantFrom('undo', 'toggle_mode', 'toggle_metronome') })],
+    [1, fc.record({ type: fc.constant('move_start'), agoSec })],
+    [1, fc.record({ type: fc.constant('relaunch'), durationMs })],
+  ).map((command) => [command]);
+}
+
+const wait = durationMs.map((value): Command => ({ type: 'wait', durationMs: value }));
+
+const shock = shortDurationMs.map((value): Command[] => [
+  createPress('shockable'),
+  { type: 'wait', durationMs: value },
+  createPress('shock_delivered'),
+]);
+
+const reArrest = wait.map((command) => [createPress('rosc'), command, createPress('pulse_lost')]);
+
+const reopening = fc
+  .tuple(wait, correction)
+  .map((commands): Command[] => [
+    { type: 'end', outcome: 'rosc' },
+    ...commands,
+    { type: 'reopen' },
+  ]);
+
+/** Up to `maxLength` command groups, each followed by a wait. */
+function createSequence(group: fc.Arbitrary<Command[]>, maxLength: number) {
+  return fc.array(fc.tuple(group, wait), { maxLength, size: 'max' }).map((pairs) => pairs.flat(2));
+}
+
+const arrest = createSequence(
+  chooseByWeight(
+    [40, createSingleCommand(arrestActionId)],
+    [10, shock],
+    [2, reArrest],
+    [1, reopening],
+  ),
+  80,
+);
+
+const anaphylaxis = fc
+  .tuple(createSequence(createSingleCommand(anaphylaxisActionId), 50), arrest)
+  .map(([before, after]) => [...before, createPress('cardiac_arrest'), ONE_SECOND_WAIT, ...after]);
+
+function limitDuration(commands: Command[]) {
+  let elapsedMs = 0;
+  return commands.filter((command) => {
+    elapsedMs += 'durationMs' in command ? command.durationMs : 0;
+    return elapsedMs <= MAX_DURATION_MS;
+  });
+}
+
+/** Up to an hour of use, including presses that the current step does not offer. */
+export const codeArbitrary = chooseByWeight<Code>(
+  [3, fc.record({ protocolId: fc.constant('acls'), commands: arrest.map(limitDuration) })],
+  [
+    2,
+    fc.record({ protocolId: fc.constant('anaphylaxis'), commands: anaphylaxis.map(limitDuration) }),
+  ],
+);
