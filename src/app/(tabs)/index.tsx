@@ -3,7 +3,7 @@ import Activity from 'lucide-react-native/icons/activity';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Screen, ScreenTitle } from '@/components/common/screen';
 import { ModeCard } from '@/components/run/mode-card';
@@ -15,14 +15,14 @@ import { Badge } from '@/components/ui/badge';
 import { LinkButton } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { useApp } from '@/hooks/use-app';
-import { useLayout } from '@/hooks/use-layout';
 import { useSessionActions } from '@/hooks/use-session';
 import type { StartRequest } from '@/stores/session/types';
 
 export default function RunScreen(): ReactNode {
   const { t } = useTranslation();
   const { acls } = useApp().content.protocols;
-  const { hasTwoColumns } = useLayout();
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
   const { startSession } = useSessionActions();
   const [blockedRequest, setBlockedRequest] = useState<StartRequest | null>(null);
 
@@ -51,7 +51,7 @@ export default function RunScreen(): ReactNode {
           {acls && <Badge label={acls.guidelineVersion} />}
         </View>
         <ResumeBanner />
-        <View className={`grow gap-2.5 ${hasTwoColumns ? 'flex-row' : 'min-h-[280px]'}`}>
+        <View className={`grow gap-2.5 ${isLandscape ? 'flex-row' : 'min-h-[280px]'}`}>
           <StartCard
             protocolId="acls"
             onPress={() => handleStart({ protocolId: 'acls', isPractice: false })}
@@ -62,11 +62,11 @@ export default function RunScreen(): ReactNode {
           />
         </View>
         <RunNotices />
-        <View className={`pb-0.5 ${hasTwoColumns ? 'flex-row items-center gap-2.5' : ''}`}>
-          <View className={hasTwoColumns ? 'flex-[4]' : ''}>
+        <View className={`pb-0.5 ${isLandscape ? 'flex-row items-center gap-2.5' : ''}`}>
+          <View className={isLandscape ? 'flex-[4]' : ''}>
             <ModeCard />
           </View>
-          <View className={hasTwoColumns ? 'flex-[3]' : 'min-h-2'}>
+          <View className={isLandscape ? 'flex-[3]' : 'min-h-2'}>
             {acls && (
               <LinkButton
                 label={t('run.practice')}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Sheet, SheetHeader } from '@/components/ui/sheet';
-import { FixedTextScale, Text } from '@/components/ui/text';
+import { Text, TextScale } from '@/components/ui/text';
 import { preventDoseWrapping } from '@/lib/text';
 
 interface ConfirmSheetProps {
@@ -31,13 +31,15 @@ export function ConfirmSheet({
   return (
     <Sheet label={title} onClose={onCancel}>
       <SheetHeader icon={icon} tint={tone === 'due' ? 'amber' : 'red'} title={title} />
-      <Text className="text-lg text-body">{preventDoseWrapping(description)}</Text>
-      <FixedTextScale>
+      <TextScale limit="row">
+        <Text className="text-lg text-body">{preventDoseWrapping(description)}</Text>
+      </TextScale>
+      <TextScale limit="fixed">
         <View className="mt-1 flex-row gap-2">
           <Button label={t('common.cancel')} className="flex-1" onPress={onCancel} />
           <Button label={confirmLabel} tone={tone} className="flex-1" onPress={onConfirm} />
         </View>
-      </FixedTextScale>
+      </TextScale>
     </Sheet>
   );
 }

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Sheet, SheetHeader } from '@/components/ui/sheet';
-import { FixedTextScale, Text } from '@/components/ui/text';
+import { Text, TextScale } from '@/components/ui/text';
 import type { ValueRange } from '@/models/event-catalog';
 
 const DIGIT_ROWS = [
@@ -53,7 +53,7 @@ export function NumberSheet({
   return (
     <Sheet label={title} onClose={onClose}>
       <SheetHeader title={title} onClose={onClose} />
-      <FixedTextScale>
+      <TextScale limit="fixed">
         <View className="flex-row items-center gap-2 rounded-xl bg-well px-4 py-2">
           <Text isNumeric aria-live="polite" className="font-extrabold text-3xl">
             {digits || '–'}
@@ -92,7 +92,7 @@ export function NumberSheet({
             />
           </View>
         </View>
-      </FixedTextScale>
+      </TextScale>
     </Sheet>
   );
 }

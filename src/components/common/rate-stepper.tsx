@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/button';
-import { FixedTextScale, Text } from '@/components/ui/text';
+import { Text, TextScale } from '@/components/ui/text';
 
 interface RateStepperProps {
   bpm: number;
@@ -17,7 +17,7 @@ export function RateStepper({ bpm, isOnPanel, onStep }: RateStepperProps): React
   const { t } = useTranslation();
   const buttonProps = isOnPanel ? ({ color: 'on-panel' } as const) : { className: 'bg-well' };
   return (
-    <FixedTextScale>
+    <TextScale limit="fixed">
       <View className="flex-row items-center">
         <IconButton
           icon={Minus}
@@ -28,7 +28,7 @@ export function RateStepper({ bpm, isOnPanel, onStep }: RateStepperProps): React
         <View
           accessible
           aria-label={t('metronome.rate', { bpm })}
-          className="min-w-11 flex-row items-baseline justify-center"
+          className="min-w-10 flex-row items-baseline justify-center"
         >
           <Text
             isNumeric
@@ -46,6 +46,6 @@ export function RateStepper({ bpm, isOnPanel, onStep }: RateStepperProps): React
           onPress={() => onStep(1)}
         />
       </View>
-    </FixedTextScale>
+    </TextScale>
   );
 }

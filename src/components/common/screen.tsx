@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/button';
-import { FixedTextScale, Text } from '@/components/ui/text';
+import { Text, TextScale } from '@/components/ui/text';
 
 interface ScreenProps {
   children: ReactNode;
@@ -27,7 +27,7 @@ export function Screen({ children, footer }: ScreenProps): ReactNode {
           style={{ paddingBottom: Math.max(bottom, 10) }}
         >
           <View className="w-full max-w-[560px] gap-2 self-center">
-            <FixedTextScale>{footer}</FixedTextScale>
+            <TextScale limit="fixed">{footer}</TextScale>
           </View>
         </View>
       ) : null}
@@ -41,11 +41,11 @@ interface ScreenTitleProps {
 
 export function ScreenTitle({ title }: ScreenTitleProps): ReactNode {
   return (
-    <FixedTextScale>
+    <TextScale limit="fixed">
       <Text role="heading" className="font-extrabold text-3xl tracking-tight">
         {title}
       </Text>
-    </FixedTextScale>
+    </TextScale>
   );
 }
 
@@ -58,7 +58,7 @@ interface ScreenHeaderProps {
 export function ScreenHeader({ title, subtitle, children }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <FixedTextScale>
+    <TextScale limit="fixed">
       <View className="min-h-14 flex-row items-center gap-1 px-1.5 py-1">
         <IconButton icon={ChevronLeft} label={t('common.back')} onPress={() => router.back()} />
         <View className="flex-1">
@@ -69,6 +69,6 @@ export function ScreenHeader({ title, subtitle, children }: ScreenHeaderProps): 
         </View>
         {children}
       </View>
-    </FixedTextScale>
+    </TextScale>
   );
 }

@@ -8,7 +8,7 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
-import { FixedTextScale, Text } from '@/components/ui/text';
+import { Text, TextScale } from '@/components/ui/text';
 
 const TABS = [
   { name: 'index', icon: HeartPulse, labelKey: 'tabs.run' },
@@ -19,7 +19,7 @@ const TABS = [
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <FixedTextScale>
+    <TextScale limit="fixed">
       <View
         role="tablist"
         className="flex-row justify-center border-t border-line bg-card"
@@ -45,6 +45,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           );
         })}
       </View>
-    </FixedTextScale>
+    </TextScale>
   );
 }

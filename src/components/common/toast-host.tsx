@@ -7,14 +7,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { Icon } from '@/components/ui/icon';
-import { FixedTextScale, Text } from '@/components/ui/text';
+import { Text, TextScale } from '@/components/ui/text';
 import { BUTTON_TONES } from '@/components/ui/tones';
 import { useApp } from '@/hooks/use-app';
 
 const SUCCESS_DURATION_MS = 2500;
 const FAILURE_DURATION_MS = 6000;
-/** Clears the tab bar and the session's toolbar, and covers no action button. */
-const BOTTOM_OFFSET = 58;
+/** Clears the tab bar and a screen's footer button. */
+const BOTTOM_OFFSET = 82;
+/** A failed save can come during a code, so its toast covers the mini-log and no action button. */
+const SAVE_FAILED_BOTTOM_OFFSET = 56;
 
 export function ToastHost(): ReactNode {
   const { t } = useTranslation();
@@ -38,18 +40,21 @@ export function ToastHost(): ReactNode {
   return (
     <View
       className="pointer-events-none absolute inset-x-3 items-center"
-      style={{ bottom: bottom + BOTTOM_OFFSET + (isSuccess ? 24 : 0) }}
+      style={{
+        bottom:
+          bottom + (toast.message === 'saveFailed' ? SAVE_FAILED_BOTTOM_OFFSET : BOTTOM_OFFSET),
+      }}
     >
       <View
         role="alert"
         className={`max-w-full flex-row items-center gap-2.5 rounded-xl px-4 py-3 ${fill}`}
       >
         <Icon icon={isSuccess ? CircleCheck : TriangleAlert} color={color} size={18} />
-        <FixedTextScale>
+        <TextScale limit="fixed">
           <Text className={`shrink font-semibold text-sm ${text}`}>
             {t(`toast.${toast.message}`)}
           </Text>
-        </FixedTextScale>
+        </TextScale>
       </View>
     </View>
   );

@@ -15,7 +15,7 @@ import ReanimatedSwipeable, {
 import { OutcomeBadge } from '@/components/common/outcome';
 import { Icon, IconTile } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
-import { FixedTextScale, Text } from '@/components/ui/text';
+import { Text, TextScale } from '@/components/ui/text';
 import type { Tint } from '@/components/ui/tones';
 import { useApp } from '@/hooks/use-app';
 import { formatSessionTimes } from '@/lib/record/history-rows';
@@ -74,9 +74,9 @@ export function HistoryRowView({ id, session, onDelete }: HistoryRowViewProps): 
       onPress={handleDelete}
     >
       <Icon icon={Trash} color="on-danger" />
-      <FixedTextScale>
+      <TextScale limit="fixed">
         <Text className="font-bold text-sm text-on-danger">{t('deletion.confirm')}</Text>
-      </FixedTextScale>
+      </TextScale>
     </Pressable>
   );
 
@@ -98,10 +98,12 @@ export function HistoryRowView({ id, session, onDelete }: HistoryRowViewProps): 
           onPress={handleOpen}
         >
           <IconTile {...getSessionIcon(session)} />
-          <View className="flex-1">
-            <Text className="font-bold">{title}</Text>
-            <Text className="text-sm text-muted">{subtitle}</Text>
-          </View>
+          <TextScale limit="row">
+            <View className="flex-1">
+              <Text className="font-bold">{title}</Text>
+              <Text className="text-sm text-muted">{subtitle}</Text>
+            </View>
+          </TextScale>
           {session && <OutcomeBadge outcome={session.outcome} />}
         </Pressable>
       </View>

@@ -94,7 +94,10 @@ export function EntrySheet({ record, row, onCorrect, onClose }: EntrySheetProps)
             <LinkRow
               icon={PenLine}
               label={t('correction.addDetail')}
-              value={entry.detail ?? detailInput.unit}
+              description={t(
+                detailInput.unit === 'J' ? 'correction.detailUnit.J' : 'correction.detailUnit.mg',
+              )}
+              value={entry.detail}
               onPress={() => setEditor('number')}
             />
           )}

@@ -16,7 +16,7 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
-import { FixedTextScale, Text } from '@/components/ui/text';
+import { Text, TextScale } from '@/components/ui/text';
 import { formatEntryText, formatTimingRemark, type LogRow } from '@/lib/record/log-rows';
 import { joinSentences, preventDoseWrapping } from '@/lib/text';
 import { formatClockTime, formatElapsed } from '@/lib/time';
@@ -59,7 +59,7 @@ export function LogRowView({ row, onPress }: LogRowViewProps): ReactNode {
 
   const content = (
     <View className="min-h-[50px] flex-row items-center gap-3 px-3.5 py-1.5">
-      <FixedTextScale>
+      <TextScale limit="fixed">
         <View>
           <Text isNumeric className="font-bold text-[13px] leading-4">
             {clockTime}
@@ -68,14 +68,16 @@ export function LogRowView({ row, onPress }: LogRowViewProps): ReactNode {
             {elapsed}
           </Text>
         </View>
-      </FixedTextScale>
+      </TextScale>
       <Icon icon={icon} color={entry.undone ? 'muted' : color} size={18} />
-      <View className="flex-1">
-        <Text className={`text-left text-md ${textColor} ${entry.undone ? 'line-through' : ''}`}>
-          {preventDoseWrapping(text)}
-        </Text>
-        {remark ? <Text className="font-semibold text-xs text-amber">{remark}</Text> : null}
-      </View>
+      <TextScale limit="row">
+        <View className="flex-1">
+          <Text className={`text-left text-md ${textColor} ${entry.undone ? 'line-through' : ''}`}>
+            {preventDoseWrapping(text)}
+          </Text>
+          {remark ? <Text className="font-semibold text-xs text-amber">{remark}</Text> : null}
+        </View>
+      </TextScale>
     </View>
   );
   return onPress ? (

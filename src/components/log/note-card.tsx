@@ -40,7 +40,7 @@ export function NoteCard({ sessionId, note, onSave }: NoteCardProps): ReactNode 
         <Text className={`text-xs ${hasUnsavedText ? 'font-semibold text-amber' : 'text-muted'}`}>
           {t(hasUnsavedText ? 'note.unsaved' : 'note.label')}
         </Text>
-        <Text numberOfLines={8} className={`text-md ${note ? '' : 'text-muted'}`}>
+        <Text numberOfLines={8} className={`text-sm ${note ? '' : 'text-muted'}`}>
           {note || t('note.empty')}
         </Text>
       </View>

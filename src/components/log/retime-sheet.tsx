@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Sheet, SheetHeader } from '@/components/ui/sheet';
-import { FixedTextScale, Text } from '@/components/ui/text';
+import { Text, TextScale } from '@/components/ui/text';
 import type { TimeRange } from '@/lib/session/corrections';
 import { formatClockTime, SECOND_MS } from '@/lib/time';
 
@@ -59,7 +59,7 @@ export function RetimeSheet({
   return (
     <Sheet label={title} onClose={onClose}>
       <SheetHeader title={title} onClose={onClose} />
-      <FixedTextScale>
+      <TextScale limit="fixed">
         <View accessible aria-live="polite" className="items-center rounded-xl bg-well px-3 py-2.5">
           <Text numberOfLines={1} className="text-sm text-body">
             {entryText}
@@ -81,7 +81,7 @@ export function RetimeSheet({
           disabled={atMs === initialAtMs}
           onPress={() => onSave(atMs)}
         />
-      </FixedTextScale>
+      </TextScale>
     </Sheet>
   );
 }

@@ -2,22 +2,19 @@ import { format } from 'date-fns/format';
 import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
-import PenLine from 'lucide-react-native/icons/pen-line';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, StorageBanner } from '@/components/common/banner';
 import { DeleteSessionSheet } from '@/components/common/delete-session-sheet';
-import { OutcomeBadge, OutcomeSheet } from '@/components/common/outcome';
+import { OutcomeSheet } from '@/components/common/outcome';
 import { Screen, ScreenHeader } from '@/components/common/screen';
 import { Button, IconButton } from '@/components/ui/button';
-import { Icon } from '@/components/ui/icon';
-import { Pressable } from '@/components/ui/pressable';
 import { useApp } from '@/hooks/use-app';
 import { useCopyText } from '@/hooks/use-copy-text';
 import { formatSessionLog } from '@/lib/record/copy-text';
-import { formatAlgorithms, formatOutcome } from '@/lib/record/labels';
+import { formatAlgorithms } from '@/lib/record/labels';
 import { applyCorrection, type Correction, getOutcomeChoices } from '@/lib/session/corrections';
 import { type SessionRecord, updateExtras } from '@/lib/session/record';
 
@@ -57,7 +54,11 @@ export function SessionLog({ initialRecord }: SessionLogProps): ReactNode {
       <StorageBanner />
       {state.isPractice && <Banner icon={GraduationCap} tint="blue" text={t('log.practice')} />}
       {extras.unreadableRecord !== undefined && <Banner text={t('log.partlyUnreadable')} />}
-      <SummaryCard state={state} endedAtMs={endedAtMs} />
+      <SummaryCard
+        state={state}
+        endedAtMs={endedAtMs}
+        onChangeOutcome={() => setSheet('outcome')}
+      />
       <ReopenButton record={record} />
       <NoteCard
         sessionId={record.id}
@@ -79,14 +80,6 @@ export function SessionLog({ initialRecord }: SessionLogProps): ReactNode {
       }
     >
       <ScreenHeader title={title} subtitle={startLabel}>
-        <Pressable
-          aria-label={t('log.changeOutcome', { outcome: formatOutcome(state.outcome) })}
-          className="h-11 flex-row items-center gap-1"
-          onPress={() => setSheet('outcome')}
-        >
-          <OutcomeBadge outcome={state.outcome} />
-          <Icon icon={PenLine} color="muted" size={14} />
-        </Pressable>
         <IconButton
           icon={Trash}
           color="red"

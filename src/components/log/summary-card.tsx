@@ -2,8 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { OutcomeBadge } from '@/components/common/outcome';
 import { Card } from '@/components/ui/card';
-import { FixedTextScale, Text } from '@/components/ui/text';
+import { Pressable } from '@/components/ui/pressable';
+import { Text, TextScale } from '@/components/ui/text';
+import { formatOutcome } from '@/lib/record/labels';
 import { getSummary } from '@/lib/record/summary';
 import type { SessionState } from '@/lib/session/state';
 import { formatElapsed, formatTimer } from '@/lib/time';
@@ -55,9 +58,10 @@ function TimelineLane({ label, timesSec, durationSec, fill }: TimelineLaneProps)
 interface SummaryCardProps {
   state: SessionState;
   endedAtMs: number;
+  onChangeOutcome: () => void;
 }
 
-export function SummaryCard({ state, endedAtMs }: SummaryCardProps): ReactNode {
+export function SummaryCard({ state, endedAtMs, onChangeOutcome }: SummaryCardProps): ReactNode {
   const { t } = useTranslation();
   const { durationSec, drugs, shockTimesSec, doseTimesSec, roscTimesSec, firstEpinephrineSec } =
     getSummary(state, endedAtMs);
@@ -73,15 +77,26 @@ export function SummaryCard({ state, endedAtMs }: SummaryCardProps): ReactNode {
   ].filter(({ isShown }) => isShown);
 
   return (
-    <Card testID="session-summary" className="gap-3 p-3.5">
-      <View className="flex-row flex-wrap gap-x-5 gap-y-2">
+    <Card testID="session-summary" className="gap-2.5 px-3.5 pb-3">
+      <Pressable
+        aria-label={t('log.changeOutcome', { outcome: formatOutcome(state.outcome) })}
+        className="min-h-11 flex-row flex-wrap content-center items-center gap-2 border-b border-line"
+        onPress={onChangeOutcome}
+      >
+        <Text className="text-sm text-muted">{t('summary.outcome')}</Text>
+        <OutcomeBadge outcome={state.outcome} />
+        <Text className="grow text-right font-semibold text-md text-blue">
+          {t('summary.change')}
+        </Text>
+      </Pressable>
+      <View className="flex-row flex-wrap gap-x-4 gap-y-2">
         <Statistic label={t('summary.duration')} value={formatElapsed(durationSec)} />
         {hasArrested && <Statistic label={t('summary.shocks')} value={shockTimesSec.length} />}
         {drugs.map(({ drugId, name, count }) => (
           <Statistic key={drugId} label={name} value={count} />
         ))}
       </View>
-      <FixedTextScale>
+      <TextScale limit="fixed">
         <View className="gap-1">
           {hasArrested && (
             <TimelineLane
@@ -106,7 +121,7 @@ export function SummaryCard({ state, endedAtMs }: SummaryCardProps): ReactNode {
             />
           )}
         </View>
-      </FixedTextScale>
+      </TextScale>
       <View className="flex-row flex-wrap justify-between gap-x-3 border-t border-line pt-2.5">
         {milestones.map(({ label, timeSec }) => (
           <Text key={label} className="text-[13px] text-muted">

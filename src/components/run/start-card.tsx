@@ -8,7 +8,7 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
-import { FixedTextScale, Text } from '@/components/ui/text';
+import { Text, TextScale } from '@/components/ui/text';
 import { useApp } from '@/hooks/use-app';
 import { formatAlgorithms } from '@/lib/record/labels';
 import type { ProtocolId } from '@/models/clinical';
@@ -57,7 +57,7 @@ export function StartCard({ protocolId, onPress }: StartCardProps): ReactNode {
   const isPrimary = protocolId === 'acls';
 
   return (
-    <FixedTextScale>
+    <TextScale limit="fixed">
       <Pressable
         aria-label={`${title}. ${caption}`}
         disabled={!isAvailable}
@@ -79,6 +79,6 @@ export function StartCard({ protocolId, onPress }: StartCardProps): ReactNode {
           <Text className={`font-semibold text-md ${styles.caption}`}>{caption}</Text>
         </View>
       </Pressable>
-    </FixedTextScale>
+    </TextScale>
   );
 }

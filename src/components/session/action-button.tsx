@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { TextScale } from '@/components/ui/text';
 import { type LayoutSize, useLayout } from '@/hooks/use-layout';
 import { useSessionActions } from '@/hooks/use-session';
 import type { ActionButtonModel } from '@/lib/rules/buttons';
@@ -66,18 +67,20 @@ export function GridButton({ button, onPress }: GridButtonProps): ReactNode {
 
   return (
     <GridCell position={position}>
-      <Button
-        aria-label={[name, caption, status].filter(Boolean).join(', ')}
-        label={button.label}
-        caption={caption}
-        icon={icon ? ICON_BY_NAME[icon] : undefined}
-        tone={button.tone}
-        disabled={button.tone === 'disabled'}
-        sizeClassName="flex-1 px-1"
-        labelClassName={isNarrow ? sizes.narrow : labelSize}
-        captionClassName={sizes.caption}
-        onPress={onPress}
-      />
+      <TextScale limit="none">
+        <Button
+          aria-label={[name, caption, status].filter(Boolean).join(', ')}
+          label={button.label}
+          caption={caption}
+          icon={icon ? ICON_BY_NAME[icon] : undefined}
+          tone={button.tone}
+          disabled={button.tone === 'disabled'}
+          sizeClassName="flex-1 px-1"
+          labelClassName={isNarrow ? sizes.narrow : labelSize}
+          captionClassName={sizes.caption}
+          onPress={onPress}
+        />
+      </TextScale>
     </GridCell>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { type LayoutSize, useLayout } from '@/hooks/use-layout';
 import { useRule } from '@/hooks/use-session';
@@ -14,11 +14,10 @@ const CAUSES_POSITION: Position = { row: 0, column: 2, span: 2 };
 /** In an arrest this row holds the drug buttons, which have three lines. */
 const DRUG_ROW = 1;
 
-const ROW_HEIGHTS: Record<LayoutSize, { standard: string; tall: string }> = {
-  compact: { standard: 'h-11', tall: 'h-14' },
-  regular: { standard: 'h-[52px]', tall: 'h-[60px]' },
-  large: { standard: 'h-20', tall: 'h-24' },
-};
+function getRowHeights(size: LayoutSize, windowHeight: number): { standard: number; tall: number } {
+  if (size === 'large') return { standard: windowHeight / 10, tall: windowHeight / 9 };
+  return size === 'regular' ? { standard: 52, tall: 60 } : { standard: 44, tall: 56 };
+}
 
 interface ActionGridProps {
   onOpenCauses: () => void;
@@ -26,7 +25,7 @@ interface ActionGridProps {
 
 export function ActionGrid({ onOpenCauses }: ActionGridProps): ReactNode {
   const { t } = useTranslation();
-  const heights = ROW_HEIGHTS[useLayout().size];
+  const heights = getRowHeights(useLayout().size, useWindowDimensions().height);
   const grid = useRule((context) => ({
     buttons: getActionButtons(context)
       .filter(({ position }) => position.row !== CARD_ROW)
@@ -45,9 +44,12 @@ export function ActionGrid({ onOpenCauses }: ActionGridProps): ReactNode {
       {rows.map((row) => (
         <View
           key={row}
-          className={
-            (grid.isArrest && row === DRUG_ROW) || rows.length < 3 ? heights.tall : heights.standard
-          }
+          style={{
+            height:
+              (grid.isArrest && row === DRUG_ROW) || rows.length < 3
+                ? heights.tall
+                : heights.standard,
+          }}
         >
           {grid.buttons
             .filter(({ position }) => position.row === row)

@@ -3,11 +3,13 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import { HandoverCard } from '@/components/log/handover-card';
 import { Card } from '@/components/ui/card';
 import { SheetBoundsContext } from '@/components/ui/sheet';
-import { FixedTextScale } from '@/components/ui/text';
+import { TextScale } from '@/components/ui/text';
+import { useApp } from '@/hooks/use-app';
 import { useLayout } from '@/hooks/use-layout';
 
 import { ActionGrid } from './action-grid';
@@ -27,6 +29,8 @@ export function ActiveSession(): ReactNode {
   const { width } = useWindowDimensions();
   const isFocused = useIsFocused();
   const [sheetName, setSheetName] = useState<SessionSheetName | null>(null);
+  const hasPendingDose = useStore(useApp().sessionStore, (state) => state.pendingDose !== null);
+  const isSheetOpen = sheetName !== null || hasPendingDose;
   const [panelHeight, setPanelHeight] = useState(0);
 
   const panel = (
@@ -50,24 +54,32 @@ export function ActiveSession(): ReactNode {
   return (
     <View className="flex-1 bg-page">
       {isFocused && !hasTwoColumns && <StatusBar style="light" />}
-      <FixedTextScale>
+      <TextScale limit="fixed">
         {hasTwoColumns ? (
           <View className="flex-1 flex-row gap-2" style={columnPadding}>
-            <View className="flex-1 justify-between">
+            <View className="flex-1">
               {panel}
-              {size === 'large' && (
-                <ScrollView className="mt-2 flex-1">
-                  <HandoverCard />
-                </ScrollView>
-              )}
-              <MiniLog />
-              <Card>{toolbar}</Card>
+              <View
+                aria-hidden={isSheetOpen}
+                className={`flex-1 justify-end gap-2 pt-2 ${isSheetOpen ? 'pointer-events-none opacity-40' : ''}`}
+              >
+                {size === 'large' && (
+                  <ScrollView className="flex-1">
+                    <HandoverCard />
+                  </ScrollView>
+                )}
+                <Card>
+                  <MiniLog />
+                </Card>
+                <Card>{toolbar}</Card>
+              </View>
             </View>
             {guidance}
           </View>
         ) : (
           <>
-            {panel}
+            {/* Continues a sheet's backdrop behind the panel's rounded corners. */}
+            <View className={isSheetOpen ? 'bg-scrim/50' : 'bg-transparent'}>{panel}</View>
             {guidance}
             <MiniLog />
             <View className="border-t border-line bg-card" style={{ paddingBottom: insets.bottom }}>
@@ -75,7 +87,7 @@ export function ActiveSession(): ReactNode {
             </View>
           </>
         )}
-      </FixedTextScale>
+      </TextScale>
       <SheetBoundsContext
         value={hasTwoColumns ? { top: 0, left: width / 2 } : { top: panelHeight, left: 0 }}
       >

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Sheet, SheetHeader } from '@/components/ui/sheet';
-import { FixedTextScale, Text } from '@/components/ui/text';
+import { Text, TextScale } from '@/components/ui/text';
 import { useApp } from '@/hooks/use-app';
 import { useSessionActions, useSessionValue } from '@/hooks/use-session';
 
@@ -21,17 +21,19 @@ export function CausesSheet({ onClose }: CausesSheetProps): ReactNode {
   const { markCause } = useSessionActions();
 
   return (
-    <Sheet label={t('causes.title')} onClose={onClose}>
+    <Sheet hasStickyHeader label={t('causes.title')} onClose={onClose}>
       <SheetHeader title={t('causes.title')} onClose={onClose} />
       <View>
         {causes.map((cause) => (
           <View key={cause.id} className="flex-row items-center gap-1.5 border-t border-line py-2">
-            <View accessible className="flex-1">
-              <Text className="font-bold text-md">{cause.name}</Text>
-              <Text className="text-xs text-muted">{cause.clue}</Text>
-              <Text className="font-semibold text-xs text-blue">{cause.response}</Text>
-            </View>
-            <FixedTextScale>
+            <TextScale limit="row">
+              <View accessible className="flex-1">
+                <Text className="font-bold text-md">{cause.name}</Text>
+                <Text className="text-xs text-muted">{cause.clue}</Text>
+                <Text className="font-semibold text-xs text-blue">{cause.response}</Text>
+              </View>
+            </TextScale>
+            <TextScale limit="fixed">
               {STATUSES.map((status) => {
                 const isSelected = statusByCauseId[cause.id] === status;
                 return (
@@ -48,7 +50,7 @@ export function CausesSheet({ onClose }: CausesSheetProps): ReactNode {
                   />
                 );
               })}
-            </FixedTextScale>
+            </TextScale>
           </View>
         ))}
       </View>

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Banner } from '@/components/common/banner';
 import { Button } from '@/components/ui/button';
 import { SectionTitle } from '@/components/ui/card';
-import { FixedTextScale } from '@/components/ui/text';
+import { TextScale } from '@/components/ui/text';
 import type { EventOption } from '@/lib/rules/events';
 import type { ProtocolId } from '@/models/clinical';
 
@@ -29,7 +29,7 @@ export function AgoPicker({ agoSec, onChange }: AgoPickerProps): ReactNode {
       : t('events.minutes', { minutes: seconds / 60 });
 
   return (
-    <FixedTextScale>
+    <TextScale limit="fixed">
       <View role="radiogroup" aria-label={t('events.when')} className="-m-[3px] flex-row flex-wrap">
         {AGO_OPTIONS_SEC.map((seconds) => (
           <View key={seconds} className="w-1/5 p-[3px]">
@@ -50,7 +50,7 @@ export function AgoPicker({ agoSec, onChange }: AgoPickerProps): ReactNode {
           </View>
         ))}
       </View>
-    </FixedTextScale>
+    </TextScale>
   );
 }
 
@@ -68,7 +68,7 @@ export function EventPicker({ options, protocolId, onSelect }: EventPickerProps)
     const groupOptions = options.filter((option) => option.group === group);
     const isAlreadyGiven = groupOptions.some(({ needsConfirmation }) => needsConfirmation);
     return (
-      <FixedTextScale key={group}>
+      <TextScale limit="fixed" key={group}>
         <View className="gap-1.5">
           <SectionTitle
             title={t(isAlreadyGiven ? 'events.alreadyGiven' : `events.group.${group}`)}
@@ -87,7 +87,7 @@ export function EventPicker({ options, protocolId, onSelect }: EventPickerProps)
             ))}
           </View>
         </View>
-      </FixedTextScale>
+      </TextScale>
     );
   });
 }

@@ -72,7 +72,7 @@ export function EventSheet({ state, onClose }: EventSheetProps): ReactNode {
     );
   }
   return (
-    <Sheet label={t('events.title')} onClose={onClose}>
+    <Sheet hasStickyHeader label={t('events.title')} onClose={onClose}>
       <SheetHeader title={t('events.title')} onClose={onClose}>
         {(phase === 'arrest' || phase === 'reaction') && (
           <Button

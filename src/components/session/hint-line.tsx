@@ -19,6 +19,8 @@ const HINT_STYLES = {
   caution: { icon: TriangleAlert, tint: TINTS.amber },
 };
 
+export type HintPosition = 'body_top' | 'body_bottom' | 'pinned' | 'beside_button';
+
 interface HintLineProps {
   /** Beside a button there is room for the first line only, and none for the icon. */
   isBesideButton?: boolean;

@@ -40,7 +40,7 @@ export function MainTimerView({ size }: MainTimerViewProps): ReactNode {
         testID="cpr-timer"
         numberOfLines={1}
         maxFontSizeMultiplier={1}
-        className={`font-extrabold tracking-tighter text-on-panel ${DIGIT_SIZES[size][digits.length > 4 ? 1 : 0]}`}
+        className={`font-extrabold tracking-tight text-on-panel ${DIGIT_SIZES[size][digits.length > 4 ? 1 : 0]}`}
       >
         {digits}
       </Text>

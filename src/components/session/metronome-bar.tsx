@@ -8,7 +8,7 @@ import { useStore } from 'zustand';
 import { RateStepper } from '@/components/common/rate-stepper';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
-import { Text } from '@/components/ui/text';
+import { Text, TextScale } from '@/components/ui/text';
 import { useApp } from '@/hooks/use-app';
 import { useSessionActions, useSessionValue } from '@/hooks/use-session';
 import { getBreathRatio, getMetronomeConfig } from '@/lib/metronome';
@@ -43,9 +43,11 @@ export function MetronomeBar(): ReactNode {
         <Text className="font-bold text-sm text-panel">{t(`metronome.${action}`)}</Text>
       </Pressable>
       <BeatPulse config={metronome.config} />
-      <Text numberOfLines={2} className="flex-1 font-semibold text-xs text-on-panel">
-        {t(`metronome.${metronome.ratio}`)}
-      </Text>
+      <TextScale limit="none">
+        <Text numberOfLines={2} className="flex-1 font-semibold text-xs text-on-panel">
+          {t(`metronome.${metronome.ratio}`)}
+        </Text>
+      </TextScale>
       <RateStepper bpm={metronome.bpm} isOnPanel onStep={nudgeMetronome} />
     </View>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { Pressable } from '@/components/ui/pressable';
-import { ReadingTextScale, Text } from '@/components/ui/text';
+import { Text, TextScale } from '@/components/ui/text';
 import { repeatPrompt } from '@/hooks/device/connect-speech';
 import { useApp } from '@/hooks/use-app';
 import { useLayout } from '@/hooks/use-layout';
@@ -12,19 +12,18 @@ import { preventDoseWrapping } from '@/lib/text';
 import type { Mode } from '@/models/settings';
 
 import { Checklist } from './checklist';
-import { HintLine } from './hint-line';
+import { HintLine, type HintPosition } from './hint-line';
 
 const DIALOGUE_SIZES = {
   compact: 'text-md leading-[19px]',
-  regular: 'text-base leading-[21px]',
+  regular: 'text-lg leading-[22px]',
   large: 'text-2xl leading-8',
 };
 
 interface PromptBodyProps {
   prompt: Omit<Prompt, 'hint'>;
   mode: Mode;
-  /** Null if there is no hint, or if it is shown beside a button instead. */
-  hintPosition: 'top' | 'bottom' | null;
+  hintPosition: HintPosition | undefined;
 }
 
 /** The text under the headline: the only part of the screen that can scroll. */
@@ -32,6 +31,7 @@ export function PromptBody({ prompt, mode, hintPosition }: PromptBodyProps): Rea
   const { t } = useTranslation();
   const app = useApp();
   const { size } = useLayout();
+  const targetSize = size === 'large' ? 'text-lg' : 'text-sm';
   const detail = prompt.detail && (
     <Text className={`text-muted ${size === 'large' ? 'text-base' : 'text-xs leading-[15px]'}`}>
       {preventDoseWrapping(prompt.detail)}
@@ -39,7 +39,7 @@ export function PromptBody({ prompt, mode, hintPosition }: PromptBodyProps): Rea
   );
 
   return (
-    <ReadingTextScale>
+    <TextScale limit="reading">
       {/* The key returns a new prompt to the top. */}
       <ScrollView
         key={prompt.headline}
@@ -48,7 +48,7 @@ export function PromptBody({ prompt, mode, hintPosition }: PromptBodyProps): Rea
         className="flex-1"
         contentContainerClassName="grow gap-1"
       >
-        {hintPosition === 'top' && <HintLine />}
+        {hintPosition === 'body_top' && <HintLine />}
         {mode === 'guided' ? (
           <Pressable
             accessibilityHint={t('session.repeatHint')}
@@ -74,16 +74,16 @@ export function PromptBody({ prompt, mode, hintPosition }: PromptBodyProps): Rea
                 accessible
                 className={`flex-row items-center gap-3 border-t border-line ${size === 'compact' ? 'py-[3px]' : 'py-2'}`}
               >
-                <Text className="max-w-[34%] text-sm text-muted">{label}</Text>
-                <Text className="flex-1 text-right font-semibold text-sm">
+                <Text className={`max-w-[34%] text-muted ${targetSize}`}>{label}</Text>
+                <Text className={`flex-1 text-right font-semibold ${targetSize}`}>
                   {preventDoseWrapping(value)}
                 </Text>
               </View>
             ))}
           </View>
         )}
-        {hintPosition === 'bottom' && <HintLine />}
+        {hintPosition === 'body_bottom' && <HintLine />}
       </ScrollView>
-    </ReadingTextScale>
+    </TextScale>
   );
 }

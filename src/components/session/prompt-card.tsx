@@ -6,17 +6,19 @@ import { View } from 'react-native';
 import { MessageState } from '@/components/common/message-state';
 import { ModeSwitch } from '@/components/common/mode-switch';
 import { Card } from '@/components/ui/card';
-import { Text } from '@/components/ui/text';
+import { Text, TextScale } from '@/components/ui/text';
 import { useSetting } from '@/hooks/use-app';
 import { useLayout } from '@/hooks/use-layout';
 import { useRule, useSessionActions } from '@/hooks/use-session';
 import { getPrompt } from '@/lib/prompts/get-prompt';
-import { getActionButtons } from '@/lib/rules/buttons';
+import type { Hint } from '@/lib/prompts/types';
+import { type ActionButtonModel, getActionButtons } from '@/lib/rules/buttons';
 import { preventDoseWrapping } from '@/lib/text';
 import { CARD_ROW, type Position } from '@/models/protocol';
+import type { Mode } from '@/models/settings';
 
 import { ActionButton, GridCell } from './action-button';
-import { HintLine } from './hint-line';
+import { HintLine, type HintPosition } from './hint-line';
 import { PromptBody } from './prompt-body';
 
 const HINT_POSITION: Position = { row: CARD_ROW, column: 0, span: 4 };
@@ -32,10 +34,22 @@ const SIZES = {
   large: { card: 'gap-2 px-5 pb-5 pt-2', header: '', headline: 'text-3xl', buttons: 'h-24' },
 };
 
+function getHintPosition(
+  tone: Hint['tone'],
+  mode: Mode,
+  buttons: ActionButtonModel[],
+): HintPosition {
+  if (buttons.some(({ position }) => position.column < HINT_POSITION.span)) return 'body_top';
+  if (buttons.length > 0) return 'beside_button';
+  // Only the dialogue outranks a hint for room, and only a look-ahead.
+  return tone === 'look_ahead' && mode === 'guided' ? 'body_bottom' : 'pinned';
+}
+
 export function PromptCard(): ReactNode {
   const { t } = useTranslation();
   const weightUnit = useSetting('weightUnit');
-  const sizes = SIZES[useLayout().size];
+  const { size } = useLayout();
+  const sizes = SIZES[size];
   const { setMode } = useSessionActions();
   const card = useRule((context) => {
     const { hint, ...prompt } = getPrompt(context, weightUnit);
@@ -58,11 +72,7 @@ export function PromptCard(): ReactNode {
 
   const { prompt, hintTone, buttons, mode } = card;
   const isOverdue = prompt.urgency === 'overdue';
-  const isHintBesideButton =
-    buttons.length > 0 && buttons.every(({ position }) => position.column >= HINT_POSITION.span);
-  // A due drug or a caution must not be pushed out of view by the checklist.
-  const isHintFirst = hintTone !== 'look_ahead' && (mode === 'experienced' || buttons.length > 0);
-  const bodyHintPosition = isHintFirst ? 'top' : 'bottom';
+  const hintPosition = hintTone && getHintPosition(hintTone, mode, buttons);
 
   return (
     <Card testID="prompt-card" className={`flex-1 ${sizes.card}`}>
@@ -75,21 +85,24 @@ export function PromptCard(): ReactNode {
         </Text>
         <ModeSwitch mode={mode} size="small" onChange={setMode} />
       </View>
-      <Text
-        role="heading"
-        testID="prompt-headline"
-        className={`mb-0.5 font-extrabold tracking-tight ${sizes.headline}`}
-      >
-        {preventDoseWrapping(prompt.headline)}
-      </Text>
-      <PromptBody
-        prompt={prompt}
-        mode={mode}
-        hintPosition={hintTone && !isHintBesideButton ? bodyHintPosition : null}
-      />
+      <TextScale limit={size === 'large' ? 'fixed' : 'none'}>
+        <Text
+          role="heading"
+          testID="prompt-headline"
+          className={`mb-0.5 font-extrabold ${sizes.headline}`}
+        >
+          {preventDoseWrapping(prompt.headline)}
+        </Text>
+      </TextScale>
+      <PromptBody prompt={prompt} mode={mode} hintPosition={hintPosition} />
+      {hintPosition === 'pinned' && (
+        <View className="pt-1">
+          <HintLine />
+        </View>
+      )}
       {buttons.length > 0 && (
         <View className={`-mx-[3px] ${sizes.buttons}`}>
-          {isHintBesideButton && (
+          {hintPosition === 'beside_button' && (
             <GridCell position={HINT_POSITION}>
               <HintLine isBesideButton />
             </GridCell>

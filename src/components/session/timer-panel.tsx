@@ -27,7 +27,7 @@ export function TimerPanel({ onLayout }: Pick<ViewProps, 'onLayout'>): ReactNode
   return (
     <View
       className={`${hasTwoColumns ? 'rounded-3xl' : 'rounded-b-3xl'} ${PANEL_FILLS[tone ?? 'running']}`}
-      style={{ paddingTop: hasTwoColumns ? 0 : top }}
+      style={{ paddingTop: hasTwoColumns ? 4 : top }}
       onLayout={onLayout}
     >
       <View className={`px-3.5 ${spacing.panel}`}>

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
-import { FixedTextScale, Text } from '@/components/ui/text';
+import { Text, TextScale } from '@/components/ui/text';
 import { useRule } from '@/hooks/use-session';
 import { getMainTimer } from '@/lib/rules/panel';
 import { isSessionIdle } from '@/lib/rules/reminders';
@@ -26,7 +26,7 @@ export function TimerStrip({ title, subtitle, onPress }: TimerStripProps): React
     isSessionIdle(context.state, context.nowMs) ? null : getMainTimer(context),
   );
   return (
-    <FixedTextScale>
+    <TextScale limit="fixed">
       <Pressable
         className={`min-h-16 flex-row items-center gap-2.5 rounded-2xl py-2 pl-4 pr-2 ${PANEL_FILLS[timer?.tone ?? 'running']}`}
         onPress={onPress}
@@ -51,6 +51,6 @@ export function TimerStrip({ title, subtitle, onPress }: TimerStripProps): React
         )}
         <Icon icon={ChevronRight} color="on-panel" />
       </Pressable>
-    </FixedTextScale>
+    </TextScale>
   );
 }

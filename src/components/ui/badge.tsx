@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { FixedTextScale, Text } from './text';
+import { Text, TextScale } from './text';
 import { type Tint, TINTS } from './tones';
 
 interface BadgeProps {
@@ -12,9 +12,9 @@ interface BadgeProps {
 export function Badge({ label, tint = 'neutral' }: BadgeProps): ReactNode {
   return (
     <View className={`rounded-full px-2.5 py-1 ${TINTS[tint].fill}`}>
-      <FixedTextScale>
+      <TextScale limit="fixed">
         <Text className={`font-semibold text-xs ${TINTS[tint].text}`}>{label}</Text>
-      </FixedTextScale>
+      </TextScale>
     </View>
   );
 }

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { Icon, IconTile } from './icon';
 import { Pressable } from './pressable';
-import { Text } from './text';
+import { Text, TextScale } from './text';
 import type { Tint } from './tones';
 
 interface RowProps {
@@ -20,14 +20,16 @@ interface RowProps {
 
 export function Row({ label, description, icon, tint, children }: RowProps): ReactNode {
   return (
-    <View className="min-h-14 flex-row items-center gap-3 px-3.5 py-1.5">
-      {icon && <IconTile icon={icon} tint={tint} size="small" />}
-      <View className="flex-1 py-1">
-        <Text>{label}</Text>
-        {description ? <Text className="text-sm text-muted">{description}</Text> : null}
+    <TextScale limit="row">
+      <View className="min-h-14 flex-row items-center gap-2.5 px-3 py-1.5">
+        {icon && <IconTile icon={icon} tint={tint} size="small" />}
+        <View className="flex-1 py-1">
+          <Text className="font-semibold text-md">{label}</Text>
+          {description ? <Text className="text-sm text-muted">{description}</Text> : null}
+        </View>
+        {children}
       </View>
-      {children}
-    </View>
+    </TextScale>
   );
 }
 

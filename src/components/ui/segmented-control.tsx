@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Pressable } from './pressable';
-import { FixedTextScale, Text } from './text';
+import { Text, TextScale } from './text';
 
 const SIZES = {
   small: { track: 'inset-y-2', segment: 'px-0.5', thumb: 'h-6 px-2', label: 'text-xs' },
-  medium: { track: 'inset-y-1', segment: 'px-0.5', thumb: 'h-8 min-w-10 px-2', label: 'text-sm' },
+  medium: { track: 'inset-y-1', segment: 'px-0.5', thumb: 'h-8 min-w-10 px-1', label: 'text-sm' },
   large: { track: 'inset-y-0', segment: 'flex-1 px-0.5', thumb: 'h-10', label: 'text-md' },
 };
 
@@ -28,7 +28,7 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = SIZES[size];
   return (
-    <FixedTextScale>
+    <TextScale limit="fixed">
       <View role="radiogroup" aria-label={label} className="flex-row">
         <View className={`absolute inset-x-0 rounded-full bg-well ${styles.track}`} />
         {options.map((option) => {
@@ -55,6 +55,6 @@ export function SegmentedControl<Value extends string>({
           );
         })}
       </View>
-    </FixedTextScale>
+    </TextScale>
   );
 }

@@ -8,7 +8,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
 import { createContext, type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '@/hooks/use-layout';
@@ -16,10 +16,11 @@ import { useLayout } from '@/hooks/use-layout';
 import { IconButton } from './button';
 import { IconTile } from './icon';
 import { Pressable } from './pressable';
-import { FixedTextScale, Text } from './text';
+import { Text, TextScale } from './text';
 import type { Tint } from './tones';
 
 const OPEN_ANIMATION = { duration: 160 };
+const styles = StyleSheet.create({ container: { pointerEvents: 'box-none' } });
 
 export interface SheetBounds {
   top: number;
@@ -44,19 +45,22 @@ function SheetHandle(): ReactNode {
 
 interface SheetProps {
   label: string;
+  /** Keeps the first child, with its close button, in view while a long sheet scrolls. */
+  hasStickyHeader?: boolean;
   children: ReactNode;
   onClose: () => void;
 }
 
 /** Open while mounted. It is drawn in the app's own window, because a native Modal hides toasts. */
-export function Sheet({ label, children, onClose }: SheetProps): ReactNode {
+export function Sheet({ label, hasStickyHeader, children, onClose }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const bounds = useContext(SheetBoundsContext);
   const isCentered = useLayout().hasTwoColumns && bounds.left === 0;
   useKeyboardDismissable({ enabled: true, callback: onClose });
 
-  const padding = {
+  const contentStyle = {
+    gap: 12,
     paddingBottom: insets.bottom + 12,
     paddingLeft: 16,
     paddingRight: 16 + (isCentered ? 0 : insets.right),
@@ -69,7 +73,7 @@ export function Sheet({ label, children, onClose }: SheetProps): ReactNode {
         onPress={onClose}
       />
       <View
-        pointerEvents="box-none"
+        style={styles.container}
         className={`flex-1 ${isCentered ? 'w-[560px] self-center' : ''}`}
       >
         <BottomSheet
@@ -81,6 +85,8 @@ export function Sheet({ label, children, onClose }: SheetProps): ReactNode {
           handleComponent={SheetHandle}
           // A gloved tap drifts, and a pan on the content would cancel it.
           enableContentPanningGesture={false}
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           enablePanDownToClose
           keyboardBlurBehavior="restore"
           topInset={bounds.top === 0 ? insets.top + 8 : 0}
@@ -88,9 +94,10 @@ export function Sheet({ label, children, onClose }: SheetProps): ReactNode {
         >
           <BottomSheetScrollView
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={padding}
+            stickyHeaderIndices={hasStickyHeader ? [0] : undefined}
+            contentContainerStyle={contentStyle}
           >
-            <View className="gap-3">{children}</View>
+            {children}
           </BottomSheetScrollView>
         </BottomSheet>
       </View>
@@ -110,8 +117,8 @@ interface SheetHeaderProps {
 export function SheetHeader({ title, icon, tint, children, onClose }: SheetHeaderProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <FixedTextScale>
-      <View className="min-h-11 flex-row items-center gap-3">
+    <TextScale limit="fixed">
+      <View className="min-h-11 flex-row items-center gap-3 bg-card">
         {icon && <IconTile icon={icon} tint={tint} />}
         <Text role="heading" className="flex-1 font-extrabold text-xl tracking-tight">
           {title}
@@ -127,6 +134,6 @@ export function SheetHeader({ title, icon, tint, children, onClose }: SheetHeade
           />
         )}
       </View>
-    </FixedTextScale>
+    </TextScale>
   );
 }

@@ -6,11 +6,20 @@ import {
   type TextStyle,
 } from 'react-native';
 
-const READING_TEXT_MAX_SCALE = 2;
-const FIXED_TEXT_MAX_SCALE = 1.15;
+/** How far the system's text size can enlarge text, by the room that it has. */
+const MAX_SCALES = {
+  /** Paragraphs that scroll. */
+  reading: 2,
+  /** List rows that share their width with a control. */
+  row: 1.5,
+  /** Regions that cannot scroll. */
+  fixed: 1.15,
+  /** Labels that already fill a control of fixed size. */
+  none: 1,
+};
 const NUMERIC_STYLE: TextStyle = { fontVariant: ['tabular-nums'] };
 
-const MaxScaleContext = createContext(READING_TEXT_MAX_SCALE);
+const MaxScaleContext = createContext(MAX_SCALES.reading);
 const textStyle = tva({ base: 'font-medium text-base text-ink' });
 
 interface TextProps extends Omit<NativeTextProps, 'style'> {
@@ -30,15 +39,10 @@ export function Text({ className, isNumeric, ...props }: TextProps): ReactNode {
 }
 
 interface TextScaleProps {
+  limit: keyof typeof MAX_SCALES;
   children: ReactNode;
 }
 
-/** Limits system text scaling in a region that cannot scroll. */
-export function FixedTextScale({ children }: TextScaleProps): ReactNode {
-  return <MaxScaleContext value={FIXED_TEXT_MAX_SCALE}>{children}</MaxScaleContext>;
-}
-
-/** Restores full scaling for a scrolling region inside a fixed one. */
-export function ReadingTextScale({ children }: TextScaleProps): ReactNode {
-  return <MaxScaleContext value={READING_TEXT_MAX_SCALE}>{children}</MaxScaleContext>;
+export function TextScale({ limit, children }: TextScaleProps): ReactNode {
+  return <MaxScaleContext value={MAX_SCALES[limit]}>{children}</MaxScaleContext>;
 }
