@@ -2,7 +2,7 @@ import { getInterventionTimeMs, isAirwayConfirmed, type SessionState } from '@/l
 import { formatClockTime, formatElapsed } from '@/lib/time';
 
 import { RHYTHM_LABELS } from './labels';
-import { getArrestSec, getDrugTotals, getRoscTimesMs } from './summary';
+import { getArrestSec, getDrugTotals } from './summary';
 
 export interface HandoverItem {
   label: string;
@@ -45,7 +45,7 @@ export function getHandoverItems(state: SessionState, nowMs: number): HandoverIt
   });
   const roscItem = {
     label: 'ROSC',
-    value: getRoscTimesMs(state).map(formatClockTime).join(', ') || NONE,
+    value: state.roscTimesMs.map(formatClockTime).join(', ') || NONE,
   };
   return [
     ...(hasArrested ? arrestItems : []),

@@ -32,12 +32,6 @@ export function getArrestSec({ episodes }: SessionState, nowMs: number): number 
     );
 }
 
-export function getRoscTimesMs({ episodes }: SessionState): number[] {
-  return episodes
-    .filter(({ phase }) => phase === 'post_arrest')
-    .map(({ startedAtMs }) => startedAtMs);
-}
-
 export function getDrugTotals({ dosesByDrugId }: SessionState): DrugTotal[] {
   return Object.entries(dosesByDrugId).flatMap(([drugId, doses]) =>
     doses
@@ -59,7 +53,7 @@ export function getSummary(state: SessionState, nowMs: number): Summary {
     doseTimesSec: Object.values(state.dosesByDrugId).flatMap((doses) =>
       doses.map(({ atMs }) => toElapsedSec(atMs)),
     ),
-    roscTimesSec: getRoscTimesMs(state).map(toElapsedSec),
+    roscTimesSec: state.roscTimesMs.map(toElapsedSec),
     firstEpinephrineSec: firstEpinephrine ? toElapsedSec(firstEpinephrine.atMs) : null,
   };
 }

@@ -2,7 +2,7 @@ import { SECOND_MS } from '@/lib/time';
 import { STEP_TRAITS, type StepId } from '@/models/clinical';
 import type { Effects } from '@/models/log-entry';
 
-import { type Episode, getRecordedAtMs, type Progress, type TimedEntry } from './state';
+import { type Episode, getRecordedAtMs, isInArrest, type Progress, type TimedEntry } from './state';
 
 /** A shock dated up to this long before a "Shockable" press answers that press. */
 const LATE_SHOCK_WINDOW_MS = 60 * SECOND_MS;
@@ -25,6 +25,7 @@ function createProgress({ entry, atMs }: TimedEntry, startedAtMs: number): Progr
     stepChanges: [],
     episode,
     episodes: [episode],
+    roscTimesMs: [],
     rhythm: 'unknown',
     firstRhythm: 'unknown',
     rhythmSinceMs: atMs,
@@ -72,6 +73,7 @@ function enterStep(progress: Progress, stepId: StepId, { entry, atMs }: TimedEnt
     progress.episode.endedAtMs ??= atMs;
     progress.episode = { phase, entryId: entry.id, startedAtMs: atMs, endedAtMs: null };
     progress.episodes.push(progress.episode);
+    if (phase === 'post_arrest') progress.roscTimesMs.push(atMs);
     progress.shockRequestedAtMs = null;
   }
   if (!progress.protocolIds.includes(protocolId)) progress.protocolIds.push(protocolId);
@@ -114,6 +116,7 @@ function applyEntry(progress: Progress, timedEntry: TimedEntry): void {
     applyCycleEffects(progress, effects, atMs);
   }
   if (effects.end) {
+    if (effects.end.outcome === 'rosc' && isInArrest(progress)) progress.roscTimesMs.push(atMs);
     progress.episode.endedAtMs = atMs;
     progress.endedAtMs = atMs;
     progress.outcome = effects.end.outcome;

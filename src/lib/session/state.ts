@@ -35,6 +35,8 @@ export interface Progress {
   episode: Episode;
   /** Every episode in order, including the current one. */
   episodes: Episode[];
+  /** Each "ROSC" press, and each end of an arrest with that outcome. */
+  roscTimesMs: number[];
   rhythm: Rhythm;
   firstRhythm: Rhythm;
   /** When `rhythm` took its current value. */
