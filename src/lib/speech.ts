@@ -7,12 +7,12 @@ const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
 /** Applied in order: a compound unit comes before its parts. */
 const EXPANSIONS: [RegExp, string][] = [
   [/\bmg\/kg\b/g, 'milligrams per kilogram'],
-  [/(^|[^\d.])1 mg\b/g, '$11 milligram'],
+  [/(^|\s)1 mg\b/g, '$1one milligram'],
   [/\bmg\b/g, 'milligrams'],
   [/\bmm Hg\b/g, 'millimeters of mercury'],
   [/\bcm\b/g, 'centimeters'],
   [/\bEtCO2\b/g, 'end-tidal carbon dioxide'],
-  [/\bROSC\b/g, 'return of circulation'],
+  [/\bROSC\b/g, 'return of spontaneous circulation'],
   [/\bIM\b/g, 'intramuscular'],
   [/\bIV\/IO\b/g, 'IV or IO'],
   [/(\d)–(\d)/g, '$1 to $2'],

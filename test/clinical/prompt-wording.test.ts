@@ -1,0 +1,138 @@
+import * as fc from 'fast-check';
+
+import type { Prompt } from '@/lib/prompts/types';
+import { expandForSpeech } from '@/lib/speech';
+import { BUNDLED_PROTOCOL_FILES } from '@/protocols';
+
+import { type SessionDriver, startAnaphylaxis, startArrest } from '../support/session-driver';
+import { codeArbitrary } from './code-generator';
+import { runCode } from './code-runner';
+
+const CYCLE_COUNT = 8;
+const CYCLE_SEC = 135;
+const SAMPLE_INTERVAL_SEC = 15;
+
+const RHYTHM_PRESSES = [
+  ['shockable', 'shock_delivered'],
+  ['shockable', 'resume_cpr'],
+  ['nonshockable'],
+];
+/** The buttons that a team presses when they are due or still enabled. Other drugs go overdue. */
+const TREATMENTS = [
+  [],
+  ['amiodarone'],
+  ['lidocaine'],
+  ['epinephrine_iv', 'amiodarone'],
+  ['epinephrine_iv', 'lidocaine', 'airway', 'access'],
+];
+
+const prompts = new Map<string, Prompt>();
+
+function collectPrompt(code: SessionDriver) {
+  if (!code.store.active) return;
+  const { prompt } = code;
+  prompts.set(`${prompt.speech}|${prompt.detail}|${prompt.hint?.lines}`, prompt);
+}
+
+function walkTime(code: SessionDriver, durationSec: number, treatmentIds: string[] = []) {
+  for (let second = 0; second < durationSec; second += SAMPLE_INTERVAL_SEC) {
+    collectPrompt(code);
+    for (const { actionId, urgency } of code.buttons) {
+      const isDrug = actionId !== 'access' && actionId !== 'airway';
+      if (treatmentIds.includes(actionId) && (!isDrug || urgency !== 'none'))
+        code.store.pressAction(actionId);
+    }
+    collectPrompt(code);
+    code.advanceTime(SAMPLE_INTERVAL_SEC * 1000);
+  }
+  collectPrompt(code);
+  return code;
+}
+
+function walkArrest(code: SessionDriver, rhythmPresses: string[], treatmentIds: string[]) {
+  walkTime(code, 60);
+  for (let cycle = 0; cycle < CYCLE_COUNT; cycle += 1) {
+    for (const actionId of rhythmPresses) collectPrompt(code.press(actionId));
+    walkTime(code, CYCLE_SEC, treatmentIds);
+  }
+  walkTime(walkTime(code.press('rosc'), 15).press('pulse_lost'), 135);
+}
+
+function walkAnaphylaxis() {
+  const code = startAnaphylaxis();
+  const actionIds = ['first_epinephrine_im', 'epinephrine_im', 'not_improving', 'epinephrine_im'];
+  for (const actionId of actionIds) walkTime(code, 900).press(actionId);
+  for (const actionId of ['infusion', 'improving', 'symptoms_returned'])
+    walkTime(code, 15).press(actionId);
+  walkTime(code, 420);
+}
+
+/** Every string in `value` that is stored under `key`. */
+function findTexts(value: unknown, key: string): string[] {
+  if (typeof value !== 'object' || value === null) return [];
+  return Object.entries(value).flatMap(([name, item]) =>
+    name === key && typeof item === 'string' ? item : findTexts(item, key),
+  );
+}
+
+const listUtterances = () => [...new Set([...prompts.values()].map(({ speech }) => speech))];
+const listCardTexts = () =>
+  [...prompts.values()].map(({ title, headline, dialogue, detail, hint, checklist }) =>
+    [title, headline, dialogue, detail, hint?.lines, checklist].join(' '),
+  );
+
+beforeAll(() => {
+  for (const rhythmPresses of RHYTHM_PRESSES) {
+    for (const treatmentIds of TREATMENTS) walkArrest(startArrest(), rhythmPresses, treatmentIds);
+    walkArrest(startAnaphylaxis().press('cardiac_arrest'), rhythmPresses, ['epinephrine_iv']);
+  }
+  walkAnaphylaxis();
+  for (const code of fc.sample(codeArbitrary, { seed: 1, numRuns: 20, unbiased: true }))
+    runCode(code, collectPrompt);
+});
+
+it('the walk reaches every dialogue in the protocols', () => {
+  const speech = listUtterances().join('\n');
+  const dialogues = findTexts(BUNDLED_PROTOCOL_FILES, 'dialogue').map((text) =>
+    text.replace('{drug}', 'epinephrine 0.5 mg IM'),
+  );
+
+  expect(dialogues.filter((dialogue) => !speech.includes(dialogue))).toEqual([]);
+});
+
+describe('speech', () => {
+  const findUtterances = (isMatch: (text: string) => boolean) =>
+    listUtterances().map(expandForSpeech).filter(isMatch);
+
+  it('holds no digit, symbol or placeholder', () => {
+    expect(findUtterances((text) => /[^A-Za-z ,.?’-]/.test(text))).toEqual([]);
+  });
+
+  it('holds no abbreviation', () => {
+    const pattern = /[A-Za-z][A-Z]|\b(mg|mcg|kg|lb|cm|mm|Hg|J|min|sec|max)\b/;
+
+    expect(findUtterances((text) => pattern.test(text))).toEqual([]);
+  });
+
+  it('is at most 35 words long, counting each spelled letter', () => {
+    expect(findUtterances((text) => text.split(' ').length > 35)).toEqual([]);
+  });
+});
+
+it.each([
+  ['holds a placeholder', /[{}]/],
+  ['names an unrecommended drug', /calcium|bicarb|magnesium|vasopressin|endotracheal/i],
+  ['names an unrecommended technique', /double|sequential|mechanical/i],
+  ['advises stopping', /\b(stop|terminate|cease|futile)/i],
+  ['writes a dose as .5, 1.0 or a ratio', /(^|\D)\.\d|\d\.0\b|1:10+,?0{2}/],
+  [
+    'asks for epinephrine without dose and route',
+    /epinephrine(?! (1 mg IV\/IO|0\.5 mg IM|infusion))/i,
+  ],
+])('no prompt %s', (_name, pattern) => {
+  expect(listCardTexts().filter((text) => pattern.test(text))).toEqual([]);
+});
+
+it('the arrest protocol gives no pediatric dose', () => {
+  expect(JSON.stringify(BUNDLED_PROTOCOL_FILES.acls)).not.toMatch(/\/kg|child|infant|pediatric/i);
+});
