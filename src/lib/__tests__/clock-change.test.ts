@@ -1,0 +1,85 @@
+import { getClockChangeMs } from '@/lib/clock-change';
+
+import { startArrest } from '../../../test/support/session-driver';
+
+const HOUR_MS = 3_600_000;
+
+describe('getClockChangeMs', () => {
+  it.each([
+    ['drift of 2 s forward', 2000, true, true, 0],
+    ['drift of 2 s back', -2000, true, true, 0],
+    ['a change forward', 2001, true, true, 2001],
+    ['a change back', -2001, true, true, -2001],
+    ['a change back in the background', -HOUR_MS, false, false, -HOUR_MS],
+    ['sleep that ends in the foreground', HOUR_MS, false, true, 0],
+    ['sleep that began in the foreground', HOUR_MS, true, false, 0],
+  ])('measures %s', (_name, skewMs, wasActive, isActive, expectedMs) => {
+    const previous = { wallMs: 0, monotonicMs: 0, isAppActive: wasActive };
+    const current = { wallMs: 250 + skewMs, monotonicMs: 250, isAppActive: isActive };
+
+    expect(getClockChangeMs(previous, current)).toBe(expectedMs);
+  });
+});
+
+function changeClock(changeMs: number) {
+  const code = startArrest().press('nonshockable', 'epinephrine_iv').wait(30);
+  code.services.clock.wallMs += changeMs;
+  return code.wait(10);
+}
+
+describe.each([
+  ['forward', HOUR_MS],
+  ['back', -HOUR_MS],
+])('a clock that is set %s during a session', (direction, changeMs) => {
+  it('moves no timer', () => {
+    const code = changeClock(changeMs);
+
+    expect([code.mainTimer.seconds, code.tiles[0].seconds]).toEqual([80, 40]);
+    expect(code.getReminders()).toEqual([]);
+  });
+
+  it('is logged once', () => {
+    const { log } = changeClock(changeMs).record;
+
+    expect(log.slice(3).map(({ text }) => text)).toEqual([
+      `Device clock moved ${direction} 60:00; log times continue unchanged`,
+    ]);
+  });
+
+  it('stays corrected after a relaunch', () => {
+    expect(changeClock(changeMs).relaunch(20).mainTimer.seconds).toBe(60);
+  });
+
+  it('moves the notifications to the new clock', () => {
+    const { notifications, clock } = changeClock(changeMs).services;
+
+    expect(notifications.scheduled[0].dueAtMs - clock.wallMs).toBe(80_000);
+  });
+
+  it('does not count as activity', () => {
+    const code = changeClock(changeMs);
+
+    expect(code.state.lastActivityAtMs).toBe(code.getTimeMs('0:00'));
+  });
+});
+
+describe('a clock that is set back while the app is closed', () => {
+  it('resumes from the last entry', () => {
+    const code = startArrest().press('nonshockable').wait(30).press('access').relaunch(-3600);
+
+    expect(code.wait(10).mainTimer.seconds).toBe(80);
+  });
+
+  it('resumes from the last reminder, if that is later', () => {
+    const code = startArrest().deliverShocks('0:00').wait(130).relaunch(-3600);
+
+    expect(code.wait(5).mainTimer.overdueSec).toBe(5);
+  });
+
+  it('is not logged if it moved 2 s at most', () => {
+    const code = startArrest().wait(30).press('access').relaunch(-2);
+
+    expect(code.record.log).toHaveLength(2);
+    expect(code.store.nowMs).toBe(code.getTimeMs('0:30'));
+  });
+});
