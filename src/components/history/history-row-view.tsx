@@ -64,7 +64,7 @@ export function HistoryRowView({ id, session, onDelete }: HistoryRowViewProps): 
   }
 
   function handleOpen(): void {
-    if (!isSwiped) router.push({ pathname: '/log/[id]', params: { id } });
+    if (!isSwiped) router.navigate({ pathname: '/log/[id]', params: { id } });
   }
 
   const renderDeleteAction = (): ReactNode => (

@@ -33,7 +33,7 @@ export function MiniLog(): ReactNode {
       testID="mini-log"
       aria-label={`${t('liveLog.title')}. ${spokenEntries.join('. ')}`}
       className={`flex-row items-center gap-1 px-4 ${sizes.box}`}
-      onPress={() => router.push('/session/log')}
+      onPress={() => router.navigate('/session/log')}
     >
       <View className="flex-1">
         {entries.map((entry, index) => {

@@ -120,7 +120,7 @@ export function SoundSettings(): ReactNode {
           icon={Volume2}
           label={t('soundCheck.title')}
           description={isDenied ? t('settings.notificationsOff') : undefined}
-          onPress={() => router.push('/sound-check')}
+          onPress={() => router.navigate('/sound-check')}
         />
       </RowGroup>
       {isSheetOpen && <MetronomeSoundSheet onClose={() => setSheetOpen(false)} />}
