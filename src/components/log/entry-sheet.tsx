@@ -13,6 +13,7 @@ import { Sheet, SheetHeader } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useApp } from '@/hooks/use-app';
 import { formatEntryText, type LogRow } from '@/lib/record/log-rows';
+import { getLastRecordedAtMs } from '@/lib/rules/transition';
 import {
   canRestoreEntry,
   canStrikeEntry,
@@ -38,7 +39,9 @@ export function EntrySheet({ record, row, onCorrect, onClose }: EntrySheetProps)
   const [editor, setEditor] = useState<'time' | 'number' | null>(null);
   const { entry } = row;
   const entryId = entry.id;
-  const range = getRetimeRange(record, entry, sessionStore.getState().nowMs);
+  // The store's time stands still while no session is active.
+  const nowMs = Math.max(sessionStore.getState().nowMs, getLastRecordedAtMs(record));
+  const range = getRetimeRange(record, entry, nowMs);
   const detailInput = getDetailInput(entry);
   const canStrike = canStrikeEntry(record, entry);
   const canRestore = canRestoreEntry(record, entry);

@@ -15,6 +15,7 @@ import { useApp } from '@/hooks/use-app';
 import { useCopyText } from '@/hooks/use-copy-text';
 import { formatSessionLog } from '@/lib/record/copy-text';
 import { formatAlgorithms } from '@/lib/record/labels';
+import { getLastRecordedAtMs } from '@/lib/rules/transition';
 import { applyCorrection, type Correction, getOutcomeChoices } from '@/lib/session/corrections';
 import { type SessionRecord, updateExtras } from '@/lib/session/record';
 
@@ -45,7 +46,7 @@ export function SessionLog({ initialRecord }: SessionLogProps): ReactNode {
   }
 
   function handleCorrect(correction: Correction): void {
-    saveRecord(applyCorrection(record, correction, endedAtMs));
+    saveRecord(applyCorrection(record, correction, getLastRecordedAtMs(record)));
     setSheet(null);
   }
 
