@@ -7,6 +7,7 @@ import { OutcomeSheet } from '@/components/common/outcome';
 import { Button } from '@/components/ui/button';
 import { Sheet, SheetHeader } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
+import { useApp } from '@/hooks/use-app';
 import { useActiveRecord, useSessionActions } from '@/hooks/use-session';
 import { getOutcomeChoices } from '@/lib/session/corrections';
 import type { Outcome } from '@/models/clinical';
@@ -19,6 +20,7 @@ interface OpenSessionSheetProps {
 /** The "end or resume" choice, for a start while another session is open. */
 export function OpenSessionSheet({ onEnded, onClose }: OpenSessionSheetProps): ReactNode {
   const { t } = useTranslation();
+  const { sessionStore } = useApp();
   const record = useActiveRecord();
   const { endSession } = useSessionActions();
   const [isAskingOutcome, setAskingOutcome] = useState(false);
@@ -26,6 +28,8 @@ export function OpenSessionSheet({ onEnded, onClose }: OpenSessionSheetProps): R
   const { isPractice } = record.state;
 
   function handleEnd(outcome: Outcome | null): void {
+    // The second tap of a double tap would end the session that the first one started.
+    if (sessionStore.getState().active?.id !== record?.id) return;
     endSession(outcome);
     onEnded();
   }
