@@ -57,16 +57,18 @@ export function createSessionRepository(
     return { status: 'found', record: createRecord(id, log, extras) };
   }
 
-  /** Both moves write the active area first, because that area wins at launch. */
+  /**
+   * Every change goes to the active area first, even a correction in History. That area wins at
+   * launch, which completes a change that a kill interrupted.
+   */
   function writeSession(record: SessionRecord): void {
     const { id } = record;
     const isEnded = record.state.endedAtMs !== null;
-    const isArchived = areaById.get(id) === 'history';
-    if (!isEnded || !isArchived) writeSessionKeys(storage.openArea('active'), record, content);
+    writeSessionKeys(storage.openArea('active'), record, content);
     if (isEnded) {
       writeSessionKeys(storage.openArea('history'), record, content);
       removeSessionKeys(storage.openArea('active'), id);
-    } else if (isArchived) {
+    } else if (areaById.get(id) === 'history') {
       removeSessionKeys(storage.openArea('history'), id);
     }
     areaById.set(id, isEnded ? 'history' : 'active');
@@ -103,8 +105,8 @@ export function createSessionRepository(
       const unsaved = unsavedById.get(id);
       if (unsaved !== undefined)
         return unsaved ? { status: 'found', record: unsaved } : { status: 'missing' };
-      const result = readFromArea('history', id);
-      return result.status === 'missing' ? readFromArea('active', id) : result;
+      const result = readFromArea('active', id);
+      return result.status === 'missing' ? readFromArea('history', id) : result;
     },
     readHistory() {
       const activeIds = listSavedIds('active');
