@@ -1,6 +1,6 @@
 import { clampBpm } from '@/lib/metronome';
 import { getCheckedItems, getCycleKey } from '@/lib/prompts/checklist';
-import { getReminderSchedule } from '@/lib/rules/reminders';
+import { getReminderSchedule, isSessionIdle } from '@/lib/rules/reminders';
 import { createRuleContext } from '@/lib/rules/transition';
 import { createModeDraft, createSkipDraft } from '@/lib/session/drafts';
 import { updateExtras } from '@/lib/session/record';
@@ -10,9 +10,10 @@ import type { ControlActions } from './types';
 
 export function createControlActions({ content, runner }: ActionDependencies): ControlActions {
   return {
+    // An entry would resume an idle session without asking.
     setMode: (mode) =>
-      void runner.applyChange(({ record }) =>
-        record.state.mode === mode ? null : [createModeDraft(mode)],
+      void runner.applyChange(({ record: { state }, nowMs }) =>
+        state.mode === mode || isSessionIdle(state, nowMs) ? null : [createModeDraft(mode)],
       ),
 
     toggleChecklistItem: (item) =>

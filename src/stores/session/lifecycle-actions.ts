@@ -17,14 +17,26 @@ import type { Outcome } from '@/models/clinical';
 import type { ActionDependencies } from './dependencies';
 import type { LifecycleActions } from './types';
 
-/** A session that was left open ends when its user last recorded something. */
-function createLateEndDraft({ state }: SessionRecord, outcome: Outcome | null): EntryDraft {
-  return { ...createEndDraft(outcome), atMs: state.lastActivityAtMs, timing: 'late' };
-}
-
 export function createLifecycleActions(dependencies: ActionDependencies): LifecycleActions {
   const { services, content, runner, getData, setData, getSettings, saveSession } = dependencies;
   const { clock, createId } = services;
+
+  /**
+   * A session that was left open ends when its user last recorded something. The reminders after
+   * that are struck out, so that the copied log has none after the end.
+   */
+  function endAtLastActivity(
+    { id, log, state, extras }: SessionRecord,
+    outcome: Outcome | null,
+    nowMs: number,
+  ): SessionRecord {
+    const atMs = state.lastActivityAtMs;
+    const struckLog = log.map((entry) =>
+      entry.kind === 'reminder' && Date.parse(entry.at) > atMs ? { ...entry, undone: true } : entry,
+    );
+    const draft: EntryDraft = { ...createEndDraft(outcome), atMs, timing: 'late' };
+    return appendEntries(createRecord(id, struckLog, extras), [draft], nowMs, createId);
+  }
 
   /** A second open session exists only if one was started while storage could not be read. */
   function adoptRecord(record: SessionRecord): void {
@@ -36,7 +48,7 @@ export function createLifecycleActions(dependencies: ActionDependencies): Lifecy
       clock.getWallTimeMs() + record.state.clockOffsetMs,
       getLastRecordedAtMs(record),
     );
-    saveSession(appendEntries(record, [createLateEndDraft(record, null)], nowMs, createId));
+    saveSession(endAtLastActivity(record, null, nowMs));
   }
 
   return {
@@ -70,11 +82,11 @@ export function createLifecycleActions(dependencies: ActionDependencies): Lifecy
     },
 
     endSession: (outcome) =>
-      runner.applyChange(({ record, nowMs }) => [
+      runner.applyChange(({ record, nowMs }) =>
         isSessionIdle(record.state, nowMs)
-          ? createLateEndDraft(record, outcome)
-          : createEndDraft(outcome),
-      ]),
+          ? endAtLastActivity(record, outcome, nowMs)
+          : [createEndDraft(outcome)],
+      ),
 
     resumeIdleSession: () =>
       void runner.applyChange(({ record, nowMs }) =>
