@@ -37,7 +37,11 @@ export function createApp(
   const storageStore = createStorageStore(() => showToast('saveFailed'));
   const { runJob } = storageStore.getState();
   const repository = createSessionRepository(services.storage, runJob, content);
-  const historyStore = createHistoryStore(repository);
+  const historyStore = createHistoryStore(repository, () => {
+    // The deleted record may be the unreadable session that the Run tab reports.
+    const { hasUnreadableSession, loadActiveSession } = sessionStore.getState();
+    if (hasUnreadableSession) loadActiveSession();
+  });
   const settingsStore = createSettingsStore({
     storage: services.storage,
     runJob,

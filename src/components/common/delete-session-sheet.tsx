@@ -21,11 +21,13 @@ export function DeleteSessionSheet({
   onCancel,
 }: DeleteSessionSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { historyStore, toastStore } = useApp();
+  const { historyStore, storageStore, toastStore } = useApp();
 
   function handleConfirm(): void {
     historyStore.getState().deleteSession(sessionId);
-    toastStore.getState().showToast('sessionDeleted');
+    toastStore
+      .getState()
+      .showToast(storageStore.getState().isFailing ? 'saveFailed' : 'sessionDeleted');
     onDeleted();
   }
 

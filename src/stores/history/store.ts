@@ -30,7 +30,10 @@ function sortItems(items: HistoryItem[]): HistoryItem[] {
     .map(({ item }) => item);
 }
 
-export function createHistoryStore(repository: SessionRepository): StoreApi<HistoryState> {
+export function createHistoryStore(
+  repository: SessionRepository,
+  onDeleted: () => void,
+): StoreApi<HistoryState> {
   return createStore<HistoryState>((set, get) => {
     function replaceItem(id: string, item: HistoryItem | null): void {
       const { items } = get();
@@ -66,6 +69,7 @@ export function createHistoryStore(repository: SessionRepository): StoreApi<Hist
       deleteSession(id) {
         repository.deleteSession(id);
         replaceItem(id, null);
+        onDeleted();
       },
     };
   });
