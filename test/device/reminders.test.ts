@@ -1,0 +1,114 @@
+import { AccessibilityInfo } from 'react-native';
+
+import { startArrest } from '../support/session-driver';
+
+// Jest's timers are never advanced here, so only status events and the lifecycle drive the app.
+beforeEach(() => jest.useFakeTimers());
+
+/** The rhythm check is due at 2:20, and epinephrine at 3:00. It is overdue at 5:00. */
+function startWithDose(settings = {}) {
+  return startArrest({ settings }).press('epinephrine_iv').deliverShocks('0:20');
+}
+
+const MISSED_REMINDERS = [
+  '2:20 Rhythm check / switch compressor',
+  '3:00 Epinephrine 1 mg IV/IO due',
+  '5:00 Epinephrine 1 mg IV/IO overdue',
+];
+
+test('each reminder has its own tone, and one haptic', () => {
+  const { audioCues, haptics } = startWithDose().waitUntil('6:00').services;
+
+  expect(audioCues.tones).toEqual(['rhythm_check', 'drug_due', 'overdue']);
+  expect(haptics.signalCount).toBe(3);
+});
+
+test('a drug that a press makes due has a tone and no log entry', () => {
+  const code = startArrest().press('nonshockable');
+
+  expect(code.services.audioCues.tones).toEqual(['drug_due']);
+  expect(code.getReminders()).toEqual([]);
+});
+
+test('"Reminder sound" off removes the tones only', () => {
+  const code = startWithDose({ reminderSoundOn: false }).waitUntil('6:00');
+
+  expect(code.services.audioCues.tones).toEqual([]);
+  expect(code.services.haptics.signalCount).toBe(3);
+  expect(code.getReminders()).toEqual(MISSED_REMINDERS);
+});
+
+test('turning "Reminder sound" on does not replay the last reminder', () => {
+  const code = startWithDose({ reminderSoundOn: false }).waitUntil('2:30');
+
+  code.app.settingsStore.getState().updateSettings({ reminderSoundOn: true });
+
+  expect(code.wait(1).services.audioCues.tones).toEqual([]);
+});
+
+test('a reminder is announced to a screen reader once', () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+
+  startWithDose().waitUntil('2:50');
+
+  expect(announce.mock.calls).toEqual([['Rhythm check / switch compressor']]);
+});
+
+test('with the screen locked and every JS timer stopped, a reminder sounds and is spoken', () => {
+  const code = startWithDose();
+  code.services.appLifecycle.setActive(false);
+
+  code.waitUntil('2:20');
+
+  expect(code.services.audioCues.tones).toEqual(['rhythm_check']);
+  expect(code.services.audioCues.currentUtterance).toMatch(/^Rhythm check/);
+});
+
+test('with no status events, the interval raises a reminder', () => {
+  const { clock, audioCues } = startWithDose().services;
+
+  clock.advanceTime(120_000);
+  jest.advanceTimersByTime(250);
+
+  expect(audioCues.tones).toEqual(['rhythm_check']);
+});
+
+test('no timer runs once the session has ended', () => {
+  startWithDose().endSession('terminated');
+
+  expect(jest.getTimerCount()).toBe(0);
+});
+
+describe.each([
+  [
+    'a suspension',
+    () => {
+      const code = startWithDose();
+      const { appLifecycle, clock } = code.services;
+      appLifecycle.setActive(false);
+      // The monotonic clock stops while the device sleeps.
+      clock.wallMs += 340_000;
+      appLifecycle.setActive(true);
+      return code;
+    },
+  ],
+  ['a kill', () => startWithDose().relaunch(340)],
+])('after %s', (_cause, returnAfterAbsence) => {
+  test('missed reminders are logged at their due times', () => {
+    expect(returnAfterAbsence().getReminders()).toEqual(MISSED_REMINDERS);
+  });
+
+  test('there is one alert, the most urgent', () => {
+    const { audioCues, haptics } = returnAfterAbsence().wait(5).services;
+
+    expect(audioCues.tones).toEqual(['overdue']);
+    expect(haptics.signalCount).toBe(1);
+  });
+
+  test('a relaunch repeats none of them', () => {
+    const code = returnAfterAbsence().relaunch(5);
+
+    expect(code.getReminders()).toEqual(MISSED_REMINDERS);
+    expect(code.services.audioCues.tones).toEqual([]);
+  });
+});
