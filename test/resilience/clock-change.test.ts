@@ -1,0 +1,84 @@
+import { type SessionDriver, startArrest } from '../support/session-driver';
+
+const HOUR_MS = 3_600_000;
+
+/** At 1:00, with a cycle that ends at 2:20 and epinephrine that is due at 3:20. */
+function startMidCycle() {
+  return startArrest().deliverShocks('0:20').press('epinephrine_iv').waitUntil('1:00');
+}
+
+function getClockChangeTexts(code: SessionDriver) {
+  return code.record.log.map(({ text }) => text).filter((text) => text.startsWith('Device clock'));
+}
+
+describe.each([
+  ['forward', HOUR_MS],
+  ['back', -HOUR_MS],
+])('when the clock moves %s an hour during a code', (direction, changeMs) => {
+  function startAndMoveClock() {
+    const code = startMidCycle();
+    code.services.clock.wallMs += changeMs;
+    return code;
+  }
+
+  test('the change is logged once', () => {
+    expect(getClockChangeTexts(startAndMoveClock().wait(10))).toEqual([
+      `Device clock moved ${direction} 60:00; log times continue unchanged`,
+    ]);
+  });
+
+  test('the CPR timer runs on, with no alert', () => {
+    const code = startAndMoveClock().wait(10);
+
+    expect(code.mainTimer.seconds).toBe(70);
+    expect(code.services.audioCues.tones).toEqual([]);
+  });
+
+  test('reminders keep their intervals', () => {
+    expect(startAndMoveClock().wait(140).getReminders()).toEqual([
+      '2:20 Rhythm check / switch compressor',
+      '3:20 Epinephrine 1 mg IV/IO due',
+    ]);
+  });
+
+  test('a press before the next tick has its true time', () => {
+    expect(startAndMoveClock().press('airway').copiedText).toContain(
+      '13:59:10 (+01:00) Advanced airway placed',
+    );
+  });
+
+  test('the correction survives a relaunch', () => {
+    const code = startAndMoveClock().wait(10).relaunch(30);
+
+    expect(code.mainTimer.seconds).toBe(40);
+    expect(getClockChangeTexts(code)).toHaveLength(1);
+  });
+});
+
+test('a clock that was set back while the app was closed never runs the log backward', () => {
+  const code = startMidCycle().press('airway').relaunch(-3600).wait(10).press('access');
+
+  expect(getClockChangeTexts(code)).toHaveLength(1);
+  expect(code.getEntry('IV/IO access').elapsedSec).toBe(70);
+});
+
+test('time asleep counts as time, not as a clock change', () => {
+  const code = startMidCycle();
+  const { appLifecycle, clock } = code.services;
+
+  appLifecycle.setActive(false);
+  clock.wallMs += 30_000;
+  appLifecycle.setActive(true);
+
+  expect(code.mainTimer.seconds).toBe(50);
+  expect(getClockChangeTexts(code)).toEqual([]);
+});
+
+test('a change between sessions is not logged in the next one', () => {
+  const code = startArrest().endSession('terminated');
+  code.services.clock.wallMs -= HOUR_MS;
+
+  code.store.startSession({ protocolId: 'acls', isPractice: false });
+
+  expect(getClockChangeTexts(code.wait(1))).toEqual([]);
+});

@@ -1,0 +1,164 @@
+import { projectTimerStates } from '@/lib/rules/timer-states';
+import { projectSession, type SessionRecord, updateExtras } from '@/lib/session/record';
+import { parseLog } from '@/lib/storage-format';
+import { createApp } from '@/stores/create-app';
+
+import { createFakeServices } from '../support/fake-services';
+import type { FakeStorage } from '../support/fake-storage';
+import { type SessionDriver, startAnaphylaxis, startArrest } from '../support/session-driver';
+import { getSessionKeys } from '../support/stored-records';
+
+type Step = (code: SessionDriver) => unknown;
+
+const saveNote = (code: SessionDriver, note: string) =>
+  code.app.historyStore.getState().saveSession(updateExtras(code.record, { note }));
+
+/** Each step saves the session once. */
+const LONG_CODE: Step[] = [
+  (code) => code.wait(30).press('first_epinephrine_im'),
+  (code) => code.wait(30).press('cardiac_arrest'),
+  ...Array.from({ length: 5 }).flatMap((): Step[] => [
+    (code) => code.wait(5).press('shockable'),
+    (code) => code.wait(5).press('shock_delivered'),
+    (code) => code.advanceTime(120_000),
+  ]),
+  (code) => code.press('epinephrine_iv'),
+  (code) => code.press('amiodarone'),
+  (code) => code.undoLast(),
+  (code) => code.logEvent('lidocaine_1', 60),
+  (code) => code.store.addNote('Family present'),
+  (code) => code.store.setMode('experienced'),
+  (code) => code.store.toggleChecklistItem('CPR quality'),
+  (code) => code.store.nudgeMetronome(3),
+  (code) => code.retimeEntry('Epinephrine 1 mg IV/IO given', '11:00'),
+  (code) => code.press('rosc'),
+  (code) => code.wait(60).endSession('rosc'),
+  (code) => saveNote(code, 'Witnessed.'),
+  (code) => code.wait(60).reopenSession(),
+  (code) => code.undoLast(),
+  (code) => code.wait(60).reopenSession(),
+  (code) => code.press('nonshockable'),
+  (code) => code.wait(10).endSession('terminated'),
+  (code) => code.correctLog({ type: 'outcome', outcome: 'transferred' }),
+  (code) => code.strikeEntry('Shock 2'),
+];
+
+interface Kill {
+  storage: FakeStorage;
+  wallMs: number;
+  before: SessionRecord;
+  after: SessionRecord;
+}
+
+/** What storage holds after each write of `step`. */
+function captureWrites(code: SessionDriver, step: Step) {
+  const { storage, clock } = code.services;
+  const captures: Pick<Kill, 'storage' | 'wallMs'>[] = [];
+  storage.onWrite = () => captures.push({ storage: storage.clone(), wallMs: clock.wallMs });
+  step(code);
+  storage.onWrite = undefined;
+  return captures;
+}
+
+function captureKills(): Kill[] {
+  const code = startAnaphylaxis();
+  return LONG_CODE.flatMap((step) => {
+    const before = code.record;
+    const captures = captureWrites(code, step);
+    return captures.map((capture) => ({ ...capture, before, after: code.record }));
+  });
+}
+
+function relaunch(capture: Pick<Kill, 'storage' | 'wallMs'>) {
+  const app = createApp(createFakeServices(capture));
+  app.historyStore.getState().loadItems();
+  const { items, openSession } = app.historyStore.getState();
+  const { active } = app.sessionStore.getState();
+  const archived = items!.map(({ id }) => openSession(id));
+  const records = [active, ...archived.map((result) => 'record' in result && result.record)];
+  return { app, active, items: items!, records: records.filter((record) => !!record) };
+}
+
+describe('after a kill between any two writes of a long code', () => {
+  let launches: (Kill & ReturnType<typeof relaunch>)[];
+
+  beforeAll(() => {
+    launches = captureKills().map((kill) => ({ ...kill, ...relaunch(kill) }));
+  });
+
+  test('the session exists once: active or in History', () => {
+    expect(launches.length).toBeGreaterThanOrEqual(3 * LONG_CODE.length);
+    for (const { active, items } of launches) expect(items).toHaveLength(active ? 0 : 1);
+  });
+
+  test('the log has every entry from the first write of a change on', () => {
+    for (const { records, after } of launches) expect(records[0].log).toEqual(after.log);
+  });
+
+  test('counts and timers agree with the log', () => {
+    for (const { records, after } of launches) expect(records[0].state).toEqual(after.state);
+  });
+
+  test('the note, the rate and the ticks are those from before or after the change', () => {
+    for (const { records, before, after } of launches)
+      expect([before.extras, after.extras]).toContainEqual(records[0].extras);
+  });
+
+  test('the row in History agrees with the log', () => {
+    for (const { items, records } of launches.filter(({ active }) => !active))
+      expect(items[0].session).toEqual({ formatVersion: 1, ...projectSession(records[0]) });
+  });
+
+  test('an ended session leaves nothing in the active area', () => {
+    for (const { storage } of launches.filter(({ active }) => !active))
+      expect(storage.areas.active.size).toBe(0);
+  });
+
+  test('opening the active session by its id never finds an ended copy', () => {
+    for (const { app, active } of launches.filter(({ active }) => active))
+      expect(app.historyStore.getState().openSession(active!.id)).toMatchObject({ record: active });
+  });
+});
+
+test('a kill during the start leaves a session that resumes', () => {
+  const code = startArrest().endSession('terminated');
+  const captures = captureWrites(code, ({ store }) =>
+    store.startSession({ protocolId: 'anaphylaxis', isPractice: false }),
+  );
+
+  expect(captures.map((capture) => relaunch(capture).active?.state.stepId)).toEqual(
+    Array(3).fill('treat'),
+  );
+});
+
+test('a kill during a delete leaves the whole log or no key', () => {
+  const code = startArrest().deliverShocks('0:20').endSession('terminated');
+  const { log, id } = code.record;
+  const captures = captureWrites(code, ({ app }) => app.historyStore.getState().deleteSession(id));
+
+  for (const capture of captures) {
+    const { active, records } = relaunch(capture);
+    const hasKeys = getSessionKeys(capture.storage).length > 0;
+    expect(active).toBeNull();
+    expect(records.map((record) => record.log)).toEqual(hasKeys ? [log] : []);
+  }
+  expect(getSessionKeys(captures.at(-1)!.storage)).toEqual([]);
+});
+
+test('a press is in storage, under its three keys, when it returns', () => {
+  const code = startArrest().deliverShocks('0:20');
+  const { id, log, state } = code.record;
+  const { active } = code.services.storage.areas;
+
+  expect(parseLog(active.get(`log:${id}`)!)).toEqual(log);
+  expect(JSON.parse(active.get(`session:${id}`)!)).toMatchObject({ shockCount: 1 });
+  expect(JSON.parse(active.get(`timers:${id}`)!).timers).toEqual(
+    projectTimerStates(id, state, code.context.protocol),
+  );
+});
+
+test('a code in progress never opens the history area, even across a relaunch', () => {
+  const code = startArrest().deliverShocks('0:20').relaunch(30).deliverShocks('2:20');
+
+  expect([...code.services.storage.openedAreas]).toEqual(['settings', 'active']);
+});
