@@ -6,7 +6,7 @@ const globals = require('globals');
 
 /** Each layer may import only from the layers before it. */
 const LAYERS = ['models', 'lib', 'services', 'stores', 'hooks', 'components', 'app'];
-const TEST_FILES = ['**/__tests__/**', 'test/**', 'e2e/**'];
+const TEST_FILES = ['**/__tests__/**', 'test/**', 'e2e/**', 'benchmark/**'];
 
 const DEV_IMPORTS = {
   group: ['**/dev/**', '**/test/**'],

@@ -23,7 +23,11 @@ export default defineConfig({
     permissions: ['clipboard-read', 'clipboard-write'],
     launchOptions: {
       executablePath: findChromium(),
-      args: [...CHROMIUM_ARGS, '--autoplay-policy=no-user-gesture-required', '--font-render-hinting=none'],
+      args: [
+        ...CHROMIUM_ARGS,
+        '--autoplay-policy=no-user-gesture-required',
+        '--font-render-hinting=none',
+      ],
     },
   },
   webServer: {

@@ -4,7 +4,7 @@ import { createModeDraft } from '@/lib/session/drafts';
 import { appendEntries } from '@/lib/session/record';
 import { serializeRecord } from '@/lib/storage-format';
 import { DEFAULT_SETTINGS, type Mode, type Settings } from '@/models/settings';
-import type { KeyValueStore } from '@/services/types';
+import type { KeyValueStore, StorageArea } from '@/services/types';
 import { writeSessionKeys } from '@/stores/storage/session-records';
 
 import { loadBundledContent, runScript, type SessionScript } from '../../dev/sample-sessions';
@@ -21,10 +21,18 @@ export interface OpenOptions {
   settings?: Partial<Settings> | null;
 }
 
-function createStoredValues({ session, mode = 'guided', settings = {} }: OpenOptions) {
+/** A write-only area that adds to `values` what the browser preview keeps in localStorage. */
+export function createValueWriter(values: Record<string, string>, area: StorageArea) {
+  return { set: (key, value) => void (values[`${area}/${key}`] = value) } as KeyValueStore;
+}
+
+export function createStoredValues(
+  { session, mode = 'guided', settings = {} }: OpenOptions,
+  nowMs: number,
+) {
   const values: Record<string, string> = {};
   if (settings) {
-    const disclaimerAcceptedAt = new Date(NOW_MS).toISOString();
+    const disclaimerAcceptedAt = new Date(nowMs).toISOString();
     values['settings/settings'] = serializeRecord({
       ...DEFAULT_SETTINGS,
       disclaimerAcceptedAt,
@@ -33,7 +41,7 @@ function createStoredValues({ session, mode = 'guided', settings = {} }: OpenOpt
     values['notification-permission'] = 'granted';
   }
   if (session) {
-    let record = runScript(session, 'open', NOW_MS - session.elapsedSec * 1000, content);
+    let record = runScript(session, 'open', nowMs - session.elapsedSec * 1000, content);
     if (mode !== 'guided')
       record = appendEntries(
         record,
@@ -41,8 +49,7 @@ function createStoredValues({ session, mode = 'guided', settings = {} }: OpenOpt
         record.state.lastActivityAtMs,
         () => 'mode',
       );
-    const area = { set: (key, value) => void (values[`active/${key}`] = value) } as KeyValueStore;
-    writeSessionKeys(area, record, content);
+    writeSessionKeys(createValueWriter(values, 'active'), record, content);
   }
   return values;
 }
@@ -50,9 +57,12 @@ function createStoredValues({ session, mode = 'guided', settings = {} }: OpenOpt
 /** Opens the dev entry on a clock that runs in real time and that a test can move forward. */
 export async function openApp(page: Page, options: OpenOptions = {}) {
   await page.clock.install({ time: NOW_MS });
-  await page.addInitScript((values) => {
-    if (localStorage.length === 0) Object.assign(localStorage, values);
-  }, createStoredValues(options));
+  await page.addInitScript(
+    (values) => {
+      if (localStorage.length === 0) Object.assign(localStorage, values);
+    },
+    createStoredValues(options, NOW_MS),
+  );
   await page.goto(options.path ?? (options.session ? '/session' : '/'));
   await expect(page.getByRole('button').first()).toBeVisible();
 }
