@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-export const DEVICES = {
+const DEVICES = {
   'phone-small': { width: 375, height: 667, insets: { top: 20 } },
   'phone-narrow': { width: 360, height: 740, insets: { top: 24, bottom: 24 } },
   phone: { width: 390, height: 844, insets: { top: 47, bottom: 34 } },

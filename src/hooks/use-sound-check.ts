@@ -8,7 +8,7 @@ import { SECOND_MS } from '@/lib/time';
 import { useApp } from './use-app';
 
 export const SOUND_CHECK_STAGES = ['beat', 'tone', 'speech'] as const;
-export type SoundCheckStage = (typeof SOUND_CHECK_STAGES)[number];
+type SoundCheckStage = (typeof SOUND_CHECK_STAGES)[number];
 
 const STAGE_DURATIONS_MS: Record<SoundCheckStage, number> = {
   beat: 3000,

@@ -1,36 +1,31 @@
 import { router, useFocusEffect } from 'expo-router';
-import Copy from 'lucide-react-native/icons/copy';
 import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { StorageBanner } from '@/components/common/banner';
+import { CopyLogButton } from '@/components/common/copy-log-button';
 import { Screen, ScreenHeader } from '@/components/common/screen';
 import { HandoverCard } from '@/components/log/handover-card';
 import { LogView } from '@/components/log/log-view';
 import { TimerStrip } from '@/components/session/timer-strip';
-import { Button } from '@/components/ui/button';
 import { SheetBoundsContext } from '@/components/ui/sheet';
-import { useApp, useSetting } from '@/hooks/use-app';
-import { useCopyText } from '@/hooks/use-copy-text';
+import { useSetting } from '@/hooks/use-app';
 import { useActiveRecord, useRule, useSessionActions } from '@/hooks/use-session';
 import { getPrompt } from '@/lib/prompts/get-prompt';
-import { formatSessionLog } from '@/lib/record/copy-text';
 import { formatAlgorithms } from '@/lib/record/labels';
 import { isSessionIdle } from '@/lib/rules/reminders';
 import { preventDoseWrapping } from '@/lib/text';
 
 export default function LiveLogScreen(): ReactNode {
   const { t } = useTranslation();
-  const { sessionStore } = useApp();
   const record = useActiveRecord();
   const weightUnit = useSetting('weightUnit');
   const headline = useRule((context) =>
     isSessionIdle(context.state, context.nowMs) ? null : getPrompt(context, weightUnit).headline,
   );
   const { correctLog } = useSessionActions();
-  const copyText = useCopyText();
   const { top } = useSafeAreaInsets();
   const [headerHeight, setHeaderHeight] = useState(0);
 
@@ -49,15 +44,7 @@ export default function LiveLogScreen(): ReactNode {
     </>
   );
   return (
-    <Screen
-      footer={
-        <Button
-          label={t('log.copy')}
-          icon={Copy}
-          onPress={() => copyText(formatSessionLog(record, sessionStore.getState().nowMs))}
-        />
-      }
-    >
+    <Screen footer={<CopyLogButton record={record} />}>
       <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
         <ScreenHeader
           title={t('liveLog.title')}

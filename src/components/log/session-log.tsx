@@ -1,19 +1,17 @@
 import { format } from 'date-fns/format';
 import { router } from 'expo-router';
-import Copy from 'lucide-react-native/icons/copy';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, StorageBanner } from '@/components/common/banner';
+import { CopyLogButton } from '@/components/common/copy-log-button';
 import { DeleteSessionSheet } from '@/components/common/delete-session-sheet';
 import { OutcomeSheet } from '@/components/common/outcome';
 import { Screen, ScreenHeader } from '@/components/common/screen';
-import { Button, IconButton } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/button';
 import { useApp } from '@/hooks/use-app';
-import { useCopyText } from '@/hooks/use-copy-text';
-import { formatSessionLog } from '@/lib/record/copy-text';
 import { formatAlgorithms } from '@/lib/record/labels';
 import { getLastRecordedAtMs } from '@/lib/rules/transition';
 import { applyCorrection, type Correction, getOutcomeChoices } from '@/lib/session/corrections';
@@ -31,7 +29,6 @@ interface SessionLogProps {
 export function SessionLog({ initialRecord }: SessionLogProps): ReactNode {
   const { t } = useTranslation();
   const { historyStore } = useApp();
-  const copyText = useCopyText();
   const [record, setRecord] = useState(initialRecord);
   const [sheet, setSheet] = useState<'outcome' | 'delete' | null>(null);
   const { state, extras } = record;
@@ -70,16 +67,7 @@ export function SessionLog({ initialRecord }: SessionLogProps): ReactNode {
   );
 
   return (
-    <Screen
-      footer={
-        <Button
-          label={t('log.copy')}
-          icon={Copy}
-          tone="primary"
-          onPress={() => copyText(formatSessionLog(record, endedAtMs))}
-        />
-      }
-    >
+    <Screen footer={<CopyLogButton record={record} />}>
       <ScreenHeader title={title} subtitle={startLabel}>
         <IconButton
           icon={Trash}

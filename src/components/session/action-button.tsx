@@ -1,6 +1,7 @@
+import isEqual from 'fast-deep-equal';
 import HeartOff from 'lucide-react-native/icons/heart-off';
 import Zap from 'lucide-react-native/icons/zap';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -89,7 +90,8 @@ interface ActionButtonProps {
   button: ActionButtonModel;
 }
 
-export function ActionButton({ button }: ActionButtonProps): ReactNode {
+/** Compared by value, because the rules return new models and most presses change few buttons. */
+export const ActionButton = memo(function ActionButton({ button }: ActionButtonProps): ReactNode {
   const { pressAction } = useSessionActions();
   return <GridButton button={button} onPress={() => pressAction(button.actionId)} />;
-}
+}, isEqual);

@@ -7,7 +7,7 @@ import type {
   SessionRepository,
 } from '@/stores/storage/session-repository';
 
-export type OpenResult = ReadResult | { status: 'unavailable' };
+type OpenResult = ReadResult | { status: 'unavailable' };
 
 export interface HistoryState {
   /** Newest first, with unreadable records on top. Null until History is first opened. */

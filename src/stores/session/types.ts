@@ -13,12 +13,11 @@ export interface StartRequest {
   isPractice: boolean;
 }
 
-export type StartResult =
-  'started' | 'ignored' | 'needs_disclaimer' | 'session_open' | 'unavailable';
+type StartResult = 'started' | 'ignored' | 'needs_disclaimer' | 'session_open' | 'unavailable';
 export type PressResult = 'logged' | 'ignored';
 
 /** A dose that was pressed and awaits confirmation. `draft` carries the time of that press. */
-export interface PendingDose {
+interface PendingDose {
   draft: EntryDraft;
   warning: DoseWarning;
   status: DrugStatus;

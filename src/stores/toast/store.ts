@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-export type ToastMessage =
+type ToastMessage =
   'copied' | 'copyFailed' | 'saveFailed' | 'settingsUnreadable' | 'sessionDeleted';
 
 export interface ToastState {

@@ -1,0 +1,28 @@
+import Copy from 'lucide-react-native/icons/copy';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { useApp } from '@/hooks/use-app';
+import { useCopyText } from '@/hooks/use-copy-text';
+import { formatSessionLog } from '@/lib/record/copy-text';
+import type { SessionRecord } from '@/lib/session/record';
+
+interface CopyLogButtonProps {
+  record: SessionRecord;
+}
+
+export function CopyLogButton({ record }: CopyLogButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const { sessionStore } = useApp();
+  const copyText = useCopyText();
+  const { endedAtMs } = record.state;
+  return (
+    <Button
+      label={t('log.copy')}
+      icon={Copy}
+      tone={endedAtMs === null ? 'neutral' : 'primary'}
+      onPress={() => copyText(formatSessionLog(record, endedAtMs ?? sessionStore.getState().nowMs))}
+    />
+  );
+}
