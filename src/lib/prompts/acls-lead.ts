@@ -2,9 +2,10 @@ import { getStep } from '@/lib/protocols/steps';
 import {
   type AclsContext,
   countFirstRhythmReminders,
-  getCycleStage,
   getShockStage,
+  isPrechargeDue,
   isRhythmCheckDue,
+  isRhythmCheckLate,
 } from '@/lib/rules/cpr-cycle';
 import type { DrugStatus } from '@/lib/rules/drug-status';
 import { formatDose, formatDoseList } from '@/lib/rules/drug-text';
@@ -56,14 +57,13 @@ export function getAclsLead(context: AclsContext, dueDrugs: DrugStatus[]): Lead 
       kind: 'shock',
     };
   }
-  const cycleStage = getCycleStage(context);
   if (isRhythmCheckDue(context)) {
     return {
       kind: 'rhythm_check',
-      ...(cycleStage === 'check_late' ? messages.rhythmCheckLate : messages.rhythmCheck),
+      ...(isRhythmCheckLate(context) ? messages.rhythmCheckLate : messages.rhythmCheck),
     };
   }
-  if (cycleStage === 'precharge') return { kind: 'precharge', ...messages.precharge };
+  if (isPrechargeDue(context)) return { kind: 'precharge', ...messages.precharge };
   const [topDrug] = dueDrugs;
   if (topDrug) return getDrugLead(context, topDrug, dueDrugs);
   if (shockStage === 'unanswered') return { kind: 'shock_unanswered', ...messages.shockUnanswered };

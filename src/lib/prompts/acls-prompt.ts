@@ -2,9 +2,9 @@ import { getStep } from '@/lib/protocols/steps';
 import {
   type AclsContext,
   countFirstRhythmReminders,
-  getCycleStage,
   getShockStage,
   isResumingCpr,
+  isRhythmCheckLate,
 } from '@/lib/rules/cpr-cycle';
 import { type DrugStatus, getDueDrugs } from '@/lib/rules/drug-status';
 import { formatDose, formatDoseList } from '@/lib/rules/drug-text';
@@ -68,8 +68,7 @@ function getHint(context: AclsContext, { kind }: Lead, dueDrugs: DrugStatus[]): 
 
 /** A step that can wait indefinitely for a rhythm must not keep epinephrine unspoken. */
 function getWaitingDrugSentence(context: AclsContext, [topDrug]: DrugStatus[]): string | undefined {
-  const isAwaitingRhythm =
-    context.state.stepId === 'start_cpr' || getCycleStage(context) === 'check_late';
+  const isAwaitingRhythm = context.state.stepId === 'start_cpr' || isRhythmCheckLate(context);
   if (!isAwaitingRhythm || !topDrug) return undefined;
   return `${capitalizeText(formatDose(topDrug))} is ${topDrug.urgency}.`;
 }

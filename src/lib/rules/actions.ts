@@ -107,13 +107,15 @@ export function createActionDraft(
   const draft: EntryDraft = drugStatus
     ? createDoseDraft(drugStatus.drug, drugStatus.amount, action.logText)
     : { kind: 'action', text: action.logText };
-  const effects: Effects = { ...draft.effects };
   const stepId = getNextStepId(state, action);
-  if (stepId) Object.assign(effects, { stepId, previousStepId: state.stepId });
-  if (action.rhythm) effects.rhythm = action.rhythm;
-  if (action.increments) effects.increments = action.increments;
-  if (action.timerEffects.length > 0) effects.timerEffects = action.timerEffects;
-  if (action.intervention) effects.intervention = action.intervention;
-  if (action.clearsIntervention) effects.clearsIntervention = action.clearsIntervention;
+  const effects: Effects = {
+    ...draft.effects,
+    ...(stepId && { stepId, previousStepId: state.stepId }),
+    rhythm: action.rhythm,
+    increments: action.increments ?? undefined,
+    timerEffects: action.timerEffects,
+    intervention: action.intervention,
+    clearsIntervention: action.clearsIntervention,
+  };
   return { ...draft, effects };
 }

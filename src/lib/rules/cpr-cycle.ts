@@ -4,7 +4,6 @@ import type { AclsProtocol } from '@/models/protocol';
 import type { RuleContext } from './context';
 
 export type AclsContext = RuleContext<AclsProtocol>;
-export type CycleStage = 'stopped' | 'running' | 'precharge' | 'check_due' | 'check_late';
 export type ShockStage = 'none' | 'requested' | 'unanswered';
 
 export function getCycleEndMs({ state, protocol }: AclsContext): number | null {
@@ -13,18 +12,21 @@ export function getCycleEndMs({ state, protocol }: AclsContext): number | null {
     : state.cprStartedAtMs + protocol.timing.cycleSec * SECOND_MS;
 }
 
-export function getCycleStage(context: AclsContext): CycleStage {
-  const endMs = getCycleEndMs(context);
-  if (endMs === null) return 'stopped';
-  const { prechargeSec, maxPauseSec } = context.protocol.timing;
-  const remainingMs = endMs - context.nowMs;
-  if (remainingMs > prechargeSec * SECOND_MS) return 'running';
-  if (remainingMs > 0) return 'precharge';
-  return -remainingMs < maxPauseSec * SECOND_MS ? 'check_due' : 'check_late';
+/** True from `offsetSec` after the end of the cycle, and false while the CPR timer is stopped. */
+function hasCycleReached(context: AclsContext, offsetSec: number): boolean {
+  return context.nowMs >= (getCycleEndMs(context) ?? Infinity) + offsetSec * SECOND_MS;
+}
+
+export function isPrechargeDue(context: AclsContext): boolean {
+  return hasCycleReached(context, -context.protocol.timing.prechargeSec);
 }
 
 export function isRhythmCheckDue(context: AclsContext): boolean {
-  return context.nowMs >= (getCycleEndMs(context) ?? Infinity);
+  return hasCycleReached(context, 0);
+}
+
+export function isRhythmCheckLate(context: AclsContext): boolean {
+  return hasCycleReached(context, context.protocol.timing.maxPauseSec);
 }
 
 export function getShockDeadlineMs({ state, protocol }: AclsContext): number | null {

@@ -146,11 +146,13 @@ function getUrgency(window: DoseWindow | null, nowMs: number): Urgency {
 /** The one decision about a drug. Tiles, buttons, prompts, speech and reminders all read it. */
 export function getDrugStatus(state: SessionState, drug: Drug, nowMs: number): DrugStatus {
   const doses = getDoses(state, drug.id);
-  const plan = DOSE_PLANNERS[drug.id](state, drug);
+  const { isOffered, window, awaitedShockNumber } = DOSE_PLANNERS[drug.id](state, drug);
   return {
-    ...plan,
     drug,
-    urgency: getUrgency(plan.window, nowMs),
+    isOffered,
+    window,
+    awaitedShockNumber,
+    urgency: getUrgency(window, nowMs),
     amount: drug.doseText[Math.min(doses.length, drug.doseText.length - 1)] ?? drug.doseText[0],
     doseCount: doses.length,
     lastDoseAtMs: doses.at(-1)?.atMs ?? null,

@@ -93,7 +93,7 @@ export function settleChange(
   const newlyDue = getDueDrugs(context).filter(({ drug }) => !previousDueIds.includes(drug.id));
   const reminders = getCurrentReminders(context);
   const alerts: Alert[] = [...before.alerts, ...reminders];
-  if (newlyDue.length > 0 && reminders.length === 0) {
+  if (newlyDue.length > 0) {
     alerts.push({ tone: 'drug_due', text: `${capitalizeText(formatDoseList(newlyDue))} due` });
   }
   const drafts = reminders.map((reminder) => createReminderDraft(reminder, nowMs));

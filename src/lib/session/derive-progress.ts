@@ -20,7 +20,7 @@ function createProgress({ entry, atMs }: TimedEntry, startedAtMs: number): Progr
   const episode: Episode = { phase, entryId: entry.id, startedAtMs, endedAtMs: null };
   return {
     protocolId,
-    protocolIds: [protocolId],
+    protocolIds: [],
     stepId,
     stepChanges: [],
     episode,

@@ -194,6 +194,14 @@ describe('a dose from "Log event"', () => {
     expect(listDueDoses(code)).toEqual([]);
   });
 
+  it('fires the reminder now if it is retimed so that its interval is over', () => {
+    const code = startAtThirdShock().logEvent('amiodarone_1').deliverShocks('4:30', '6:30');
+
+    expect(code.retimeEntry('Amiodarone', '3:20').getReminders(/Amiodarone/)).toEqual([
+      '6:30 Amiodarone 150 mg IV/IO due',
+    ]);
+  });
+
   it('counts the shocks after its own time', () => {
     const code = startAtThirdShock().deliverShocks('6:00').logEvent('amiodarone_1', 60);
 

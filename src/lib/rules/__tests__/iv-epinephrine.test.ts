@@ -1,3 +1,5 @@
+import { getDrugStatus } from '@/lib/rules/drug-status';
+
 import { startArrest } from '../../../../test/support/session-driver';
 
 const DUE = 'epinephrine_iv 1 mg due';
@@ -114,6 +116,13 @@ describe('a later dose', () => {
 
   it('is due 180 s after a dose that was given before any rhythm', () => {
     expect(startArrest().press('epinephrine_iv').waitUntil('3:00').dueDoses).toEqual([DUE]);
+  });
+
+  it('is never overdue if the drug table sets no maxIntervalSec', () => {
+    const { state, protocol, nowMs } = startWithDose().waitUntil('10:00').context;
+    const drug = { ...protocol.drugs[0], maxIntervalSec: null };
+
+    expect(getDrugStatus(state, drug, nowMs).urgency).toBe('due');
   });
 
   it('has no maximum', () => {

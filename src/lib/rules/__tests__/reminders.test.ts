@@ -1,4 +1,4 @@
-import { isSessionIdle } from '@/lib/rules/reminders';
+import { getReminderSchedule, isSessionIdle } from '@/lib/rules/reminders';
 import { selectAlert } from '@/lib/rules/transition';
 import { formatTimer } from '@/lib/time';
 
@@ -30,6 +30,20 @@ describe('the schedule', () => {
     );
   });
 
+  it('keys each reminder by its kind and due time', () => {
+    const code = startWithDose().press('shockable');
+
+    expect(getReminderSchedule(code.context).map(({ key }) => key)).toEqual([
+      `shock_unanswered:${code.getTimeMs('0:30')}`,
+      `rhythm_check:${code.getTimeMs('2:00')}`,
+      `epinephrine_iv_due:${code.getTimeMs('3:00')}`,
+      `epinephrine_iv_overdue:${code.getTimeMs('5:00')}`,
+    ]);
+    expect(getReminderSchedule(startArrest().context)[0].key).toBe(
+      `first_rhythm:${code.getTimeMs('1:00')}`,
+    );
+  });
+
   it('logs two reminders that are due at the same time', () => {
     expect(startArrest().press('nonshockable').wait(120).getReminders()).toEqual([
       '2:00 Rhythm check / switch compressor',
@@ -43,7 +57,7 @@ describe('the schedule', () => {
   ])('is empty after the end of %s', (_name, startSession) => {
     const code = startSession().endSession('transferred').advanceTime(HOUR_MS);
 
-    expect(code.dueDoses).toEqual([]);
+    expect(getReminderSchedule(code.context)).toEqual([]);
     expect(code.getReminders()).toEqual([]);
     expect(listNotifications(code)).toEqual([]);
   });
