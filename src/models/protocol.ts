@@ -147,8 +147,8 @@ export type Message = z.infer<typeof messageSchema>;
 export type Position = z.infer<typeof positionSchema>;
 export type Action = z.infer<typeof actionSchema>;
 export type AclsStep = z.infer<typeof aclsStepSchema>;
-export type AclsFile = z.infer<typeof aclsFileSchema>;
-export type AnaphylaxisFile = z.infer<typeof anaphylaxisFileSchema>;
+type AclsFile = z.infer<typeof aclsFileSchema>;
+type AnaphylaxisFile = z.infer<typeof anaphylaxisFileSchema>;
 export type ProtocolFile = AclsFile | AnaphylaxisFile;
 export type Cause = AclsFile['causes'][number];
 

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import type { Outcome, ProtocolId } from '@/models/clinical';
 
-export type EntryCommand =
+type EntryCommand =
   | { type: 'press'; actionId: string; isConfirmed: boolean }
   | { type: 'event'; optionId: string; agoSec: number }
   | { type: 'note' };

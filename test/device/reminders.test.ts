@@ -1,6 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 
-import { startArrest } from '../support/session-driver';
+import { startAnaphylaxis, startArrest } from '../support/session-driver';
 
 // Jest's timers are never advanced here, so only status events and the lifecycle drive the app.
 beforeEach(() => jest.useFakeTimers());
@@ -28,6 +28,10 @@ test('a drug that a press makes due has a tone and no log entry', () => {
 
   expect(code.services.audioCues.tones).toEqual(['drug_due']);
   expect(code.getReminders()).toEqual([]);
+});
+
+test('starting anaphylaxis sounds the tone for its first dose', () => {
+  expect(startAnaphylaxis().services.audioCues.tones).toEqual(['drug_due']);
 });
 
 test('"Reminder sound" off removes the tones only', () => {

@@ -34,6 +34,7 @@ describe('preventDoseWrapping', () => {
     ['0.5 mg IM', '0.5\u00A0mg\u00A0IM'],
     ['1–1.5 mg/kg', '1–\u20601.5\u00A0mg/\u2060kg'],
     ['500–1,000 mL crystalloid', '500–\u20601,000\u00A0mL crystalloid'],
+    ['then 90–98%', 'then 90–\u206098%'],
     ['35 mm Hg or more', '35\u00A0mm\u00A0Hg or more'],
   ])('joins the dose in "%s"', (text, expected) => {
     expect(preventDoseWrapping(text)).toBe(expected);

@@ -7,7 +7,7 @@ import type { RuleContext } from './context';
 import { isRhythmCheckDue } from './cpr-cycle';
 import { isAntiarrhythmic, type Urgency } from './drug-status';
 
-export type ButtonTone = 'neutral' | 'primary' | 'danger' | 'due' | 'green' | 'disabled';
+type ButtonTone = 'neutral' | 'primary' | 'danger' | 'due' | 'green' | 'disabled';
 
 export interface ActionButtonModel {
   actionId: string;

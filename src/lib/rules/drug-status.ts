@@ -12,7 +12,7 @@ import type { RuleContext } from './context';
 
 export type Urgency = 'none' | 'due' | 'overdue';
 
-export interface DoseWindow {
+interface DoseWindow {
   dueAtMs: number;
   overdueAtMs: number | null;
   /** True if the dose becomes due because its interval ends, false if a press makes it due. */

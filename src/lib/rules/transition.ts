@@ -7,7 +7,7 @@ import { capitalizeText } from '@/lib/text';
 import type { ReminderTone } from '@/models/cues';
 
 import type { RuleContext } from './context';
-import { getDueDrugs } from './drug-status';
+import { type DrugStatus, getDueDrugs } from './drug-status';
 import { formatDoseList } from './drug-text';
 import { getCurrentReminders, getElapsedReminders, type Reminder } from './reminders';
 
@@ -47,6 +47,12 @@ export function getLastRecordedAtMs({ log, state }: SessionRecord): number {
 
 function createReminderDraft({ key, text }: Reminder, atMs: number): EntryDraft {
   return { kind: 'reminder', text, reminderKey: key, atMs };
+}
+
+/** The alert for drugs that a press made due, which has no log entry. */
+export function getDueAlerts(dueDrugs: DrugStatus[]): Alert[] {
+  if (dueDrugs.length === 0) return [];
+  return [{ tone: 'drug_due', text: `${capitalizeText(formatDoseList(dueDrugs))} due` }];
 }
 
 /**
@@ -92,10 +98,7 @@ export function settleChange(
     : [];
   const newlyDue = getDueDrugs(context).filter(({ drug }) => !previousDueIds.includes(drug.id));
   const reminders = getCurrentReminders(context);
-  const alerts: Alert[] = [...before.alerts, ...reminders];
-  if (newlyDue.length > 0) {
-    alerts.push({ tone: 'drug_due', text: `${capitalizeText(formatDoseList(newlyDue))} due` });
-  }
+  const alerts = [...before.alerts, ...reminders, ...getDueAlerts(newlyDue)];
   const drafts = reminders.map((reminder) => createReminderDraft(reminder, nowMs));
   return { record: appendEntries(changedRecord, drafts, nowMs, createId), nowMs, alerts };
 }

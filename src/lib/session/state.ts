@@ -2,7 +2,7 @@ import type { Intervention, Outcome, Phase, ProtocolId, Rhythm, StepId } from '@
 import type { CauseStatus, LogEntry } from '@/models/log-entry';
 import type { Mode } from '@/models/settings';
 
-export interface StepChange {
+interface StepChange {
   entryId: string;
   atMs: number;
   recordedAtMs: number;

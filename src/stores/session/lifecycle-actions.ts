@@ -1,7 +1,8 @@
 import { getStepActions } from '@/lib/protocols/steps';
 import { createActionDraft } from '@/lib/rules/actions';
+import { getDueDrugs } from '@/lib/rules/drug-status';
 import { isSessionIdle } from '@/lib/rules/reminders';
-import { getLastRecordedAtMs } from '@/lib/rules/transition';
+import { getDueAlerts, getLastRecordedAtMs } from '@/lib/rules/transition';
 import { canReopenSession } from '@/lib/session/corrections';
 import { createEndDraft, createResumeDraft, createStartDraft } from '@/lib/session/drafts';
 import {
@@ -78,6 +79,9 @@ export function createLifecycleActions(dependencies: ActionDependencies): Lifecy
       saveSession(record);
       runner.activateRecord(record);
       runner.lockTarget('start');
+      const { state } = record;
+      const [alert] = getDueAlerts(getDueDrugs({ state, protocol, nowMs: state.startedAtMs }));
+      if (alert) setData({ alert });
       return 'started';
     },
 
