@@ -4,7 +4,14 @@ import { getButton, openApp, pressButtons } from './support/app';
 import { type DeviceName, emulateDevice, scaleText } from './support/devices';
 import { SESSION_STATES } from './support/session-states';
 
-const DEVICE_NAMES: DeviceName[] = ['phone-small', 'phone-narrow', 'phone', 'landscape'];
+const DEVICE_NAMES: DeviceName[] = [
+  'phone-small',
+  'phone-narrow',
+  'phone-tall',
+  'phone',
+  'landscape',
+  'tablet-portrait',
+];
 
 /** Describes each text or control that is off screen, cut off, or outside its button or card. */
 function findClippedElements(page: Page) {
@@ -39,7 +46,7 @@ function findClippedElements(page: Page) {
 
 for (const [name, session] of Object.entries(SESSION_STATES)) {
   for (const mode of ['guided', 'experienced'] as const) {
-    test(`${name} fits every phone in ${mode} mode`, async ({ page }) => {
+    test(`${name} fits every device in ${mode} mode`, async ({ page }) => {
       await openApp(page, { session, mode });
       for (const deviceName of DEVICE_NAMES) {
         await emulateDevice(page, deviceName);

@@ -23,7 +23,11 @@ for (const { device, colorScheme, textScale } of VARIANTS) {
       await page.emulateMedia({ colorScheme });
       await emulateDevice(page, device);
       await openState(page, state);
-      if (textScale) await scaleText(page, textScale);
+      if (textScale) {
+        await scaleText(page, textScale);
+        // A sheet animates to the height of its larger text.
+        await page.waitForTimeout(500);
+      }
       await page.screenshot({ path: `build/screenshots/${directory}/${name}.png` });
     });
   }

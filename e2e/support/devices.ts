@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 const DEVICES = {
   'phone-small': { width: 375, height: 667, insets: { top: 20 } },
   'phone-narrow': { width: 360, height: 740, insets: { top: 24, bottom: 24 } },
+  'phone-tall': { width: 360, height: 820, insets: { top: 24, bottom: 16 } },
   phone: { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
   landscape: { width: 844, height: 390, insets: { left: 47, right: 47, bottom: 21 } },
   tablet: { width: 1180, height: 820, insets: { top: 24, bottom: 20 } },

@@ -10,6 +10,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text, TextScale } from '@/components/ui/text';
 import { BUTTON_TONES } from '@/components/ui/tones';
 import { useApp } from '@/hooks/use-app';
+import { useLayout } from '@/hooks/use-layout';
 
 const SUCCESS_DURATION_MS = 2500;
 const FAILURE_DURATION_MS = 6000;
@@ -23,6 +24,7 @@ export function ToastHost(): ReactNode {
   const { toastStore } = useApp();
   const toast = useStore(toastStore, (state) => state.toast);
   const { bottom } = useSafeAreaInsets();
+  const { hasTwoColumns } = useLayout();
   const isSuccess = toast?.message === 'copied' || toast?.message === 'sessionDeleted';
 
   useEffect(() => {
@@ -36,13 +38,13 @@ export function ToastHost(): ReactNode {
   }, [isSuccess, t, toast, toastStore]);
 
   if (!toast) return null;
+  const isOverMiniLog = toast.message === 'saveFailed';
   const { fill, text, color } = BUTTON_TONES[isSuccess ? 'primary' : 'due'];
   return (
     <View
-      className="pointer-events-none absolute inset-x-3 items-center"
+      className={`pointer-events-none absolute inset-x-3 items-center ${isOverMiniLog && hasTwoColumns ? 'w-1/2' : ''}`}
       style={{
-        bottom:
-          bottom + (toast.message === 'saveFailed' ? SAVE_FAILED_BOTTOM_OFFSET : BOTTOM_OFFSET),
+        bottom: bottom + (isOverMiniLog ? SAVE_FAILED_BOTTOM_OFFSET : BOTTOM_OFFSET),
       }}
     >
       <View

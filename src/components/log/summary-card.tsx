@@ -18,8 +18,8 @@ interface StatisticProps {
 
 function Statistic({ label, value }: StatisticProps): ReactNode {
   return (
-    <View accessible aria-label={`${label}: ${value}`}>
-      <Text isNumeric className="font-extrabold text-2xl tracking-tight">
+    <View accessible aria-label={`${label}: ${value}`} className="grow border-l border-line pl-1.5">
+      <Text isNumeric className="font-extrabold text-[22px] leading-7 tracking-tight">
         {value}
       </Text>
       <Text className="text-xs text-muted">{label}</Text>
@@ -89,7 +89,7 @@ export function SummaryCard({ state, endedAtMs, onChangeOutcome }: SummaryCardPr
           {t('summary.change')}
         </Text>
       </Pressable>
-      <View className="flex-row flex-wrap gap-x-4 gap-y-2">
+      <View className="flex-row flex-wrap gap-2">
         <Statistic label={t('summary.duration')} value={formatElapsed(durationSec)} />
         {hasArrested && <Statistic label={t('summary.shocks')} value={shockTimesSec.length} />}
         {drugs.map(({ drugId, name, count }) => (

@@ -59,7 +59,8 @@ interface GridButtonProps {
 
 export function GridButton({ button, onPress }: GridButtonProps): ReactNode {
   const { t } = useTranslation();
-  const sizes = LABEL_SIZES[useLayout().size];
+  const { size } = useLayout();
+  const sizes = LABEL_SIZES[size];
   const { name, position, urgency, icon } = button;
   const caption = button.isMaxReached ? t('session.maxReached') : button.caption;
   const isNarrow = position.span <= 2 && button.label.includes(' ');
@@ -76,7 +77,7 @@ export function GridButton({ button, onPress }: GridButtonProps): ReactNode {
           icon={icon ? ICON_BY_NAME[icon] : undefined}
           tone={button.tone}
           disabled={button.tone === 'disabled'}
-          sizeClassName="flex-1 px-1"
+          sizeClassName={size === 'regular' && isNarrow ? 'flex-1 px-2' : 'flex-1 px-1'}
           labelClassName={isNarrow ? sizes.narrow : labelSize}
           captionClassName={sizes.caption}
           onPress={onPress}

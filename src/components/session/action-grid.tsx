@@ -16,7 +16,7 @@ const DRUG_ROW = 1;
 
 function getRowHeights(size: LayoutSize, windowHeight: number): { standard: number; tall: number } {
   if (size === 'large') return { standard: windowHeight / 10, tall: windowHeight / 9 };
-  return size === 'regular' ? { standard: 52, tall: 60 } : { standard: 44, tall: 56 };
+  return size === 'regular' ? { standard: 50, tall: 60 } : { standard: 44, tall: 56 };
 }
 
 interface ActionGridProps {

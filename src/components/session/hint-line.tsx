@@ -19,6 +19,12 @@ const HINT_STYLES = {
   caution: { icon: TriangleAlert, tint: TINTS.amber },
 };
 
+const SIZES = {
+  compact: { padding: 'py-[3px]', text: 'text-xs leading-[15px]' },
+  regular: { padding: 'py-1.5', text: 'text-xs' },
+  large: { padding: 'py-2', text: 'text-base' },
+};
+
 export type HintPosition = 'body_top' | 'body_bottom' | 'pinned' | 'beside_button';
 
 interface HintLineProps {
@@ -29,7 +35,7 @@ interface HintLineProps {
 /** Reads the prompt itself, because its countdown is the only part of the card that ticks. */
 export function HintLine({ isBesideButton }: HintLineProps): ReactNode {
   const weightUnit = useSetting('weightUnit');
-  const textSize = useLayout().size === 'large' ? 'text-base' : 'text-xs';
+  const sizes = SIZES[useLayout().size];
   const hint = useRule((context) => getPrompt(context, weightUnit).hint);
   if (!hint) return null;
   const { icon, tint } = HINT_STYLES[hint.tone];
@@ -37,12 +43,12 @@ export function HintLine({ isBesideButton }: HintLineProps): ReactNode {
   return (
     <View
       testID="prompt-hint"
-      className={`flex-row items-center gap-2 px-2.5 ${isBesideButton ? 'flex-1 rounded-xl' : 'rounded-lg py-1'} ${tint.fill}`}
+      className={`flex-row items-center gap-2 px-2.5 ${isBesideButton ? 'flex-1 rounded-xl' : `rounded-lg ${sizes.padding}`} ${tint.fill}`}
     >
       {!isBesideButton && <Icon icon={icon} color={tint.color} size={14} />}
       <View className="flex-1">
         {hint.lines.slice(0, isBesideButton ? 1 : undefined).map((line, index) => (
-          <Text key={index} className={`font-semibold ${textSize} ${tint.text}`}>
+          <Text key={index} className={`font-semibold ${sizes.text} ${tint.text}`}>
             {preventDoseWrapping(line)}
           </Text>
         ))}

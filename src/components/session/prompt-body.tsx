@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -16,7 +16,7 @@ import { HintLine, type HintPosition } from './hint-line';
 
 const DIALOGUE_SIZES = {
   compact: 'text-md leading-[19px]',
-  regular: 'text-lg leading-[22px]',
+  regular: 'text-base leading-[21px]',
   large: 'text-2xl leading-8',
 };
 
@@ -30,6 +30,7 @@ interface PromptBodyProps {
 export function PromptBody({ prompt, mode, hintPosition }: PromptBodyProps): ReactNode {
   const { t } = useTranslation();
   const app = useApp();
+  const scrollView = useRef<ScrollView>(null);
   const { size } = useLayout();
   const targetSize = size === 'large' ? 'text-lg' : 'text-sm';
   const detail = prompt.detail && (
@@ -44,7 +45,10 @@ export function PromptBody({ prompt, mode, hintPosition }: PromptBodyProps): Rea
       <ScrollView
         key={prompt.headline}
         testID="prompt-body"
+        ref={scrollView}
+        // These show that the text overflows: the first on Android, the second on iOS.
         persistentScrollbar
+        onContentSizeChange={() => scrollView.current?.flashScrollIndicators()}
         className="flex-1"
         contentContainerClassName="grow gap-1"
       >

@@ -95,11 +95,7 @@ export function PromptCard(): ReactNode {
         </Text>
       </TextScale>
       <PromptBody prompt={prompt} mode={mode} hintPosition={hintPosition} />
-      {hintPosition === 'pinned' && (
-        <View className="pt-1">
-          <HintLine />
-        </View>
-      )}
+      {hintPosition === 'pinned' && <HintLine />}
       {buttons.length > 0 && (
         <View className={`-mx-[3px] ${sizes.buttons}`}>
           {hintPosition === 'beside_button' && (

@@ -86,8 +86,10 @@ export function getAclsChecklist(context: AclsContext): string[] {
   const step = getStep(protocol, state.stepId);
   const addition = state.protocolIds.includes('anaphylaxis') ? step.afterAnaphylaxis : undefined;
   return [
-    ...step.checklist,
-    ...(getCycle(context)?.checklist ?? []),
+    // Second, so that a small card shows it without scrolling.
+    ...step.checklist.slice(0, 1),
     ...(addition ? [addition.checklistItem] : []),
+    ...step.checklist.slice(1),
+    ...(getCycle(context)?.checklist ?? []),
   ];
 }
