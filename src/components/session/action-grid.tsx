@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -9,6 +9,7 @@ import { isInArrest } from '@/lib/session/state';
 import { CARD_ROW, type Position } from '@/models/protocol';
 
 import { ActionButton, GridButton } from './action-button';
+import type { SessionSheetName } from './session-sheets';
 
 const CAUSES_POSITION: Position = { row: 0, column: 2, span: 2 };
 /** In an arrest this row holds the drug buttons, which have three lines. */
@@ -20,10 +21,10 @@ function getRowHeights(size: LayoutSize, windowHeight: number): { standard: numb
 }
 
 interface ActionGridProps {
-  onOpenCauses: () => void;
+  onOpenSheet: (name: SessionSheetName) => void;
 }
 
-export function ActionGrid({ onOpenCauses }: ActionGridProps): ReactNode {
+export const ActionGrid = memo(function ActionGrid({ onOpenSheet }: ActionGridProps): ReactNode {
   const { t } = useTranslation();
   const heights = getRowHeights(useLayout().size, useWindowDimensions().height);
   const grid = useRule((context) => ({
@@ -68,11 +69,11 @@ export function ActionGrid({ onOpenCauses }: ActionGridProps): ReactNode {
                 urgency: 'none',
                 isMaxReached: false,
               }}
-              onPress={onOpenCauses}
+              onPress={() => onOpenSheet('causes')}
             />
           )}
         </View>
       ))}
     </View>
   );
-}
+});

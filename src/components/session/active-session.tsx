@@ -23,6 +23,7 @@ import { TimerPanel } from './timer-panel';
 
 const GUTTER = 8;
 
+/** Its parts are memoized, so that opening a sheet or measuring the panel re-renders none of them. */
 export function ActiveSession(): ReactNode {
   const { hasTwoColumns, size } = useLayout();
   const insets = useSafeAreaInsets();
@@ -33,15 +34,13 @@ export function ActiveSession(): ReactNode {
   const isSheetOpen = sheetName !== null || hasPendingDose;
   const [panelHeight, setPanelHeight] = useState(0);
 
-  const panel = (
-    <TimerPanel onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)} />
-  );
+  const panel = <TimerPanel onHeightChange={setPanelHeight} />;
   const toolbar = <SessionToolbar onOpenSheet={setSheetName} />;
   const guidance = (
     <View className={`flex-1 gap-1.5 ${hasTwoColumns ? '' : 'px-3 pt-1.5'}`}>
       <AudioBanner />
       <PromptCard />
-      <ActionGrid onOpenCauses={() => setSheetName('causes')} />
+      <ActionGrid onOpenSheet={setSheetName} />
     </View>
   );
   const columnPadding = {

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -20,7 +20,7 @@ const SIZES = {
   large: { box: 'h-24', text: 'text-md leading-6' },
 };
 
-export function MiniLog(): ReactNode {
+export const MiniLog = memo(function MiniLog(): ReactNode {
   const { t } = useTranslation();
   const sizes = SIZES[useLayout().size];
   const entries = useActiveRecord()?.log.slice(-ENTRY_COUNT) ?? [];
@@ -57,4 +57,4 @@ export function MiniLog(): ReactNode {
       <Icon icon={ChevronRight} color="muted" size={18} />
     </Pressable>
   );
-}
+});

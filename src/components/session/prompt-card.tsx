@@ -1,5 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -45,7 +45,7 @@ function getHintPosition(
   return tone === 'look_ahead' && mode === 'guided' ? 'body_bottom' : 'pinned';
 }
 
-export function PromptCard(): ReactNode {
+export const PromptCard = memo(function PromptCard(): ReactNode {
   const { t } = useTranslation();
   const weightUnit = useSetting('weightUnit');
   const { size } = useLayout();
@@ -110,4 +110,4 @@ export function PromptCard(): ReactNode {
       )}
     </Card>
   );
-}
+});

@@ -4,7 +4,7 @@ import FastForward from 'lucide-react-native/icons/fast-forward';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Square from 'lucide-react-native/icons/square';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -98,7 +98,9 @@ interface SessionToolbarProps {
   onOpenSheet: (name: SessionSheetName) => void;
 }
 
-export function SessionToolbar({ onOpenSheet }: SessionToolbarProps): ReactNode {
+export const SessionToolbar = memo(function SessionToolbar({
+  onOpenSheet,
+}: SessionToolbarProps): ReactNode {
   const { t } = useTranslation();
   const isPractice = useSessionValue(({ state }) => state.isPractice);
   return (
@@ -123,4 +125,4 @@ export function SessionToolbar({ onOpenSheet }: SessionToolbarProps): ReactNode 
       />
     </View>
   );
-}
+});

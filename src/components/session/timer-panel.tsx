@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '@/hooks/use-layout';
@@ -18,7 +18,11 @@ const SPACING = {
   large: { panel: 'gap-4 pb-4 pt-2', tiles: 'min-h-[120px] gap-2' },
 };
 
-export function TimerPanel({ onLayout }: Pick<ViewProps, 'onLayout'>): ReactNode {
+interface TimerPanelProps {
+  onHeightChange: (height: number) => void;
+}
+
+export const TimerPanel = memo(function TimerPanel({ onHeightChange }: TimerPanelProps): ReactNode {
   const { size, hasTwoColumns } = useLayout();
   const { top } = useSafeAreaInsets();
   const tone = useRule((context) => getMainTimer(context).tone);
@@ -28,7 +32,7 @@ export function TimerPanel({ onLayout }: Pick<ViewProps, 'onLayout'>): ReactNode
     <View
       className={`${hasTwoColumns ? 'rounded-3xl' : 'rounded-b-3xl'} ${PANEL_FILLS[tone ?? 'running']}`}
       style={{ paddingTop: hasTwoColumns ? 4 : top }}
-      onLayout={onLayout}
+      onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
     >
       <View className={`px-3.5 ${spacing.panel}`}>
         <SessionHeader />
@@ -45,4 +49,4 @@ export function TimerPanel({ onLayout }: Pick<ViewProps, 'onLayout'>): ReactNode
       </View>
     </View>
   );
-}
+});
