@@ -14,7 +14,7 @@ import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
-import { useSessionValue } from '@/hooks/use-session';
+import { useHasActiveSession } from '@/hooks/use-session';
 import { SOUND_CHECK_STAGES, useSoundCheck } from '@/hooks/use-sound-check';
 
 const STAGE_ICONS = { beat: Activity, tone: BellRing, speech: Speech };
@@ -23,7 +23,7 @@ export default function SoundCheckScreen(): ReactNode {
   const { t } = useTranslation();
   const { stage, toggleCheck } = useSoundCheck();
   // A sample dose spoken during a code would be a wrong prompt.
-  const hasActiveSession = useSessionValue(() => true) ?? false;
+  const hasActiveSession = useHasActiveSession();
 
   return (
     <Screen

@@ -13,6 +13,10 @@ export function useSessionActions(): LifecycleActions & EntryActions & ControlAc
   return useApp().sessionStore.getState();
 }
 
+export function useHasActiveSession(): boolean {
+  return useStore(useApp().sessionStore, ({ active }) => active !== null);
+}
+
 /** Re-renders on every entry, and never on a tick. */
 export function useActiveRecord(): SessionRecord | null {
   return useStore(useApp().sessionStore, ({ active }) => active);

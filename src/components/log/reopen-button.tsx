@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { useApp } from '@/hooks/use-app';
-import { useSessionActions, useSessionValue } from '@/hooks/use-session';
+import { useHasActiveSession, useSessionActions } from '@/hooks/use-session';
 import { canReopenSession } from '@/lib/session/corrections';
 import type { SessionRecord } from '@/lib/session/record';
 import { SECOND_MS } from '@/lib/time';
@@ -21,7 +21,7 @@ export function ReopenButton({ record }: ReopenButtonProps): ReactNode {
     content,
   } = useApp();
   const { reopenSession } = useSessionActions();
-  const hasActiveSession = useSessionValue(() => true);
+  const hasActiveSession = useHasActiveSession();
   const [wallMs, setWallMs] = useState(() => clock.getWallTimeMs());
   const isOffered =
     !hasActiveSession &&

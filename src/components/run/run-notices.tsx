@@ -7,14 +7,14 @@ import { useStore } from 'zustand';
 import { Banner, StorageBanner } from '@/components/common/banner';
 import { LinkButton } from '@/components/ui/button';
 import { useApp } from '@/hooks/use-app';
-import { useSessionValue } from '@/hooks/use-session';
+import { useHasActiveSession } from '@/hooks/use-session';
 
 export function RunNotices(): ReactNode {
   const { t } = useTranslation();
   const { sessionStore, deviceStore, content } = useApp();
   const hasUnreadableSession = useStore(sessionStore, (state) => state.hasUnreadableSession);
   const permission = useStore(deviceStore, (state) => state.notificationPermission);
-  const hasActiveSession = useSessionValue(() => true);
+  const hasActiveSession = useHasActiveSession();
 
   return (
     <>

@@ -8,6 +8,8 @@ import { useRule } from '@/hooks/use-session';
 import { getMainTimer } from '@/lib/rules/panel';
 import { formatTimer } from '@/lib/time';
 
+import { formatTimerLabel } from './panel-display';
+
 /** A long time, such as 125:00 of observation, uses the second size. */
 const DIGIT_SIZES: Record<LayoutSize, [string, string]> = {
   compact: ['text-6xl', 'text-[44px] leading-[58px]'],
@@ -23,7 +25,7 @@ export function MainTimerView({ size }: MainTimerViewProps): ReactNode {
   const { t } = useTranslation();
   const timer = useRule(getMainTimer);
   if (!timer) return null;
-  const { cycleNumber, overdueSec = 0, remainingFraction } = timer;
+  const { remainingFraction } = timer;
   const digits = formatTimer(timer.seconds);
 
   return (
@@ -33,7 +35,7 @@ export function MainTimerView({ size }: MainTimerViewProps): ReactNode {
         numberOfLines={1}
         className="font-bold text-xs uppercase tracking-wider text-on-panel-muted"
       >
-        {t(`timer.${timer.label}`, { cycleNumber, overdue: formatTimer(overdueSec) })}
+        {formatTimerLabel(t, timer)}
       </Text>
       <Text
         isNumeric

@@ -8,7 +8,7 @@ import { getMainTimer } from '@/lib/rules/panel';
 
 import { MainTimerView } from './main-timer-view';
 import { MetronomeBar } from './metronome-bar';
-import { PANEL_FILLS } from './panel-styles';
+import { PANEL_FILLS } from './panel-display';
 import { SessionHeader } from './session-header';
 import { TimerTile } from './timer-tile';
 

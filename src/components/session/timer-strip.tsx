@@ -11,7 +11,7 @@ import { getMainTimer } from '@/lib/rules/panel';
 import { isSessionIdle } from '@/lib/rules/reminders';
 import { formatTimer } from '@/lib/time';
 
-import { PANEL_FILLS } from './panel-styles';
+import { formatTimerLabel, PANEL_FILLS } from './panel-display';
 
 interface TimerStripProps {
   title: string;
@@ -42,10 +42,7 @@ export function TimerStrip({ title, subtitle, onPress }: TimerStripProps): React
               {formatTimer(timer.seconds)}
             </Text>
             <Text isNumeric className="text-xs text-on-panel-muted">
-              {t(`timer.${timer.label}`, {
-                cycleNumber: timer.cycleNumber,
-                overdue: formatTimer(timer.overdueSec ?? 0),
-              })}
+              {formatTimerLabel(t, timer)}
             </Text>
           </View>
         )}

@@ -12,7 +12,7 @@ import { LinkButton } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
 import { useApp } from '@/hooks/use-app';
-import { useSessionValue } from '@/hooks/use-session';
+import { useHasActiveSession } from '@/hooks/use-session';
 
 const LOW_VOLUME = 0.5;
 
@@ -38,7 +38,7 @@ export function AlertStatus(): ReactNode {
   const volume = useStore(deviceStore, (state) => state.volume);
   const permission =
     useStore(deviceStore, (state) => state.notificationPermission) ?? 'undetermined';
-  const hasActiveSession = useSessionValue(() => true);
+  const hasActiveSession = useHasActiveSession();
   const level = getVolumeLevel(volume);
   const isGranted = permission === 'granted';
 
