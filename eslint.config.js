@@ -5,7 +5,16 @@ const simpleImportSort = require('eslint-plugin-simple-import-sort');
 const globals = require('globals');
 
 /** Each layer may import only from the layers before it. */
-const LAYERS = ['models', 'lib', 'services', 'stores', 'hooks', 'components', 'app'];
+const LAYERS = [
+  'models',
+  'lib',
+  'services',
+  'stores',
+  'subscriptions',
+  'hooks',
+  'components',
+  'app',
+];
 const TEST_FILES = ['**/__tests__/**', 'test/**', 'e2e/**', 'benchmark/**'];
 
 const DEV_IMPORTS = {

@@ -3,6 +3,7 @@ import { createAudioCues } from '@/services/audio-cues';
 import { createClipboard } from '@/services/clipboard';
 import { createClock } from '@/services/clock';
 import { createKeepAwake } from '@/services/keep-awake';
+import { createScreenReader } from '@/services/screen-reader';
 import type {
   KeyValueStore,
   NotificationPermission,
@@ -57,6 +58,7 @@ export function createBrowserServices(): Services {
     appLifecycle: createAppLifecycle(),
     audioCues: createAudioCues(),
     clipboard: createClipboard(),
+    screenReader: createScreenReader(),
     keepAwake: createKeepAwake(),
     storage: { openArea: openLocalStorageArea },
     notifications: createConsoleNotifications(),

@@ -1,11 +1,11 @@
 import { loadContent } from '@/lib/protocols/load-content';
-import { createActionDraft, getOfferedActions } from '@/lib/rules/actions';
+import { createActionInput, getOfferedActions } from '@/lib/rules/actions';
 import { advanceSession, createRuleContext } from '@/lib/rules/transition';
-import { createEndDraft, createStartDraft } from '@/lib/session/drafts';
+import { createEndInput, createStartInput } from '@/lib/session/entry-inputs';
 import {
   appendEntries,
   createEntry,
-  createExtras,
+  createMetadata,
   createRecord,
   type SessionRecord,
 } from '@/lib/session/record';
@@ -97,10 +97,10 @@ export function runScript(
   if (!protocol) throw new Error(`Invalid protocol: protocolId=${script.protocolId}`);
   let entryCount = 0;
   const createId = (): string => `${id}-${(entryCount += 1)}`;
-  const startDraft = createStartDraft(protocol, 'guided', script.isPractice ?? false);
+  const startDraft = createStartInput(protocol, 'guided', script.isPractice ?? false);
   const startEntry = createEntry(startDraft, { id: createId(), sessionId: id, nowMs: startedAtMs });
   let record = createRecord(id, [startEntry], {
-    ...createExtras(DEFAULT_SETTINGS.metronomeBpm),
+    ...createMetadata(DEFAULT_SETTINGS.metronomeBpm),
     note: script.note ?? '',
   });
 
@@ -121,12 +121,12 @@ export function runScript(
       throw new Error(`Action not offered: actionId=${actionId}, elapsedSec=${elapsedSec}`);
     record = appendEntries(
       record,
-      [createActionDraft(record.state, offered.action, offered.drugStatus)],
+      [createActionInput(record.state, offered.action, offered.drugStatus)],
       nowMs,
       createId,
     );
   }
   if (!script.end) return record;
   const endedAtMs = advanceTo(script.end[0]);
-  return appendEntries(record, [createEndDraft(script.end[1])], endedAtMs, createId);
+  return appendEntries(record, [createEndInput(script.end[1])], endedAtMs, createId);
 }

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { createModeDraft } from '@/lib/session/drafts';
+import { createModeInput } from '@/lib/session/entry-inputs';
 import { appendEntries } from '@/lib/session/record';
 import { serializeRecord } from '@/lib/storage-format';
 import { DEFAULT_SETTINGS, type Mode, type Settings } from '@/models/settings';
@@ -45,7 +45,7 @@ export function createStoredValues(
     if (mode !== 'guided')
       record = appendEntries(
         record,
-        [createModeDraft(mode)],
+        [createModeInput(mode)],
         record.state.lastActivityAtMs,
         () => 'mode',
       );

@@ -16,7 +16,7 @@ export default function NotFoundScreen(): ReactNode {
         title={t('notFound.title')}
         description={t('notFound.description')}
       >
-        <Button label={t('common.goToRun')} tone="primary" onPress={() => router.replace('/')} />
+        <Button label={t('common.goToRun')} variant="primary" onPress={() => router.replace('/')} />
       </MessageState>
     </Screen>
   );

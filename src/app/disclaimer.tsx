@@ -36,7 +36,7 @@ export default function DisclaimerScreen(): ReactNode {
       footer={
         <Button
           label={t('disclaimer.accept')}
-          tone="primary"
+          variant="primary"
           sizeClassName="min-h-14"
           onPress={handleAccept}
         />

@@ -31,7 +31,7 @@ export default function SoundCheckScreen(): ReactNode {
         <Button
           label={t(stage ? 'soundCheck.stop' : 'soundCheck.play')}
           icon={stage ? Square : Play}
-          tone="primary"
+          variant="primary"
           disabled={hasActiveSession}
           onPress={toggleCheck}
         />

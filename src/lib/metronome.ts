@@ -29,13 +29,13 @@ export function getBreathRatio(state: SessionState): Exclude<BreathPattern, 'non
 
 /** What the metronome should be playing, or null for silence. */
 export function getMetronomeConfig(
-  { state, extras }: SessionRecord,
+  { state, metadata }: SessionRecord,
   settings: Settings,
 ): MetronomeConfig | null {
-  if (!isInArrest(state) || extras.metronome.isPaused) return null;
+  if (!isInArrest(state) || metadata.metronome.isPaused) return null;
   return {
     sound: settings.metronomeSound,
-    bpm: extras.metronome.bpm,
+    bpm: metadata.metronome.bpm,
     breathPattern: settings.breathCuesOn ? getBreathRatio(state) : 'none',
   };
 }

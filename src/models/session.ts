@@ -6,7 +6,7 @@ import { bpmSchema, modeSchema } from './settings';
 export const MAX_NOTE_LENGTH = 2000;
 
 /** The fields of a session that its log does not hold. */
-const sessionExtrasSchema = z.object({
+const sessionMetadataSchema = z.object({
   note: z.string(),
   metronome: z.object({ bpm: bpmSchema, isPaused: z.boolean() }),
   checklist: z.object({ cycleKey: z.string(), checkedItems: z.array(z.string()) }),
@@ -14,8 +14,8 @@ const sessionExtrasSchema = z.object({
   unreadableRecord: z.string().optional(),
 });
 
-/** Apart from the extras, a projection of the log. */
-export const sessionSchema = sessionExtrasSchema.extend({
+/** Apart from the metadata, a projection of the log. */
+export const sessionSchema = sessionMetadataSchema.extend({
   id: z.string(),
   protocolId: protocolIdSchema,
   /** Every protocol that the session ran, in order. */
@@ -34,7 +34,7 @@ export const sessionSchema = sessionExtrasSchema.extend({
   outcome: outcomeSchema.nullable(),
 });
 
-export type SessionExtras = z.infer<typeof sessionExtrasSchema>;
+export type SessionMetadata = z.infer<typeof sessionMetadataSchema>;
 export type Session = z.infer<typeof sessionSchema>;
 
 /** A projection of the log. It is saved and never read back, so it has no schema. */

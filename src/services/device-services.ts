@@ -7,6 +7,7 @@ import { createClock } from './clock';
 import { createHaptics } from './haptics';
 import { createKeepAwake } from './keep-awake';
 import { createNotifications } from './notifications';
+import { createScreenReader } from './screen-reader';
 import { createStorage } from './storage';
 import type { Services } from './types';
 import { createVolume } from './volume';
@@ -19,6 +20,7 @@ export function createDeviceServices(): Services {
     audioCues: createAudioCues(),
     notifications: createNotifications(),
     haptics: createHaptics(),
+    screenReader: createScreenReader(),
     keepAwake: createKeepAwake(),
     volume: createVolume(),
     clipboard: createClipboard(),

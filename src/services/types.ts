@@ -89,6 +89,10 @@ export interface Haptics {
   signalReminder(): void;
 }
 
+export interface ScreenReader {
+  announce(text: string): void;
+}
+
 export interface KeepAwake {
   setEnabled(isEnabled: boolean): void;
 }
@@ -110,6 +114,7 @@ export interface Services {
   audioCues: AudioCues;
   notifications: Notifications;
   haptics: Haptics;
+  screenReader: ScreenReader;
   keepAwake: KeepAwake;
   volume: Volume;
   clipboard: Clipboard;

@@ -1,5 +1,3 @@
-import { AccessibilityInfo } from 'react-native';
-
 import type { Alert } from '@/lib/rules/transition';
 import { expandForSpeech } from '@/lib/speech';
 import type { Unsubscribe } from '@/services/types';
@@ -9,7 +7,7 @@ import { subscribeToSession } from './subscribe-to-session';
 
 /** Gives each alert one tone, one haptic and one screen reader announcement. */
 export function connectAlerts(app: App): Unsubscribe {
-  const { audioCues, haptics } = app.services;
+  const { audioCues, haptics, screenReader } = app.services;
   let lastAlert: Alert | null = null;
 
   return subscribeToSession(app, ({ record, settings }) => {
@@ -19,6 +17,6 @@ export function connectAlerts(app: App): Unsubscribe {
     if (!alert || !record) return;
     if (settings.reminderSoundOn) audioCues.reminder(alert.tone);
     haptics.signalReminder();
-    AccessibilityInfo.announceForAccessibility(expandForSpeech(alert.text));
+    screenReader.announce(expandForSpeech(alert.text));
   });
 }

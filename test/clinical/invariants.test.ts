@@ -28,7 +28,11 @@ function checkEveryState(check: (app: SessionDriver, log: ReturnType<typeof read
 }
 
 function getCardText({ prompt: { headline, dialogue, hint }, state }: SessionDriver) {
-  const lines = [headline, state.mode === 'guided' && dialogue, hint?.tone === 'due' && hint.lines];
+  const lines = [
+    headline,
+    state.mode === 'guided' && dialogue,
+    hint?.variant === 'due' && hint.lines,
+  ];
   return lines.join(' ').toLowerCase();
 }
 
@@ -185,7 +189,7 @@ test('9. no step is a dead end, and "End code" always works', () => {
     return { arrest: 'rosc', after_rosc: 'pulse_lost' }[phase] ?? 'cardiac_arrest';
   };
   const checkExit = (app: SessionDriver) => {
-    if (app.store.active) expect(app.getButton(getExitId(app)).tone).not.toBe('disabled');
+    if (app.store.active) expect(app.getButton(getExitId(app)).variant).not.toBe('disabled');
   };
   const checkEnd = (app: SessionDriver) => {
     if (app.store.active) app.endSession('transferred');

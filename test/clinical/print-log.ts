@@ -2,8 +2,8 @@
 // process takes its time zone from TZ: Jest's process.env is a copy.
 import { readFileSync } from 'node:fs';
 
-import { formatSessionLog } from '@/lib/record/copy-text';
+import { formatSessionLog } from '@/lib/report/copy-text';
 import { createRecord } from '@/lib/session/record';
 
-const { id, log, extras, nowMs } = JSON.parse(readFileSync(0, 'utf8'));
-process.stdout.write(formatSessionLog(createRecord(id, log, extras), nowMs));
+const { id, log, metadata, nowMs } = JSON.parse(readFileSync(0, 'utf8'));
+process.stdout.write(formatSessionLog(createRecord(id, log, metadata), nowMs));

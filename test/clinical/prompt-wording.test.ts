@@ -28,43 +28,43 @@ const TREATMENTS = [
 
 const prompts = new Map<string, Prompt>();
 
-function collectPrompt(code: SessionDriver) {
-  if (!code.store.active) return;
-  const { prompt } = code;
+function collectPrompt(driver: SessionDriver) {
+  if (!driver.store.active) return;
+  const { prompt } = driver;
   prompts.set(`${prompt.speech}|${prompt.detail}|${prompt.hint?.lines}`, prompt);
 }
 
-function walkTime(code: SessionDriver, durationSec: number, treatmentIds: string[] = []) {
+function simulateInterval(driver: SessionDriver, durationSec: number, treatmentIds: string[] = []) {
   for (let second = 0; second < durationSec; second += SAMPLE_INTERVAL_SEC) {
-    collectPrompt(code);
-    for (const { actionId, urgency } of code.buttons) {
+    collectPrompt(driver);
+    for (const { actionId, urgency } of driver.buttons) {
       const isDrug = actionId !== 'access' && actionId !== 'airway';
       if (treatmentIds.includes(actionId) && (!isDrug || urgency !== 'none'))
-        code.store.pressAction(actionId);
+        driver.store.pressAction(actionId);
     }
-    collectPrompt(code);
-    code.advanceTime(SAMPLE_INTERVAL_SEC * 1000);
+    collectPrompt(driver);
+    driver.advanceTime(SAMPLE_INTERVAL_SEC * 1000);
   }
-  collectPrompt(code);
-  return code;
+  collectPrompt(driver);
+  return driver;
 }
 
-function walkArrest(code: SessionDriver, rhythmPresses: string[], treatmentIds: string[]) {
-  walkTime(code, 60);
+function simulateArrest(driver: SessionDriver, rhythmPresses: string[], treatmentIds: string[]) {
+  simulateInterval(driver, 60);
   for (let cycle = 0; cycle < CYCLE_COUNT; cycle += 1) {
-    for (const actionId of rhythmPresses) collectPrompt(code.press(actionId));
-    walkTime(code, CYCLE_SEC, treatmentIds);
+    for (const actionId of rhythmPresses) collectPrompt(driver.press(actionId));
+    simulateInterval(driver, CYCLE_SEC, treatmentIds);
   }
-  walkTime(walkTime(code.press('rosc'), 15).press('pulse_lost'), 135);
+  simulateInterval(simulateInterval(driver.press('rosc'), 15).press('pulse_lost'), 135);
 }
 
-function walkAnaphylaxis() {
-  const code = startAnaphylaxis();
+function simulateAnaphylaxis() {
+  const driver = startAnaphylaxis();
   const actionIds = ['first_epinephrine_im', 'epinephrine_im', 'not_improving', 'epinephrine_im'];
-  for (const actionId of actionIds) walkTime(code, 900).press(actionId);
+  for (const actionId of actionIds) simulateInterval(driver, 900).press(actionId);
   for (const actionId of ['infusion', 'improving', 'symptoms_returned'])
-    walkTime(code, 15).press(actionId);
-  walkTime(code, 420);
+    simulateInterval(driver, 15).press(actionId);
+  simulateInterval(driver, 420);
 }
 
 /** Every string in `value` that is stored under `key`. */
@@ -83,10 +83,11 @@ const listCardTexts = () =>
 
 beforeAll(() => {
   for (const rhythmPresses of RHYTHM_PRESSES) {
-    for (const treatmentIds of TREATMENTS) walkArrest(startArrest(), rhythmPresses, treatmentIds);
-    walkArrest(startAnaphylaxis().press('cardiac_arrest'), rhythmPresses, ['epinephrine_iv']);
+    for (const treatmentIds of TREATMENTS)
+      simulateArrest(startArrest(), rhythmPresses, treatmentIds);
+    simulateArrest(startAnaphylaxis().press('cardiac_arrest'), rhythmPresses, ['epinephrine_iv']);
   }
-  walkAnaphylaxis();
+  simulateAnaphylaxis();
   for (const code of fc.sample(codeArbitrary, { seed: 1, numRuns: 20, unbiased: true }))
     runCode(code, collectPrompt);
 });

@@ -96,14 +96,14 @@ function readProgress(entries: LogEntry[]) {
   return progress;
 }
 
-type Progress = ReturnType<typeof readProgress>;
+type WorkflowState = ReturnType<typeof readProgress>;
 
 /** The entries of `timeline`, which is in time order, that match `pattern`. */
 const findEntries = (timeline: LogEntry[], pattern: RegExp) =>
   timeline.filter(({ text }) => pattern.test(text));
 
 function planEpinephrine(
-  { phaseStartMs }: Progress,
+  { phaseStartMs }: WorkflowState,
   { dose, lastDose, firstDueAtMs, intervalSec, overdueSec },
 ): ExpectedDose[] {
   const intervalEndMs = lastDose ? getTimeMs(lastDose) + intervalSec * SECOND_MS : firstDueAtMs;
@@ -116,7 +116,7 @@ function planEpinephrine(
   return [{ dose, dueAtMs, overdueAtMs, hasReminder }];
 }
 
-function planAntiarrhythmics(progress: Progress, timeline: LogEntry[]): ExpectedDose[] {
+function planAntiarrhythmics(progress: WorkflowState, timeline: LogEntry[]): ExpectedDose[] {
   if (progress.rhythm !== 'shockable') return [];
   const shocks = findEntries(timeline, SHOCK_PATTERN);
   return ANTIARRHYTHMICS.flatMap(({ name, otherName, amounts, intervalSec }) => {
@@ -139,7 +139,7 @@ function planAntiarrhythmics(progress: Progress, timeline: LogEntry[]): Expected
   });
 }
 
-function planDoses(progress: Progress, timeline: LogEntry[]): ExpectedDose[] {
+function planDoses(progress: WorkflowState, timeline: LogEntry[]): ExpectedDose[] {
   if (progress.phase === 'reaction' && !progress.isInfusing) {
     return planEpinephrine(progress, {
       dose: 'epinephrine 0.5 mg',
@@ -165,7 +165,7 @@ function planDoses(progress: Progress, timeline: LogEntry[]): ExpectedDose[] {
 }
 
 /** The latest reminder of each subject that `nowMs` has reached, with the time that it was due. */
-function listDueReminders(progress: Progress, dueDoses: ExpectedDose[], nowMs: number) {
+function listDueReminders(progress: WorkflowState, dueDoses: ExpectedDose[], nowMs: number) {
   const { cycleStartMs, unansweredShockMs, startCprPressMs } = progress;
   const minuteCount = Math.floor((nowMs - (startCprPressMs ?? nowMs)) / 60_000);
   return [

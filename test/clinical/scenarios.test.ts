@@ -1,4 +1,4 @@
-import { getSummary } from '@/lib/record/summary';
+import { getSummary } from '@/lib/report/summary';
 
 import { startAnaphylaxis, startArrest } from '../support/session-driver';
 
@@ -8,78 +8,78 @@ import { startAnaphylaxis, startArrest } from '../support/session-driver';
 const EPINEPHRINE_DUE = 'epinephrine_iv 1 mg due';
 
 test('refractory VF', () => {
-  const code = startArrest();
+  const driver = startArrest();
 
-  expect(code.deliverShocks('2:00').dueDoses).toEqual([]);
+  expect(driver.deliverShocks('2:00').dueDoses).toEqual([]);
 
-  expect(code.deliverShocks('4:00').prompt.headline).toBe('Give epinephrine 1 mg IV/IO');
-  code.waitUntil('5:00').press('epinephrine_iv');
+  expect(driver.deliverShocks('4:00').prompt.headline).toBe('Give epinephrine 1 mg IV/IO');
+  driver.waitUntil('5:00').press('epinephrine_iv');
 
-  expect(code.deliverShocks('6:00').prompt.dialogue).toContain(
+  expect(driver.deliverShocks('6:00').prompt.dialogue).toContain(
     'Amiodarone 300 mg IV/IO or lidocaine 1–1.5 mg/kg',
   );
-  code.waitUntil('7:00').press('amiodarone');
+  driver.waitUntil('7:00').press('amiodarone');
 
-  expect(code.deliverShocks('8:00').dueDoses).toEqual([EPINEPHRINE_DUE]);
-  code.waitUntil('9:00').press('epinephrine_iv');
+  expect(driver.deliverShocks('8:00').dueDoses).toEqual([EPINEPHRINE_DUE]);
+  driver.waitUntil('9:00').press('epinephrine_iv');
 
-  expect(code.deliverShocks('10:00').prompt.headline).toBe('Give amiodarone 150 mg');
-  code.waitUntil('11:00').press('amiodarone');
+  expect(driver.deliverShocks('10:00').prompt.headline).toBe('Give amiodarone 150 mg');
+  driver.waitUntil('11:00').press('amiodarone');
 
-  expect(code.getButton('amiodarone')).toMatchObject({ isMaxReached: true, tone: 'disabled' });
-  expect(code.dueDoses).toEqual([]);
+  expect(driver.getButton('amiodarone')).toMatchObject({ isMaxReached: true, variant: 'disabled' });
+  expect(driver.dueDoses).toEqual([]);
 });
 
 test('pVT, PEA, ROSC', () => {
-  const code = startArrest();
-  code.deliverShocks('0:20', '2:20').waitUntil('2:40').press('epinephrine_iv');
-  code.deliverShocks('4:20').waitUntil('4:40').press('amiodarone');
+  const driver = startArrest();
+  driver.deliverShocks('0:20', '2:20').waitUntil('2:40').press('epinephrine_iv');
+  driver.deliverShocks('4:20').waitUntil('4:40').press('amiodarone');
 
-  code.waitUntil('5:40');
-  expect(code.getReminders(/Epinephrine/)).toEqual(['5:40 Epinephrine 1 mg IV/IO due']);
+  driver.waitUntil('5:40');
+  expect(driver.getReminders(/Epinephrine/)).toEqual(['5:40 Epinephrine 1 mg IV/IO due']);
 
-  code.waitUntil('6:20').press('nonshockable');
-  expect(code.getButton('amiodarone')).toBeUndefined();
-  expect(code.getButton('lidocaine')).toBeUndefined();
-  expect(code.dueDoses).toEqual([EPINEPHRINE_DUE]);
-  code.waitUntil('6:40').press('epinephrine_iv');
+  driver.waitUntil('6:20').press('nonshockable');
+  expect(driver.getButton('amiodarone')).toBeUndefined();
+  expect(driver.getButton('lidocaine')).toBeUndefined();
+  expect(driver.dueDoses).toEqual([EPINEPHRINE_DUE]);
+  driver.waitUntil('6:40').press('epinephrine_iv');
 
-  code.waitUntil('8:20').press('rosc').waitUntil('9:40');
-  expect(code.record.log.at(-1).text).toBe('ROSC');
+  driver.waitUntil('8:20').press('rosc').waitUntil('9:40');
+  expect(driver.record.log.at(-1).text).toBe('ROSC');
 });
 
 test('VF, asystole', () => {
-  const code = startArrest();
+  const driver = startArrest();
 
-  expect(code.deliverShocks('0:20').dueDoses).toEqual([]);
+  expect(driver.deliverShocks('0:20').dueDoses).toEqual([]);
 
-  code.waitUntil('2:20').press('nonshockable');
-  expect(code.prompt.headline).toBe('Give epinephrine 1 mg IV/IO');
-  code.waitUntil('2:40').press('epinephrine_iv');
+  driver.waitUntil('2:20').press('nonshockable');
+  expect(driver.prompt.headline).toBe('Give epinephrine 1 mg IV/IO');
+  driver.waitUntil('2:40').press('epinephrine_iv');
 
-  code.waitUntil('4:20').press('nonshockable');
-  expect(code.prompt.headline).toBe('Treat reversible causes');
-  expect(code.dueDoses).toEqual([]);
+  driver.waitUntil('4:20').press('nonshockable');
+  expect(driver.prompt.headline).toBe('Treat reversible causes');
+  expect(driver.dueDoses).toEqual([]);
 
-  expect(code.waitUntil('7:40').getReminders(/Epinephrine/)).toEqual([
+  expect(driver.waitUntil('7:40').getReminders(/Epinephrine/)).toEqual([
     '5:40 Epinephrine 1 mg IV/IO due',
     '7:40 Epinephrine 1 mg IV/IO overdue',
   ]);
 });
 
 test('long asystole', () => {
-  const code = startArrest();
+  const driver = startArrest();
   for (let minute = 0; minute <= 20; minute += 1) {
-    code.waitUntil(`${minute}:00`);
-    if (minute % 2 === 0) code.press('nonshockable');
-    if ([1, 5, 9, 13, 17].includes(minute)) code.press('epinephrine_iv');
+    driver.waitUntil(`${minute}:00`);
+    if (minute % 2 === 0) driver.press('nonshockable');
+    if ([1, 5, 9, 13, 17].includes(minute)) driver.press('epinephrine_iv');
   }
-  code.waitUntil('21:00').endSession('terminated');
+  driver.waitUntil('21:00').endSession('terminated');
 
-  expect(code.getReminders(/Epinephrine/)).toEqual(
+  expect(driver.getReminders(/Epinephrine/)).toEqual(
     [4, 8, 12, 16, 20].map((minute) => `${minute}:00 Epinephrine 1 mg IV/IO due`),
   );
-  expect(getSummary(code.state, code.nowMs)).toMatchObject({
+  expect(getSummary(driver.state, driver.nowMs)).toMatchObject({
     durationSec: 21 * 60,
     shockTimesSec: [],
     drugs: [{ drugId: 'epinephrine_iv', count: 5 }],
@@ -87,59 +87,59 @@ test('long asystole', () => {
 });
 
 test('two re-arrests', () => {
-  const code = startArrest().press('nonshockable', 'airway');
+  const driver = startArrest().press('nonshockable', 'airway');
   const giveEpinephrine = (...times) =>
-    times.forEach((time) => code.waitUntil(time).press('epinephrine_iv'));
+    times.forEach((time) => driver.waitUntil(time).press('epinephrine_iv'));
   giveEpinephrine('0:10', '4:10', '8:10');
 
-  const { tones } = code.waitUntil('9:00').press('rosc').services.audioCues;
+  const { tones } = driver.waitUntil('9:00').press('rosc').services.audioCues;
   const toneCount = tones.length;
-  code.waitUntil('14:00');
+  driver.waitUntil('14:00');
   expect(tones).toHaveLength(toneCount);
-  expect(code.services.audioCues.metronome).toBeNull();
+  expect(driver.services.audioCues.metronome).toBeNull();
 
-  expect(code.press('pulse_lost', 'nonshockable').dueDoses).toEqual([EPINEPHRINE_DUE]);
+  expect(driver.press('pulse_lost', 'nonshockable').dueDoses).toEqual([EPINEPHRINE_DUE]);
   giveEpinephrine('14:20');
-  expect(code.actionTexts.at(-1)).toBe('Epinephrine 1 mg IV/IO given (dose 4)');
+  expect(driver.actionTexts.at(-1)).toBe('Epinephrine 1 mg IV/IO given (dose 4)');
   giveEpinephrine('18:20');
-  code.waitUntil('19:00').press('rosc');
+  driver.waitUntil('19:00').press('rosc');
 
-  code.waitUntil('24:00').press('pulse_lost', 'nonshockable');
+  driver.waitUntil('24:00').press('pulse_lost', 'nonshockable');
   giveEpinephrine('24:20', '28:20');
-  code.waitUntil('29:00').press('rosc');
+  driver.waitUntil('29:00').press('rosc');
 
-  expect(code.store.active.id).toBe(code.sessionId);
-  expect(code.actionTexts.filter((text) => text === 'ROSC')).toHaveLength(3);
-  expect(code.state.dosesByDrugId.epinephrine_iv).toHaveLength(7);
+  expect(driver.store.active.id).toBe(driver.sessionId);
+  expect(driver.actionTexts.filter((text) => text === 'ROSC')).toHaveLength(3);
+  expect(driver.state.dosesByDrugId.epinephrine_iv).toHaveLength(7);
 });
 
 test('joining late', () => {
-  const code = startArrest().logEvent('epinephrine_iv_1', 120).press('nonshockable');
-  expect(code.dueDoses).toEqual([]);
+  const driver = startArrest().logEvent('epinephrine_iv_1', 120).press('nonshockable');
+  expect(driver.dueDoses).toEqual([]);
 
-  expect(code.waitUntil('1:00').dueDoses).toEqual([EPINEPHRINE_DUE]);
-  expect(code.press('epinephrine_iv').actionTexts.at(-1)).toBe(
+  expect(driver.waitUntil('1:00').dueDoses).toEqual([EPINEPHRINE_DUE]);
+  expect(driver.press('epinephrine_iv').actionTexts.at(-1)).toBe(
     'Epinephrine 1 mg IV/IO given (dose 2)',
   );
 });
 
 test('anaphylaxis that arrests', () => {
-  const code = startAnaphylaxis().logEvent('autoinjector');
-  expect(code.actionTexts).toEqual(['Epinephrine 0.3 mg IM autoinjector given (dose 1)']);
+  const driver = startAnaphylaxis().logEvent('autoinjector');
+  expect(driver.actionTexts).toEqual(['Epinephrine 0.3 mg IM autoinjector given (dose 1)']);
 
-  expect(code.waitUntil('5:00').getReminders()).toEqual([
+  expect(driver.waitUntil('5:00').getReminders()).toEqual([
     '5:00 Reassess. Epinephrine 0.5 mg IM due if not improving',
   ]);
-  code.waitUntil('15:00').press('epinephrine_im');
+  driver.waitUntil('15:00').press('epinephrine_im');
 
-  expect(code.waitUntil('20:00').press('not_improving').prompt.title).toBe('Refractory');
-  code.press('epinephrine_im');
+  expect(driver.waitUntil('20:00').press('not_improving').prompt.title).toBe('Refractory');
+  driver.press('epinephrine_im');
 
-  code.waitUntil('21:00').press('cardiac_arrest', 'nonshockable');
-  expect(code.prompt.headline).toBe('Give epinephrine 1 mg IV/IO');
-  expect(code.press('epinephrine_iv').actionTexts.at(-1)).toBe(
+  driver.waitUntil('21:00').press('cardiac_arrest', 'nonshockable');
+  expect(driver.prompt.headline).toBe('Give epinephrine 1 mg IV/IO');
+  expect(driver.press('epinephrine_iv').actionTexts.at(-1)).toBe(
     'Epinephrine 1 mg IV/IO given (dose 1)',
   );
 
-  expect(code.waitUntil('25:00').getReminders(/ IM /).at(-1)).toMatch(/^20:00 /);
+  expect(driver.waitUntil('25:00').getReminders(/ IM /).at(-1)).toMatch(/^20:00 /);
 });

@@ -5,16 +5,16 @@ import { startArrest } from '../support/session-driver';
 
 /** The copied lines of a code with ROSC at 4:00 that ends at 75:10, in `timeZone`. */
 function copyInTimeZone(startTime: string, timeZone: string) {
-  const code = startArrest({ wallMs: Date.parse(startTime) }).press(
+  const driver = startArrest({ wallMs: Date.parse(startTime) }).press(
     'nonshockable',
     'epinephrine_iv',
   );
-  code.advanceTime(240_000).press('rosc').advanceTime(4_270_000).endSession('rosc');
-  const { id, log, extras } = code.record;
+  driver.advanceTime(240_000).press('rosc').advanceTime(4_270_000).endSession('rosc');
+  const { id, log, metadata } = driver.record;
   return execFileSync(process.execPath, ['--import', 'tsx', path.join(__dirname, 'print-log.ts')], {
     cwd: path.join(__dirname, '../..'),
     env: { ...process.env, TZ: timeZone },
-    input: JSON.stringify({ id, log, extras, nowMs: code.nowMs }),
+    input: JSON.stringify({ id, log, metadata, nowMs: driver.nowMs }),
     encoding: 'utf8',
   }).split('\n');
 }

@@ -1,37 +1,37 @@
 import { type SessionDriver, startArrest } from '../support/session-driver';
 
-const getRequests = (code: SessionDriver) => code.services.keepAwake.requests;
+const getRequests = (driver: SessionDriver) => driver.services.keepAwake.requests;
 
 test('the screen is held from the start to the end, through ROSC', () => {
-  const code = startArrest().deliverShocks('0:20').press('rosc');
-  expect(getRequests(code)).toEqual([true]);
+  const driver = startArrest().deliverShocks('0:20').press('rosc');
+  expect(getRequests(driver)).toEqual([true]);
 
-  code.endSession('rosc');
+  driver.endSession('rosc');
 
-  expect(getRequests(code)).toEqual([true, false]);
+  expect(getRequests(driver)).toEqual([true, false]);
 });
 
 test('the setting releases the screen during a session', () => {
-  const code = startArrest();
+  const driver = startArrest();
 
-  code.app.settingsStore.getState().updateSettings({ keepAwake: false });
+  driver.app.settingsStore.getState().updateSettings({ keepAwake: false });
 
-  expect(getRequests(code)).toEqual([true, false]);
+  expect(getRequests(driver)).toEqual([true, false]);
 });
 
 test('the request is repeated on a return to the foreground', () => {
-  const code = startArrest();
+  const driver = startArrest();
 
-  code.services.appLifecycle.setActive(false);
-  code.services.appLifecycle.setActive(true);
+  driver.services.appLifecycle.setActive(false);
+  driver.services.appLifecycle.setActive(true);
 
-  expect(getRequests(code)).toEqual([true, true]);
+  expect(getRequests(driver)).toEqual([true, true]);
 });
 
 test('nothing is requested without a session', () => {
-  const code = startArrest().endSession('terminated').relaunch();
+  const driver = startArrest().endSession('terminated').relaunch();
 
-  code.services.appLifecycle.setActive(true);
+  driver.services.appLifecycle.setActive(true);
 
-  expect(getRequests(code)).toEqual([]);
+  expect(getRequests(driver)).toEqual([]);
 });

@@ -9,25 +9,25 @@ describe('the beat', () => {
     ['cpr_shockable', ['shockable', 'shock_delivered']],
     ['cpr_nonshockable', ['nonshockable']],
   ])('plays in the step %s', (stepId, actionIds) => {
-    const code = startArrest().press(...actionIds);
+    const driver = startArrest().press(...actionIds);
 
-    expect(code.state.stepId).toBe(stepId);
-    expect(code.services.audioCues.metronome).toEqual(DEFAULT_BEAT);
+    expect(driver.state.stepId).toBe(stepId);
+    expect(driver.services.audioCues.metronome).toEqual(DEFAULT_BEAT);
   });
 
   test('is started once for a whole code', () => {
-    const code = startArrest().deliverShocks('0:20', '2:20').press('epinephrine_iv', 'airway');
+    const driver = startArrest().deliverShocks('0:20', '2:20').press('epinephrine_iv', 'airway');
 
-    expect(code.services.audioCues.metronomeStartCount).toBe(1);
+    expect(driver.services.audioCues.metronomeStartCount).toBe(1);
   });
 
   test('stays paused across steps and a relaunch', () => {
-    const code = startArrest();
+    const driver = startArrest();
 
-    code.store.toggleMetronome();
+    driver.store.toggleMetronome();
 
-    expect(code.deliverShocks('0:20').services.audioCues.metronome).toBeNull();
-    expect(code.relaunch().services.audioCues.metronome).toBeNull();
+    expect(driver.deliverShocks('0:20').services.audioCues.metronome).toBeNull();
+    expect(driver.relaunch().services.audioCues.metronome).toBeNull();
   });
 
   test('resumes at a relaunch', () => {
@@ -35,27 +35,27 @@ describe('the beat', () => {
   });
 
   test('stops at ROSC and returns with "Pulse lost"', () => {
-    const code = startArrest();
+    const driver = startArrest();
 
-    expect(code.press('rosc').services.audioCues.metronome).toBeNull();
-    expect(code.wait(5).press('pulse_lost').services.audioCues.metronome).toEqual(DEFAULT_BEAT);
+    expect(driver.press('rosc').services.audioCues.metronome).toBeNull();
+    expect(driver.wait(5).press('pulse_lost').services.audioCues.metronome).toEqual(DEFAULT_BEAT);
   });
 
   test('returns when ROSC is undone', () => {
-    const code = startArrest().press('rosc').undoLast();
+    const driver = startArrest().press('rosc').undoLast();
 
-    expect(code.services.audioCues.metronome).toEqual(DEFAULT_BEAT);
+    expect(driver.services.audioCues.metronome).toEqual(DEFAULT_BEAT);
   });
 
   test('plays in anaphylaxis only while "Cardiac arrest" stands', () => {
-    const code = startAnaphylaxis();
-    const { audioCues } = code.services;
+    const driver = startAnaphylaxis();
+    const { audioCues } = driver.services;
     expect(audioCues.metronome).toBeNull();
 
-    code.press('cardiac_arrest');
+    driver.press('cardiac_arrest');
     expect(audioCues.metronome).toEqual(DEFAULT_BEAT);
 
-    code.undoLast();
+    driver.undoLast();
     expect(audioCues.metronome).toBeNull();
   });
 
@@ -70,9 +70,9 @@ describe('the beat', () => {
 
 describe('a nudge', () => {
   function startNudged() {
-    const code = startArrest();
-    code.store.nudgeMetronome(4);
-    return code;
+    const driver = startArrest();
+    driver.store.adjustMetronomeRate(4);
+    return driver;
   }
 
   test('changes the rate without restarting the beat', () => {
@@ -91,11 +91,11 @@ describe('a nudge', () => {
   });
 
   test('does not reach the next session', () => {
-    const code = startNudged().endSession('terminated');
+    const driver = startNudged().endSession('terminated');
 
-    code.store.startSession({ protocolId: 'acls', isPractice: false });
+    driver.store.startSession({ protocolId: 'acls', isPractice: false });
 
-    expect(code.services.audioCues.metronome?.bpm).toBe(110);
+    expect(driver.services.audioCues.metronome?.bpm).toBe(110);
   });
 });
 
@@ -103,25 +103,25 @@ describe('breath cues', () => {
   const startWithCues = () => startArrest({ settings: { breathCuesOn: true } });
 
   test('are 30:2 until an advanced airway is placed, then every 6 s', () => {
-    const code = startWithCues();
-    const { audioCues } = code.services;
+    const driver = startWithCues();
+    const { audioCues } = driver.services;
     expect(audioCues.metronome?.breathPattern).toBe('thirty_to_two');
 
-    code.press('airway');
+    driver.press('airway');
 
     expect(audioCues.metronome?.breathPattern).toBe('every_six_seconds');
   });
 
   test('return to 30:2 when the airway is undone', () => {
-    const code = startWithCues().press('airway').undoLast();
+    const driver = startWithCues().press('airway').undoLast();
 
-    expect(code.services.audioCues.metronome?.breathPattern).toBe('thirty_to_two');
+    expect(driver.services.audioCues.metronome?.breathPattern).toBe('thirty_to_two');
   });
 
   test('restart at compression 1 with a new cycle, and not with a dose', () => {
-    const code = startWithCues().press('nonshockable', 'epinephrine_iv');
+    const driver = startWithCues().press('nonshockable', 'epinephrine_iv');
 
-    expect(code.services.audioCues.metronomeStartCount).toBe(2);
+    expect(driver.services.audioCues.metronomeStartCount).toBe(2);
   });
 });
 

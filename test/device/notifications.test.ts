@@ -16,42 +16,42 @@ const DOSE_REMINDERS = ['3:20 Epinephrine 1 mg IV/IO due', '5:20 Epinephrine 1 m
 const startAfterShock = (options = {}) => startArrest(options).deliverShocks('0:20');
 
 test('each press replaces the schedule', () => {
-  const code = startArrest();
-  expect(getSchedule(code)[0]).toBe('1:00 Check rhythm');
+  const driver = startArrest();
+  expect(getSchedule(driver)[0]).toBe('1:00 Check rhythm');
 
-  code.waitUntil('0:20').press('shockable');
-  expect(getSchedule(code)).toEqual(['0:50 No shock logged', RHYTHM_CHECK]);
+  driver.waitUntil('0:20').press('shockable');
+  expect(getSchedule(driver)).toEqual(['0:50 No shock logged', RHYTHM_CHECK]);
 
-  code.press('shock_delivered', 'epinephrine_iv');
-  expect(getSchedule(code)).toEqual([RHYTHM_CHECK, ...DOSE_REMINDERS]);
+  driver.press('shock_delivered', 'epinephrine_iv');
+  expect(getSchedule(driver)).toEqual([RHYTHM_CHECK, ...DOSE_REMINDERS]);
 });
 
 test('an undo restores the earlier schedule, with the same identifiers', () => {
-  const code = startAfterShock();
-  const { scheduled } = code.services.notifications;
+  const driver = startAfterShock();
+  const { scheduled } = driver.services.notifications;
 
-  code.press('epinephrine_iv').undoLast();
+  driver.press('epinephrine_iv').undoLast();
 
-  expect(code.services.notifications.scheduled).toEqual(scheduled);
+  expect(driver.services.notifications.scheduled).toEqual(scheduled);
 });
 
 test('a correction moves its notifications', () => {
-  const code = startAfterShock().press('epinephrine_iv').retimeEntry('Epinephrine', '0:10');
+  const driver = startAfterShock().press('epinephrine_iv').retimeEntry('Epinephrine', '0:10');
 
-  expect(getSchedule(code)).toContain('3:10 Epinephrine 1 mg IV/IO due');
+  expect(getSchedule(driver)).toContain('3:10 Epinephrine 1 mg IV/IO due');
 });
 
 test('a reminder that the app has raised is cancelled', () => {
-  const code = startAfterShock().press('epinephrine_iv').waitUntil('2:20');
+  const driver = startAfterShock().press('epinephrine_iv').waitUntil('2:20');
 
-  expect(getSchedule(code)).toEqual(DOSE_REMINDERS);
+  expect(getSchedule(driver)).toEqual(DOSE_REMINDERS);
 });
 
 test('a tick leaves the schedule alone', () => {
-  const code = startAfterShock();
-  const replaceSchedule = jest.spyOn(code.services.notifications, 'replaceSchedule');
+  const driver = startAfterShock();
+  const replaceSchedule = jest.spyOn(driver.services.notifications, 'replaceSchedule');
 
-  code.wait(60);
+  driver.wait(60);
 
   expect(replaceSchedule).not.toHaveBeenCalled();
 });
@@ -61,65 +61,65 @@ test('ROSC cancels them all', () => {
 });
 
 test('the end cancels them all, and a delete brings none back', () => {
-  const code = startAfterShock().endSession('terminated');
-  expect(getSchedule(code)).toEqual([]);
+  const driver = startAfterShock().endSession('terminated');
+  expect(getSchedule(driver)).toEqual([]);
 
-  code.app.historyStore.getState().deleteSession(code.sessionId);
+  driver.app.historyStore.getState().deleteSession(driver.sessionId);
 
-  expect(getSchedule(code)).toEqual([]);
+  expect(getSchedule(driver)).toEqual([]);
 });
 
 test('deleting an earlier session leaves those of the active one', () => {
-  const code = startArrest().endSession('terminated');
-  code.store.startSession({ protocolId: 'acls', isPractice: false });
-  code.deliverShocks('0:20');
+  const driver = startArrest().endSession('terminated');
+  driver.store.startSession({ protocolId: 'acls', isPractice: false });
+  driver.deliverShocks('0:20');
 
-  code.app.historyStore.getState().deleteSession(code.sessionId);
+  driver.app.historyStore.getState().deleteSession(driver.sessionId);
 
-  expect(getSchedule(code)).toEqual([RHYTHM_CHECK]);
+  expect(getSchedule(driver)).toEqual([RHYTHM_CHECK]);
 });
 
 test('reopening a session schedules them again', () => {
-  const code = startAfterShock().endSession('rosc').waitUntil('1:00').reopenSession();
+  const driver = startAfterShock().endSession('rosc').waitUntil('1:00').reopenSession();
 
-  expect(getSchedule(code)[0]).toBe('2:00 Check rhythm');
+  expect(getSchedule(driver)[0]).toBe('2:00 Check rhythm');
 });
 
 test('a relaunch schedules the same notifications', () => {
-  const code = startAfterShock().press('epinephrine_iv');
-  const { scheduled } = code.services.notifications;
+  const driver = startAfterShock().press('epinephrine_iv');
+  const { scheduled } = driver.services.notifications;
 
-  expect(code.relaunch(30).services.notifications.scheduled).toEqual(scheduled);
+  expect(driver.relaunch(30).services.notifications.scheduled).toEqual(scheduled);
 });
 
 test('a change to the device clock moves them with it', () => {
-  const code = startAfterShock();
+  const driver = startAfterShock();
 
-  code.services.clock.wallMs += 3_600_000;
+  driver.services.clock.wallMs += 3_600_000;
 
-  expect(getSchedule(code.wait(1))).toEqual(['62:20 Rhythm check / switch compressor']);
+  expect(getSchedule(driver.wait(1))).toEqual(['62:20 Rhythm check / switch compressor']);
 });
 
 test('a practice marks them, and "Skip ahead" brings them forward', () => {
-  const code = startAfterShock({ isPractice: true }).press('epinephrine_iv');
+  const driver = startAfterShock({ isPractice: true }).press('epinephrine_iv');
 
-  code.store.skipAhead();
+  driver.store.skipAhead();
 
-  expect(getSchedule(code)[0]).toBe('1:20 Practice: Epinephrine 1 mg IV/IO due');
+  expect(getSchedule(driver)[0]).toBe('1:20 Practice: Epinephrine 1 mg IV/IO due');
 });
 
 test('"Reminder sound" off makes them silent at once', () => {
-  const code = startAfterShock();
+  const driver = startAfterShock();
 
-  code.app.settingsStore.getState().updateSettings({ reminderSoundOn: false });
+  driver.app.settingsStore.getState().updateSettings({ reminderSoundOn: false });
 
-  expect(code.services.notifications.scheduled).toMatchObject([{ isAudible: false }]);
+  expect(driver.services.notifications.scheduled).toMatchObject([{ isAudible: false }]);
 });
 
 test('a permission granted during a session schedules them again', async () => {
-  const code = startAfterShock();
-  const { notifications } = code.services;
-  const { readNotificationPermission } = code.app.deviceStore.getState();
+  const driver = startAfterShock();
+  const { notifications } = driver.services;
+  const { readNotificationPermission } = driver.app.deviceStore.getState();
   notifications.permission = 'denied';
   await readNotificationPermission();
   notifications.scheduled = [];
@@ -127,5 +127,5 @@ test('a permission granted during a session schedules them again', async () => {
   notifications.permission = 'granted';
   await readNotificationPermission();
 
-  expect(getSchedule(code)).toEqual([RHYTHM_CHECK]);
+  expect(getSchedule(driver)).toEqual([RHYTHM_CHECK]);
 });

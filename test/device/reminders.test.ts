@@ -1,5 +1,3 @@
-import { AccessibilityInfo } from 'react-native';
-
 import { startAnaphylaxis, startArrest } from '../support/session-driver';
 
 // Jest's timers are never advanced here, so only status events and the lifecycle drive the app.
@@ -24,10 +22,10 @@ test('each reminder has its own tone, and one haptic', () => {
 });
 
 test('a drug that a press makes due has a tone and no log entry', () => {
-  const code = startArrest().press('nonshockable');
+  const driver = startArrest().press('nonshockable');
 
-  expect(code.services.audioCues.tones).toEqual(['drug_due']);
-  expect(code.getReminders()).toEqual([]);
+  expect(driver.services.audioCues.tones).toEqual(['drug_due']);
+  expect(driver.getReminders()).toEqual([]);
 });
 
 test('starting anaphylaxis sounds the tone for its first dose', () => {
@@ -35,37 +33,35 @@ test('starting anaphylaxis sounds the tone for its first dose', () => {
 });
 
 test('"Reminder sound" off removes the tones only', () => {
-  const code = startWithDose({ reminderSoundOn: false }).waitUntil('6:00');
+  const driver = startWithDose({ reminderSoundOn: false }).waitUntil('6:00');
 
-  expect(code.services.audioCues.tones).toEqual([]);
-  expect(code.services.haptics.signalCount).toBe(3);
-  expect(code.getReminders()).toEqual(MISSED_REMINDERS);
+  expect(driver.services.audioCues.tones).toEqual([]);
+  expect(driver.services.haptics.signalCount).toBe(3);
+  expect(driver.getReminders()).toEqual(MISSED_REMINDERS);
 });
 
 test('turning "Reminder sound" on does not replay the last reminder', () => {
-  const code = startWithDose({ reminderSoundOn: false }).waitUntil('2:30');
+  const driver = startWithDose({ reminderSoundOn: false }).waitUntil('2:30');
 
-  code.app.settingsStore.getState().updateSettings({ reminderSoundOn: true });
+  driver.app.settingsStore.getState().updateSettings({ reminderSoundOn: true });
 
-  expect(code.wait(1).services.audioCues.tones).toEqual([]);
+  expect(driver.wait(1).services.audioCues.tones).toEqual([]);
 });
 
 test('a reminder is announced to a screen reader once', () => {
-  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+  const { screenReader } = startWithDose().waitUntil('2:50').services;
 
-  startWithDose().waitUntil('2:50');
-
-  expect(announce.mock.calls).toEqual([['Rhythm check / switch compressor']]);
+  expect(screenReader.announcements).toEqual(['Rhythm check / switch compressor']);
 });
 
 test('with the screen locked and every JS timer stopped, a reminder sounds and is spoken', () => {
-  const code = startWithDose();
-  code.services.appLifecycle.setActive(false);
+  const driver = startWithDose();
+  driver.services.appLifecycle.setActive(false);
 
-  code.waitUntil('2:20');
+  driver.waitUntil('2:20');
 
-  expect(code.services.audioCues.tones).toEqual(['rhythm_check']);
-  expect(code.services.audioCues.currentUtterance).toMatch(/^Rhythm check/);
+  expect(driver.services.audioCues.tones).toEqual(['rhythm_check']);
+  expect(driver.services.audioCues.currentUtterance).toMatch(/^Rhythm check/);
 });
 
 test('with no status events, the interval raises a reminder', () => {
@@ -87,13 +83,13 @@ describe.each([
   [
     'a suspension',
     () => {
-      const code = startWithDose();
-      const { appLifecycle, clock } = code.services;
+      const driver = startWithDose();
+      const { appLifecycle, clock } = driver.services;
       appLifecycle.setActive(false);
       // The monotonic clock stops while the device sleeps.
       clock.wallMs += 340_000;
       appLifecycle.setActive(true);
-      return code;
+      return driver;
     },
   ],
   ['a kill', () => startWithDose().relaunch(340)],
@@ -110,9 +106,9 @@ describe.each([
   });
 
   test('a relaunch repeats none of them', () => {
-    const code = returnAfterAbsence().relaunch(5);
+    const driver = returnAfterAbsence().relaunch(5);
 
-    expect(code.getReminders()).toEqual(MISSED_REMINDERS);
-    expect(code.services.audioCues.tones).toEqual([]);
+    expect(driver.getReminders()).toEqual(MISSED_REMINDERS);
+    expect(driver.services.audioCues.tones).toEqual([]);
   });
 });

@@ -7,8 +7,10 @@ function startMidCycle() {
   return startArrest().deliverShocks('0:20').press('epinephrine_iv').waitUntil('1:00');
 }
 
-function getClockChangeTexts(code: SessionDriver) {
-  return code.record.log.map(({ text }) => text).filter((text) => text.startsWith('Device clock'));
+function getClockChangeTexts(driver: SessionDriver) {
+  return driver.record.log
+    .map(({ text }) => text)
+    .filter((text) => text.startsWith('Device clock'));
 }
 
 describe.each([
@@ -16,9 +18,9 @@ describe.each([
   ['back', -HOUR_MS],
 ])('when the clock moves %s an hour during a code', (direction, changeMs) => {
   function startAndMoveClock() {
-    const code = startMidCycle();
-    code.services.clock.wallMs += changeMs;
-    return code;
+    const driver = startMidCycle();
+    driver.services.clock.wallMs += changeMs;
+    return driver;
   }
 
   test('the change is logged once', () => {
@@ -28,10 +30,10 @@ describe.each([
   });
 
   test('the CPR timer runs on, with no alert', () => {
-    const code = startAndMoveClock().wait(10);
+    const driver = startAndMoveClock().wait(10);
 
-    expect(code.mainTimer.seconds).toBe(70);
-    expect(code.services.audioCues.tones).toEqual([]);
+    expect(driver.mainTimer.seconds).toBe(70);
+    expect(driver.services.audioCues.tones).toEqual([]);
   });
 
   test('reminders keep their intervals', () => {
@@ -48,37 +50,37 @@ describe.each([
   });
 
   test('the correction survives a relaunch', () => {
-    const code = startAndMoveClock().wait(10).relaunch(30);
+    const driver = startAndMoveClock().wait(10).relaunch(30);
 
-    expect(code.mainTimer.seconds).toBe(40);
-    expect(getClockChangeTexts(code)).toHaveLength(1);
+    expect(driver.mainTimer.seconds).toBe(40);
+    expect(getClockChangeTexts(driver)).toHaveLength(1);
   });
 });
 
 test('a clock that was set back while the app was closed never runs the log backward', () => {
-  const code = startMidCycle().press('airway').relaunch(-3600).wait(10).press('access');
+  const driver = startMidCycle().press('airway').relaunch(-3600).wait(10).press('access');
 
-  expect(getClockChangeTexts(code)).toHaveLength(1);
-  expect(code.getEntry('IV/IO access').elapsedSec).toBe(70);
+  expect(getClockChangeTexts(driver)).toHaveLength(1);
+  expect(driver.getEntry('IV/IO access').elapsedSec).toBe(70);
 });
 
 test('time asleep counts as time, not as a clock change', () => {
-  const code = startMidCycle();
-  const { appLifecycle, clock } = code.services;
+  const driver = startMidCycle();
+  const { appLifecycle, clock } = driver.services;
 
   appLifecycle.setActive(false);
   clock.wallMs += 30_000;
   appLifecycle.setActive(true);
 
-  expect(code.mainTimer.seconds).toBe(50);
-  expect(getClockChangeTexts(code)).toEqual([]);
+  expect(driver.mainTimer.seconds).toBe(50);
+  expect(getClockChangeTexts(driver)).toEqual([]);
 });
 
 test('a change between sessions is not logged in the next one', () => {
-  const code = startArrest().endSession('terminated');
-  code.services.clock.wallMs -= HOUR_MS;
+  const driver = startArrest().endSession('terminated');
+  driver.services.clock.wallMs -= HOUR_MS;
 
-  code.store.startSession({ protocolId: 'acls', isPractice: false });
+  driver.store.startSession({ protocolId: 'acls', isPractice: false });
 
-  expect(getClockChangeTexts(code.wait(1))).toEqual([]);
+  expect(getClockChangeTexts(driver.wait(1))).toEqual([]);
 });

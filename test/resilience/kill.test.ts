@@ -1,5 +1,5 @@
 import { projectTimerStates } from '@/lib/rules/timer-states';
-import { projectSession, type SessionRecord, updateExtras } from '@/lib/session/record';
+import { projectSession, type SessionRecord, updateMetadata } from '@/lib/session/record';
 import { parseLog } from '@/lib/storage-format';
 import { createApp } from '@/stores/create-app';
 
@@ -8,39 +8,39 @@ import type { FakeStorage } from '../support/fake-storage';
 import { type SessionDriver, startAnaphylaxis, startArrest } from '../support/session-driver';
 import { getSessionKeys } from '../support/stored-records';
 
-type Step = (code: SessionDriver) => unknown;
+type Step = (driver: SessionDriver) => unknown;
 
-const saveNote = (code: SessionDriver, note: string) =>
-  code.app.historyStore.getState().saveSession(updateExtras(code.record, { note }));
+const saveNote = (driver: SessionDriver, note: string) =>
+  driver.app.historyStore.getState().saveSession(updateMetadata(driver.record, { note }));
 
 /** Each step saves the session once. */
 const LONG_CODE: Step[] = [
-  (code) => code.wait(30).press('first_epinephrine_im'),
-  (code) => code.wait(30).press('cardiac_arrest'),
+  (driver) => driver.wait(30).press('first_epinephrine_im'),
+  (driver) => driver.wait(30).press('cardiac_arrest'),
   ...Array.from({ length: 5 }).flatMap((): Step[] => [
-    (code) => code.wait(5).press('shockable'),
-    (code) => code.wait(5).press('shock_delivered'),
-    (code) => code.advanceTime(120_000),
+    (driver) => driver.wait(5).press('shockable'),
+    (driver) => driver.wait(5).press('shock_delivered'),
+    (driver) => driver.advanceTime(120_000),
   ]),
-  (code) => code.press('epinephrine_iv'),
-  (code) => code.press('amiodarone'),
-  (code) => code.undoLast(),
-  (code) => code.logEvent('lidocaine_1', 60),
-  (code) => code.store.addNote('Family present'),
-  (code) => code.store.setMode('experienced'),
-  (code) => code.store.toggleChecklistItem('CPR quality'),
-  (code) => code.store.nudgeMetronome(3),
-  (code) => code.retimeEntry('Epinephrine 1 mg IV/IO given', '11:00'),
-  (code) => code.press('rosc'),
-  (code) => code.wait(60).endSession('rosc'),
-  (code) => saveNote(code, 'Witnessed.'),
-  (code) => code.wait(60).reopenSession(),
-  (code) => code.undoLast(),
-  (code) => code.wait(60).reopenSession(),
-  (code) => code.press('nonshockable'),
-  (code) => code.wait(10).endSession('terminated'),
-  (code) => code.correctLog({ type: 'outcome', outcome: 'transferred' }),
-  (code) => code.strikeEntry('Shock 2'),
+  (driver) => driver.press('epinephrine_iv'),
+  (driver) => driver.press('amiodarone'),
+  (driver) => driver.undoLast(),
+  (driver) => driver.logEvent('lidocaine_1', 60),
+  (driver) => driver.store.addNote('Family present'),
+  (driver) => driver.store.setMode('experienced'),
+  (driver) => driver.store.toggleChecklistItem('CPR quality'),
+  (driver) => driver.store.adjustMetronomeRate(3),
+  (driver) => driver.retimeEntry('Epinephrine 1 mg IV/IO given', '11:00'),
+  (driver) => driver.press('rosc'),
+  (driver) => driver.wait(60).endSession('rosc'),
+  (driver) => saveNote(driver, 'Witnessed.'),
+  (driver) => driver.wait(60).reopenSession(),
+  (driver) => driver.undoLast(),
+  (driver) => driver.wait(60).reopenSession(),
+  (driver) => driver.press('nonshockable'),
+  (driver) => driver.wait(10).endSession('terminated'),
+  (driver) => driver.correctLog({ type: 'outcome', outcome: 'transferred' }),
+  (driver) => driver.strikeEntry('Shock 2'),
 ];
 
 interface Kill {
@@ -51,21 +51,21 @@ interface Kill {
 }
 
 /** What storage holds after each write of `step`. */
-function captureWrites(code: SessionDriver, step: Step) {
-  const { storage, clock } = code.services;
+function captureWrites(driver: SessionDriver, step: Step) {
+  const { storage, clock } = driver.services;
   const captures: Pick<Kill, 'storage' | 'wallMs'>[] = [];
   storage.onWrite = () => captures.push({ storage: storage.clone(), wallMs: clock.wallMs });
-  step(code);
+  step(driver);
   storage.onWrite = undefined;
   return captures;
 }
 
 function captureKills(): Kill[] {
-  const code = startAnaphylaxis();
+  const driver = startAnaphylaxis();
   return LONG_CODE.flatMap((step) => {
-    const before = code.record;
-    const captures = captureWrites(code, step);
-    return captures.map((capture) => ({ ...capture, before, after: code.record }));
+    const before = driver.record;
+    const captures = captureWrites(driver, step);
+    return captures.map((capture) => ({ ...capture, before, after: driver.record }));
   });
 }
 
@@ -101,7 +101,7 @@ describe('after a kill between any two writes of a long code', () => {
 
   test('the note, the rate and the ticks are those from before or after the change', () => {
     for (const { records, before, after } of launches)
-      expect([before.extras, after.extras]).toContainEqual(records[0].extras);
+      expect([before.metadata, after.metadata]).toContainEqual(records[0].metadata);
   });
 
   test('the row in History agrees with the log', () => {
@@ -121,8 +121,8 @@ describe('after a kill between any two writes of a long code', () => {
 });
 
 test('a kill during the start leaves a session that resumes', () => {
-  const code = startArrest().endSession('terminated');
-  const captures = captureWrites(code, ({ store }) =>
+  const driver = startArrest().endSession('terminated');
+  const captures = captureWrites(driver, ({ store }) =>
     store.startSession({ protocolId: 'anaphylaxis', isPractice: false }),
   );
 
@@ -132,9 +132,11 @@ test('a kill during the start leaves a session that resumes', () => {
 });
 
 test('a kill during a delete leaves the whole log or no key', () => {
-  const code = startArrest().deliverShocks('0:20').endSession('terminated');
-  const { log, id } = code.record;
-  const captures = captureWrites(code, ({ app }) => app.historyStore.getState().deleteSession(id));
+  const driver = startArrest().deliverShocks('0:20').endSession('terminated');
+  const { log, id } = driver.record;
+  const captures = captureWrites(driver, ({ app }) =>
+    app.historyStore.getState().deleteSession(id),
+  );
 
   for (const capture of captures) {
     const { active, records } = relaunch(capture);
@@ -146,19 +148,19 @@ test('a kill during a delete leaves the whole log or no key', () => {
 });
 
 test('a press is in storage, under its three keys, when it returns', () => {
-  const code = startArrest().deliverShocks('0:20');
-  const { id, log, state } = code.record;
-  const { active } = code.services.storage.areas;
+  const driver = startArrest().deliverShocks('0:20');
+  const { id, log, state } = driver.record;
+  const { active } = driver.services.storage.areas;
 
   expect(parseLog(active.get(`log:${id}`)!)).toEqual(log);
   expect(JSON.parse(active.get(`session:${id}`)!)).toMatchObject({ shockCount: 1 });
   expect(JSON.parse(active.get(`timers:${id}`)!).timers).toEqual(
-    projectTimerStates(id, state, code.context.protocol),
+    projectTimerStates(id, state, driver.context.protocol),
   );
 });
 
 test('a code in progress never opens the history area, even across a relaunch', () => {
-  const code = startArrest().deliverShocks('0:20').relaunch(30).deliverShocks('2:20');
+  const driver = startArrest().deliverShocks('0:20').relaunch(30).deliverShocks('2:20');
 
-  expect([...code.services.storage.openedAreas]).toEqual(['settings', 'active']);
+  expect([...driver.services.storage.openedAreas]).toEqual(['settings', 'active']);
 });

@@ -74,7 +74,7 @@ test('the open session resumes with its timer, its ticks and its metronome', () 
 
   expect(active.state.cprStartedAtMs).toBe(LAUNCH_TIME_MS - 30_000);
   expect(getCheckedItems(active)).toEqual(['CPR quality']);
-  expect(active.extras.metronome).toEqual({ bpm: 112, isPaused: true });
+  expect(active.metadata.metronome).toEqual({ bpm: 112, isPaused: true });
 });
 
 test('a launch writes nothing, and never opens the history area', () => {

@@ -17,8 +17,8 @@ import { type SessionDriver, startAnaphylaxis, startArrest } from '../support/se
 import { getStoredTexts } from '../support/stored-records';
 
 /** Returns a function that lists the entries stored since the launch. */
-async function launchAndTrackEntries(code: SessionDriver) {
-  const { storage } = await launchInto(code);
+async function launchAndTrackEntries(driver: SessionDriver) {
+  const { storage } = await launchInto(driver);
   const initialCount = getStoredTexts(storage).length;
   return () => getStoredTexts(storage).slice(initialCount);
 }

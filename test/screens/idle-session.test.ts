@@ -17,9 +17,9 @@ const HOUR_SEC = 3600;
 
 /** The last entry is at 0:20, five hours before the launch. */
 function launchHoursLater(initialUrl = '/') {
-  const code = startArrest().deliverShocks('0:20').press('epinephrine_iv');
-  code.services.clock.advanceTime(5 * HOUR_SEC * 1000);
-  return launchInto(code, { initialUrl });
+  const driver = startArrest().deliverShocks('0:20').press('epinephrine_iv');
+  driver.services.clock.advanceTime(5 * HOUR_SEC * 1000);
+  return launchInto(driver, { initialUrl });
 }
 
 test('a session left open for hours asks before it prompts anything', async () => {

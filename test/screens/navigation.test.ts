@@ -29,9 +29,9 @@ test.each(['/session', '/session/log'])('%s with no session shows the Run tab', 
 });
 
 test('a link to the log of the active session opens the live screen', async () => {
-  const code = startArrest();
+  const driver = startArrest();
 
-  await launchInto(code, { initialUrl: `/log/${code.sessionId}` });
+  await launchInto(driver, { initialUrl: `/log/${driver.sessionId}` });
 
   expect(screen).toHavePathname('/session');
 });

@@ -49,12 +49,12 @@ describe('one failed write', () => {
   });
 
   test('is retried with every JS timer stopped', () => {
-    const code = startArrest();
-    code.services.storage.failingWriteCount = 1;
+    const driver = startArrest();
+    driver.services.storage.failingWriteCount = 1;
 
-    code.press('shockable').wait(1);
+    driver.press('shockable').wait(1);
 
-    expect(getStoredTexts(code.services.storage)).toContain('Shockable (VF/pVT)');
+    expect(getStoredTexts(driver.services.storage)).toContain('Shockable (VF/pVT)');
   });
 
   test('of a setting is retried', async () => {
@@ -158,9 +158,9 @@ describe('storage that cannot be opened at launch', () => {
   }
 
   function cloneWithOpenSession() {
-    const code = startArrest().deliverShocks('0:20');
-    code.close();
-    return cloneServices(code.services, 10);
+    const driver = startArrest().deliverShocks('0:20');
+    driver.close();
+    return cloneServices(driver.services, 10);
   }
 
   test('shows a toast, and lets a code run that is saved later', async () => {
@@ -221,8 +221,8 @@ describe('storage that cannot be opened at launch', () => {
   });
 
   test('is not shown as a missing session, and can be tried again', async () => {
-    const code = startArrest().endSession('rosc');
-    await launchUnavailable(cloneServices(code.services), `/log/${code.sessionId}`);
+    const driver = startArrest().endSession('rosc');
+    await launchUnavailable(cloneServices(driver.services), `/log/${driver.sessionId}`);
     expectText('Storage isn’t responding');
 
     await restoreStorage();

@@ -29,13 +29,13 @@ const DAMAGES: [string, Damage][] = [
 
 /** Launches with an ended anaphylaxis session beside an arrest, one of whose records is damaged. */
 async function launchDamaged(areaName: StorageArea, keyPrefix: string, damage: Damage) {
-  const code = startAnaphylaxis().wait(10).endSession('stabilized');
-  code.store.startSession({ protocolId: 'acls', isPractice: false });
-  const { id } = code.deliverShocks('0:30').record;
-  if (areaName === 'history') code.endSession('terminated');
-  code.close();
+  const driver = startAnaphylaxis().wait(10).endSession('stabilized');
+  driver.store.startSession({ protocolId: 'acls', isPractice: false });
+  const { id } = driver.deliverShocks('0:30').record;
+  if (areaName === 'history') driver.endSession('terminated');
+  driver.close();
 
-  const services = cloneServices(code.services);
+  const services = cloneServices(driver.services);
   const area = services.storage.areas[areaName];
   const key = areaName === 'settings' ? keyPrefix : `${keyPrefix}:${id}`;
   const damagedText = damage(area.get(key)!);

@@ -64,6 +64,10 @@ function createFakeNotifications() {
 
 export function createFakeServices({ storage = new FakeStorage(), wallMs = START_TIME_MS } = {}) {
   const haptics = { signalCount: 0, signalReminder: () => void (haptics.signalCount += 1) };
+  const screenReader = {
+    announcements: [] as string[],
+    announce: (text: string) => void screenReader.announcements.push(text),
+  };
   const keepAwake = {
     requests: [] as boolean[],
     setEnabled: (isEnabled: boolean) => void keepAwake.requests.push(isEnabled),
@@ -84,6 +88,7 @@ export function createFakeServices({ storage = new FakeStorage(), wallMs = START
     audioCues: new FakeAudioCues(),
     notifications: createFakeNotifications(),
     haptics,
+    screenReader,
     keepAwake,
     volume,
     clipboard,

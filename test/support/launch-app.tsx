@@ -1,3 +1,5 @@
+import './set-up-reanimated';
+
 import { act, getMockContext, renderRouter, screen } from 'expo-router/testing-library';
 import type { ReactNode } from 'react';
 import { Dimensions } from 'react-native';
@@ -94,11 +96,11 @@ export async function launchApp(options: LaunchOptions = {}) {
   return services;
 }
 
-/** Launches on what `code` has stored: at the live screen, or at the log if `code` has ended. */
-export function launchInto(code: SessionDriver, options: LaunchOptions = {}) {
-  code.close();
-  const initialUrl = code.store.active ? '/session' : `/log/${code.sessionId}`;
-  return launchApp({ services: cloneServices(code.services), initialUrl, ...options });
+/** Launches on what `driver` has stored: at the live screen, or at the log if `driver` has ended. */
+export function launchInto(driver: SessionDriver, options: LaunchOptions = {}) {
+  driver.close();
+  const initialUrl = driver.store.active ? '/session' : `/log/${driver.sessionId}`;
+  return launchApp({ services: cloneServices(driver.services), initialUrl, ...options });
 }
 
 export function relaunchApp(absenceSec = 0, initialUrl?: string) {

@@ -1,16 +1,16 @@
-import { connectDevice } from '@/hooks/device/connect-device';
+import { getActionButtons } from '@/lib/display/buttons';
+import { getMainTimer, getTiles } from '@/lib/display/panel';
 import { getPrompt } from '@/lib/prompts/get-prompt';
 import type { ProtocolFiles } from '@/lib/protocols/load-content';
-import { formatSessionLog } from '@/lib/record/copy-text';
-import { getActionButtons } from '@/lib/rules/buttons';
+import { formatSessionLog } from '@/lib/report/copy-text';
 import { getDueDrugs } from '@/lib/rules/drug-status';
-import { getMainTimer, getTiles } from '@/lib/rules/panel';
 import { createRuleContext } from '@/lib/rules/transition';
 import { applyCorrection, type Correction } from '@/lib/session/corrections';
 import { formatTimer } from '@/lib/time';
 import type { Outcome, ProtocolId } from '@/models/clinical';
 import type { Settings } from '@/models/settings';
 import { type App, createApp } from '@/stores/create-app';
+import { connectDevice } from '@/subscriptions/connect-device';
 
 import { createFakeServices, type FakeServices, START_TIME_MS } from './fake-services';
 

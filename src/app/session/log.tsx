@@ -14,8 +14,8 @@ import { SheetBoundsContext } from '@/components/ui/sheet';
 import { useSetting } from '@/hooks/use-app';
 import { useActiveRecord, useRule, useSessionActions } from '@/hooks/use-session';
 import { getPrompt } from '@/lib/prompts/get-prompt';
-import { formatAlgorithms } from '@/lib/record/labels';
 import { isSessionIdle } from '@/lib/rules/reminders';
+import { formatAlgorithms } from '@/lib/session/labels';
 import { preventDoseWrapping } from '@/lib/text';
 
 export default function LiveLogScreen(): ReactNode {

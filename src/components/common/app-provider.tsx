@@ -4,9 +4,9 @@ import { I18nextProvider } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { connectDevice } from '@/hooks/device/connect-device';
 import { AppContext } from '@/hooks/use-app';
 import type { App } from '@/stores/create-app';
+import { connectDevice } from '@/subscriptions/connect-device';
 import { getColorVariables, useColors } from '@/theme';
 import { i18n } from '@/translations';
 

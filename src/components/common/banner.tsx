@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { type Tint, TINTS } from '@/components/ui/tones';
+import { type Tint, TINTS } from '@/components/ui/variants';
 import { useApp } from '@/hooks/use-app';
 
 interface BannerProps {

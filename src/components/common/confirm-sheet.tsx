@@ -13,7 +13,7 @@ interface ConfirmSheetProps {
   title: string;
   description: string;
   confirmLabel: string;
-  tone: 'due' | 'danger';
+  variant: 'due' | 'danger';
   onConfirm: () => void;
   onCancel: () => void;
 }
@@ -23,21 +23,21 @@ export function ConfirmSheet({
   title,
   description,
   confirmLabel,
-  tone,
+  variant,
   onConfirm,
   onCancel,
 }: ConfirmSheetProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Sheet label={title} onClose={onCancel}>
-      <SheetHeader icon={icon} tint={tone === 'due' ? 'amber' : 'red'} title={title} />
+      <SheetHeader icon={icon} tint={variant === 'due' ? 'amber' : 'red'} title={title} />
       <TextScale limit="row">
         <Text className="text-lg text-body">{preventDoseWrapping(description)}</Text>
       </TextScale>
       <TextScale limit="fixed">
         <View className="mt-1 flex-row gap-2">
           <Button label={t('common.cancel')} className="flex-1" onPress={onCancel} />
-          <Button label={confirmLabel} tone={tone} className="flex-1" onPress={onConfirm} />
+          <Button label={confirmLabel} variant={variant} className="flex-1" onPress={onConfirm} />
         </View>
       </TextScale>
     </Sheet>

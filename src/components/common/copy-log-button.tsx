@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { useApp } from '@/hooks/use-app';
 import { useCopyText } from '@/hooks/use-copy-text';
-import { formatSessionLog } from '@/lib/record/copy-text';
+import { formatSessionLog } from '@/lib/report/copy-text';
 import type { SessionRecord } from '@/lib/session/record';
 
 interface CopyLogButtonProps {
@@ -21,7 +21,7 @@ export function CopyLogButton({ record }: CopyLogButtonProps): ReactNode {
     <Button
       label={t('log.copy')}
       icon={Copy}
-      tone={endedAtMs === null ? 'neutral' : 'primary'}
+      variant={endedAtMs === null ? 'neutral' : 'primary'}
       onPress={() => copyText(formatSessionLog(record, endedAtMs ?? sessionStore.getState().nowMs))}
     />
   );

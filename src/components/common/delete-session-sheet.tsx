@@ -34,7 +34,7 @@ export function DeleteSessionSheet({
   return (
     <ConfirmSheet
       icon={Trash}
-      tone="danger"
+      variant="danger"
       title={t('deletion.title')}
       description={t('deletion.description', { sessionLabel })}
       confirmLabel={t('deletion.confirm')}

@@ -30,7 +30,7 @@ export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
       >
         <Button
           label={t(record ? 'common.resumeSession' : 'common.retry')}
-          tone="primary"
+          variant="primary"
           onPress={handleRetry}
         />
         {record && <CopyLogButton record={record} />}

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 
 import { IconTile } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import type { Tint } from '@/components/ui/tones';
+import type { Tint } from '@/components/ui/variants';
 
 interface MessageStateProps {
   icon: LucideIcon;

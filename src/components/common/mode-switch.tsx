@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { MODE_LABELS } from '@/lib/record/labels';
+import { MODE_LABELS } from '@/lib/session/labels';
 import { type Mode, modeSchema } from '@/models/settings';
 
 const OPTIONS = modeSchema.options.map((value) => ({ value, label: MODE_LABELS[value] }));

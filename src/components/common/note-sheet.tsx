@@ -50,7 +50,7 @@ function NoteEditor({
       <SheetHeader title={title} onClose={onClose}>
         <Button
           label={t('common.save')}
-          tone="primary"
+          variant="primary"
           sizeClassName="h-11 px-5"
           disabled={isTooLong || (length === 0 && !allowsEmpty)}
           onPress={handleSave}

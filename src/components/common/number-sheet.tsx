@@ -85,7 +85,7 @@ export function NumberSheet({
             {renderKey('0')}
             <Button
               label={submitLabel}
-              tone="primary"
+              variant="primary"
               className="flex-1"
               disabled={digits === '' || isOutOfRange}
               onPress={() => onSubmit(value)}

@@ -11,8 +11,8 @@ import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';
 import { LinkRow } from '@/components/ui/row';
 import { Sheet, SheetHeader } from '@/components/ui/sheet';
-import type { Tint } from '@/components/ui/tones';
-import { formatOutcome } from '@/lib/record/labels';
+import type { Tint } from '@/components/ui/variants';
+import { formatOutcome } from '@/lib/session/labels';
 import type { Outcome } from '@/models/clinical';
 
 const OUTCOME_STYLES: Record<Outcome, { icon: LucideIcon; tint: Tint }> = {

@@ -8,7 +8,7 @@ import { useStore } from 'zustand';
 
 import { Icon } from '@/components/ui/icon';
 import { Text, TextScale } from '@/components/ui/text';
-import { BUTTON_TONES } from '@/components/ui/tones';
+import { BUTTON_VARIANTS } from '@/components/ui/variants';
 import { useApp } from '@/hooks/use-app';
 import { useLayout } from '@/hooks/use-layout';
 
@@ -39,7 +39,7 @@ export function ToastHost(): ReactNode {
 
   if (!toast) return null;
   const isOverMiniLog = toast.message === 'saveFailed';
-  const { fill, text, color } = BUTTON_TONES[isSuccess ? 'primary' : 'due'];
+  const { fill, text, color } = BUTTON_VARIANTS[isSuccess ? 'primary' : 'due'];
   return (
     <View
       className={`pointer-events-none absolute inset-x-3 items-center ${isOverMiniLog && hasTwoColumns ? 'w-1/2' : ''}`}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DeleteSessionSheet } from '@/components/common/delete-session-sheet';
 import { ListCell, SectionTitle } from '@/components/ui/card';
-import { groupByMonth, type HistoryRow } from '@/lib/record/history-rows';
+import { groupByMonth, type HistoryRow } from '@/lib/report/history-rows';
 import type { HistoryItem } from '@/stores/storage/session-repository';
 
 import { type DeleteRequest, HistoryRowView } from './history-row-view';

@@ -16,10 +16,10 @@ import { OutcomeBadge } from '@/components/common/outcome';
 import { Icon, IconTile } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text, TextScale } from '@/components/ui/text';
-import type { Tint } from '@/components/ui/tones';
+import type { Tint } from '@/components/ui/variants';
 import { useApp } from '@/hooks/use-app';
-import { formatSessionTimes } from '@/lib/record/history-rows';
-import { formatAlgorithms } from '@/lib/record/labels';
+import { formatSessionTimes } from '@/lib/report/history-rows';
+import { formatAlgorithms } from '@/lib/session/labels';
 import type { Session } from '@/models/session';
 
 function getSessionIcon(session: Session | null): { icon: LucideIcon; tint: Tint } {

@@ -12,7 +12,7 @@ import { LinkRow, RadioRow } from '@/components/ui/row';
 import { Sheet, SheetHeader } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useApp } from '@/hooks/use-app';
-import { formatEntryText, type LogRow } from '@/lib/record/log-rows';
+import { formatEntryText, type LogRow } from '@/lib/report/log-rows';
 import { getLastRecordedAtMs } from '@/lib/rules/transition';
 import {
   canRestoreEntry,

@@ -9,8 +9,8 @@ import { Text } from '@/components/ui/text';
 import { useApp } from '@/hooks/use-app';
 import { useCopyText } from '@/hooks/use-copy-text';
 import { useSessionValue } from '@/hooks/use-session';
-import { formatHandover } from '@/lib/record/copy-text';
-import { getHandoverItems } from '@/lib/record/handover';
+import { formatHandover } from '@/lib/report/copy-text';
+import { getHandoverItems } from '@/lib/report/handover';
 
 export function HandoverCard(): ReactNode {
   const { t } = useTranslation();

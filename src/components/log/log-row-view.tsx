@@ -17,7 +17,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text, TextScale } from '@/components/ui/text';
-import { formatEntryText, formatTimingRemark, type LogRow } from '@/lib/record/log-rows';
+import { formatEntryText, formatTimingRemark, type LogRow } from '@/lib/report/log-rows';
 import { joinSentences, preventDoseWrapping } from '@/lib/text';
 import { formatClockTime, formatElapsed } from '@/lib/time';
 import type { LogEntry } from '@/models/log-entry';

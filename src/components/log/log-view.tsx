@@ -6,7 +6,7 @@ import { ScrollView, View } from 'react-native';
 import { ListCell } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useLayout } from '@/hooks/use-layout';
-import { getLogRows } from '@/lib/record/log-rows';
+import { getLogRows } from '@/lib/report/log-rows';
 import type { Correction } from '@/lib/session/corrections';
 import type { SessionRecord } from '@/lib/session/record';
 

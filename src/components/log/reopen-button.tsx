@@ -44,7 +44,7 @@ export function ReopenButton({ record }: ReopenButtonProps): ReactNode {
       label={t('log.pulseLost')}
       caption={t('log.pulseLostCaption')}
       icon={HeartOff}
-      tone="danger"
+      variant="danger"
       onPress={handlePress}
     />
   );

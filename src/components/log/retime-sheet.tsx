@@ -77,7 +77,7 @@ export function RetimeSheet({
         </View>
         <Button
           label={t('common.save')}
-          tone="primary"
+          variant="primary"
           disabled={atMs === initialAtMs}
           onPress={() => onSave(atMs)}
         />

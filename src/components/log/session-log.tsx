@@ -12,10 +12,10 @@ import { OutcomeSheet } from '@/components/common/outcome';
 import { Screen, ScreenHeader } from '@/components/common/screen';
 import { IconButton } from '@/components/ui/button';
 import { useApp } from '@/hooks/use-app';
-import { formatAlgorithms } from '@/lib/record/labels';
 import { getLastRecordedAtMs } from '@/lib/rules/transition';
 import { applyCorrection, type Correction, getOutcomeChoices } from '@/lib/session/corrections';
-import { type SessionRecord, updateExtras } from '@/lib/session/record';
+import { formatAlgorithms } from '@/lib/session/labels';
+import { type SessionRecord, updateMetadata } from '@/lib/session/record';
 
 import { LogView } from './log-view';
 import { NoteCard } from './note-card';
@@ -31,7 +31,7 @@ export function SessionLog({ initialRecord }: SessionLogProps): ReactNode {
   const { historyStore } = useApp();
   const [record, setRecord] = useState(initialRecord);
   const [sheet, setSheet] = useState<'outcome' | 'delete' | null>(null);
-  const { state, extras } = record;
+  const { state, metadata } = record;
   const endedAtMs = state.endedAtMs ?? state.lastActivityAtMs;
   const title = formatAlgorithms(state.protocolIds);
   const startLabel = format(state.startedAtMs, 'EEE d MMM yyyy, HH:mm');
@@ -51,7 +51,7 @@ export function SessionLog({ initialRecord }: SessionLogProps): ReactNode {
     <>
       <StorageBanner />
       {state.isPractice && <Banner icon={GraduationCap} tint="blue" text={t('log.practice')} />}
-      {extras.unreadableRecord !== undefined && <Banner text={t('log.partlyUnreadable')} />}
+      {metadata.unreadableRecord !== undefined && <Banner text={t('log.partlyUnreadable')} />}
       <SummaryCard
         state={state}
         endedAtMs={endedAtMs}
@@ -60,8 +60,8 @@ export function SessionLog({ initialRecord }: SessionLogProps): ReactNode {
       <ReopenButton record={record} />
       <NoteCard
         sessionId={record.id}
-        note={extras.note}
-        onSave={(note) => saveRecord(updateExtras(record, { note }))}
+        note={metadata.note}
+        onSave={(note) => saveRecord(updateMetadata(record, { note }))}
       />
     </>
   );

@@ -6,8 +6,8 @@ import { OutcomeBadge } from '@/components/common/outcome';
 import { Card } from '@/components/ui/card';
 import { Pressable } from '@/components/ui/pressable';
 import { Text, TextScale } from '@/components/ui/text';
-import { formatOutcome } from '@/lib/record/labels';
-import { getSummary } from '@/lib/record/summary';
+import { getSummary } from '@/lib/report/summary';
+import { formatOutcome } from '@/lib/session/labels';
 import type { SessionState } from '@/lib/session/state';
 import { formatElapsed, formatTimer } from '@/lib/time';
 

@@ -34,11 +34,11 @@ export function UnopenedLog({ sessionId, status, onRetry }: UnopenedLogProps): R
         description={t(`log.${status}.description`)}
       >
         {status === 'unavailable' ? (
-          <Button label={t('common.retry')} tone="primary" onPress={onRetry} />
+          <Button label={t('common.retry')} variant="primary" onPress={onRetry} />
         ) : (
           <Button
             label={t('log.toHistory')}
-            tone="primary"
+            variant="primary"
             onPress={() => router.dismissTo('/history')}
           />
         )}

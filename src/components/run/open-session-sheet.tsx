@@ -57,12 +57,12 @@ export function OpenSessionSheet({ onEnded, onClose }: OpenSessionSheetProps): R
       </Text>
       <Button
         label={t('common.resumeSession')}
-        tone={isPractice ? 'neutral' : 'primary'}
+        variant={isPractice ? 'neutral' : 'primary'}
         onPress={handleResume}
       />
       <Button
         label={t('openSession.endAndStart')}
-        tone={isPractice ? 'primary' : 'neutral'}
+        variant={isPractice ? 'primary' : 'neutral'}
         onPress={() => (isPractice ? handleEnd(null) : setAskingOutcome(true))}
       />
     </Sheet>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { TimerStrip } from '@/components/session/timer-strip';
 import { useSessionValue } from '@/hooks/use-session';
-import { formatAlgorithms } from '@/lib/record/labels';
+import { formatAlgorithms } from '@/lib/session/labels';
 
 export function ResumeBanner(): ReactNode {
   const { t } = useTranslation();

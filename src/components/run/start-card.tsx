@@ -10,7 +10,7 @@ import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text, TextScale } from '@/components/ui/text';
 import { useApp } from '@/hooks/use-app';
-import { formatAlgorithms } from '@/lib/record/labels';
+import { formatAlgorithms } from '@/lib/session/labels';
 import type { ProtocolId } from '@/models/clinical';
 
 const CARD_STYLES = {

@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/button';
 import { TextScale } from '@/components/ui/text';
 import { type LayoutSize, useLayout } from '@/hooks/use-layout';
 import { useSessionActions } from '@/hooks/use-session';
-import type { ActionButtonModel } from '@/lib/rules/buttons';
+import type { ActionButtonModel } from '@/lib/display/buttons';
 import { GRID_COLUMN_COUNT, type Position } from '@/models/protocol';
 
 const ICON_BY_NAME = { shock: Zap, no_pulse: HeartOff };
@@ -75,8 +75,8 @@ export function GridButton({ button, onPress }: GridButtonProps): ReactNode {
           label={button.label}
           caption={caption}
           icon={icon ? ICON_BY_NAME[icon] : undefined}
-          tone={button.tone}
-          disabled={button.tone === 'disabled'}
+          variant={button.variant}
+          disabled={button.variant === 'disabled'}
           sizeClassName={size === 'regular' && isNarrow ? 'flex-1 px-2' : 'flex-1 px-1'}
           labelClassName={isNarrow ? sizes.narrow : labelSize}
           captionClassName={sizes.caption}

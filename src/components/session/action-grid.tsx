@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { type LayoutSize, useLayout } from '@/hooks/use-layout';
 import { useRule } from '@/hooks/use-session';
-import { getActionButtons } from '@/lib/rules/buttons';
+import { getActionButtons } from '@/lib/display/buttons';
 import { isInArrest } from '@/lib/session/state';
 import { CARD_ROW, type Position } from '@/models/protocol';
 
@@ -64,7 +64,7 @@ export const ActionGrid = memo(function ActionGrid({ onOpenSheet }: ActionGridPr
                 label: causesLabel,
                 caption: null,
                 position: CAUSES_POSITION,
-                tone: 'neutral',
+                variant: 'neutral',
                 icon: null,
                 urgency: 'none',
                 isMaxReached: false,

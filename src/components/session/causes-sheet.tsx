@@ -43,7 +43,7 @@ export function CausesSheet({ onClose }: CausesSheetProps): ReactNode {
                     aria-checked={isSelected}
                     aria-label={`${t(`causes.${status}`)}: ${cause.name}`}
                     label={t(`causes.${status}`)}
-                    tone={isSelected ? 'primary' : 'neutral'}
+                    variant={isSelected ? 'primary' : 'neutral'}
                     sizeClassName="h-12 px-2"
                     labelClassName="text-xs"
                     onPress={() => markCause(cause, status)}

@@ -37,7 +37,7 @@ export function DoseWarningSheet(): ReactNode {
   return (
     <ConfirmSheet
       icon={warning.reason === 'early' ? Timer : TriangleAlert}
-      tone="due"
+      variant="due"
       title={t(`doseWarning.title.${warning.reason}`)}
       description={description}
       confirmLabel={t('doseWarning.confirm', { number: status.doseCount + 1 })}

@@ -41,7 +41,7 @@ export function AgoPicker({ agoSec, onChange }: AgoPickerProps): ReactNode {
               }
               label={seconds === 0 ? t('events.now') : formatOption(seconds)}
               caption={seconds === 0 ? null : t('events.ago')}
-              tone={seconds === agoSec ? 'primary' : 'neutral'}
+              variant={seconds === agoSec ? 'primary' : 'neutral'}
               sizeClassName="h-11"
               labelClassName="text-sm leading-4"
               captionClassName="text-xs leading-[14px]"

@@ -60,7 +60,7 @@ export function EventSheet({ state, onClose }: EventSheetProps): ReactNode {
     return (
       <ConfirmSheet
         icon={HeartPulse}
-        tone="due"
+        variant="due"
         title={t('events.pulseTitle')}
         description={t('events.pulseDescription', {
           event: joinSentences(pendingOption.label, pendingOption.caption),

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { TINTS } from '@/components/ui/tones';
+import { TINTS } from '@/components/ui/variants';
 import { useSetting } from '@/hooks/use-app';
 import { useLayout } from '@/hooks/use-layout';
 import { useRule } from '@/hooks/use-session';
@@ -38,7 +38,7 @@ export function HintLine({ isBesideButton }: HintLineProps): ReactNode {
   const sizes = SIZES[useLayout().size];
   const hint = useRule((context) => getPrompt(context, weightUnit).hint);
   if (!hint) return null;
-  const { icon, tint } = HINT_STYLES[hint.tone];
+  const { icon, tint } = HINT_STYLES[hint.variant];
 
   return (
     <View

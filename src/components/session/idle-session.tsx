@@ -7,7 +7,7 @@ import { MessageState } from '@/components/common/message-state';
 import { Screen, ScreenHeader } from '@/components/common/screen';
 import { Button } from '@/components/ui/button';
 import { useActiveRecord, useSessionActions } from '@/hooks/use-session';
-import { formatAlgorithms } from '@/lib/record/labels';
+import { formatAlgorithms } from '@/lib/session/labels';
 
 import { SessionSheet } from './session-sheets';
 
@@ -29,7 +29,7 @@ export function IdleSession(): ReactNode {
           time: format(record.state.lastActivityAtMs, 'EEE d MMM, HH:mm'),
         })}
       >
-        <Button label={t('session.endCode')} tone="primary" onPress={() => setEnding(true)} />
+        <Button label={t('session.endCode')} variant="primary" onPress={() => setEnding(true)} />
         <Button label={t('common.resumeSession')} onPress={resumeIdleSession} />
       </MessageState>
       {isEnding && <SessionSheet name="end" onClose={() => setEnding(false)} />}

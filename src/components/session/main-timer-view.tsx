@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import type { LayoutSize } from '@/hooks/use-layout';
 import { useRule } from '@/hooks/use-session';
-import { getMainTimer } from '@/lib/rules/panel';
+import { getMainTimer } from '@/lib/display/panel';
 import { formatTimer } from '@/lib/time';
 
 import { formatTimerLabel } from './panel-display';

@@ -19,11 +19,11 @@ import { BeatPulse } from './beat-pulse';
 export function MetronomeBar(): ReactNode {
   const { t } = useTranslation();
   const settings = useStore(useApp().settingsStore, (state) => state.settings);
-  const { toggleMetronome, nudgeMetronome } = useSessionActions();
+  const { toggleMetronome, adjustMetronomeRate } = useSessionActions();
   const metronome = useSessionValue((record) =>
     isInArrest(record.state)
       ? {
-          ...record.extras.metronome,
+          ...record.metadata.metronome,
           config: getMetronomeConfig(record, settings),
           ratio: getBreathRatio(record.state),
         }
@@ -48,7 +48,7 @@ export function MetronomeBar(): ReactNode {
           {t(`metronome.${metronome.ratio}`)}
         </Text>
       </TextScale>
-      <RateStepper bpm={metronome.bpm} isOnPanel onStep={nudgeMetronome} />
+      <RateStepper bpm={metronome.bpm} isOnPanel onStep={adjustMetronomeRate} />
     </View>
   );
 }

@@ -9,7 +9,7 @@ import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { useLayout } from '@/hooks/use-layout';
 import { useActiveRecord } from '@/hooks/use-session';
-import { formatEntryText } from '@/lib/record/log-rows';
+import { formatEntryText } from '@/lib/report/log-rows';
 import { formatElapsed } from '@/lib/time';
 
 const ENTRY_COUNT = 3;

@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 
-import type { MainTimer, PanelTone } from '@/lib/rules/panel';
+import type { MainTimer, PanelVariant } from '@/lib/display/panel';
 import { formatTimer } from '@/lib/time';
 
-export const PANEL_FILLS: Record<PanelTone, string> = {
+export const PANEL_FILLS: Record<PanelVariant, string> = {
   running: 'bg-panel',
   alert: 'bg-panel-alert',
   pulse: 'bg-panel-rosc',

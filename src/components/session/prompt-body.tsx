@@ -4,12 +4,12 @@ import { ScrollView, View } from 'react-native';
 
 import { Pressable } from '@/components/ui/pressable';
 import { Text, TextScale } from '@/components/ui/text';
-import { repeatPrompt } from '@/hooks/device/connect-speech';
 import { useApp } from '@/hooks/use-app';
 import { useLayout } from '@/hooks/use-layout';
 import type { Prompt } from '@/lib/prompts/types';
 import { preventDoseWrapping } from '@/lib/text';
 import type { Mode } from '@/models/settings';
+import { repeatPrompt } from '@/subscriptions/connect-speech';
 
 import { Checklist } from './checklist';
 import { HintLine, type HintPosition } from './hint-line';

@@ -10,9 +10,9 @@ import { Text, TextScale } from '@/components/ui/text';
 import { useSetting } from '@/hooks/use-app';
 import { useLayout } from '@/hooks/use-layout';
 import { useRule, useSessionActions } from '@/hooks/use-session';
+import { type ActionButtonModel, getActionButtons } from '@/lib/display/buttons';
 import { getPrompt } from '@/lib/prompts/get-prompt';
 import type { Hint } from '@/lib/prompts/types';
-import { type ActionButtonModel, getActionButtons } from '@/lib/rules/buttons';
 import { preventDoseWrapping } from '@/lib/text';
 import { CARD_ROW, type Position } from '@/models/protocol';
 import type { Mode } from '@/models/settings';
@@ -35,14 +35,14 @@ const SIZES = {
 };
 
 function getHintPosition(
-  tone: Hint['tone'],
+  variant: Hint['variant'],
   mode: Mode,
   buttons: ActionButtonModel[],
 ): HintPosition {
   if (buttons.some(({ position }) => position.column < HINT_POSITION.span)) return 'body_top';
   if (buttons.length > 0) return 'beside_button';
   // Only the dialogue outranks a hint for room, and only a look-ahead.
-  return tone === 'look_ahead' && mode === 'guided' ? 'body_bottom' : 'pinned';
+  return variant === 'look_ahead' && mode === 'guided' ? 'body_bottom' : 'pinned';
 }
 
 export const PromptCard = memo(function PromptCard(): ReactNode {
@@ -54,7 +54,7 @@ export const PromptCard = memo(function PromptCard(): ReactNode {
   const card = useRule((context) => {
     const { hint, ...prompt } = getPrompt(context, weightUnit);
     const buttons = getActionButtons(context).filter(({ position }) => position.row === CARD_ROW);
-    return { prompt, hintTone: hint?.tone, buttons, mode: context.state.mode };
+    return { prompt, hintVariant: hint?.variant, buttons, mode: context.state.mode };
   });
 
   if (!card) {
@@ -70,9 +70,9 @@ export const PromptCard = memo(function PromptCard(): ReactNode {
     );
   }
 
-  const { prompt, hintTone, buttons, mode } = card;
+  const { prompt, hintVariant, buttons, mode } = card;
   const isOverdue = prompt.urgency === 'overdue';
-  const hintPosition = hintTone && getHintPosition(hintTone, mode, buttons);
+  const hintPosition = hintVariant && getHintPosition(hintVariant, mode, buttons);
 
   return (
     <Card testID="prompt-card" className={`flex-1 ${sizes.card}`}>

@@ -10,7 +10,7 @@ import { IconButton } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useSessionValue } from '@/hooks/use-session';
-import { getDurationSec } from '@/lib/record/summary';
+import { getDurationSec } from '@/lib/report/summary';
 import { getDoses } from '@/lib/session/state';
 import { formatElapsed } from '@/lib/time';
 

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '@/hooks/use-layout';
 import { useRule } from '@/hooks/use-session';
-import { getMainTimer } from '@/lib/rules/panel';
+import { getMainTimer } from '@/lib/display/panel';
 
 import { MainTimerView } from './main-timer-view';
 import { MetronomeBar } from './metronome-bar';
@@ -25,18 +25,18 @@ interface TimerPanelProps {
 export const TimerPanel = memo(function TimerPanel({ onHeightChange }: TimerPanelProps): ReactNode {
   const { size, hasTwoColumns } = useLayout();
   const { top } = useSafeAreaInsets();
-  const tone = useRule((context) => getMainTimer(context).tone);
+  const variant = useRule((context) => getMainTimer(context).variant);
   const spacing = SPACING[size];
 
   return (
     <View
-      className={`${hasTwoColumns ? 'rounded-3xl' : 'rounded-b-3xl'} ${PANEL_FILLS[tone ?? 'running']}`}
+      className={`${hasTwoColumns ? 'rounded-3xl' : 'rounded-b-3xl'} ${PANEL_FILLS[variant ?? 'running']}`}
       style={{ paddingTop: hasTwoColumns ? 4 : top }}
       onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
     >
       <View className={`px-3.5 ${spacing.panel}`}>
         <SessionHeader />
-        {tone && (
+        {variant && (
           <View className={`flex-row gap-3 ${size === 'compact' ? '-mt-1' : ''}`}>
             <MainTimerView size={size} />
             <View className={`w-[45%] ${spacing.tiles}`}>

@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text, TextScale } from '@/components/ui/text';
 import { useRule } from '@/hooks/use-session';
-import { getMainTimer } from '@/lib/rules/panel';
+import { getMainTimer } from '@/lib/display/panel';
 import { isSessionIdle } from '@/lib/rules/reminders';
 import { formatTimer } from '@/lib/time';
 
@@ -28,7 +28,7 @@ export function TimerStrip({ title, subtitle, onPress }: TimerStripProps): React
   return (
     <TextScale limit="fixed">
       <Pressable
-        className={`min-h-16 flex-row items-center gap-2.5 rounded-2xl py-2 pl-4 pr-2 ${PANEL_FILLS[timer?.tone ?? 'running']}`}
+        className={`min-h-16 flex-row items-center gap-2.5 rounded-2xl py-2 pl-4 pr-2 ${PANEL_FILLS[timer?.variant ?? 'running']}`}
         onPress={onPress}
       >
         <View className="h-2.5 w-2.5 rounded-full bg-pulse" />

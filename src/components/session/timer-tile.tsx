@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { useRule } from '@/hooks/use-session';
+import { getTiles, type Tile } from '@/lib/display/panel';
 import type { Urgency } from '@/lib/rules/drug-status';
-import { getTiles, type Tile } from '@/lib/rules/panel';
 import { formatTimer } from '@/lib/time';
 
 const URGENCY_STYLES: Record<Urgency, { fill: string; text: string }> = {

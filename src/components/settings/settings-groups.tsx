@@ -21,7 +21,7 @@ import { LinkRow, Row, SwitchRow } from '@/components/ui/row';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useApp, useSetting } from '@/hooks/use-app';
 import { clampBpm } from '@/lib/metronome';
-import { formatAlgorithms, MODE_LABELS } from '@/lib/record/labels';
+import { formatAlgorithms, MODE_LABELS } from '@/lib/session/labels';
 import { protocolIdSchema } from '@/models/clinical';
 import { weightUnitSchema } from '@/models/settings';
 

@@ -9,7 +9,7 @@ import { RadioRow } from '@/components/ui/row';
 import { Sheet, SheetHeader } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useApp, useSetting } from '@/hooks/use-app';
-import { MODE_LABELS } from '@/lib/record/labels';
+import { MODE_LABELS } from '@/lib/session/labels';
 import {
   type MetronomeSound,
   metronomeSoundSchema,

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text, TextScale } from './text';
-import { type Tint, TINTS } from './tones';
+import { type Tint, TINTS } from './variants';
 
 interface BadgeProps {
   label: string;

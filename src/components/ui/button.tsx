@@ -7,13 +7,13 @@ import type { ColorToken } from '@/theme';
 import { Icon } from './icon';
 import { Pressable, type PressableProps } from './pressable';
 import { Text } from './text';
-import { BUTTON_TONES, type Tone } from './tones';
+import { BUTTON_VARIANTS, type ButtonVariant } from './variants';
 
 interface ButtonProps extends Omit<PressableProps, 'children'> {
   label: string;
   caption?: string | null;
   icon?: LucideIcon;
-  tone?: Tone;
+  variant?: ButtonVariant;
   /** Replaces the default height and padding. */
   sizeClassName?: string;
   labelClassName?: string;
@@ -24,15 +24,15 @@ export function Button({
   label,
   caption,
   icon,
-  tone = 'neutral',
+  variant = 'neutral',
   className = '',
   sizeClassName = 'min-h-[52px] px-3 py-1.5',
   labelClassName = 'text-lg',
   captionClassName = 'text-xs',
   ...props
 }: ButtonProps): ReactNode {
-  const { fill, text, color } = BUTTON_TONES[props.disabled ? 'disabled' : tone];
-  const captionColor = tone === 'neutral' ? 'text-muted' : text;
+  const { fill, text, color } = BUTTON_VARIANTS[props.disabled ? 'disabled' : variant];
+  const captionColor = variant === 'neutral' ? 'text-muted' : text;
   return (
     <Pressable
       aria-label={caption ? `${label}, ${caption}` : label}

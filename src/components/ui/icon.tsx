@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { type ColorToken, useColors } from '@/theme';
 
-import { type Tint, TINTS } from './tones';
+import { type Tint, TINTS } from './variants';
 
 interface IconProps {
   icon: LucideIcon;

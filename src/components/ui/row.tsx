@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { Icon, IconTile } from './icon';
 import { Pressable } from './pressable';
 import { Text, TextScale } from './text';
-import type { Tint } from './tones';
+import type { Tint } from './variants';
 
 interface RowProps {
   label: string;

@@ -17,7 +17,7 @@ import { IconButton } from './button';
 import { IconTile } from './icon';
 import { Pressable } from './pressable';
 import { Text, TextScale } from './text';
-import type { Tint } from './tones';
+import type { Tint } from './variants';
 
 const OPEN_ANIMATION = { duration: 160 };
 const styles = StyleSheet.create({ container: { pointerEvents: 'box-none' } });

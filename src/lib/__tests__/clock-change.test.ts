@@ -22,9 +22,9 @@ describe('getClockChangeMs', () => {
 });
 
 function changeClock(changeMs: number) {
-  const code = startArrest().press('nonshockable', 'epinephrine_iv').wait(30);
-  code.services.clock.wallMs += changeMs;
-  return code.wait(10);
+  const driver = startArrest().press('nonshockable', 'epinephrine_iv').wait(30);
+  driver.services.clock.wallMs += changeMs;
+  return driver.wait(10);
 }
 
 describe.each([
@@ -32,10 +32,10 @@ describe.each([
   ['back', -HOUR_MS],
 ])('a clock that is set %s during a session', (direction, changeMs) => {
   it('moves no timer', () => {
-    const code = changeClock(changeMs);
+    const driver = changeClock(changeMs);
 
-    expect([code.mainTimer.seconds, code.tiles[0].seconds]).toEqual([80, 40]);
-    expect(code.getReminders()).toEqual([]);
+    expect([driver.mainTimer.seconds, driver.tiles[0].seconds]).toEqual([80, 40]);
+    expect(driver.getReminders()).toEqual([]);
   });
 
   it('is logged once', () => {
@@ -57,29 +57,29 @@ describe.each([
   });
 
   it('does not count as activity', () => {
-    const code = changeClock(changeMs);
+    const driver = changeClock(changeMs);
 
-    expect(code.state.lastActivityAtMs).toBe(code.getTimeMs('0:00'));
+    expect(driver.state.lastActivityAtMs).toBe(driver.getTimeMs('0:00'));
   });
 });
 
 describe('a clock that is set back while the app is closed', () => {
   it('resumes from the last entry', () => {
-    const code = startArrest().press('nonshockable').wait(30).press('access').relaunch(-3600);
+    const driver = startArrest().press('nonshockable').wait(30).press('access').relaunch(-3600);
 
-    expect(code.wait(10).mainTimer.seconds).toBe(80);
+    expect(driver.wait(10).mainTimer.seconds).toBe(80);
   });
 
   it('resumes from the last reminder, if that is later', () => {
-    const code = startArrest().deliverShocks('0:00').wait(130).relaunch(-3600);
+    const driver = startArrest().deliverShocks('0:00').wait(130).relaunch(-3600);
 
-    expect(code.wait(5).mainTimer.overdueSec).toBe(5);
+    expect(driver.wait(5).mainTimer.overdueSec).toBe(5);
   });
 
   it('is not logged if it moved 2 s at most', () => {
-    const code = startArrest().wait(30).press('access').relaunch(-2);
+    const driver = startArrest().wait(30).press('access').relaunch(-2);
 
-    expect(code.record.log).toHaveLength(2);
-    expect(code.store.nowMs).toBe(code.getTimeMs('0:30'));
+    expect(driver.record.log).toHaveLength(2);
+    expect(driver.store.nowMs).toBe(driver.getTimeMs('0:30'));
   });
 });

@@ -1,13 +1,12 @@
+import { getOfferedActions, type OfferedAction } from '@/lib/rules/actions';
+import type { RuleContext } from '@/lib/rules/context';
+import { isRhythmCheckDue } from '@/lib/rules/cpr-cycle';
+import { isAntiarrhythmic, type Urgency } from '@/lib/rules/drug-status';
 import { formatElapsed, getElapsedSec } from '@/lib/time';
 import { STEP_TRAITS } from '@/models/clinical';
 import type { Position } from '@/models/protocol';
 
-import { getOfferedActions, type OfferedAction } from './actions';
-import type { RuleContext } from './context';
-import { isRhythmCheckDue } from './cpr-cycle';
-import { isAntiarrhythmic, type Urgency } from './drug-status';
-
-type ButtonTone = 'neutral' | 'primary' | 'danger' | 'due' | 'green' | 'disabled';
+type ButtonVariant = 'neutral' | 'primary' | 'danger' | 'due' | 'green' | 'disabled';
 
 export interface ActionButtonModel {
   actionId: string;
@@ -16,24 +15,24 @@ export interface ActionButtonModel {
   label: string;
   caption: string | null;
   position: Position;
-  tone: ButtonTone;
+  variant: ButtonVariant;
   icon: 'shock' | 'no_pulse' | null;
   urgency: Urgency;
   isMaxReached: boolean;
 }
 
-const URGENCY_TONES: Record<Urgency, ButtonTone> = {
+const URGENCY_VARIANTS: Record<Urgency, ButtonVariant> = {
   none: 'neutral',
   due: 'due',
   overdue: 'danger',
 };
 
-function getTone(
+function getVariant(
   { state, protocol, nowMs }: RuleContext,
   { action, drugStatus, isDisabled }: OfferedAction,
-): ButtonTone {
+): ButtonVariant {
   if (isDisabled) return 'disabled';
-  if (drugStatus) return URGENCY_TONES[drugStatus.urgency];
+  if (drugStatus) return URGENCY_VARIANTS[drugStatus.urgency];
   if (action.increments === 'shock' || action.nextStepId === 'start_cpr') return 'danger';
   if (action.rhythm && protocol.id === 'acls') {
     const needsRhythm =
@@ -68,7 +67,7 @@ export function getActionButtons(context: RuleContext): ActionButtonModel[] {
       label: doneAtMs !== null && action.doneLabel ? action.doneLabel : action.label,
       caption: getCaption(context, offered),
       position: action.position,
-      tone: getTone(context, offered),
+      variant: getVariant(context, offered),
       icon: getIcon(offered),
       urgency: drugStatus?.urgency ?? 'none',
       isMaxReached: drugStatus?.isMaxReached ?? false,

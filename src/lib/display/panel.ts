@@ -1,12 +1,16 @@
-import { getArrestSec } from '@/lib/record/summary';
+import { getArrestSec } from '@/lib/report/summary';
+import type { RuleContext } from '@/lib/rules/context';
+import { type AclsContext, getCycleEndMs, isRhythmCheckDue } from '@/lib/rules/cpr-cycle';
+import {
+  type DrugStatus,
+  getDrugStatuses,
+  isAntiarrhythmic,
+  type Urgency,
+} from '@/lib/rules/drug-status';
 import { getInterventionTimeMs } from '@/lib/session/state';
 import { getSecondsSince, getSecondsUntil } from '@/lib/time';
 
-import type { RuleContext } from './context';
-import { type AclsContext, getCycleEndMs, isRhythmCheckDue } from './cpr-cycle';
-import { type DrugStatus, getDrugStatuses, isAntiarrhythmic, type Urgency } from './drug-status';
-
-export type PanelTone = 'running' | 'alert' | 'pulse';
+export type PanelVariant = 'running' | 'alert' | 'pulse';
 
 /** The dominant timer. `label` is a translation key. */
 export interface MainTimer {
@@ -21,7 +25,7 @@ export interface MainTimer {
     | 'infusion'
     | 'observing';
   seconds: number;
-  tone: PanelTone;
+  variant: PanelVariant;
   cycleNumber?: number;
   overdueSec?: number;
   /** From 1 to 0, on a countdown. */
@@ -70,11 +74,16 @@ function getCprTimer(context: AclsContext): MainTimer {
   const { cycleSec } = protocol.timing;
   const endMs = getCycleEndMs(context);
   if (endMs === null)
-    return { label: 'cprWaiting', tone: 'running', seconds: cycleSec, remainingFraction: 1 };
+    return { label: 'cprWaiting', variant: 'running', seconds: cycleSec, remainingFraction: 1 };
   const countdown = getCountdown(endMs, cycleSec, nowMs);
   return isRhythmCheckDue(context)
-    ? { ...countdown, label: 'checkDue', tone: 'alert', overdueSec: getSecondsSince(endMs, nowMs) }
-    : { ...countdown, label: 'cprCycle', tone: 'running', cycleNumber: state.cycleCount };
+    ? {
+        ...countdown,
+        label: 'checkDue',
+        variant: 'alert',
+        overdueSec: getSecondsSince(endMs, nowMs),
+      }
+    : { ...countdown, label: 'cprCycle', variant: 'running', cycleNumber: state.cycleCount };
 }
 
 function getReactionTimer(
@@ -83,16 +92,16 @@ function getReactionTimer(
 ): MainTimer {
   if (!status?.window) {
     const infusionAtMs = getInterventionTimeMs(state, 'infusion') ?? nowMs;
-    return { label: 'infusion', tone: 'running', seconds: getSecondsSince(infusionAtMs, nowMs) };
+    return { label: 'infusion', variant: 'running', seconds: getSecondsSince(infusionAtMs, nowMs) };
   }
   const { window, urgency, drug } = status;
   const countdown = getCountdown(window.dueAtMs, drug.minIntervalSec, nowMs);
-  if (urgency === 'none') return { ...countdown, label: 'reassessIn', tone: 'running' };
-  const tone = urgency === 'overdue' ? 'alert' : 'running';
+  if (urgency === 'none') return { ...countdown, label: 'reassessIn', variant: 'running' };
+  const variant = urgency === 'overdue' ? 'alert' : 'running';
   const overdueSec = getSecondsSince(window.dueAtMs, nowMs);
   return state.stepId === 'treat'
-    ? { label: 'doseDue', tone, seconds: overdueSec }
-    : { ...countdown, label: 'reassessDue', tone, overdueSec };
+    ? { label: 'doseDue', variant, seconds: overdueSec }
+    : { ...countdown, label: 'reassessDue', variant, overdueSec };
 }
 
 export function getMainTimer(context: RuleContext): MainTimer {
@@ -100,7 +109,7 @@ export function getMainTimer(context: RuleContext): MainTimer {
   const { phase, startedAtMs } = state.episode;
   if (phase === 'post_arrest' || phase === 'observation') {
     const label = phase === 'post_arrest' ? 'sinceRosc' : 'observing';
-    return { label, tone: 'pulse', seconds: getSecondsSince(startedAtMs, nowMs) };
+    return { label, variant: 'pulse', seconds: getSecondsSince(startedAtMs, nowMs) };
   }
   return protocol.id === 'acls'
     ? getCprTimer({ state, protocol, nowMs })

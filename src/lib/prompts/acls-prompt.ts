@@ -10,12 +10,12 @@ import { type DrugStatus, getDueDrugs } from '@/lib/rules/drug-status';
 import { formatDose, formatDoseList } from '@/lib/rules/drug-text';
 import { capitalizeText, fillPlaceholders, joinSentences } from '@/lib/text';
 
-import { getAclsLead, type Lead } from './acls-lead';
 import { getAclsChecklist } from './coaching';
 import { getLookAheadLines } from './look-ahead';
+import { getPrimaryMessage, type PrimaryMessage } from './primary-message';
 import type { Hint, Prompt } from './types';
 
-function getTitle(context: AclsContext, { kind }: Lead): string {
+function getTitle(context: AclsContext, { kind }: PrimaryMessage): string {
   const { state, protocol } = context;
   const isCycleEnding =
     state.stepId !== 'start_cpr' && (kind === 'precharge' || kind === 'rhythm_check');
@@ -28,7 +28,7 @@ function getTitle(context: AclsContext, { kind }: Lead): string {
 }
 
 /** What is said before a drug or a coaching message. */
-function getLeadIn(context: AclsContext, { kind }: Lead): string | undefined {
+function getLeadIn(context: AclsContext, { kind }: PrimaryMessage): string | undefined {
   const { state, protocol } = context;
   if (kind !== 'drug' && kind !== 'coaching') return undefined;
   if (getShockStage(context) === 'unanswered')
@@ -38,7 +38,7 @@ function getLeadIn(context: AclsContext, { kind }: Lead): string | undefined {
 
 function getDetail(
   { state, protocol }: AclsContext,
-  { kind }: Lead,
+  { kind }: PrimaryMessage,
   dueDrugs: DrugStatus[],
 ): string | null {
   if (kind === 'shock' || kind === 'shock_unanswered') {
@@ -50,20 +50,24 @@ function getDetail(
   return kind === 'drug' && onlyDrug && dueDrugs.length === 1 ? onlyDrug.drug.guidance : null;
 }
 
-function getHint(context: AclsContext, { kind }: Lead, dueDrugs: DrugStatus[]): Hint | null {
+function getHint(
+  context: AclsContext,
+  { kind }: PrimaryMessage,
+  dueDrugs: DrugStatus[],
+): Hint | null {
   const { state, protocol } = context;
   if (kind === 'shock' || state.stepId === 'post_arrest') return null;
 
   // The dialogue names every due drug. The headline, which Experienced mode shows alone, names one.
   const namedCount = kind !== 'drug' ? 0 : state.mode === 'guided' ? dueDrugs.length : 1;
   if (dueDrugs.length > namedCount)
-    return { tone: 'due', lines: [`Due: ${formatDoseList(dueDrugs)}`] };
+    return { variant: 'due', lines: [`Due: ${formatDoseList(dueDrugs)}`] };
 
   if (state.stepId === 'start_cpr')
-    return { tone: 'look_ahead', lines: [protocol.phrases.pregnancy] };
+    return { variant: 'look_ahead', lines: [protocol.phrases.pregnancy] };
   const lines =
     kind === 'rhythm_check' ? [protocol.phrases.pulseCheck] : getLookAheadLines(context);
-  return lines.length > 0 ? { tone: 'look_ahead', lines } : null;
+  return lines.length > 0 ? { variant: 'look_ahead', lines } : null;
 }
 
 /** A step that can wait indefinitely for a rhythm must not keep epinephrine unspoken. */
@@ -76,7 +80,7 @@ function getWaitingDrugSentence(context: AclsContext, [topDrug]: DrugStatus[]): 
 export function getAclsPrompt(context: AclsContext): Prompt {
   const { state, protocol } = context;
   const dueDrugs = getDueDrugs(context);
-  const lead = getAclsLead(context, dueDrugs);
+  const lead = getPrimaryMessage(context, dueDrugs);
   const leadIn = getLeadIn(context, lead);
   const message = joinSentences(
     lead.kind !== 'drug' && `${lead.headline}.`,

@@ -42,7 +42,7 @@ export function getAnaphylaxisPrompt(
     detail: joinSentences(guidance && `${dueDrug.drug.route}: ${guidance}.`, step.detail) || null,
     hint:
       state.episode.phase === 'reaction'
-        ? { tone: 'caution', lines: [protocol.weightCaution[weightUnit]] }
+        ? { variant: 'caution', lines: [protocol.weightCaution[weightUnit]] }
         : null,
     checklist: step.checklist,
     targets: step.targets ?? [],

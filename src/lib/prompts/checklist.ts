@@ -6,6 +6,6 @@ export function getCycleKey({ episode, stepId, cycleCount }: SessionState): stri
   return `${episode.entryId}:${stepId}:${cycleCount}`;
 }
 
-export function getCheckedItems({ state, extras: { checklist } }: SessionRecord): string[] {
+export function getCheckedItems({ state, metadata: { checklist } }: SessionRecord): string[] {
   return checklist.cycleKey === getCycleKey(state) ? checklist.checkedItems : [];
 }

@@ -15,17 +15,21 @@ import type { Message } from '@/models/protocol';
 import { getCoachingMessage } from './coaching';
 import type { PromptKind } from './types';
 
-export interface Lead extends Message {
+export interface PrimaryMessage extends Message {
   kind: PromptKind;
 }
 
-function getStepLead({ state, protocol }: AclsContext): Lead {
+function getStepMessage({ state, protocol }: AclsContext): PrimaryMessage {
   const { headline, dialogue, afterAnaphylaxis } = getStep(protocol, state.stepId);
   const addition = state.protocolIds.includes('anaphylaxis') && afterAnaphylaxis?.dialogue;
   return { kind: 'step', headline, dialogue: joinSentences(dialogue, addition) };
 }
 
-function getDrugLead({ protocol }: AclsContext, topDrug: DrugStatus, dueDrugs: DrugStatus[]): Lead {
+function getDrugMessage(
+  { protocol }: AclsContext,
+  topDrug: DrugStatus,
+  dueDrugs: DrugStatus[],
+): PrimaryMessage {
   const isSingleDose = dueDrugs.length === 1 || topDrug.drug.id !== 'epinephrine_iv';
   return {
     kind: 'drug',
@@ -39,21 +43,21 @@ function getDrugLead({ protocol }: AclsContext, topDrug: DrugStatus, dueDrugs: D
 }
 
 /** The top item: shock, rhythm check, pre-charge, epinephrine, antiarrhythmic, the step's text. */
-export function getAclsLead(context: AclsContext, dueDrugs: DrugStatus[]): Lead {
+export function getPrimaryMessage(context: AclsContext, dueDrugs: DrugStatus[]): PrimaryMessage {
   const { state, protocol } = context;
   const { messages } = protocol;
-  if (state.stepId === 'post_arrest') return getStepLead(context);
+  if (state.stepId === 'post_arrest') return getStepMessage(context);
   // Starting compressions and finding the rhythm is this step's rhythm check, so it outranks a drug.
   if (state.stepId === 'start_cpr') {
     return countFirstRhythmReminders(context) > 0
       ? { kind: 'rhythm_check', ...messages.firstRhythm }
-      : getStepLead(context);
+      : getStepMessage(context);
   }
 
   const shockStage = getShockStage(context);
   if (shockStage === 'requested') {
     return {
-      ...(state.stepId === 'shock' ? getStepLead(context) : messages.shockDeferred),
+      ...(state.stepId === 'shock' ? getStepMessage(context) : messages.shockDeferred),
       kind: 'shock',
     };
   }
@@ -65,7 +69,7 @@ export function getAclsLead(context: AclsContext, dueDrugs: DrugStatus[]): Lead 
   }
   if (isPrechargeDue(context)) return { kind: 'precharge', ...messages.precharge };
   const [topDrug] = dueDrugs;
-  if (topDrug) return getDrugLead(context, topDrug, dueDrugs);
+  if (topDrug) return getDrugMessage(context, topDrug, dueDrugs);
   if (shockStage === 'unanswered') return { kind: 'shock_unanswered', ...messages.shockUnanswered };
 
   const { headline, dialogue } =

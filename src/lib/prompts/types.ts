@@ -4,7 +4,7 @@ export type PromptKind =
   'shock' | 'rhythm_check' | 'precharge' | 'drug' | 'shock_unanswered' | 'coaching' | 'step';
 
 export interface Hint {
-  tone: 'look_ahead' | 'due' | 'caution';
+  variant: 'look_ahead' | 'due' | 'caution';
   lines: string[];
 }
 

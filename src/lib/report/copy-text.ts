@@ -1,12 +1,12 @@
 import { format } from 'date-fns/format';
 
+import { formatAlgorithms, formatOutcome, PRACTICE_LABEL } from '@/lib/session/labels';
 import type { SessionRecord } from '@/lib/session/record';
 import type { SessionState } from '@/lib/session/state';
 import { joinSentences, splitLines } from '@/lib/text';
 import { formatClockTime, formatElapsed } from '@/lib/time';
 
 import { getHandoverItems } from './handover';
-import { formatAlgorithms, formatOutcome, PRACTICE_LABEL } from './labels';
 import { formatEntryText, formatTimingRemark, getLogRows, type LogRow } from './log-rows';
 import { getDurationSec } from './summary';
 
@@ -49,7 +49,7 @@ export function formatSessionLog(record: SessionRecord, nowMs: number): string {
   return joinSections(
     getHeaderLines(record.state, nowMs),
     logLines,
-    getNoteLines(record.extras.note),
+    getNoteLines(record.metadata.note),
   );
 }
 

@@ -1,7 +1,7 @@
+import { RHYTHM_LABELS } from '@/lib/session/labels';
 import { getInterventionTimeMs, isAirwayConfirmed, type SessionState } from '@/lib/session/state';
 import { formatClockTime, formatElapsed } from '@/lib/time';
 
-import { RHYTHM_LABELS } from './labels';
 import { getArrestSec, getDrugTotals } from './summary';
 
 export interface HandoverItem {

@@ -1,5 +1,5 @@
 import { getStepActions } from '@/lib/protocols/steps';
-import type { EntryDraft } from '@/lib/session/record';
+import type { LogEntryInput } from '@/lib/session/record';
 import { getDoses, getInterventionTimeMs, type SessionState } from '@/lib/session/state';
 import { capitalizeText, fillPlaceholders } from '@/lib/text';
 import { getSecondsSince } from '@/lib/time';
@@ -76,7 +76,7 @@ export function getDoseWarning(
   return hasAlternativeDose(state, drug) ? { reason: 'second_antiarrhythmic' } : null;
 }
 
-export function createDoseDraft(drug: Drug, amount: string, logText: string): EntryDraft {
+export function createDoseInput(drug: Drug, amount: string, logText: string): LogEntryInput {
   return {
     kind: 'action',
     text: fillPlaceholders(logText, {
@@ -99,13 +99,13 @@ function getNextStepId(state: SessionState, { nextStepId, requiredDoses }: Actio
   return hasRequiredDoses && nextStepId !== state.stepId ? nextStepId : null;
 }
 
-export function createActionDraft(
+export function createActionInput(
   state: SessionState,
   action: Action,
   drugStatus?: DrugStatus,
-): EntryDraft {
-  const draft: EntryDraft = drugStatus
-    ? createDoseDraft(drugStatus.drug, drugStatus.amount, action.logText)
+): LogEntryInput {
+  const draft: LogEntryInput = drugStatus
+    ? createDoseInput(drugStatus.drug, drugStatus.amount, action.logText)
     : { kind: 'action', text: action.logText };
   const stepId = getNextStepId(state, action);
   const effects: Effects = {

@@ -1,9 +1,9 @@
 import type { Content } from '@/lib/protocols/load-content';
-import type { EntryDraft } from '@/lib/session/record';
+import type { LogEntryInput } from '@/lib/session/record';
 import { isInArrest, type SessionState } from '@/lib/session/state';
 import type { CatalogEvent, ValueRange } from '@/models/event-catalog';
 
-import { createDoseDraft } from './actions';
+import { createDoseInput } from './actions';
 
 export interface EventOption {
   id: string;
@@ -13,7 +13,7 @@ export interface EventOption {
   valueRange: ValueRange | null;
   /** True for an arrest treatment while the patient has a pulse. */
   needsConfirmation: boolean;
-  draft: EntryDraft;
+  draft: LogEntryInput;
 }
 
 /** What "Log event" offers: the catalog's events, and every amount of every valid drug. */
@@ -29,7 +29,7 @@ export function getEventOptions(
       label: drug.name,
       caption: drug.doseText.length === 1 ? `${amount} ${drug.route}` : amount,
       valueRange: null,
-      draft: createDoseDraft(drug, amount, eventCatalog.doseLogText),
+      draft: createDoseInput(drug, amount, eventCatalog.doseLogText),
     })),
   );
   const catalogOptions = eventCatalog.events.map(

@@ -1,7 +1,7 @@
 import { CLOCK_SKEW_TOLERANCE_MS } from '@/lib/clock-change';
 import type { Content } from '@/lib/protocols/load-content';
-import { createClockChangeDraft } from '@/lib/session/drafts';
-import { appendEntries, type EntryDraft, type SessionRecord } from '@/lib/session/record';
+import { createClockChangeInput } from '@/lib/session/entry-inputs';
+import { appendEntries, type LogEntryInput, type SessionRecord } from '@/lib/session/record';
 import { getRecordedAtMs } from '@/lib/session/state';
 import { capitalizeText } from '@/lib/text';
 import type { ReminderTone } from '@/models/cues';
@@ -23,7 +23,7 @@ export interface Snapshot {
   alerts: Alert[];
 }
 
-export interface Environment {
+export interface TransitionDependencies {
   content: Content;
   createId: () => string;
 }
@@ -45,7 +45,7 @@ export function getLastRecordedAtMs({ log, state }: SessionRecord): number {
   return Math.max(state.lastActivityAtMs, lastEntry ? getRecordedAtMs(lastEntry) : -Infinity);
 }
 
-function createReminderDraft({ key, text }: Reminder, atMs: number): EntryDraft {
+function createReminderInput({ key, text }: Reminder, atMs: number): LogEntryInput {
   return { kind: 'reminder', text, reminderKey: key, atMs };
 }
 
@@ -62,7 +62,7 @@ export function getDueAlerts(dueDrugs: DrugStatus[]): Alert[] {
 export function advanceSession(
   record: SessionRecord,
   { wallMs, clockChangeMs }: { wallMs: number; clockChangeMs: number },
-  { content, createId }: Environment,
+  { content, createId }: TransitionDependencies,
 ): Snapshot {
   const measuredMs = wallMs + record.state.clockOffsetMs - clockChangeMs;
   const nowMs = Math.max(measuredMs, getLastRecordedAtMs(record));
@@ -73,8 +73,8 @@ export function advanceSession(
   const context = createRuleContext(record, content, nowMs);
   const reminders = context ? getElapsedReminders(context) : [];
   const drafts = [
-    ...reminders.map((reminder) => createReminderDraft(reminder, reminder.dueAtMs)),
-    ...(changeMs === 0 ? [] : [createClockChangeDraft(changeMs)]),
+    ...reminders.map((reminder) => createReminderInput(reminder, reminder.dueAtMs)),
+    ...(changeMs === 0 ? [] : [createClockChangeInput(changeMs)]),
   ];
   return { record: appendEntries(record, drafts, nowMs, createId), nowMs, alerts: reminders };
 }
@@ -83,10 +83,10 @@ export function advanceSession(
  * Completes a change from `before` to `changedRecord`: logs each reminder that the change put in the
  * past, at the present time, and raises an alert for each drug that it made due.
  */
-export function settleChange(
+export function emitDueReminders(
   before: Snapshot,
   changedRecord: SessionRecord,
-  { content, createId }: Environment,
+  { content, createId }: TransitionDependencies,
 ): Snapshot {
   const { nowMs } = before;
   const context = createRuleContext(changedRecord, content, nowMs);
@@ -99,7 +99,7 @@ export function settleChange(
   const newlyDue = getDueDrugs(context).filter(({ drug }) => !previousDueIds.includes(drug.id));
   const reminders = getCurrentReminders(context);
   const alerts = [...before.alerts, ...reminders, ...getDueAlerts(newlyDue)];
-  const drafts = reminders.map((reminder) => createReminderDraft(reminder, nowMs));
+  const drafts = reminders.map((reminder) => createReminderInput(reminder, nowMs));
   return { record: appendEntries(changedRecord, drafts, nowMs, createId), nowMs, alerts };
 }
 

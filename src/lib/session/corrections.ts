@@ -3,7 +3,7 @@ import { type Outcome } from '@/models/clinical';
 import type { ValueRange } from '@/models/event-catalog';
 import type { LogEntry } from '@/models/log-entry';
 
-import { createEndDraft } from './drafts';
+import { createEndInput } from './entry-inputs';
 import { type SessionRecord, updateEntry } from './record';
 import { getRecordedAtMs, type SessionState } from './state';
 
@@ -137,7 +137,7 @@ function getEntryChanges(
     case 'outcome': {
       if (!entry.effects?.end || entry.effects.end.outcome === correction.outcome) return null;
       if (!getOutcomeChoices(record.state).includes(correction.outcome)) return null;
-      const { text, effects } = createEndDraft(correction.outcome);
+      const { text, effects } = createEndInput(correction.outcome);
       return { text: `${text} [outcome corrected]`, effects };
     }
   }

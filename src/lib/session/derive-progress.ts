@@ -2,7 +2,13 @@ import { SECOND_MS } from '@/lib/time';
 import { STEP_TRAITS, type StepId } from '@/models/clinical';
 import type { Effects } from '@/models/log-entry';
 
-import { type Episode, getRecordedAtMs, isInArrest, type Progress, type TimedEntry } from './state';
+import {
+  type Episode,
+  getRecordedAtMs,
+  isInArrest,
+  type TimedEntry,
+  type WorkflowState,
+} from './state';
 
 /** A shock dated up to this long before a "Shockable" press answers that press. */
 const LATE_SHOCK_WINDOW_MS = 60 * SECOND_MS;
@@ -13,7 +19,7 @@ const LATE_SHOCK_EFFECTS: Effects = {
   timerEffects: [{ timerId: 'cpr', op: 'reset' }],
 };
 
-function createProgress({ entry, atMs }: TimedEntry, startedAtMs: number): Progress {
+function createProgress({ entry, atMs }: TimedEntry, startedAtMs: number): WorkflowState {
   const stepId = entry.effects?.stepId;
   if (!stepId) throw new Error(`The first log entry has no effects.stepId: id=${entry.id}`);
   const { protocolId, phase } = STEP_TRAITS[stepId];
@@ -42,7 +48,7 @@ function createProgress({ entry, atMs }: TimedEntry, startedAtMs: number): Progr
   };
 }
 
-function resolveLateShock(progress: Progress, effects: Effects, atMs: number): Effects {
+function resolveLateShock(progress: WorkflowState, effects: Effects, atMs: number): Effects {
   const { stepId, shockRequestedAtMs, episodes } = progress;
   // A shock dated before an earlier arrest ended says nothing about the current rhythm.
   const isFromEarlierArrest = episodes.some(
@@ -56,7 +62,7 @@ function resolveLateShock(progress: Progress, effects: Effects, atMs: number): E
 }
 
 /** Gives a shock or an IM dose from "Log event" the step change of its button, where that applies. */
-function resolveEffects(progress: Progress, effects: Effects, atMs: number): Effects {
+function resolveEffects(progress: WorkflowState, effects: Effects, atMs: number): Effects {
   if (effects.stepId || progress.endedAtMs !== null) return effects;
   if (effects.increments === 'shock') return resolveLateShock(progress, effects, atMs);
   const treatsCurrentReaction =
@@ -66,7 +72,7 @@ function resolveEffects(progress: Progress, effects: Effects, atMs: number): Eff
   return treatsCurrentReaction ? { ...effects, stepId: 'support' } : effects;
 }
 
-function enterStep(progress: Progress, stepId: StepId, { entry, atMs }: TimedEntry): void {
+function enterStep(progress: WorkflowState, stepId: StepId, { entry, atMs }: TimedEntry): void {
   const { protocolId, phase } = STEP_TRAITS[stepId];
   const reopensSession = progress.endedAtMs !== null;
   if (phase !== progress.episode.phase || reopensSession) {
@@ -83,7 +89,7 @@ function enterStep(progress: Progress, stepId: StepId, { entry, atMs }: TimedEnt
   progress.outcome = null;
 }
 
-function applyCycleEffects(progress: Progress, effects: Effects, atMs: number): void {
+function applyCycleEffects(progress: WorkflowState, effects: Effects, atMs: number): void {
   if (effects.rhythm) {
     if (effects.rhythm !== progress.rhythm) progress.rhythmSinceMs = atMs;
     if (effects.rhythm !== 'unknown') progress.cycleCount += 1;
@@ -97,7 +103,7 @@ function applyCycleEffects(progress: Progress, effects: Effects, atMs: number): 
   }
 }
 
-function applyEntry(progress: Progress, timedEntry: TimedEntry): void {
+function applyEntry(progress: WorkflowState, timedEntry: TimedEntry): void {
   const { entry, atMs } = timedEntry;
   if (!entry.effects) return;
   const effects = resolveEffects(progress, entry.effects, atMs);
@@ -129,7 +135,7 @@ function applyEntry(progress: Progress, timedEntry: TimedEntry): void {
 }
 
 /** Folds `entries` in recorded order. */
-export function deriveProgress(entries: TimedEntry[], startedAtMs: number): Progress {
+export function deriveProgress(entries: TimedEntry[], startedAtMs: number): WorkflowState {
   const [startEntry] = entries;
   if (!startEntry) throw new Error('entries must hold the start entry');
   const progress = createProgress(startEntry, startedAtMs);

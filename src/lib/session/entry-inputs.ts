@@ -1,4 +1,3 @@
-import { formatAlgorithms, formatOutcome, MODE_LABELS } from '@/lib/record/labels';
 import { toSingleLine } from '@/lib/text';
 import { formatElapsed, SECOND_MS } from '@/lib/time';
 import type { Outcome } from '@/models/clinical';
@@ -6,13 +5,18 @@ import type { CauseStatus } from '@/models/log-entry';
 import type { Cause, Protocol } from '@/models/protocol';
 import type { Mode } from '@/models/settings';
 
-import type { EntryDraft } from './record';
+import { formatAlgorithms, formatOutcome, MODE_LABELS } from './labels';
+import type { LogEntryInput } from './record';
 
 function formatShift(shiftMs: number): string {
   return formatElapsed(Math.round(Math.abs(shiftMs) / SECOND_MS));
 }
 
-export function createStartDraft(protocol: Protocol, mode: Mode, isPractice: boolean): EntryDraft {
+export function createStartInput(
+  protocol: Protocol,
+  mode: Mode,
+  isPractice: boolean,
+): LogEntryInput {
   return {
     kind: 'system',
     text: `${formatAlgorithms([protocol.id])} started`,
@@ -20,7 +24,7 @@ export function createStartDraft(protocol: Protocol, mode: Mode, isPractice: boo
   };
 }
 
-export function createEndDraft(outcome: Outcome | null): EntryDraft {
+export function createEndInput(outcome: Outcome | null): LogEntryInput {
   return {
     kind: 'system',
     text: `Code ended: ${formatOutcome(outcome)}`,
@@ -28,15 +32,15 @@ export function createEndDraft(outcome: Outcome | null): EntryDraft {
   };
 }
 
-export function createModeDraft(mode: Mode): EntryDraft {
+export function createModeInput(mode: Mode): LogEntryInput {
   return { kind: 'system', text: `Switched to ${MODE_LABELS[mode]} mode`, effects: { mode } };
 }
 
-export function createNoteDraft(text: string): EntryDraft {
+export function createNoteInput(text: string): LogEntryInput {
   return { kind: 'note', text: toSingleLine(text) };
 }
 
-export function createCauseDraft(cause: Cause, status: CauseStatus): EntryDraft {
+export function createCauseInput(cause: Cause, status: CauseStatus): LogEntryInput {
   return {
     kind: 'action',
     text: `Cause ${status}: ${cause.name}`,
@@ -44,12 +48,12 @@ export function createCauseDraft(cause: Cause, status: CauseStatus): EntryDraft 
   };
 }
 
-export function createResumeDraft(): EntryDraft {
+export function createResumeInput(): LogEntryInput {
   return { kind: 'system', text: 'Session resumed' };
 }
 
 /** Cancels a change of `changeMs` to the device's clock, so that session time runs on unbroken. */
-export function createClockChangeDraft(changeMs: number): EntryDraft {
+export function createClockChangeInput(changeMs: number): LogEntryInput {
   const direction = changeMs > 0 ? 'forward' : 'back';
   return {
     kind: 'system',
@@ -58,7 +62,7 @@ export function createClockChangeDraft(changeMs: number): EntryDraft {
   };
 }
 
-export function createSkipDraft(skippedMs: number): EntryDraft {
+export function createSkipInput(skippedMs: number): LogEntryInput {
   return {
     kind: 'system',
     text: `Skipped ahead ${formatShift(skippedMs)}`,

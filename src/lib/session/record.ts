@@ -1,7 +1,7 @@
 import { fillPlaceholders } from '@/lib/text';
 import { getElapsedSec, toIsoTime } from '@/lib/time';
 import type { LogEntry } from '@/models/log-entry';
-import type { Session, SessionExtras } from '@/models/session';
+import type { Session, SessionMetadata } from '@/models/session';
 
 import { deriveSessionState } from './derive-state';
 import type { SessionState } from './state';
@@ -11,11 +11,11 @@ export interface SessionRecord {
   id: string;
   log: LogEntry[];
   state: SessionState;
-  extras: SessionExtras;
+  metadata: SessionMetadata;
 }
 
 /** An entry before it joins a log. `{number}` in the text of an action is filled in later. */
-export interface EntryDraft extends Pick<
+export interface LogEntryInput extends Pick<
   LogEntry,
   'kind' | 'text' | 'effects' | 'timing' | 'reminderKey'
 > {
@@ -23,7 +23,7 @@ export interface EntryDraft extends Pick<
   atMs?: number;
 }
 
-export function createExtras(bpm: number): SessionExtras {
+export function createMetadata(bpm: number): SessionMetadata {
   return {
     note: '',
     metronome: { bpm, isPaused: false },
@@ -32,7 +32,7 @@ export function createExtras(bpm: number): SessionExtras {
 }
 
 export function createEntry(
-  { atMs, ...draft }: EntryDraft,
+  { atMs, ...draft }: LogEntryInput,
   { id, sessionId, nowMs }: { id: string; sessionId: string; nowMs: number },
 ): LogEntry {
   const entry: LogEntry = {
@@ -59,14 +59,18 @@ function refreshEntry(entry: LogEntry, state: SessionState): LogEntry {
     : { ...entry, elapsedSec, text };
 }
 
-export function createRecord(id: string, log: LogEntry[], extras: SessionExtras): SessionRecord {
+export function createRecord(
+  id: string,
+  log: LogEntry[],
+  metadata: SessionMetadata,
+): SessionRecord {
   const state = deriveSessionState(log);
-  return { id, log: log.map((entry) => refreshEntry(entry, state)), state, extras };
+  return { id, log: log.map((entry) => refreshEntry(entry, state)), state, metadata };
 }
 
 export function appendEntries(
   record: SessionRecord,
-  drafts: EntryDraft[],
+  drafts: LogEntryInput[],
   nowMs: number,
   createId: () => string,
 ): SessionRecord {
@@ -74,7 +78,7 @@ export function appendEntries(
   const entries = drafts.map((draft) =>
     createEntry(draft, { id: createId(), sessionId: record.id, nowMs }),
   );
-  return createRecord(record.id, [...record.log, ...entries], record.extras);
+  return createRecord(record.id, [...record.log, ...entries], record.metadata);
 }
 
 export function updateEntry(
@@ -83,17 +87,17 @@ export function updateEntry(
   changes: Partial<LogEntry>,
 ): SessionRecord {
   const log = record.log.map((entry) => (entry.id === entryId ? { ...entry, ...changes } : entry));
-  return createRecord(record.id, log, record.extras);
+  return createRecord(record.id, log, record.metadata);
 }
 
-export function updateExtras(
+export function updateMetadata(
   record: SessionRecord,
-  changes: Partial<SessionExtras>,
+  changes: Partial<SessionMetadata>,
 ): SessionRecord {
-  return { ...record, extras: { ...record.extras, ...changes } };
+  return { ...record, metadata: { ...record.metadata, ...changes } };
 }
 
-export function projectSession({ id, state, extras }: SessionRecord): Session {
+export function projectSession({ id, state, metadata }: SessionRecord): Session {
   const drugCounts: Session['drugCounts'] = {};
   const lastDrugAt: Session['lastDrugAt'] = {};
   for (const [drugId, doses] of Object.entries(state.dosesByDrugId)) {
@@ -117,6 +121,6 @@ export function projectSession({ id, state, extras }: SessionRecord): Session {
     drugCounts,
     lastDrugAt,
     outcome: state.outcome,
-    ...extras,
+    ...metadata,
   };
 }

@@ -26,7 +26,7 @@ export interface Dose {
 }
 
 /** What follows the order in which entries were recorded. */
-export interface Progress {
+export interface WorkflowState {
   protocolId: ProtocolId;
   protocolIds: ProtocolId[];
   stepId: StepId;
@@ -63,7 +63,7 @@ export interface Totals {
   numberByEntryId: Map<string, number>;
 }
 
-export interface SessionState extends Progress, Totals {
+export interface SessionState extends WorkflowState, Totals {
   startedAtMs: number;
   loggedReminderKeys: Set<string>;
   /** When the user last recorded an entry, even one that was undone since. */
@@ -79,7 +79,7 @@ export function getRecordedAtMs(entry: LogEntry): number {
   return Date.parse(entry.recordedAt ?? entry.at);
 }
 
-export function isInArrest(state: Progress): boolean {
+export function isInArrest(state: WorkflowState): boolean {
   return state.episode.phase === 'arrest' && state.endedAtMs === null;
 }
 
@@ -88,13 +88,16 @@ export function getDoses(state: Totals, drugId: string): Dose[] {
 }
 
 /** True if the latest advanced airway has been confirmed. */
-export function isAirwayConfirmed(state: Progress): boolean {
+export function isAirwayConfirmed(state: WorkflowState): boolean {
   const confirmedAtMs = getInterventionTimeMs(state, 'airway_confirmed') ?? -Infinity;
   return confirmedAtMs >= (getInterventionTimeMs(state, 'airway') ?? Infinity);
 }
 
 /** The time of the latest such intervention, or null if the log holds none. */
-export function getInterventionTimeMs(state: Progress, intervention: Intervention): number | null {
+export function getInterventionTimeMs(
+  state: WorkflowState,
+  intervention: Intervention,
+): number | null {
   const timesMs = state.interventionTimesMs[intervention];
   return timesMs ? Math.max(...timesMs) : null;
 }

@@ -5,7 +5,7 @@ import type { Services } from '@/services/types';
 import type { ReadResult } from '@/stores/storage/session-repository';
 import type { StorageState } from '@/stores/storage/store';
 
-import type { SessionRunner } from './runner';
+import type { SessionDispatcher } from './dispatcher';
 import type { SessionData } from './types';
 
 export interface SessionDependencies {
@@ -18,7 +18,7 @@ export interface SessionDependencies {
 }
 
 export interface ActionDependencies extends SessionDependencies {
-  runner: SessionRunner;
+  dispatcher: SessionDispatcher;
   getData(): SessionData;
   setData(data: Partial<SessionData>): void;
 }

@@ -1,4 +1,3 @@
-import { type ClockReading, getClockChangeMs } from '@/lib/clock-change';
 import {
   isPressLocked,
   type PressLock,
@@ -7,21 +6,22 @@ import {
 } from '@/lib/rules/press-lock';
 import {
   advanceSession,
-  type Environment,
+  emitDueReminders,
   selectAlert,
-  settleChange,
   type Snapshot,
+  type TransitionDependencies,
 } from '@/lib/rules/transition';
-import { appendEntries, type EntryDraft, type SessionRecord } from '@/lib/session/record';
+import { appendEntries, type LogEntryInput, type SessionRecord } from '@/lib/session/record';
 import type { Services } from '@/services/types';
 
+import { createClockMonitor } from './clock-monitor';
 import type { PressResult, SessionData } from './types';
 
 /** Returns the changed record, entries to append, or null to change nothing. */
-type Change = (snapshot: Snapshot) => SessionRecord | EntryDraft[] | null;
+type Change = (snapshot: Snapshot) => SessionRecord | LogEntryInput[] | null;
 
 /** The one path by which the active session changes: advance, change, settle, save, publish. */
-export interface SessionRunner {
+export interface SessionDispatcher {
   /** A change with a `target` is ignored while that target is locked, and locks it if it applies. */
   applyChange(change: Change, target?: PressTarget): PressResult;
   /** Makes `record` the active session. `change` applies to it first. */
@@ -30,46 +30,33 @@ export interface SessionRunner {
   lockTarget(target: PressTarget): void;
 }
 
-interface RunnerDependencies {
+interface DispatcherDependencies {
   services: Services;
-  environment: Environment;
+  environment: TransitionDependencies;
   getData(): SessionData;
   setData(data: Partial<SessionData>): void;
   saveSession(record: SessionRecord): void;
 }
 
-export function createSessionRunner({
+export function createSessionDispatcher({
   services,
   environment,
   getData,
   setData,
   saveSession,
-}: RunnerDependencies): SessionRunner {
-  const { clock, appLifecycle } = services;
-  const readClock = (): ClockReading => ({
-    wallMs: clock.getWallTimeMs(),
-    monotonicMs: clock.getMonotonicTimeMs(),
-    isAppActive: appLifecycle.isActive(),
-  });
-  let lastReading = readClock();
+}: DispatcherDependencies): SessionDispatcher {
+  const { clock } = services;
+  const { readClock } = createClockMonitor(services);
   let locks: PressLock[] = [];
 
   function runChange(original: SessionRecord, change: Change): PressResult {
-    const reading = readClock();
-    const clockChangeMs = getClockChangeMs(lastReading, reading);
-    lastReading = reading;
-
-    const advanced = advanceSession(
-      original,
-      { wallMs: reading.wallMs, clockChangeMs },
-      environment,
-    );
+    const advanced = advanceSession(original, readClock(), environment);
     const result = change(advanced);
     const changedRecord = Array.isArray(result)
       ? appendEntries(advanced.record, result, advanced.nowMs, environment.createId)
       : result;
     const { record, nowMs, alerts } = changedRecord
-      ? settleChange(advanced, changedRecord, environment)
+      ? emitDueReminders(advanced, changedRecord, environment)
       : advanced;
 
     if (record !== original) saveSession(record);
@@ -99,7 +86,7 @@ export function createSessionRunner({
     },
     activateRecord(record, change = () => null) {
       // A clock change before this point does not belong to the session.
-      lastReading = readClock();
+      readClock();
       runChange(record, change);
     },
     isLocked,

@@ -1,10 +1,10 @@
 import { getStepActions } from '@/lib/protocols/steps';
-import { createActionDraft, getDoseWarning, getOfferedActions } from '@/lib/rules/actions';
+import { createActionInput, getDoseWarning, getOfferedActions } from '@/lib/rules/actions';
 import { getEventOptions } from '@/lib/rules/events';
 import { createRuleContext } from '@/lib/rules/transition';
 import { applyCorrection, getUndoTarget } from '@/lib/session/corrections';
-import { createCauseDraft, createNoteDraft } from '@/lib/session/drafts';
-import { type EntryDraft, updateEntry } from '@/lib/session/record';
+import { createCauseInput, createNoteInput } from '@/lib/session/entry-inputs';
+import { type LogEntryInput, updateEntry } from '@/lib/session/record';
 import { fillPlaceholders } from '@/lib/text';
 import { SECOND_MS } from '@/lib/time';
 
@@ -13,7 +13,7 @@ import type { EntryActions } from './types';
 
 export function createEntryActions({
   content,
-  runner,
+  dispatcher,
   getData,
   setData,
 }: ActionDependencies): EntryActions {
@@ -25,13 +25,13 @@ export function createEntryActions({
         protocol && getStepActions(protocol, state.stepId).find(({ id }) => id === actionId);
       if (!action || getData().pendingDose) return 'ignored';
 
-      const result = runner.applyChange(({ record, nowMs }) => {
+      const result = dispatcher.applyChange(({ record, nowMs }) => {
         const context = createRuleContext(record, content, nowMs);
         const offered =
           context && getOfferedActions(context).find((other) => other.action === action);
         if (!offered || offered.isDisabled) return null;
         const { drugStatus: status } = offered;
-        const draft = createActionDraft(record.state, action, status);
+        const draft = createActionInput(record.state, action, status);
         const warning = status && getDoseWarning(context, status);
         if (!warning) return [draft];
         setData({
@@ -50,18 +50,18 @@ export function createEntryActions({
     confirmDose() {
       const { pendingDose } = getData();
       if (!pendingDose) return;
-      runner.applyChange(() => [pendingDose.draft]);
-      runner.lockTarget(pendingDose.position);
+      dispatcher.applyChange(() => [pendingDose.draft]);
+      dispatcher.lockTarget(pendingDose.position);
       setData({ pendingDose: null });
     },
 
     cancelDose: () => setData({ pendingDose: null }),
 
     logEvent: (optionId, agoSec, value) =>
-      runner.applyChange(({ record, nowMs }) => {
+      dispatcher.applyChange(({ record, nowMs }) => {
         const option = getEventOptions(content, record.state).find(({ id }) => id === optionId);
         if (!option || (option.valueRange && value === undefined)) return null;
-        const draft: EntryDraft = { ...option.draft };
+        const draft: LogEntryInput = { ...option.draft };
         if (value !== undefined) draft.text = fillPlaceholders(draft.text, { value });
         return [
           agoSec === 0 ? draft : { ...draft, atMs: nowMs - agoSec * SECOND_MS, timing: 'late' },
@@ -69,7 +69,7 @@ export function createEntryActions({
       }, `event:${optionId}`),
 
     moveEpisodeStart: (agoSec) =>
-      runner.applyChange(({ record, nowMs }) => {
+      dispatcher.applyChange(({ record, nowMs }) => {
         const { entryId, startedAtMs } = record.state.episode;
         const atMs = nowMs - agoSec * SECOND_MS;
         return atMs < startedAtMs
@@ -78,22 +78,25 @@ export function createEntryActions({
       }),
 
     markCause: (cause, status) =>
-      void runner.applyChange(({ record }) =>
-        record.state.causeStatuses[cause.id] === status ? null : [createCauseDraft(cause, status)],
+      void dispatcher.applyChange(({ record }) =>
+        record.state.causeStatuses[cause.id] === status ? null : [createCauseInput(cause, status)],
       ),
 
     addNote(text) {
-      const draft = createNoteDraft(text);
-      return runner.applyChange(() => (draft.text === '' ? null : [draft]), `note:${draft.text}`);
+      const draft = createNoteInput(text);
+      return dispatcher.applyChange(
+        () => (draft.text === '' ? null : [draft]),
+        `note:${draft.text}`,
+      );
     },
 
     undoLast: () =>
-      void runner.applyChange(({ record, nowMs }) => {
+      void dispatcher.applyChange(({ record, nowMs }) => {
         const target = getUndoTarget(record, nowMs);
         return target && updateEntry(record, target.entry.id, { undone: true });
       }, 'undo'),
 
     correctLog: (correction) =>
-      runner.applyChange(({ record, nowMs }) => applyCorrection(record, correction, nowMs)),
+      dispatcher.applyChange(({ record, nowMs }) => applyCorrection(record, correction, nowMs)),
   };
 }

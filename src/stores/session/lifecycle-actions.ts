@@ -1,16 +1,16 @@
 import { getStepActions } from '@/lib/protocols/steps';
-import { createActionDraft } from '@/lib/rules/actions';
+import { createActionInput } from '@/lib/rules/actions';
 import { getDueDrugs } from '@/lib/rules/drug-status';
 import { isSessionIdle } from '@/lib/rules/reminders';
 import { getDueAlerts, getLastRecordedAtMs } from '@/lib/rules/transition';
 import { canReopenSession } from '@/lib/session/corrections';
-import { createEndDraft, createResumeDraft, createStartDraft } from '@/lib/session/drafts';
+import { createEndInput, createResumeInput, createStartInput } from '@/lib/session/entry-inputs';
 import {
   appendEntries,
   createEntry,
-  createExtras,
+  createMetadata,
   createRecord,
-  type EntryDraft,
+  type LogEntryInput,
   type SessionRecord,
 } from '@/lib/session/record';
 import type { Outcome } from '@/models/clinical';
@@ -19,7 +19,8 @@ import type { ActionDependencies } from './dependencies';
 import type { LifecycleActions } from './types';
 
 export function createLifecycleActions(dependencies: ActionDependencies): LifecycleActions {
-  const { services, content, runner, getData, setData, getSettings, saveSession } = dependencies;
+  const { services, content, dispatcher, getData, setData, getSettings, saveSession } =
+    dependencies;
   const { clock, createId } = services;
 
   /**
@@ -27,7 +28,7 @@ export function createLifecycleActions(dependencies: ActionDependencies): Lifecy
    * that are struck out, so that the copied log has none after the end.
    */
   function endAtLastActivity(
-    { id, log, state, extras }: SessionRecord,
+    { id, log, state, metadata }: SessionRecord,
     outcome: Outcome | null,
     nowMs: number,
   ): SessionRecord {
@@ -35,16 +36,16 @@ export function createLifecycleActions(dependencies: ActionDependencies): Lifecy
     const struckLog = log.map((entry) =>
       entry.kind === 'reminder' && Date.parse(entry.at) > atMs ? { ...entry, undone: true } : entry,
     );
-    const draft: EntryDraft = { ...createEndDraft(outcome), atMs, timing: 'late' };
-    return appendEntries(createRecord(id, struckLog, extras), [draft], nowMs, createId);
+    const draft: LogEntryInput = { ...createEndInput(outcome), atMs, timing: 'late' };
+    return appendEntries(createRecord(id, struckLog, metadata), [draft], nowMs, createId);
   }
 
   /** A second open session exists only if one was started while storage could not be read. */
-  function adoptRecord(record: SessionRecord): void {
+  function restoreRecord(record: SessionRecord): void {
     const { active } = getData();
     if (record.id === active?.id) return;
     if (record.state.endedAtMs !== null) return saveSession(record);
-    if (!active) return runner.activateRecord(record);
+    if (!active) return dispatcher.activateRecord(record);
     const nowMs = Math.max(
       clock.getWallTimeMs() + record.state.clockOffsetMs,
       getLastRecordedAtMs(record),
@@ -60,25 +61,25 @@ export function createLifecycleActions(dependencies: ActionDependencies): Lifecy
         results
           .flatMap((result) => (result.status === 'found' ? result.record : []))
           .sort((left, right) => right.state.lastActivityAtMs - left.state.lastActivityAtMs)
-          .forEach(adoptRecord);
+          .forEach(restoreRecord);
       }),
 
-    processDueReminders: () => void runner.applyChange(() => null),
+    processDueReminders: () => void dispatcher.applyChange(() => null),
 
     startSession({ protocolId, isPractice }) {
       const protocol = content.protocols[protocolId];
       const settings = getSettings();
       if (!protocol) return 'unavailable';
-      if (getData().active) return runner.isLocked('start') ? 'ignored' : 'session_open';
+      if (getData().active) return dispatcher.isLocked('start') ? 'ignored' : 'session_open';
       if (!settings.disclaimerAcceptedAt) return 'needs_disclaimer';
 
       const sessionId = createId();
-      const draft = createStartDraft(protocol, settings.defaultMode, isPractice);
+      const draft = createStartInput(protocol, settings.defaultMode, isPractice);
       const entry = createEntry(draft, { id: createId(), sessionId, nowMs: clock.getWallTimeMs() });
-      const record = createRecord(sessionId, [entry], createExtras(settings.metronomeBpm));
+      const record = createRecord(sessionId, [entry], createMetadata(settings.metronomeBpm));
       saveSession(record);
-      runner.activateRecord(record);
-      runner.lockTarget('start');
+      dispatcher.activateRecord(record);
+      dispatcher.lockTarget('start');
       const { state } = record;
       const [alert] = getDueAlerts(getDueDrugs({ state, protocol, nowMs: state.startedAtMs }));
       if (alert) setData({ alert });
@@ -86,15 +87,15 @@ export function createLifecycleActions(dependencies: ActionDependencies): Lifecy
     },
 
     endSession: (outcome) =>
-      runner.applyChange(({ record, nowMs }) =>
+      dispatcher.applyChange(({ record, nowMs }) =>
         isSessionIdle(record.state, nowMs)
           ? endAtLastActivity(record, outcome, nowMs)
-          : [createEndDraft(outcome)],
+          : [createEndInput(outcome)],
       ),
 
     resumeIdleSession: () =>
-      void runner.applyChange(({ record, nowMs }) =>
-        isSessionIdle(record.state, nowMs) ? [createResumeDraft()] : null,
+      void dispatcher.applyChange(({ record, nowMs }) =>
+        isSessionIdle(record.state, nowMs) ? [createResumeInput()] : null,
       ),
 
     reopenSession(record) {
@@ -104,8 +105,8 @@ export function createLifecycleActions(dependencies: ActionDependencies): Lifecy
         getStepActions(acls, 'post_arrest').find(({ nextStepId }) => nextStepId === 'start_cpr');
       const nowMs = clock.getWallTimeMs() + record.state.clockOffsetMs;
       if (!action || getData().active || !canReopenSession(record.state, nowMs)) return 'ignored';
-      runner.activateRecord(record, () => [createActionDraft(record.state, action)]);
-      runner.lockTarget(action.position);
+      dispatcher.activateRecord(record, () => [createActionInput(record.state, action)]);
+      dispatcher.lockTarget(action.position);
       return 'logged';
     },
   };

@@ -2,7 +2,7 @@ import type { DoseWarning } from '@/lib/rules/actions';
 import type { DrugStatus } from '@/lib/rules/drug-status';
 import type { Alert } from '@/lib/rules/transition';
 import type { Correction } from '@/lib/session/corrections';
-import type { EntryDraft, SessionRecord } from '@/lib/session/record';
+import type { LogEntryInput, SessionRecord } from '@/lib/session/record';
 import type { Outcome, ProtocolId } from '@/models/clinical';
 import type { CauseStatus } from '@/models/log-entry';
 import type { Cause, Position } from '@/models/protocol';
@@ -18,7 +18,7 @@ export type PressResult = 'logged' | 'ignored';
 
 /** A dose that was pressed and awaits confirmation. `draft` carries the time of that press. */
 interface PendingDose {
-  draft: EntryDraft;
+  draft: LogEntryInput;
   warning: DoseWarning;
   status: DrugStatus;
   position: Position;
@@ -65,7 +65,7 @@ export interface ControlActions {
   setMode(mode: Mode): void;
   toggleChecklistItem(item: string): void;
   toggleMetronome(): void;
-  nudgeMetronome(deltaBpm: number): void;
+  adjustMetronomeRate(deltaBpm: number): void;
   skipAhead(): void;
 }
 

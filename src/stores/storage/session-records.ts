@@ -1,8 +1,8 @@
 import type { Content } from '@/lib/protocols/load-content';
 import { projectTimerStates } from '@/lib/rules/timer-states';
-import { createExtras, projectSession, type SessionRecord } from '@/lib/session/record';
+import { createMetadata, projectSession, type SessionRecord } from '@/lib/session/record';
 import { parseSession, serializeRecord } from '@/lib/storage-format';
-import type { SessionExtras } from '@/models/session';
+import type { SessionMetadata } from '@/models/session';
 import { DEFAULT_SETTINGS } from '@/models/settings';
 import type { KeyValueStore } from '@/services/types';
 
@@ -21,8 +21,8 @@ export function readSessionText(area: KeyValueStore, id: string): string | undef
 }
 
 /** A session record is missing after a kill that followed the first log write. */
-export function parseExtras(sessionText: string | undefined): SessionExtras {
-  const defaults = createExtras(DEFAULT_SETTINGS.metronomeBpm);
+export function parseMetadata(sessionText: string | undefined): SessionMetadata {
+  const defaults = createMetadata(DEFAULT_SETTINGS.metronomeBpm);
   if (sessionText === undefined) return defaults;
   const session = parseSession(sessionText);
   if (!session) return { ...defaults, unreadableRecord: sessionText };

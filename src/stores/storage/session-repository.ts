@@ -6,7 +6,7 @@ import type { Storage, StorageArea } from '@/services/types';
 
 import {
   listSessionIds,
-  parseExtras,
+  parseMetadata,
   readLogText,
   readSessionText,
   removeSessionKeys,
@@ -53,8 +53,8 @@ export function createSessionRepository(
     if (!log) return { status: 'unreadable' };
     areaById.set(id, areaName);
     // After a kill during a move between the areas, the session record is in history only.
-    const extras = parseExtras(sessionText ?? readSessionText(storage.openArea('history'), id));
-    return { status: 'found', record: createRecord(id, log, extras) };
+    const metadata = parseMetadata(sessionText ?? readSessionText(storage.openArea('history'), id));
+    return { status: 'found', record: createRecord(id, log, metadata) };
   }
 
   /**

@@ -12,7 +12,7 @@ import { Button } from '../button';
 function renderButton(colors: typeof palette.light) {
   return render(
     <View style={vars(getColorVariables(colors))}>
-      <Button label="Shock delivered" tone="danger" onPress={jest.fn()} />
+      <Button label="Shock delivered" variant="danger" onPress={jest.fn()} />
     </View>,
     {
       config: {

@@ -9,23 +9,23 @@ type Driver = ReturnType<typeof startArrest>;
 const CAUSES = 'Treat reversible causes';
 const CONFIRM_AIRWAY = 'Confirm the airway';
 
-function giveDueDrugs(code: Driver) {
+function giveDueDrugs(driver: Driver) {
   for (const actionId of ['epinephrine_iv', 'amiodarone'])
-    if (code.getButton(actionId)?.tone.match(/due|danger/)) code.press(actionId);
-  return code;
+    if (driver.getButton(actionId)?.variant.match(/due|danger/)) driver.press(actionId);
+  return driver;
 }
 
 /** Runs `cycleCount` cycles, giving each drug `delaySec` after the rhythm check that it follows. */
 function runCycles(actionIds: string[], cycleCount: number, delaySec = 0) {
-  const code = startArrest();
+  const driver = startArrest();
   for (let index = 0; index < cycleCount; index += 1)
     giveDueDrugs(
-      code
+      driver
         .waitUntil(`${index * 2}:00`)
         .press(...actionIds)
         .wait(delaySec),
     );
-  return code;
+  return driver;
 }
 
 const runShocks = (count: number, delaySec?: number) =>
@@ -33,11 +33,11 @@ const runShocks = (count: number, delaySec?: number) =>
 
 describe('the topics', () => {
   it('begin with the roles, and move on every 40 s', () => {
-    const code = runShocks(1);
+    const driver = runShocks(1);
 
-    expect(code.waitUntil('0:39').prompt.headline).toBe('Assign roles');
-    expect(code.waitUntil('0:40').prompt.headline).toBe('Get IV/IO access');
-    expect(code.waitUntil('1:20').prompt.headline).toBe('Check the surface');
+    expect(driver.waitUntil('0:39').prompt.headline).toBe('Assign roles');
+    expect(driver.waitUntil('0:40').prompt.headline).toBe('Get IV/IO access');
+    expect(driver.waitUntil('1:20').prompt.headline).toBe('Check the surface');
   });
 
   it.each([
@@ -54,11 +54,11 @@ describe('the topics', () => {
   });
 
   it('differ from those of the cycle before, however long the code', () => {
-    const code = runShocks(5);
+    const driver = runShocks(5);
     for (const time of ['10:00', '12:00', '14:00', '16:00']) {
-      const { dialogue } = code.prompt;
+      const { dialogue } = driver.prompt;
 
-      expect(giveDueDrugs(code.deliverShocks(time)).prompt.dialogue).not.toBe(dialogue);
+      expect(giveDueDrugs(driver.deliverShocks(time)).prompt.dialogue).not.toBe(dialogue);
     }
   });
 
@@ -74,15 +74,15 @@ describe('the topics', () => {
   });
 
   it('do not start again after a drug that became due later in the cycle', () => {
-    const code = runCycles(['nonshockable'], 2).waitUntil('3:25').press('epinephrine_iv');
+    const driver = runCycles(['nonshockable'], 2).waitUntil('3:25').press('epinephrine_iv');
 
-    expect(code.prompt.headline).not.toBe(CAUSES);
+    expect(driver.prompt.headline).not.toBe(CAUSES);
   });
 
   it('do not start again after a drug that was not due', () => {
-    const code = runShocks(1).waitUntil('0:30').press('epinephrine_iv').waitUntil('0:40');
+    const driver = runShocks(1).waitUntil('0:30').press('epinephrine_iv').waitUntil('0:40');
 
-    expect(code.prompt.headline).not.toBe('Assign roles');
+    expect(driver.prompt.headline).not.toBe('Assign roles');
   });
 
   it.each(['access', 'epinephrine_iv'])('skip IV/IO access after %s', (actionId) => {
@@ -90,49 +90,49 @@ describe('the topics', () => {
   });
 
   it('ask for a fluid bolus in an arrest from anaphylaxis, until one is logged', () => {
-    const code = startAnaphylaxis().press('fluid').wait(60).press('cardiac_arrest');
+    const driver = startAnaphylaxis().press('fluid').wait(60).press('cardiac_arrest');
 
-    expect(code.deliverShocks('1:10').wait(40).prompt.headline).toBe('Give a fluid bolus');
-    expect(code.logEvent('fluid').prompt.headline).toBe('Get IV/IO access');
+    expect(driver.deliverShocks('1:10').wait(40).prompt.headline).toBe('Give a fluid bolus');
+    expect(driver.logEvent('fluid').prompt.headline).toBe('Get IV/IO access');
   });
 });
 
 describe('an advanced airway', () => {
   it('prompts its confirmation for 40 s', () => {
-    const code = runShocks(1).wait(10).press('airway');
+    const driver = runShocks(1).wait(10).press('airway');
 
-    expect(code.prompt.dialogue).toContain('waveform capnography');
-    expect(code.wait(39).prompt.headline).toBe(CONFIRM_AIRWAY);
-    expect(code.wait(1).prompt.headline).not.toBe(CONFIRM_AIRWAY);
+    expect(driver.prompt.dialogue).toContain('waveform capnography');
+    expect(driver.wait(39).prompt.headline).toBe(CONFIRM_AIRWAY);
+    expect(driver.wait(1).prompt.headline).not.toBe(CONFIRM_AIRWAY);
   });
 
   it('stops that prompt when it is confirmed', () => {
-    const code = runShocks(1).press('airway').wait(5).logEvent('airway_confirmed');
+    const driver = runShocks(1).press('airway').wait(5).logEvent('airway_confirmed');
 
-    expect(code.prompt.headline).not.toBe(CONFIRM_AIRWAY);
+    expect(driver.prompt.headline).not.toBe(CONFIRM_AIRWAY);
   });
 
   it('prompts it in the next cycle if the rhythm check came first', () => {
-    const code = runCycles(['nonshockable'], 1).waitUntil('1:50').press('airway');
+    const driver = runCycles(['nonshockable'], 1).waitUntil('1:50').press('airway');
 
-    expect(code.waitUntil('2:00').press('nonshockable').wait(35).prompt.headline).toBe(
+    expect(driver.waitUntil('2:00').press('nonshockable').wait(35).prompt.headline).toBe(
       CONFIRM_AIRWAY,
     );
   });
 
   it('prompts it after a drug that held the card for over 40 s', () => {
-    const code = startArrest().press('nonshockable').wait(10).press('airway').wait(60);
+    const driver = startArrest().press('nonshockable').wait(10).press('airway').wait(60);
 
-    expect(code.press('epinephrine_iv').prompt.headline).toBe(CONFIRM_AIRWAY);
+    expect(driver.press('epinephrine_iv').prompt.headline).toBe(CONFIRM_AIRWAY);
   });
 
   it('changes the breaths from 30:2 to one every 6 s', () => {
-    const code = startArrest();
+    const driver = startArrest();
     const getPattern = () =>
-      getMetronomeConfig(code.record, { ...DEFAULT_SETTINGS, breathCuesOn: true }).breathPattern;
+      getMetronomeConfig(driver.record, { ...DEFAULT_SETTINGS, breathCuesOn: true }).breathPattern;
 
     expect(getPattern()).toBe('thirty_to_two');
-    code.press('airway');
+    driver.press('airway');
     expect(getPattern()).toBe('every_six_seconds');
   });
 });
@@ -141,24 +141,24 @@ describe('Experienced mode', () => {
   const startExperienced = () => startArrest({ settings: { defaultMode: 'experienced' } });
 
   it('keeps one headline for the whole cycle', () => {
-    const code = startExperienced().deliverShocks('0:00');
+    const driver = startExperienced().deliverShocks('0:00');
 
-    expect(code.prompt.headline).toBe('Continue CPR');
-    expect(code.wait(80).prompt.headline).toBe('Continue CPR');
+    expect(driver.prompt.headline).toBe('Continue CPR');
+    expect(driver.wait(80).prompt.headline).toBe('Continue CPR');
   });
 
   it('keeps its ticks through a mode switch and a relaunch', () => {
-    const code = startExperienced().deliverShocks('0:00');
-    code.store.toggleChecklistItem('Backboard');
-    code.store.setMode('guided');
+    const driver = startExperienced().deliverShocks('0:00');
+    driver.store.toggleChecklistItem('Backboard');
+    driver.store.setMode('guided');
 
-    expect(getCheckedItems(code.relaunch(10).record)).toEqual(['Backboard']);
+    expect(getCheckedItems(driver.relaunch(10).record)).toEqual(['Backboard']);
   });
 
   it('clears its ticks with each cycle', () => {
-    const code = startExperienced().press('nonshockable');
-    code.store.toggleChecklistItem('CPR quality');
+    const driver = startExperienced().press('nonshockable');
+    driver.store.toggleChecklistItem('CPR quality');
 
-    expect(getCheckedItems(code.wait(120).press('nonshockable').record)).toEqual([]);
+    expect(getCheckedItems(driver.wait(120).press('nonshockable').record)).toEqual([]);
   });
 });

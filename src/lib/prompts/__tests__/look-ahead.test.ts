@@ -1,11 +1,11 @@
 import { startArrest } from '../../../../test/support/session-driver';
 
-const getLines = (code: ReturnType<typeof startArrest>) => code.prompt.hint?.lines ?? [];
+const getLines = (driver: ReturnType<typeof startArrest>) => driver.prompt.hint?.lines ?? [];
 
 /** Epinephrine at 2:00 and amiodarone at 4:00, with shock 3. */
 function startWithBothGiven() {
-  const code = startArrest().deliverShocks('0:00', '2:00').press('epinephrine_iv');
-  return code.deliverShocks('4:00').press('amiodarone');
+  const driver = startArrest().deliverShocks('0:00', '2:00').press('epinephrine_iv');
+  return driver.deliverShocks('4:00').press('amiodarone');
 }
 
 it('names epinephrine for after shock 2', () => {
@@ -15,9 +15,9 @@ it('names epinephrine for after shock 2', () => {
 });
 
 it('names amiodarone for after shock 3, and the time of the next epinephrine', () => {
-  const code = startArrest().deliverShocks('0:00', '2:00').press('epinephrine_iv').wait(50);
+  const driver = startArrest().deliverShocks('0:00', '2:00').press('epinephrine_iv').wait(50);
 
-  expect(getLines(code)).toEqual([
+  expect(getLines(driver)).toEqual([
     'If still VF: shock 3, then amiodarone 300 mg',
     'Next: epinephrine 1 mg IV/IO in 2:10',
   ]);
@@ -44,15 +44,15 @@ it('does not name a dose whose interval outlasts the cycle', () => {
 });
 
 it('names the earliest of two pending doses', () => {
-  const code = startWithBothGiven().deliverShocks('4:30', '5:00');
+  const driver = startWithBothGiven().deliverShocks('4:30', '5:00');
 
-  expect(getLines(code.press('epinephrine_iv'))[1]).toBe('Next: amiodarone 150 mg in 2:00');
+  expect(getLines(driver.press('epinephrine_iv'))[1]).toBe('Next: amiodarone 150 mg in 2:00');
 });
 
 it('names epinephrine when it is the earlier of two pending doses', () => {
-  const code = startWithBothGiven().deliverShocks('4:10', '4:20');
+  const driver = startWithBothGiven().deliverShocks('4:10', '4:20');
 
-  expect(getLines(code)[1]).toBe('Next: epinephrine 1 mg IV/IO in 0:40');
+  expect(getLines(driver)[1]).toBe('Next: epinephrine 1 mg IV/IO in 0:40');
 });
 
 it('names no shock in a non-shockable rhythm', () => {

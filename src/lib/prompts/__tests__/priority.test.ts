@@ -7,9 +7,9 @@ const startWithBothDue = (options = {}) =>
   startArrest(options).deliverShocks('0:00', '0:50', '1:00');
 
 it('puts a shock before a rhythm check', () => {
-  const code = startArrest().deliverShocks('0:00').waitUntil('2:30').press('shockable');
+  const driver = startArrest().deliverShocks('0:00').waitUntil('2:30').press('shockable');
 
-  expect(code.prompt.kind).toBe('shock');
+  expect(driver.prompt.kind).toBe('shock');
 });
 
 it.each([
@@ -20,7 +20,7 @@ it.each([
     kind,
     headline,
     title: 'End of cycle 3',
-    hint: { tone: 'due', lines: [`Due: ${BOTH_DRUGS}`] },
+    hint: { variant: 'due', lines: [`Due: ${BOTH_DRUGS}`] },
   });
 });
 
@@ -44,13 +44,13 @@ it('puts an antiarrhythmic before the text of the step', () => {
 it('names every due drug in Experienced mode, which shows no dialogue', () => {
   const { prompt } = startWithBothDue({ settings: { defaultMode: 'experienced' } });
 
-  expect(prompt.hint).toEqual({ tone: 'due', lines: [`Due: ${BOTH_DRUGS}`] });
+  expect(prompt.hint).toEqual({ variant: 'due', lines: [`Due: ${BOTH_DRUGS}`] });
 });
 
 it('says first that a drug is overdue', () => {
-  const code = startArrest().press('nonshockable').wait(100).press('nonshockable').wait(20);
+  const driver = startArrest().press('nonshockable').wait(100).press('nonshockable').wait(20);
 
-  expect(code.prompt.speech).toBe('Overdue. Epinephrine 1 mg IV/IO. Tell me when it’s in.');
+  expect(driver.prompt.speech).toBe('Overdue. Epinephrine 1 mg IV/IO. Tell me when it’s in.');
 });
 
 it('says "Resume CPR" before a drug after a shock', () => {
@@ -60,34 +60,34 @@ it('says "Resume CPR" before a drug after a shock', () => {
 });
 
 it('does not repeat the drug when "Resume CPR" leaves the card', () => {
-  const code = startArrest().deliverShocks('0:00', '2:00');
-  const { utterances } = code.services.audioCues;
+  const driver = startArrest().deliverShocks('0:00', '2:00');
+  const { utterances } = driver.services.audioCues;
   const utteranceCount = utterances.length;
 
-  expect(code.wait(30).prompt.dialogue).not.toContain('Resume CPR');
+  expect(driver.wait(30).prompt.dialogue).not.toContain('Resume CPR');
   expect(utterances).toHaveLength(utteranceCount);
 });
 
 it('speaks a drug once the rhythm check is 10 s late', () => {
-  const code = startArrest().press('nonshockable');
+  const driver = startArrest().press('nonshockable');
 
-  expect(code.waitUntil('2:09').prompt.speech).not.toContain('Epinephrine');
-  expect(code.waitUntil('2:10').prompt.speech).toMatch(/Epinephrine 1 mg IV\/IO is overdue\.$/);
+  expect(driver.waitUntil('2:09').prompt.speech).not.toContain('Epinephrine');
+  expect(driver.waitUntil('2:10').prompt.speech).toMatch(/Epinephrine 1 mg IV\/IO is overdue\.$/);
 });
 
 describe('a drug that becomes due while the shock leads', () => {
   function startAtDueTime() {
-    const code = startArrest().press('nonshockable', 'epinephrine_iv').waitUntil('2:50');
-    return code.press('shockable').waitUntil('3:00');
+    const driver = startArrest().press('nonshockable', 'epinephrine_iv').waitUntil('2:50');
+    return driver.press('shockable').waitUntil('3:00');
   }
 
   it('has its tone, tile, button and log entry on time', () => {
-    const code = startAtDueTime();
+    const driver = startAtDueTime();
 
-    expect(code.services.audioCues.tones.at(-1)).toBe('drug_due');
-    expect(code.tiles[0].urgency).toBe('due');
-    expect(code.getButton('epinephrine_iv').urgency).toBe('due');
-    expect(code.getReminders(/Epinephrine/)).toEqual(['3:00 Epinephrine 1 mg IV/IO due']);
+    expect(driver.services.audioCues.tones.at(-1)).toBe('drug_due');
+    expect(driver.tiles[0].urgency).toBe('due');
+    expect(driver.getButton('epinephrine_iv').urgency).toBe('due');
+    expect(driver.getReminders(/Epinephrine/)).toEqual(['3:00 Epinephrine 1 mg IV/IO due']);
   });
 
   it('is not spoken', () => {

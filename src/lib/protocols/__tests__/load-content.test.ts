@@ -122,8 +122,8 @@ describe('with ACLS unavailable', () => {
   });
 
   it('a session that is open can be ended', () => {
-    const code = startArrest().press('nonshockable').relaunch(200, files);
+    const driver = startArrest().press('nonshockable').relaunch(200, files);
 
-    expect(code.endSession('transferred').state.outcome).toBe('transferred');
+    expect(driver.endSession('transferred').state.outcome).toBe('transferred');
   });
 });

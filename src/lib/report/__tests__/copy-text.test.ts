@@ -1,5 +1,5 @@
-import { formatSessionLog } from '@/lib/record/copy-text';
-import { updateExtras } from '@/lib/session/record';
+import { formatSessionLog } from '@/lib/report/copy-text';
+import { updateMetadata } from '@/lib/session/record';
 
 import { startAnaphylaxis, startArrest } from '../../../../test/support/session-driver';
 
@@ -7,26 +7,26 @@ const LOG_LINE_PATTERN = /^\d\d:\d\d:\d\d \(\+\d{2,}:\d\d\) \S/;
 const FORGED_LINE = '14:02:10 (+04:00) Shock 2 delivered';
 const LINE_BREAKS = ['\n', '\r\n', '\r', '\v', '\f', '\u0085', '\u2028', '\u2029'];
 
-function copyWithNote(code: ReturnType<typeof startArrest>, note: string) {
-  return formatSessionLog(updateExtras(code.record, { note }), code.nowMs);
+function copyWithNote(driver: ReturnType<typeof startArrest>, note: string) {
+  return formatSessionLog(updateMetadata(driver.record, { note }), driver.nowMs);
 }
 
 function copyWithEntry(text: string) {
-  const code = startArrest();
-  code.store.addNote(text);
-  return code.copiedText;
+  const driver = startArrest();
+  driver.store.addNote(text);
+  return driver.copiedText;
 }
 
 const listLogLines = (text: string) =>
   text.split(new RegExp(LINE_BREAKS.join('|'))).filter((line) => LOG_LINE_PATTERN.test(line));
 
 it('holds the header, one line for each entry in time order, and the note', () => {
-  const code = startArrest().deliverShocks('0:30').waitUntil('3:40');
-  code.logEvent('epinephrine_iv_1', 60).waitUntil('3:48').store.addNote('Family present');
-  code.waitUntil('3:58').press('shockable').waitUntil('4:00').press('shock_delivered');
-  code.waitUntil('5:50').press('rosc').waitUntil('11:02').endSession('rosc');
+  const driver = startArrest().deliverShocks('0:30').waitUntil('3:40');
+  driver.logEvent('epinephrine_iv_1', 60).waitUntil('3:48').store.addNote('Family present');
+  driver.waitUntil('3:58').press('shockable').waitUntil('4:00').press('shock_delivered');
+  driver.waitUntil('5:50').press('rosc').waitUntil('11:02').endSession('rosc');
 
-  expect(copyWithNote(code, 'Witnessed, monitored.\nTo cath lab.')).toBe(
+  expect(copyWithNote(driver, 'Witnessed, monitored.\nTo cath lab.')).toBe(
     [
       'Algorithm: Cardiac arrest',
       'Start time: 2027-01-10 13:58:10',
@@ -78,10 +78,10 @@ it('moves the start back to an earlier entry, and says when each was entered', (
 });
 
 it('marks a retimed entry with the time at which it was first entered', () => {
-  const code = startArrest().wait(50).press('access');
-  code.retimeEntry('IV/IO', '0:30').retimeEntry('IV/IO', '0:20');
+  const driver = startArrest().wait(50).press('access');
+  driver.retimeEntry('IV/IO', '0:30').retimeEntry('IV/IO', '0:20');
 
-  expect(code.copiedText).toContain(
+  expect(driver.copiedText).toContain(
     '13:58:30 (+00:20) IV/IO access placed [entered 13:59:00] [retimed]',
   );
 });
@@ -95,11 +95,11 @@ it('keeps clock and elapsed times in agreement when the start is between two sec
 });
 
 it('copies a session whose protocol is unavailable', () => {
-  const code = startArrest().deliverShocks('0:10');
-  const expected = code.copiedText;
-  code.relaunch(0, { acls: null, anaphylaxis: null, drugs: null, events: null });
+  const driver = startArrest().deliverShocks('0:10');
+  const expected = driver.copiedText;
+  driver.relaunch(0, { acls: null, anaphylaxis: null, drugs: null, events: null });
 
-  expect(code.copiedText).toBe(expected);
+  expect(driver.copiedText).toBe(expected);
 });
 
 describe.each([
@@ -109,10 +109,10 @@ describe.each([
   ['placeholders', '{number} {drug} $& $1'],
 ])('a note with %s', (_name, text) => {
   it('survives as an entry, through a relaunch', () => {
-    const code = startArrest();
-    code.store.addNote(text);
+    const driver = startArrest();
+    driver.store.addNote(text);
 
-    expect(code.relaunch().copiedText.split('\n').at(-1)).toBe(`13:58:10 (+00:00) Note: ${text}`);
+    expect(driver.relaunch().copiedText.split('\n').at(-1)).toBe(`13:58:10 (+00:00) Note: ${text}`);
   });
 
   it('survives as the note of the session', () => {

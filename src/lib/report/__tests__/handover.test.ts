@@ -1,5 +1,5 @@
-import { formatHandover } from '@/lib/record/copy-text';
-import { getSummary } from '@/lib/record/summary';
+import { formatHandover } from '@/lib/report/copy-text';
+import { getSummary } from '@/lib/report/summary';
 
 import { startAnaphylaxis, startArrest } from '../../../../test/support/session-driver';
 
@@ -9,10 +9,10 @@ const getHandover = ({ state, nowMs }: Driver) => formatHandover(state, nowMs);
 
 /** ROSC at 5:00 and 8:00, with the pulse lost at 7:00. */
 function startAfterTwoArrests() {
-  const code = startArrest().deliverShocks('0:20', '2:20').press('epinephrine_iv', 'airway');
-  code.logEvent('airway_confirmed').deliverShocks('4:20').press('amiodarone');
-  code.waitUntil('5:00').press('rosc').waitUntil('7:00').press('pulse_lost', 'nonshockable');
-  return code.press('epinephrine_iv').waitUntil('8:00').press('rosc').waitUntil('9:00');
+  const driver = startArrest().deliverShocks('0:20', '2:20').press('epinephrine_iv', 'airway');
+  driver.logEvent('airway_confirmed').deliverShocks('4:20').press('amiodarone');
+  driver.waitUntil('5:00').press('rosc').waitUntil('7:00').press('pulse_lost', 'nonshockable');
+  return driver.press('epinephrine_iv').waitUntil('8:00').press('rosc').waitUntil('9:00');
 }
 
 describe('the handover', () => {
@@ -47,10 +47,10 @@ describe('the handover', () => {
   });
 
   it('reports anaphylaxis without the lines of an arrest', () => {
-    const code = startAnaphylaxis().press('first_epinephrine_im', 'fluid').wait(300);
-    code.press('epinephrine_im', 'not_improving', 'infusion');
+    const driver = startAnaphylaxis().press('first_epinephrine_im', 'fluid').wait(300);
+    driver.press('epinephrine_im', 'not_improving', 'infusion');
 
-    expect(getHandover(code).split('\n').slice(6)).toEqual([
+    expect(getHandover(driver).split('\n').slice(6)).toEqual([
       'Epinephrine IM: 2, last at 14:03:10',
       'Fluid boluses: 1, last at 13:58:10',
       'Infusion: Since 14:03:10',
@@ -59,9 +59,9 @@ describe('the handover', () => {
   });
 
   it('keeps IM and IV epinephrine apart', () => {
-    const code = startAnaphylaxis().press('first_epinephrine_im').wait(60);
+    const driver = startAnaphylaxis().press('first_epinephrine_im').wait(60);
 
-    expect(getHandover(code.press('cardiac_arrest', 'epinephrine_iv'))).toContain(
+    expect(getHandover(driver.press('cardiac_arrest', 'epinephrine_iv'))).toContain(
       'Epinephrine IM: 1, last at 13:58:10\nEpinephrine IV/IO: 1, last at 13:59:10',
     );
   });
@@ -73,9 +73,9 @@ describe('the handover', () => {
   });
 
   it('reports the ROSC with which a reopened session had ended', () => {
-    const code = startArrest().wait(50).endSession('rosc').wait(60).reopenSession();
+    const driver = startArrest().wait(50).endSession('rosc').wait(60).reopenSession();
 
-    expect(getHandover(code)).toContain('ROSC: 13:59:00');
+    expect(getHandover(driver)).toContain('ROSC: 13:59:00');
   });
 });
 

@@ -17,18 +17,18 @@ describe('Treat', () => {
   });
 
   it('counts up while the dose is due', () => {
-    const code = startAnaphylaxis().waitUntil('1:59');
+    const driver = startAnaphylaxis().waitUntil('1:59');
 
-    expect(code.mainTimer).toEqual({ label: 'doseDue', tone: 'running', seconds: 119 });
-    expect(code.tiles[0]).toEqual({ label: 'epinephrineIm', urgency: 'due', status: 'dueNow' });
+    expect(driver.mainTimer).toEqual({ label: 'doseDue', variant: 'running', seconds: 119 });
+    expect(driver.tiles[0]).toEqual({ label: 'epinephrineIm', urgency: 'due', status: 'dueNow' });
   });
 
   it('is overdue after 120 s', () => {
-    const code = startAnaphylaxis().waitUntil('2:00');
+    const driver = startAnaphylaxis().waitUntil('2:00');
 
-    expect(code.getReminders()).toEqual(['2:00 Epinephrine 0.5 mg IM overdue']);
-    expect(code.mainTimer.tone).toBe('alert');
-    expect(code.prompt.speech).toMatch(/^Overdue\./);
+    expect(driver.getReminders()).toEqual(['2:00 Epinephrine 0.5 mg IM overdue']);
+    expect(driver.mainTimer.variant).toBe('alert');
+    expect(driver.prompt.speech).toMatch(/^Overdue\./);
   });
 
   it('runs no metronome', () => {
@@ -43,17 +43,17 @@ describe('Treat', () => {
   });
 
   it('leads to Support with the first dose', () => {
-    const code = startSupport();
+    const driver = startSupport();
 
-    expect(code.prompt.title).toBe('Support');
-    expect(code.actionTexts).toEqual(['Epinephrine 0.5 mg IM given (dose 1)']);
+    expect(driver.prompt.title).toBe('Support');
+    expect(driver.actionTexts).toEqual(['Epinephrine 0.5 mg IM given (dose 1)']);
   });
 
   it('leads to Support with an autoinjector, which starts the same interval', () => {
-    const code = startAnaphylaxis().logEvent('autoinjector', 120);
+    const driver = startAnaphylaxis().logEvent('autoinjector', 120);
 
-    expect(code.prompt.title).toBe('Support');
-    expect(code.mainTimer.seconds).toBe(180);
+    expect(driver.prompt.title).toBe('Support');
+    expect(driver.mainTimer.seconds).toBe(180);
   });
 
   it.each(['fluid', 'calcium'])('is not left by logging %s', (optionId) => {
@@ -74,17 +74,17 @@ describe('Support', () => {
   it('counts down to the reassessment', () => {
     expect(startSupport().wait(60).mainTimer).toEqual({
       label: 'reassessIn',
-      tone: 'running',
+      variant: 'running',
       seconds: 240,
       remainingFraction: 0.8,
     });
   });
 
   it('says to reassess, and to repeat the dose only if not improving', () => {
-    const code = startSupport().waitUntil('5:20');
+    const driver = startSupport().waitUntil('5:20');
 
-    expect(code.prompt.dialogue).toMatch(/^Reassess now\. If not improving, repeat epinephrine/);
-    expect(code.mainTimer).toMatchObject({ label: 'reassessDue', seconds: 0, overdueSec: 20 });
+    expect(driver.prompt.dialogue).toMatch(/^Reassess now\. If not improving, repeat epinephrine/);
+    expect(driver.mainTimer).toMatchObject({ label: 'reassessDue', seconds: 0, overdueSec: 20 });
   });
 
   it('asks for confirmation of a dose inside 300 s', () => {
@@ -92,19 +92,19 @@ describe('Support', () => {
   });
 
   it('logs "Not improving" after one dose and stays', () => {
-    const code = startSupport().press('not_improving');
+    const driver = startSupport().press('not_improving');
 
-    expect(code.actionTexts.at(-1)).toBe('Not improving');
-    expect(code.prompt.title).toBe('Support');
+    expect(driver.actionTexts.at(-1)).toBe('Not improving');
+    expect(driver.prompt.title).toBe('Support');
   });
 
   it('counts fluid boluses', () => {
-    const code = startSupport();
+    const driver = startSupport();
     const tile = { label: 'fluidBoluses', urgency: 'none' };
 
-    expect(code.tiles[1]).toEqual({ ...tile, status: 'noneGiven', count: 0 });
-    code.press('fluid').wait(60).press('fluid');
-    expect(code.tiles[1]).toEqual({ ...tile, status: 'given', count: 2 });
+    expect(driver.tiles[1]).toEqual({ ...tile, status: 'noneGiven', count: 0 });
+    driver.press('fluid').wait(60).press('fluid');
+    expect(driver.tiles[1]).toEqual({ ...tile, status: 'given', count: 2 });
   });
 });
 
@@ -117,10 +117,10 @@ describe('Refractory', () => {
   });
 
   it('does not repeat its prompt on another "Not improving"', () => {
-    const code = startRefractory();
-    const { key } = code.prompt;
+    const driver = startRefractory();
+    const { key } = driver.prompt;
 
-    expect(code.wait(5).press('not_improving').prompt.key).toBe(key);
+    expect(driver.wait(5).press('not_improving').prompt.key).toBe(key);
   });
 
   it('keeps IM doses due every 5 minutes', () => {
@@ -128,17 +128,17 @@ describe('Refractory', () => {
   });
 
   it('stops IM doses when the infusion starts', () => {
-    const code = startRefractory().press('infusion').wait(600);
+    const driver = startRefractory().press('infusion').wait(600);
 
-    expect(code.dueDoses).toEqual([]);
-    expect(code.prompt.headline).toBe('Titrate the infusion');
-    expect(code.mainTimer).toEqual({ label: 'infusion', tone: 'running', seconds: 600 });
+    expect(driver.dueDoses).toEqual([]);
+    expect(driver.prompt.headline).toBe('Titrate the infusion');
+    expect(driver.mainTimer).toEqual({ label: 'infusion', variant: 'running', seconds: 600 });
   });
 
   it('can still log an IM dose during the infusion', () => {
-    const code = startRefractory().press('infusion').wait(600);
+    const driver = startRefractory().press('infusion').wait(600);
 
-    expect(code.store.pressAction('epinephrine_im')).toBe('logged');
+    expect(driver.store.pressAction('epinephrine_im')).toBe('logged');
   });
 
   it('offers no IV epinephrine bolus', () => {
@@ -148,10 +148,10 @@ describe('Refractory', () => {
 
 describe('Observe', () => {
   it('stops IM reminders and shows its own clock', () => {
-    const code = startSupport().wait(60).press('improving').wait(1200);
+    const driver = startSupport().wait(60).press('improving').wait(1200);
 
-    expect(code.getReminders()).toEqual([]);
-    expect(code.mainTimer).toEqual({ label: 'observing', tone: 'pulse', seconds: 1200 });
+    expect(driver.getReminders()).toEqual([]);
+    expect(driver.mainTimer).toEqual({ label: 'observing', variant: 'pulse', seconds: 1200 });
   });
 
   describe('"Symptoms returned"', () => {
@@ -159,24 +159,24 @@ describe('Observe', () => {
       startSupport().press('improving').waitUntil(time).press('symptoms_returned');
 
     it('waits until 300 s after the last dose', () => {
-      const code = startRelapse('2:00');
+      const driver = startRelapse('2:00');
 
-      expect(code.prompt.headline).toBe('Treat the reaction');
-      expect(code.waitUntil('4:59').dueDoses).toEqual([]);
-      expect(code.waitUntil('5:00').dueDoses).toEqual([DUE]);
+      expect(driver.prompt.headline).toBe('Treat the reaction');
+      expect(driver.waitUntil('4:59').dueDoses).toEqual([]);
+      expect(driver.waitUntil('5:00').dueDoses).toEqual([DUE]);
     });
 
     it('makes a dose due at once after that, and overdue 120 s later', () => {
-      const code = startRelapse('20:00');
+      const driver = startRelapse('20:00');
 
-      expect(code.waitUntil('21:59').dueDoses).toEqual([DUE]);
-      expect(code.waitUntil('22:00').dueDoses).toEqual([OVERDUE]);
+      expect(driver.waitUntil('21:59').dueDoses).toEqual([DUE]);
+      expect(driver.waitUntil('22:00').dueDoses).toEqual([OVERDUE]);
     });
 
     it('clears "Infusion started"', () => {
-      const code = startRefractory().press('infusion').wait(1).press('improving').wait(600);
+      const driver = startRefractory().press('infusion').wait(1).press('improving').wait(600);
 
-      expect(code.press('symptoms_returned').dueDoses).toEqual([DUE]);
+      expect(driver.press('symptoms_returned').dueDoses).toEqual([DUE]);
     });
 
     it('stays on Treat for a late dose that is dated before it', () => {
@@ -192,10 +192,13 @@ describe('"Cardiac arrest"', () => {
     ['Refractory', startRefractory],
     ['Observe', () => startSupport().press('improving')],
   ])('switches the same session to ACLS from %s', (_title, startSession) => {
-    const code = startSession().press('cardiac_arrest');
+    const driver = startSession().press('cardiac_arrest');
 
-    expect(code.state).toMatchObject({ stepId: 'start_cpr', protocolIds: ['anaphylaxis', 'acls'] });
-    expect(code.actionTexts.at(-1)).toBe('Cardiac arrest: switched from anaphylaxis to ACLS');
+    expect(driver.state).toMatchObject({
+      stepId: 'start_cpr',
+      protocolIds: ['anaphylaxis', 'acls'],
+    });
+    expect(driver.actionTexts.at(-1)).toBe('Cardiac arrest: switched from anaphylaxis to ACLS');
   });
 
   it('stops IM reminders', () => {
@@ -217,9 +220,9 @@ describe('"Cardiac arrest"', () => {
   });
 
   it('does not let an IM dose delay the IV dose or ask for confirmation', () => {
-    const code = startSupport().wait(10).press('cardiac_arrest', 'nonshockable');
+    const driver = startSupport().wait(10).press('cardiac_arrest', 'nonshockable');
 
-    expect(code.dueDoses).toEqual(['epinephrine_iv 1 mg due']);
-    expect(code.store.pressAction('epinephrine_iv')).toBe('logged');
+    expect(driver.dueDoses).toEqual(['epinephrine_iv 1 mg due']);
+    expect(driver.store.pressAction('epinephrine_iv')).toBe('logged');
   });
 });

@@ -5,10 +5,10 @@ type Driver = ReturnType<typeof startArrest>;
 const FIRST_DOSES = ['amiodarone 300 mg due', 'lidocaine 1–1.5 mg/kg due'];
 
 const startAtThirdShock = () => startArrest().deliverShocks('0:00', '2:00', '4:00');
-const listDueDoses = (code: Driver) =>
-  code.dueDoses.filter((dose) => !dose.startsWith('epinephrine'));
-const listButtonIds = (code: Driver) =>
-  code.buttons.filter(({ position }) => position.row === 1).map(({ actionId }) => actionId);
+const listDueDoses = (driver: Driver) =>
+  driver.dueDoses.filter((dose) => !dose.startsWith('epinephrine'));
+const listButtonIds = (driver: Driver) =>
+  driver.buttons.filter(({ position }) => position.row === 1).map(({ actionId }) => actionId);
 
 describe('the first dose', () => {
   it('waits for a rhythm', () => {
@@ -20,29 +20,29 @@ describe('the first dose', () => {
   });
 
   it('is neither due nor offered before the third shock', () => {
-    const code = startArrest().deliverShocks('0:00', '2:00').waitUntil('4:00').press('shockable');
+    const driver = startArrest().deliverShocks('0:00', '2:00').waitUntil('4:00').press('shockable');
 
-    expect(listDueDoses(code)).toEqual([]);
-    expect(listButtonIds(code)).toEqual(['epinephrine_iv', 'access']);
-    expect(code.tiles[1]).toMatchObject({ urgency: 'none', status: 'afterShock', count: 3 });
+    expect(listDueDoses(driver)).toEqual([]);
+    expect(listButtonIds(driver)).toEqual(['epinephrine_iv', 'access']);
+    expect(driver.tiles[1]).toMatchObject({ urgency: 'none', status: 'afterShock', count: 3 });
   });
 
   it('is due after the third shock, as a choice of two drugs', () => {
-    const code = startAtThirdShock();
+    const driver = startAtThirdShock();
 
-    expect(listDueDoses(code)).toEqual(FIRST_DOSES);
-    expect(listButtonIds(code)).toEqual(['epinephrine_iv', 'amiodarone', 'lidocaine']);
-    expect(code.tiles[1]).toEqual({ label: 'antiarrhythmic', urgency: 'due', status: 'dueNow' });
+    expect(listDueDoses(driver)).toEqual(FIRST_DOSES);
+    expect(listButtonIds(driver)).toEqual(['epinephrine_iv', 'amiodarone', 'lidocaine']);
+    expect(driver.tiles[1]).toEqual({ label: 'antiarrhythmic', urgency: 'due', status: 'dueNow' });
   });
 
   it('sounds a tone and logs no reminder, because a press made it due', () => {
-    const code = startAtThirdShock();
+    const driver = startAtThirdShock();
 
-    expect(code.store.alert).toEqual({
+    expect(driver.store.alert).toEqual({
       tone: 'drug_due',
       text: 'Amiodarone 300 mg IV/IO or lidocaine 1–1.5 mg/kg due',
     });
-    expect(code.getReminders(/Amiodarone|Lidocaine/)).toEqual([]);
+    expect(driver.getReminders(/Amiodarone|Lidocaine/)).toEqual([]);
   });
 
   it('is never overdue', () => {
@@ -50,17 +50,17 @@ describe('the first dose', () => {
   });
 
   it('is neither due nor offered once the rhythm is non-shockable', () => {
-    const code = startAtThirdShock().wait(60).press('nonshockable');
+    const driver = startAtThirdShock().wait(60).press('nonshockable');
 
-    expect(listDueDoses(code)).toEqual([]);
-    expect(listButtonIds(code)).toEqual(['epinephrine_iv', 'access']);
-    expect(code.tiles[1].status).toBe('notIndicated');
+    expect(listDueDoses(driver)).toEqual([]);
+    expect(listButtonIds(driver)).toEqual(['epinephrine_iv', 'access']);
+    expect(driver.tiles[1].status).toBe('notIndicated');
   });
 
   it('is due again as soon as the rhythm is shockable again', () => {
-    const code = startAtThirdShock().wait(60).press('nonshockable').wait(60).press('shockable');
+    const driver = startAtThirdShock().wait(60).press('nonshockable').wait(60).press('shockable');
 
-    expect(listDueDoses(code)).toEqual(FIRST_DOSES);
+    expect(listDueDoses(driver)).toEqual(FIRST_DOSES);
   });
 
   it('is not due with a pulse', () => {
@@ -80,26 +80,26 @@ describe.each([
       .wait(intervalSec - 61);
 
   it('the second dose is not due after one more shock', () => {
-    const code = startWithDose().deliverShocks('10:00');
+    const driver = startWithDose().deliverShocks('10:00');
 
-    expect(listDueDoses(code)).toEqual([]);
-    expect(code.tiles[1]).toMatchObject({ status: 'afterShock', count: 5 });
+    expect(listDueDoses(driver)).toEqual([]);
+    expect(driver.tiles[1]).toMatchObject({ status: 'afterShock', count: 5 });
   });
 
   it('the second dose, and no other drug, is due after two more shocks', () => {
-    const code = startWithDose().deliverShocks('8:00', '10:00');
+    const driver = startWithDose().deliverShocks('8:00', '10:00');
 
-    expect(listDueDoses(code)).toEqual(secondDoseDue);
-    expect(code.getButton(drugId)).toMatchObject({ caption: secondDose, tone: 'due' });
-    expect(code.getReminders(new RegExp(drugId, 'i'))).toEqual([]);
+    expect(listDueDoses(driver)).toEqual(secondDoseDue);
+    expect(driver.getButton(drugId)).toMatchObject({ caption: secondDose, variant: 'due' });
+    expect(driver.getReminders(new RegExp(drugId, 'i'))).toEqual([]);
   });
 
   it('the second dose also waits for its interval', () => {
-    const code = startBeforeIntervalEnd();
+    const driver = startBeforeIntervalEnd();
 
-    expect(listDueDoses(code)).toEqual([]);
-    expect(code.tiles[1]).toMatchObject({ urgency: 'none', status: 'dueIn', seconds: 1 });
-    expect(listDueDoses(code.wait(1))).toEqual(secondDoseDue);
+    expect(listDueDoses(driver)).toEqual([]);
+    expect(driver.tiles[1]).toMatchObject({ urgency: 'none', status: 'dueIn', seconds: 1 });
+    expect(listDueDoses(driver.wait(1))).toEqual(secondDoseDue);
   });
 
   it('the end of the interval logs a reminder', () => {
@@ -109,102 +109,105 @@ describe.each([
   });
 
   it('an interval that ends with the shock logs no reminder', () => {
-    const code = startWithDose()
+    const driver = startWithDose()
       .deliverShocks('4:30')
       .wait(intervalSec - 30);
 
-    expect(listDueDoses(code.press('shockable', 'shock_delivered'))).toEqual(secondDoseDue);
-    expect(code.getReminders(new RegExp(drugId, 'i'))).toEqual([]);
+    expect(listDueDoses(driver.press('shockable', 'shock_delivered'))).toEqual(secondDoseDue);
+    expect(driver.getReminders(new RegExp(drugId, 'i'))).toEqual([]);
   });
 
   it('an interval that ends in a non-shockable rhythm logs no reminder', () => {
-    const code = startBeforeIntervalEnd().press('nonshockable').wait(60).press('shockable');
+    const driver = startBeforeIntervalEnd().press('nonshockable').wait(60).press('shockable');
 
-    expect(listDueDoses(code)).toEqual(secondDoseDue);
-    expect(code.getReminders(new RegExp(drugId, 'i'))).toEqual([]);
+    expect(listDueDoses(driver)).toEqual(secondDoseDue);
+    expect(driver.getReminders(new RegExp(drugId, 'i'))).toEqual([]);
   });
 
   it('a press inside the interval asks for confirmation', () => {
-    const code = startWithDose().wait(intervalSec - 1);
-    code.store.pressAction(drugId);
+    const driver = startWithDose().wait(intervalSec - 1);
+    driver.store.pressAction(drugId);
 
-    expect(code.store.pendingDose.warning.reason).toBe('early');
+    expect(driver.store.pendingDose.warning.reason).toBe('early');
   });
 
   it('the other drug asks for confirmation', () => {
-    const code = startWithDose();
-    code.store.pressAction(otherId);
+    const driver = startWithDose();
+    driver.store.pressAction(otherId);
 
-    expect(code.store.pendingDose.warning).toEqual({ reason: 'second_antiarrhythmic' });
+    expect(driver.store.pendingDose.warning).toEqual({ reason: 'second_antiarrhythmic' });
   });
 
   it('neither drug is prompted once both are logged', () => {
-    const code = startWithDose().pressAndConfirm(otherId).deliverShocks('8:00', '10:00');
+    const driver = startWithDose().pressAndConfirm(otherId).deliverShocks('8:00', '10:00');
 
-    expect(listDueDoses(code)).toEqual([]);
-    expect(code.tiles[1].status).toBe('noMoreDue');
+    expect(listDueDoses(driver)).toEqual([]);
+    expect(driver.tiles[1].status).toBe('noMoreDue');
   });
 
   it('no drug is prompted after the second dose', () => {
-    const code = startWithDose().deliverShocks('8:00', '10:00').press(drugId);
+    const driver = startWithDose().deliverShocks('8:00', '10:00').press(drugId);
 
-    expect(listDueDoses(code.deliverShocks('14:00', '16:00'))).toEqual([]);
+    expect(listDueDoses(driver.deliverShocks('14:00', '16:00'))).toEqual([]);
   });
 });
 
 describe('the maximum', () => {
   it('disables amiodarone after two doses', () => {
-    const code = startAtThirdShock().press('amiodarone').wait(180).press('amiodarone').wait(180);
+    const driver = startAtThirdShock().press('amiodarone').wait(180).press('amiodarone').wait(180);
 
-    expect(code.getButton('amiodarone')).toMatchObject({ isMaxReached: true, tone: 'disabled' });
-    expect(code.store.pressAction('amiodarone')).toBe('ignored');
-    expect(code.tiles[1].status).toBe('maxReached');
+    expect(driver.getButton('amiodarone')).toMatchObject({
+      isMaxReached: true,
+      variant: 'disabled',
+    });
+    expect(driver.store.pressAction('amiodarone')).toBe('ignored');
+    expect(driver.tiles[1].status).toBe('maxReached');
   });
 
   it('allows a third lidocaine dose, and then disables the button', () => {
-    const code = startAtThirdShock().press('lidocaine');
-    code.wait(300).press('lidocaine').wait(300).press('lidocaine');
+    const driver = startAtThirdShock().press('lidocaine');
+    driver.wait(300).press('lidocaine').wait(300).press('lidocaine');
 
-    expect(code.actionTexts.slice(-3)).toEqual([
+    expect(driver.actionTexts.slice(-3)).toEqual([
       'Lidocaine 1–1.5 mg/kg IV/IO given (dose 1)',
       'Lidocaine 0.5–0.75 mg/kg IV/IO given (dose 2)',
       'Lidocaine 0.5–0.75 mg/kg IV/IO given (dose 3)',
     ]);
-    expect(code.getButton('lidocaine').isMaxReached).toBe(true);
+    expect(driver.getButton('lidocaine').isMaxReached).toBe(true);
   });
 
   it('is shown with the second lidocaine dose', () => {
-    const code = startAtThirdShock().press('lidocaine').deliverShocks('8:00', '10:00');
+    const driver = startAtThirdShock().press('lidocaine').deliverShocks('8:00', '10:00');
 
-    expect(code.press('epinephrine_iv').prompt.detail).toBe('3 mg/kg in total at most');
+    expect(driver.press('epinephrine_iv').prompt.detail).toBe('3 mg/kg in total at most');
   });
 });
 
 describe('a dose from "Log event"', () => {
   it('counts as the first dose before the third shock', () => {
-    const code = startArrest().logEvent('amiodarone_1').deliverShocks('0:10', '3:00');
+    const driver = startArrest().logEvent('amiodarone_1').deliverShocks('0:10', '3:00');
 
-    expect(listDueDoses(code)).toEqual([]);
-    expect(listDueDoses(code.deliverShocks('5:00'))).toEqual(['amiodarone 150 mg due']);
+    expect(listDueDoses(driver)).toEqual([]);
+    expect(listDueDoses(driver.deliverShocks('5:00'))).toEqual(['amiodarone 150 mg due']);
   });
 
   it('stops all prompts if it is a second-dose amount', () => {
-    const code = startArrest().logEvent('amiodarone_2').deliverShocks('0:10', '2:10', '4:10');
+    const driver = startArrest().logEvent('amiodarone_2').deliverShocks('0:10', '2:10', '4:10');
 
-    expect(listDueDoses(code)).toEqual([]);
+    expect(listDueDoses(driver)).toEqual([]);
   });
 
   it('fires the reminder now if it is retimed so that its interval is over', () => {
-    const code = startAtThirdShock().logEvent('amiodarone_1').deliverShocks('4:30', '6:30');
+    const driver = startAtThirdShock().logEvent('amiodarone_1').deliverShocks('4:30', '6:30');
 
-    expect(code.retimeEntry('Amiodarone', '3:20').getReminders(/Amiodarone/)).toEqual([
+    expect(driver.retimeEntry('Amiodarone', '3:20').getReminders(/Amiodarone/)).toEqual([
       '6:30 Amiodarone 150 mg IV/IO due',
     ]);
   });
 
   it('counts the shocks after its own time', () => {
-    const code = startAtThirdShock().deliverShocks('6:00').logEvent('amiodarone_1', 60);
+    const driver = startAtThirdShock().deliverShocks('6:00').logEvent('amiodarone_1', 60);
 
-    expect(listDueDoses(code.deliverShocks('8:00'))).toEqual(['amiodarone 150 mg due']);
+    expect(listDueDoses(driver.deliverShocks('8:00'))).toEqual(['amiodarone 150 mg due']);
   });
 });

@@ -9,10 +9,10 @@ const STEP_PRESSES = {
 
 describe.each(Object.entries(STEP_PRESSES))('the step %s', (stepId, presses) => {
   it('offers both rhythms, epinephrine and ROSC', () => {
-    const code = startArrest().press(...presses);
+    const driver = startArrest().press(...presses);
 
-    expect(code.state.stepId).toBe(stepId);
-    expect(code.buttons.map(({ actionId }) => actionId)).toEqual(
+    expect(driver.state.stepId).toBe(stepId);
+    expect(driver.buttons.map(({ actionId }) => actionId)).toEqual(
       expect.arrayContaining(['shockable', 'nonshockable', 'epinephrine_iv', 'rosc']),
     );
   });
@@ -26,28 +26,28 @@ describe('"Start CPR"', () => {
   it('holds the CPR timer at 2:00', () => {
     expect(startArrest().wait(200).mainTimer).toEqual({
       label: 'cprWaiting',
-      tone: 'running',
+      variant: 'running',
       seconds: 120,
       remainingFraction: 1,
     });
   });
 
   it('asks for the rhythm every 60 s until one is logged', () => {
-    const code = startArrest().waitUntil('3:30').press('nonshockable').waitUntil('5:00');
+    const driver = startArrest().waitUntil('3:30').press('nonshockable').waitUntil('5:00');
 
-    expect(code.getReminders()).toEqual([
+    expect(driver.getReminders()).toEqual([
       '1:00 Check rhythm',
       '2:00 Check rhythm',
       '3:00 Check rhythm',
     ]);
-    expect(code.services.audioCues.tones.slice(0, 3)).toEqual(Array(3).fill('rhythm_check'));
+    expect(driver.services.audioCues.tones.slice(0, 3)).toEqual(Array(3).fill('rhythm_check'));
   });
 
   it('changes its headline with the first reminder', () => {
-    const code = startArrest();
+    const driver = startArrest();
 
-    expect(code.waitUntil('0:59').prompt).toMatchObject({ kind: 'step', headline: 'Start CPR' });
-    expect(code.waitUntil('1:00').prompt).toMatchObject({
+    expect(driver.waitUntil('0:59').prompt).toMatchObject({ kind: 'step', headline: 'Start CPR' });
+    expect(driver.waitUntil('1:00').prompt).toMatchObject({
       kind: 'rhythm_check',
       title: 'No pulse',
       headline: 'Check rhythm',
@@ -59,10 +59,10 @@ describe('"Start CPR"', () => {
   });
 
   it('highlights both rhythm buttons', () => {
-    const code = startArrest();
+    const driver = startArrest();
 
-    expect(code.getButton('shockable').tone).toBe('danger');
-    expect(code.getButton('nonshockable').tone).toBe('primary');
+    expect(driver.getButton('shockable').variant).toBe('danger');
+    expect(driver.getButton('nonshockable').variant).toBe('primary');
   });
 });
 
@@ -70,16 +70,16 @@ describe('the CPR timer', () => {
   it.each(['shockable', 'nonshockable', 'shock_delivered', 'resume_cpr'])(
     'is set to 2:00 by %s',
     (actionId) => {
-      const code = startArrest().press('shockable').wait(10);
+      const driver = startArrest().press('shockable').wait(10);
 
-      expect(code.press(actionId).mainTimer.seconds).toBe(120);
+      expect(driver.press(actionId).mainTimer.seconds).toBe(120);
     },
   );
 
   it.each(['epinephrine_iv', 'access', 'airway'])('is not reset by %s', (actionId) => {
     expect(startArrest().press('nonshockable').wait(30).press(actionId).mainTimer).toEqual({
       label: 'cprCycle',
-      tone: 'running',
+      variant: 'running',
       seconds: 90,
       remainingFraction: 0.75,
       cycleNumber: 1,
@@ -87,22 +87,22 @@ describe('the CPR timer', () => {
   });
 
   it('counts one cycle for each rhythm check', () => {
-    const code = startArrest().deliverShocks('0:00', '2:00').wait(120).press('nonshockable');
+    const driver = startArrest().deliverShocks('0:00', '2:00').wait(120).press('nonshockable');
 
-    expect(code.mainTimer.cycleNumber).toBe(3);
+    expect(driver.mainTimer.cycleNumber).toBe(3);
   });
 
   it('shows 0:00 only when the cycle has ended', () => {
-    const code = startArrest().deliverShocks('0:00');
+    const driver = startArrest().deliverShocks('0:00');
 
-    expect(code.waitUntil('1:59.999').mainTimer).toMatchObject({ label: 'cprCycle', seconds: 1 });
-    expect(code.waitUntil('2:00').mainTimer).toMatchObject({ label: 'checkDue', seconds: 0 });
+    expect(driver.waitUntil('1:59.999').mainTimer).toMatchObject({ label: 'cprCycle', seconds: 1 });
+    expect(driver.waitUntil('2:00').mainTimer).toMatchObject({ label: 'checkDue', seconds: 0 });
   });
 
   it('waits at 0:00 and shows the time overdue', () => {
     expect(startArrest().deliverShocks('0:00').waitUntil('2:45').mainTimer).toEqual({
       label: 'checkDue',
-      tone: 'alert',
+      variant: 'alert',
       seconds: 0,
       remainingFraction: 0,
       overdueSec: 45,
@@ -126,17 +126,17 @@ describe('the end of a cycle', () => {
   });
 
   it('fires its reminder once', () => {
-    const code = startArrest().deliverShocks('0:00').waitUntil('10:00');
+    const driver = startArrest().deliverShocks('0:00').waitUntil('10:00');
 
-    expect(code.getReminders()).toEqual(['2:00 Rhythm check / switch compressor']);
-    expect(code.services.audioCues.tones).toEqual(['rhythm_check']);
+    expect(driver.getReminders()).toEqual(['2:00 Rhythm check / switch compressor']);
+    expect(driver.services.audioCues.tones).toEqual(['rhythm_check']);
   });
 
   it('highlights the rhythm buttons', () => {
-    const code = startArrest().deliverShocks('0:00');
+    const driver = startArrest().deliverShocks('0:00');
 
-    expect(code.waitUntil('1:59').getButton('shockable').tone).toBe('neutral');
-    expect(code.waitUntil('2:00').getButton('shockable').tone).toBe('danger');
+    expect(driver.waitUntil('1:59').getButton('shockable').variant).toBe('neutral');
+    expect(driver.waitUntil('2:00').getButton('shockable').variant).toBe('danger');
   });
 });
 
@@ -157,51 +157,51 @@ describe('a shock', () => {
   });
 
   it('can be logged once for each "Shockable" press', () => {
-    const code = startArrest().deliverShocks('0:00').wait(5);
+    const driver = startArrest().deliverShocks('0:00').wait(5);
 
-    expect(code.store.pressAction('shock_delivered')).toBe('ignored');
+    expect(driver.store.pressAction('shock_delivered')).toBe('ignored');
   });
 
   it('is no longer prompted after a non-shockable rhythm', () => {
-    const code = startArrest().press('shockable').wait(5).press('nonshockable').wait(60);
+    const driver = startArrest().press('shockable').wait(5).press('nonshockable').wait(60);
 
-    expect(code.getButton('shock_delivered')).toBeUndefined();
-    expect(code.getReminders()).toEqual([]);
+    expect(driver.getButton('shock_delivered')).toBeUndefined();
+    expect(driver.getReminders()).toEqual([]);
   });
 
   it('is reported as not logged after 30 s', () => {
-    const code = startArrest().press('shockable');
+    const driver = startArrest().press('shockable');
 
-    expect(code.waitUntil('0:29.999').prompt.kind).toBe('shock');
-    expect(code.waitUntil('0:30').prompt).toMatchObject({
+    expect(driver.waitUntil('0:29.999').prompt.kind).toBe('shock');
+    expect(driver.waitUntil('0:30').prompt).toMatchObject({
       kind: 'shock_unanswered',
       speech: 'No shock logged. Keep compressing. Shock now, or log it.',
       detail: expect.stringContaining('120–200 J'),
     });
-    expect(code.getReminders()).toEqual(['0:30 No shock logged']);
-    expect(code.services.audioCues.tones).toEqual(['overdue']);
+    expect(driver.getReminders()).toEqual(['0:30 No shock logged']);
+    expect(driver.services.audioCues.tones).toEqual(['overdue']);
   });
 
   it('can still be logged when other prompts outrank it', () => {
-    const code = startArrest().press('shockable').waitUntil('2:30');
+    const driver = startArrest().press('shockable').waitUntil('2:30');
 
-    expect(code.prompt.kind).toBe('rhythm_check');
-    expect(code.getButton('shock_delivered')).toMatchObject({ tone: 'danger', icon: 'shock' });
+    expect(driver.prompt.kind).toBe('rhythm_check');
+    expect(driver.getButton('shock_delivered')).toMatchObject({ variant: 'danger', icon: 'shock' });
   });
 });
 
 describe('"Resume CPR"', () => {
   it('is offered for 15 s after a shock', () => {
-    const code = startArrest().deliverShocks('0:00');
+    const driver = startArrest().deliverShocks('0:00');
 
-    expect(code.waitUntil('0:14.999').getButton('resume_cpr')).toBeDefined();
-    expect(code.waitUntil('0:15').getButton('resume_cpr')).toBeUndefined();
+    expect(driver.waitUntil('0:14.999').getButton('resume_cpr')).toBeDefined();
+    expect(driver.waitUntil('0:15').getButton('resume_cpr')).toBeUndefined();
   });
 
   it('is not offered again after it is pressed', () => {
-    const code = startArrest().deliverShocks('0:00').press('resume_cpr');
+    const driver = startArrest().deliverShocks('0:00').press('resume_cpr');
 
-    expect(code.getButton('resume_cpr')).toBeUndefined();
+    expect(driver.getButton('resume_cpr')).toBeUndefined();
   });
 
   it('is offered for as long as the Shock step lasts', () => {
@@ -209,26 +209,26 @@ describe('"Resume CPR"', () => {
   });
 
   it('leaves the shock on the card when it is pressed on the Shock step', () => {
-    const code = startArrest().press('shockable').wait(5).press('resume_cpr');
+    const driver = startArrest().press('shockable').wait(5).press('resume_cpr');
 
-    expect(code.prompt).toMatchObject({ title: 'Shock 1', headline: 'Shock as soon as ready' });
-    expect(code.getButton('shock_delivered')).toBeDefined();
+    expect(driver.prompt).toMatchObject({ title: 'Shock 1', headline: 'Shock as soon as ready' });
+    expect(driver.getButton('shock_delivered')).toBeDefined();
   });
 
   it('does not postpone the report of a missing shock', () => {
-    const code = startArrest().press('shockable').wait(20).press('resume_cpr').wait(10);
+    const driver = startArrest().press('shockable').wait(20).press('resume_cpr').wait(10);
 
-    expect(code.getReminders()).toEqual(['0:30 No shock logged']);
+    expect(driver.getReminders()).toEqual(['0:30 No shock logged']);
   });
 });
 
 it('shows the time on a button that is pressed once, and disables it', () => {
-  const code = startArrest().waitUntil('0:45').press('airway').wait(5);
+  const driver = startArrest().waitUntil('0:45').press('airway').wait(5);
 
-  expect(code.getButton('airway')).toMatchObject({
+  expect(driver.getButton('airway')).toMatchObject({
     label: 'Airway placed',
     caption: '00:45',
-    tone: 'disabled',
+    variant: 'disabled',
   });
-  expect(code.store.pressAction('airway')).toBe('ignored');
+  expect(driver.store.pressAction('airway')).toBe('ignored');
 });

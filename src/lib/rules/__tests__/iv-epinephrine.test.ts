@@ -9,10 +9,10 @@ const startWithDose = () => startArrest().press('nonshockable', 'epinephrine_iv'
 
 describe('the first dose', () => {
   it('is not due before a rhythm is known', () => {
-    const code = startArrest().waitUntil('5:00');
+    const driver = startArrest().waitUntil('5:00');
 
-    expect(code.dueDoses).toEqual([]);
-    expect(code.tiles[0]).toEqual({
+    expect(driver.dueDoses).toEqual([]);
+    expect(driver.tiles[0]).toEqual({
       label: 'epinephrine',
       urgency: 'none',
       status: 'awaitingRhythm',
@@ -20,17 +20,17 @@ describe('the first dose', () => {
   });
 
   it('is due at once in a non-shockable rhythm', () => {
-    const code = startArrest().press('nonshockable');
+    const driver = startArrest().press('nonshockable');
 
-    expect(code.dueDoses).toEqual([DUE]);
-    expect(code.tiles[0]).toEqual({ label: 'epinephrine', urgency: 'due', status: 'dueNow' });
+    expect(driver.dueDoses).toEqual([DUE]);
+    expect(driver.tiles[0]).toEqual({ label: 'epinephrine', urgency: 'due', status: 'dueNow' });
   });
 
   it('waits for the second shock in a shockable rhythm', () => {
-    const code = startArrest().deliverShocks('0:20').waitUntil('2:20').press('shockable');
+    const driver = startArrest().deliverShocks('0:20').waitUntil('2:20').press('shockable');
 
-    expect(code.dueDoses).toEqual([]);
-    expect(code.tiles[0]).toMatchObject({ status: 'afterShock', count: 2 });
+    expect(driver.dueDoses).toEqual([]);
+    expect(driver.tiles[0]).toMatchObject({ status: 'afterShock', count: 2 });
   });
 
   it('is due after the second shock', () => {
@@ -42,17 +42,21 @@ describe('the first dose', () => {
   });
 
   it('is overdue 120 s after it became due', () => {
-    const code = startArrest().waitUntil('0:30').press('nonshockable');
+    const driver = startArrest().waitUntil('0:30').press('nonshockable');
 
-    expect(code.waitUntil('2:29.999').dueDoses).toEqual([DUE]);
-    expect(code.waitUntil('2:30').dueDoses).toEqual([OVERDUE]);
-    expect(code.tiles[0]).toEqual({ label: 'epinephrine', urgency: 'overdue', status: 'overdue' });
+    expect(driver.waitUntil('2:29.999').dueDoses).toEqual([DUE]);
+    expect(driver.waitUntil('2:30').dueDoses).toEqual([OVERDUE]);
+    expect(driver.tiles[0]).toEqual({
+      label: 'epinephrine',
+      urgency: 'overdue',
+      status: 'overdue',
+    });
   });
 
   it('keeps its overdue time through later rhythm checks and shocks', () => {
-    const code = startArrest().press('nonshockable').waitUntil('0:30').press('nonshockable');
+    const driver = startArrest().press('nonshockable').waitUntil('0:30').press('nonshockable');
 
-    expect(code.deliverShocks('1:00', '1:30').waitUntil('2:00').dueDoses).toEqual([OVERDUE]);
+    expect(driver.deliverShocks('1:00', '1:30').waitUntil('2:00').dueDoses).toEqual([OVERDUE]);
   });
 
   it('needs no confirmation before it is due', () => {
@@ -60,17 +64,17 @@ describe('the first dose', () => {
   });
 
   it('sounds a tone and logs no reminder, because a press made it due', () => {
-    const code = startArrest().press('nonshockable').wait(30);
+    const driver = startArrest().press('nonshockable').wait(30);
 
-    expect(code.services.audioCues.tones).toEqual(['drug_due']);
-    expect(code.store.alert.text).toBe('Epinephrine 1 mg IV/IO due');
-    expect(code.getReminders()).toEqual([]);
+    expect(driver.services.audioCues.tones).toEqual(['drug_due']);
+    expect(driver.store.alert.text).toBe('Epinephrine 1 mg IV/IO due');
+    expect(driver.getReminders()).toEqual([]);
   });
 
   it('sounds no second tone on a press that leaves it due', () => {
-    const code = startArrest().press('nonshockable').press('access');
+    const driver = startArrest().press('nonshockable').press('access');
 
-    expect(code.services.audioCues.tones).toEqual(['drug_due']);
+    expect(driver.services.audioCues.tones).toEqual(['drug_due']);
   });
 });
 
@@ -82,20 +86,23 @@ describe('a later dose', () => {
     ['4:59', 299, 'due', 'due', 'due'],
     ['4:59.999', 299, 'due', 'due', 'due'],
     ['5:00', 300, 'overdue', 'overdue', 'danger'],
-  ])('has one urgency on tile, button and card at %s', (time, seconds, urgency, status, tone) => {
-    const code = startWithDose().waitUntil(time).press('nonshockable');
+  ])(
+    'has one urgency on tile, button and card at %s',
+    (time, seconds, urgency, status, variant) => {
+      const driver = startWithDose().waitUntil(time).press('nonshockable');
 
-    expect(code.tiles[0]).toEqual({ label: 'epinephrine', seconds, urgency, status });
-    expect(code.getButton('epinephrine_iv')).toMatchObject({ urgency, tone });
-    expect(code.prompt.urgency).toBe(urgency);
-  });
+      expect(driver.tiles[0]).toEqual({ label: 'epinephrine', seconds, urgency, status });
+      expect(driver.getButton('epinephrine_iv')).toMatchObject({ urgency, variant });
+      expect(driver.prompt.urgency).toBe(urgency);
+    },
+  );
 
   it('logs a reminder at 180 s and another at 300 s', () => {
-    const code = startWithDose();
+    const driver = startWithDose();
 
-    expect(code.waitUntil('2:59').getReminders(/Epinephrine/)).toEqual([]);
-    expect(code.waitUntil('4:59').getReminders(/Epinephrine/)).toHaveLength(1);
-    expect(code.waitUntil('20:00').getReminders(/Epinephrine/)).toEqual([
+    expect(driver.waitUntil('2:59').getReminders(/Epinephrine/)).toEqual([]);
+    expect(driver.waitUntil('4:59').getReminders(/Epinephrine/)).toHaveLength(1);
+    expect(driver.waitUntil('20:00').getReminders(/Epinephrine/)).toEqual([
       '3:00 Epinephrine 1 mg IV/IO due',
       '5:00 Epinephrine 1 mg IV/IO overdue',
     ]);
@@ -109,9 +116,9 @@ describe('a later dose', () => {
   });
 
   it('is not made due early by a change of rhythm', () => {
-    const code = startWithDose().deliverShocks('1:00', '2:00').waitUntil('2:30');
+    const driver = startWithDose().deliverShocks('1:00', '2:00').waitUntil('2:30');
 
-    expect(code.press('nonshockable').dueDoses).toEqual([]);
+    expect(driver.press('nonshockable').dueDoses).toEqual([]);
   });
 
   it('is due 180 s after a dose that was given before any rhythm', () => {
@@ -126,19 +133,19 @@ describe('a later dose', () => {
   });
 
   it('has no maximum', () => {
-    const code = startWithDose();
-    for (let count = 1; count < 12; count += 1) code.advanceTime(180_000).press('epinephrine_iv');
+    const driver = startWithDose();
+    for (let count = 1; count < 12; count += 1) driver.advanceTime(180_000).press('epinephrine_iv');
 
-    expect(code.actionTexts.at(-1)).toBe('Epinephrine 1 mg IV/IO given (dose 12)');
+    expect(driver.actionTexts.at(-1)).toBe('Epinephrine 1 mg IV/IO given (dose 12)');
   });
 });
 
 describe('an early dose', () => {
   it('asks for confirmation at 179 s', () => {
-    const code = startWithDose().waitUntil('2:59.999');
+    const driver = startWithDose().waitUntil('2:59.999');
 
-    expect(code.store.pressAction('epinephrine_iv')).toBe('needs_confirmation');
-    expect(code.store.pendingDose.warning).toEqual({ reason: 'early', secondsSinceLast: 179 });
+    expect(driver.store.pressAction('epinephrine_iv')).toBe('needs_confirmation');
+    expect(driver.store.pendingDose.warning).toEqual({ reason: 'early', secondsSinceLast: 179 });
   });
 
   it('asks for none at 180 s', () => {
@@ -146,44 +153,44 @@ describe('an early dose', () => {
   });
 
   it('takes the time of the first press', () => {
-    const code = startWithDose().waitUntil('1:00');
-    code.store.pressAction('epinephrine_iv');
-    code.wait(20).store.confirmDose();
+    const driver = startWithDose().waitUntil('1:00');
+    driver.store.pressAction('epinephrine_iv');
+    driver.wait(20).store.confirmDose();
 
-    expect(code.copiedText).toMatch(/\(\+01:00\) Epinephrine 1 mg IV\/IO given \(dose 2\)$/);
+    expect(driver.copiedText).toMatch(/\(\+01:00\) Epinephrine 1 mg IV\/IO given \(dose 2\)$/);
   });
 
   it('is not logged if it is cancelled', () => {
-    const code = startWithDose().waitUntil('1:00');
-    code.store.pressAction('epinephrine_iv');
-    code.store.cancelDose();
+    const driver = startWithDose().waitUntil('1:00');
+    driver.store.pressAction('epinephrine_iv');
+    driver.store.cancelDose();
 
-    expect(code.state.dosesByDrugId.epinephrine_iv).toHaveLength(1);
+    expect(driver.state.dosesByDrugId.epinephrine_iv).toHaveLength(1);
   });
 
   it('leaves the timers and the metronome running under its dialog', () => {
-    const code = startWithDose().waitUntil('1:00');
-    code.store.pressAction('epinephrine_iv');
+    const driver = startWithDose().waitUntil('1:00');
+    driver.store.pressAction('epinephrine_iv');
 
-    expect(code.waitUntil('2:00').getReminders()).toEqual([
+    expect(driver.waitUntil('2:00').getReminders()).toEqual([
       '2:00 Rhythm check / switch compressor',
     ]);
-    expect(code.services.audioCues.metronome).not.toBeNull();
+    expect(driver.services.audioCues.metronome).not.toBeNull();
   });
 });
 
 it('names dose and route on the button, on the card, in speech and in the log', () => {
-  const code = startArrest().press('nonshockable');
+  const driver = startArrest().press('nonshockable');
 
-  expect(code.getButton('epinephrine_iv').caption).toBe('1 mg IV/IO');
-  expect(code.prompt).toMatchObject({
+  expect(driver.getButton('epinephrine_iv').caption).toBe('1 mg IV/IO');
+  expect(driver.prompt).toMatchObject({
     headline: 'Give epinephrine 1 mg IV/IO',
     detail: '10 mL of 0.1 mg/mL',
   });
-  expect(code.services.audioCues.currentUtterance).toBe(
+  expect(driver.services.audioCues.currentUtterance).toBe(
     'No shock. Resume C P R. Epinephrine one milligram I V or I O. Tell me when it’s in.',
   );
-  expect(code.press('epinephrine_iv').actionTexts.at(-1)).toBe(
+  expect(driver.press('epinephrine_iv').actionTexts.at(-1)).toBe(
     'Epinephrine 1 mg IV/IO given (dose 1)',
   );
 });

@@ -1,10 +1,10 @@
 import { startArrest } from '../../../../test/support/session-driver';
 
 it('ignores the same button for 1 s', () => {
-  const code = startArrest().press('nonshockable');
+  const driver = startArrest().press('nonshockable');
 
-  expect(code.advanceTime(999).store.pressAction('nonshockable')).toBe('ignored');
-  expect(code.advanceTime(1).store.pressAction('nonshockable')).toBe('logged');
+  expect(driver.advanceTime(999).store.pressAction('nonshockable')).toBe('ignored');
+  expect(driver.advanceTime(1).store.pressAction('nonshockable')).toBe('logged');
 });
 
 it('ignores a button that appears in the same position', () => {
@@ -24,10 +24,10 @@ it.each([
 });
 
 it('undoes one entry on a double tap', () => {
-  const code = startArrest().press('access', 'airway').undoLast();
-  code.store.undoLast();
+  const driver = startArrest().press('access', 'airway').undoLast();
+  driver.store.undoLast();
 
-  expect(code.actionTexts).toEqual(['IV/IO access placed']);
+  expect(driver.actionTexts).toEqual(['IV/IO access placed']);
 });
 
 it('logs one event on a double tap', () => {

@@ -8,9 +8,9 @@ const HOUR_MS = 3_600_000;
 
 const startWithDose = () => startArrest().press('nonshockable', 'epinephrine_iv');
 
-function listNotifications(code: ReturnType<typeof startArrest>) {
-  return code.services.notifications.scheduled.map(
-    ({ dueAtMs, title }) => `${formatTimer((dueAtMs - code.getTimeMs('0:00')) / 1000)} ${title}`,
+function listNotifications(driver: ReturnType<typeof startArrest>) {
+  return driver.services.notifications.scheduled.map(
+    ({ dueAtMs, title }) => `${formatTimer((dueAtMs - driver.getTimeMs('0:00')) / 1000)} ${title}`,
   );
 }
 
@@ -31,16 +31,16 @@ describe('the schedule', () => {
   });
 
   it('keys each reminder by its kind and due time', () => {
-    const code = startWithDose().press('shockable');
+    const driver = startWithDose().press('shockable');
 
-    expect(getReminderSchedule(code.context).map(({ key }) => key)).toEqual([
-      `shock_unanswered:${code.getTimeMs('0:30')}`,
-      `rhythm_check:${code.getTimeMs('2:00')}`,
-      `epinephrine_iv_due:${code.getTimeMs('3:00')}`,
-      `epinephrine_iv_overdue:${code.getTimeMs('5:00')}`,
+    expect(getReminderSchedule(driver.context).map(({ key }) => key)).toEqual([
+      `shock_unanswered:${driver.getTimeMs('0:30')}`,
+      `rhythm_check:${driver.getTimeMs('2:00')}`,
+      `epinephrine_iv_due:${driver.getTimeMs('3:00')}`,
+      `epinephrine_iv_overdue:${driver.getTimeMs('5:00')}`,
     ]);
     expect(getReminderSchedule(startArrest().context)[0].key).toBe(
-      `first_rhythm:${code.getTimeMs('1:00')}`,
+      `first_rhythm:${driver.getTimeMs('1:00')}`,
     );
   });
 
@@ -55,11 +55,11 @@ describe('the schedule', () => {
     ['an arrest', startWithDose],
     ['anaphylaxis', startAnaphylaxis],
   ])('is empty after the end of %s', (_name, startSession) => {
-    const code = startSession().endSession('transferred').advanceTime(HOUR_MS);
+    const driver = startSession().endSession('transferred').advanceTime(HOUR_MS);
 
-    expect(getReminderSchedule(code.context)).toEqual([]);
-    expect(code.getReminders()).toEqual([]);
-    expect(listNotifications(code)).toEqual([]);
+    expect(getReminderSchedule(driver.context)).toEqual([]);
+    expect(driver.getReminders()).toEqual([]);
+    expect(listNotifications(driver)).toEqual([]);
   });
 });
 
@@ -87,54 +87,56 @@ it('ranks a rhythm check above a due drug', () => {
 });
 
 it('sounds a reminder that is reached at the instant of a press', () => {
-  const code = startArrest().deliverShocks('0:00');
-  code.services.clock.advanceTime(120_000);
+  const driver = startArrest().deliverShocks('0:00');
+  driver.services.clock.advanceTime(120_000);
 
-  expect(code.press('access').services.audioCues.tones).toEqual(['rhythm_check']);
+  expect(driver.press('access').services.audioCues.tones).toEqual(['rhythm_check']);
 });
 
 it('writes nothing on a tick with no reminder', () => {
-  const code = startWithDose();
-  const { writeCount } = code.services.storage;
+  const driver = startWithDose();
+  const { writeCount } = driver.services.storage;
 
-  expect(code.wait(100).services.storage.writeCount).toBe(writeCount);
+  expect(driver.wait(100).services.storage.writeCount).toBe(writeCount);
 });
 
 describe('a reminder that an undo or a correction puts in the past', () => {
   it('fires once, now', () => {
-    const code = startWithDose().waitUntil('2:55').press('rosc').waitUntil('3:04').undoLast();
+    const driver = startWithDose().waitUntil('2:55').press('rosc').waitUntil('3:04').undoLast();
 
-    expect(code.wait(30).getReminders(/Epinephrine/)).toEqual(['3:04 Epinephrine 1 mg IV/IO due']);
+    expect(driver.wait(30).getReminders(/Epinephrine/)).toEqual([
+      '3:04 Epinephrine 1 mg IV/IO due',
+    ]);
   });
 
   it('fires if it is due at that instant', () => {
-    const code = startArrest().deliverShocks('0:00').waitUntil('1:55').press('rosc');
+    const driver = startArrest().deliverShocks('0:00').waitUntil('1:55').press('rosc');
 
-    expect(code.waitUntil('2:00').undoLast().getReminders()).toHaveLength(1);
+    expect(driver.waitUntil('2:00').undoLast().getReminders()).toHaveLength(1);
   });
 
   it('sounds its own tone', () => {
-    const code = startArrest().deliverShocks('0:00').waitUntil('1:55').press('rosc').wait(8);
+    const driver = startArrest().deliverShocks('0:00').waitUntil('1:55').press('rosc').wait(8);
 
-    expect(code.undoLast().services.audioCues.tones).toEqual(['rhythm_check']);
+    expect(driver.undoLast().services.audioCues.tones).toEqual(['rhythm_check']);
   });
 
   it('does not fire again if it was logged', () => {
-    const code = startWithDose().waitUntil('3:10').press('epinephrine_iv').wait(5).undoLast();
+    const driver = startWithDose().waitUntil('3:10').press('epinephrine_iv').wait(5).undoLast();
 
-    expect(code.getReminders(/Epinephrine/)).toEqual(['3:00 Epinephrine 1 mg IV/IO due']);
+    expect(driver.getReminders(/Epinephrine/)).toEqual(['3:00 Epinephrine 1 mg IV/IO due']);
   });
 
   it('does not fire if a later one supersedes it', () => {
-    const code = startWithDose().press('rosc').waitUntil('6:00').strikeEntry('ROSC').wait(5);
+    const driver = startWithDose().press('rosc').waitUntil('6:00').strikeEntry('ROSC').wait(5);
 
-    expect(code.getReminders(/Epinephrine/)).toEqual(['6:00 Epinephrine 1 mg IV/IO overdue']);
+    expect(driver.getReminders(/Epinephrine/)).toEqual(['6:00 Epinephrine 1 mg IV/IO overdue']);
   });
 
   it('fires only the latest "Check rhythm"', () => {
-    const code = startArrest().press('rosc').waitUntil('3:30').strikeEntry('ROSC').wait(30);
+    const driver = startArrest().press('rosc').waitUntil('3:30').strikeEntry('ROSC').wait(30);
 
-    expect(code.getReminders()).toEqual(['3:30 Check rhythm', '4:00 Check rhythm']);
+    expect(driver.getReminders()).toEqual(['3:30 Check rhythm', '4:00 Check rhythm']);
   });
 });
 
@@ -147,43 +149,43 @@ describe('a session with no entry for 2 hours', () => {
   });
 
   it('logs no reminder and plays nothing from then on', () => {
-    const code = startArrest().relaunch(30 * 3600);
+    const driver = startArrest().relaunch(30 * 3600);
 
-    expect(code.getReminders().at(-1)).toBe('119:00 Check rhythm');
-    expect(code.services.audioCues).toMatchObject({ metronome: null, tones: [], utterances: [] });
+    expect(driver.getReminders().at(-1)).toBe('119:00 Check rhythm');
+    expect(driver.services.audioCues).toMatchObject({ metronome: null, tones: [], utterances: [] });
   });
 
   it('prompts again when it is resumed', () => {
-    const code = startArrest().relaunch(3 * 3600);
-    code.store.resumeIdleSession();
+    const driver = startArrest().relaunch(3 * 3600);
+    driver.store.resumeIdleSession();
 
-    expect(code.getReminders().slice(-2)).toEqual(['119:00 Check rhythm', '180:00 Check rhythm']);
-    expect(code.services.audioCues.metronome).not.toBeNull();
+    expect(driver.getReminders().slice(-2)).toEqual(['119:00 Check rhythm', '180:00 Check rhythm']);
+    expect(driver.services.audioCues.metronome).not.toBeNull();
   });
 
   it('ends at its last entry', () => {
-    const code = startArrest()
+    const driver = startArrest()
       .wait(50)
       .press('rosc')
       .advanceTime(3 * HOUR_MS);
 
-    expect(code.endSession('rosc').copiedText).toContain('Duration: 00:50');
+    expect(driver.endSession('rosc').copiedText).toContain('Duration: 00:50');
   });
 });
 
 describe('"Skip ahead"', () => {
   it('moves a practice session to its next reminder', () => {
-    const code = startArrest({ isPractice: true }).deliverShocks('0:10');
-    code.store.skipAhead();
+    const driver = startArrest({ isPractice: true }).deliverShocks('0:10');
+    driver.store.skipAhead();
 
-    expect(code.getReminders()).toEqual(['2:10 Rhythm check / switch compressor']);
-    expect(code.prompt.kind).toBe('rhythm_check');
+    expect(driver.getReminders()).toEqual(['2:10 Rhythm check / switch compressor']);
+    expect(driver.prompt.kind).toBe('rhythm_check');
   });
 
   it('does nothing in a real session', () => {
-    const code = startArrest().deliverShocks('0:10');
-    code.store.skipAhead();
+    const driver = startArrest().deliverShocks('0:10');
+    driver.store.skipAhead();
 
-    expect(code.mainTimer.seconds).toBe(120);
+    expect(driver.mainTimer.seconds).toBe(120);
   });
 });

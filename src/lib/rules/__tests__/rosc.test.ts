@@ -2,16 +2,16 @@ import { startArrest } from '../../../../test/support/session-driver';
 
 /** One shock at 0:00, epinephrine at 1:00 and ROSC at 1:30. */
 function startAfterRosc() {
-  const code = startArrest().deliverShocks('0:00').waitUntil('1:00').press('epinephrine_iv');
-  return code.waitUntil('1:30').press('rosc');
+  const driver = startArrest().deliverShocks('0:00').waitUntil('1:00').press('epinephrine_iv');
+  return driver.waitUntil('1:30').press('rosc');
 }
 
 describe('"ROSC"', () => {
   it('keeps the session open, with "Pulse lost" as its only button', () => {
-    const code = startAfterRosc();
+    const driver = startAfterRosc();
 
-    expect(code.store.active).not.toBeNull();
-    expect(code.buttons.map(({ actionId }) => actionId)).toEqual(['pulse_lost']);
+    expect(driver.store.active).not.toBeNull();
+    expect(driver.buttons.map(({ actionId }) => actionId)).toEqual(['pulse_lost']);
   });
 
   it('stops the metronome', () => {
@@ -19,10 +19,10 @@ describe('"ROSC"', () => {
   });
 
   it('stops every reminder', () => {
-    const code = startAfterRosc();
+    const driver = startAfterRosc();
 
-    expect(code.services.notifications.scheduled).toEqual([]);
-    expect(code.waitUntil('10:00').getReminders()).toEqual([]);
+    expect(driver.services.notifications.scheduled).toEqual([]);
+    expect(driver.waitUntil('10:00').getReminders()).toEqual([]);
   });
 
   it('cancels an unanswered shock', () => {
@@ -32,7 +32,7 @@ describe('"ROSC"', () => {
   it('starts its own clock', () => {
     expect(startAfterRosc().wait(75).mainTimer).toEqual({
       label: 'sinceRosc',
-      tone: 'pulse',
+      variant: 'pulse',
       seconds: 75,
     });
   });
@@ -72,10 +72,10 @@ describe('"Pulse lost"', () => {
   const startReArrest = (time: string) => startAfterRosc().waitUntil(time).press('pulse_lost');
 
   it('returns to "Start CPR" with the rhythm unknown and the timer held', () => {
-    const code = startReArrest('2:00');
+    const driver = startReArrest('2:00');
 
-    expect(code.state).toMatchObject({ stepId: 'start_cpr', rhythm: 'unknown', cycleCount: 1 });
-    expect(code.mainTimer.label).toBe('cprWaiting');
+    expect(driver.state).toMatchObject({ stepId: 'start_cpr', rhythm: 'unknown', cycleCount: 1 });
+    expect(driver.mainTimer.label).toBe('cprWaiting');
   });
 
   it('restarts the metronome', () => {
@@ -101,32 +101,35 @@ describe('"Pulse lost"', () => {
   });
 
   it('makes epinephrine due if its interval ran out, and overdue 120 s later', () => {
-    const code = startReArrest('10:00');
+    const driver = startReArrest('10:00');
 
-    expect(code.dueDoses).toEqual(['epinephrine_iv 1 mg due']);
-    expect(code.waitUntil('12:00').getReminders(/Epinephrine/)).toEqual([
+    expect(driver.dueDoses).toEqual(['epinephrine_iv 1 mg due']);
+    expect(driver.waitUntil('12:00').getReminders(/Epinephrine/)).toEqual([
       '12:00 Epinephrine 1 mg IV/IO overdue',
     ]);
   });
 
   it('logs no reminder for an interval that ends with the press', () => {
-    const code = startReArrest('4:00');
+    const driver = startReArrest('4:00');
 
-    expect(code.services.audioCues.tones).toEqual(['drug_due']);
-    expect(code.getReminders()).toEqual([]);
+    expect(driver.services.audioCues.tones).toEqual(['drug_due']);
+    expect(driver.getReminders()).toEqual([]);
   });
 
   it('gives a first dose that was missed 120 s from the press', () => {
-    const code = startArrest().press('nonshockable', 'rosc').waitUntil('10:00').press('pulse_lost');
+    const driver = startArrest()
+      .press('nonshockable', 'rosc')
+      .waitUntil('10:00')
+      .press('pulse_lost');
 
-    expect(code.waitUntil('11:59').dueDoses).toEqual(['epinephrine_iv 1 mg due']);
+    expect(driver.waitUntil('11:59').dueDoses).toEqual(['epinephrine_iv 1 mg due']);
   });
 
   it('keeps "Start CPR" as the headline, and names a due drug after it', () => {
     const { prompt } = startReArrest('10:00');
 
     expect(prompt.headline).toBe('Start CPR');
-    expect(prompt.hint).toEqual({ tone: 'due', lines: ['Due: epinephrine 1 mg IV/IO'] });
+    expect(prompt.hint).toEqual({ variant: 'due', lines: ['Due: epinephrine 1 mg IV/IO'] });
     expect(prompt.speech).toMatch(/^Start CPR\..* Epinephrine 1 mg IV\/IO is due\.$/);
   });
 

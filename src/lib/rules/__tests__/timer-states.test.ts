@@ -7,10 +7,10 @@ function getTimers({ sessionId, context }: ReturnType<typeof startArrest>) {
 }
 
 it('stores the start and the duration of each timer', () => {
-  const code = startArrest().deliverShocks('0:10').waitUntil('0:30').press('epinephrine_iv');
-  const toIso = (time: string) => new Date(code.getTimeMs(time)).toISOString();
+  const driver = startArrest().deliverShocks('0:10').waitUntil('0:30').press('epinephrine_iv');
+  const toIso = (time: string) => new Date(driver.getTimeMs(time)).toISOString();
 
-  expect(getTimers(code)).toMatchObject([
+  expect(getTimers(driver)).toMatchObject([
     { timerId: 'cpr', startedAt: toIso('0:10'), durationSec: 120, running: true },
     { timerId: 'epi', startedAt: toIso('0:30'), durationSec: 180, running: true },
     { timerId: 'antiarrhythmic', startedAt: null, running: false },
@@ -21,15 +21,15 @@ it.each([
   ['amiodarone_1', 180],
   ['lidocaine_1', 300],
 ])('times the antiarrhythmic that was given: %s', (optionId, durationSec) => {
-  const code = startArrest().deliverShocks('0:00').logEvent(optionId);
+  const driver = startArrest().deliverShocks('0:00').logEvent(optionId);
 
-  expect(getTimers(code)[2]).toMatchObject({ durationSec, running: true });
+  expect(getTimers(driver)[2]).toMatchObject({ durationSec, running: true });
 });
 
 it('stops every timer at ROSC', () => {
-  const code = startArrest().press('nonshockable', 'epinephrine_iv', 'rosc');
+  const driver = startArrest().press('nonshockable', 'epinephrine_iv', 'rosc');
 
-  expect(getTimers(code).map(({ running }) => running)).toEqual([false, false, false]);
+  expect(getTimers(driver).map(({ running }) => running)).toEqual([false, false, false]);
 });
 
 it('stores only the IM timer in anaphylaxis', () => {

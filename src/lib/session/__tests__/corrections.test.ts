@@ -13,23 +13,23 @@ type Driver = ReturnType<typeof startArrest>;
 
 /** Non-shockable at 0:30, epinephrine at 1:00, ROSC at 2:00. It is now 3:00. */
 function startAfterRosc() {
-  const code = startArrest().waitUntil('0:30').press('nonshockable');
-  return code.waitUntil('1:00').press('epinephrine_iv').waitUntil('2:00').press('rosc').wait(60);
+  const driver = startArrest().waitUntil('0:30').press('nonshockable');
+  return driver.waitUntil('1:00').press('epinephrine_iv').waitUntil('2:00').press('rosc').wait(60);
 }
 
-function getRange(code: Driver, textStart: string) {
-  const { minMs, maxMs } = getRetimeRange(code.record, code.getEntry(textStart), code.nowMs);
+function getRange(driver: Driver, textStart: string) {
+  const { minMs, maxMs } = getRetimeRange(driver.record, driver.getEntry(textStart), driver.nowMs);
   return [minMs, maxMs].map((timeMs) =>
-    timeMs === -Infinity ? 'any' : formatTimer((timeMs - code.getTimeMs('0:00')) / 1000),
+    timeMs === -Infinity ? 'any' : formatTimer((timeMs - driver.getTimeMs('0:00')) / 1000),
   );
 }
 
 describe('undo', () => {
   it('restores the step, the count and the timer', () => {
-    const code = startArrest().press('shockable').wait(5).press('shock_delivered').wait(5);
+    const driver = startArrest().press('shockable').wait(5).press('shock_delivered').wait(5);
 
-    expect(code.undoLast().state).toMatchObject({ stepId: 'shock', shockTimesMs: [] });
-    expect(code.mainTimer.seconds).toBe(110);
+    expect(driver.undoLast().state).toMatchObject({ stepId: 'shock', shockTimesMs: [] });
+    expect(driver.mainTimer.seconds).toBe(110);
   });
 
   it('is available for 10 s', () => {
@@ -44,9 +44,9 @@ describe('undo', () => {
   });
 
   it('skips a reminder', () => {
-    const code = startArrest().waitUntil('0:55').press('access').waitUntil('1:02').undoLast();
+    const driver = startArrest().waitUntil('0:55').press('access').waitUntil('1:02').undoLast();
 
-    expect(code.record.log.map(({ undone }) => undone)).toEqual([false, true, false]);
+    expect(driver.record.log.map(({ undone }) => undone)).toEqual([false, true, false]);
   });
 
   it('never targets the start', () => {
@@ -58,16 +58,16 @@ describe('undo', () => {
 
 describe('striking out', () => {
   it('renumbers the later doses', () => {
-    const code = startArrest().press('epinephrine_iv').wait(200).press('epinephrine_iv');
-    code.strikeEntry('Epinephrine 1 mg IV/IO given (dose 1)');
+    const driver = startArrest().press('epinephrine_iv').wait(200).press('epinephrine_iv');
+    driver.strikeEntry('Epinephrine 1 mg IV/IO given (dose 1)');
 
-    expect(code.actionTexts).toEqual(['Epinephrine 1 mg IV/IO given (dose 1)']);
+    expect(driver.actionTexts).toEqual(['Epinephrine 1 mg IV/IO given (dose 1)']);
   });
 
   it('makes a drug due again', () => {
-    const code = startArrest().press('nonshockable', 'epinephrine_iv').wait(60);
+    const driver = startArrest().press('nonshockable', 'epinephrine_iv').wait(60);
 
-    expect(code.strikeEntry('Epinephrine').dueDoses).toEqual(['epinephrine_iv 1 mg due']);
+    expect(driver.strikeEntry('Epinephrine').dueDoses).toEqual(['epinephrine_iv 1 mg due']);
   });
 
   it('is allowed for the last step change', () => {
@@ -79,54 +79,54 @@ describe('striking out', () => {
   });
 
   it('is allowed for an earlier step change after the end', () => {
-    const code = startAfterRosc().endSession('rosc').strikeEntry('Non-shockable');
+    const driver = startAfterRosc().endSession('rosc').strikeEntry('Non-shockable');
 
-    expect(code.state).toMatchObject({ firstRhythm: 'unknown', outcome: 'rosc' });
+    expect(driver.state).toMatchObject({ firstRhythm: 'unknown', outcome: 'rosc' });
   });
 
   it.each(['Cardiac arrest started', 'Check rhythm', 'Code ended'])(
     'is refused for "%s"',
     (text) => {
-      const code = startArrest().wait(60).endSession('terminated');
+      const driver = startArrest().wait(60).endSession('terminated');
 
-      expect(() => code.strikeEntry(text)).toThrow('Refused');
+      expect(() => driver.strikeEntry(text)).toThrow('Refused');
     },
   );
 });
 
 describe('restoring', () => {
   it('brings back a dose and its timer', () => {
-    const code = startAfterRosc().strikeEntry('Epinephrine').restoreEntry('Epinephrine');
+    const driver = startAfterRosc().strikeEntry('Epinephrine').restoreEntry('Epinephrine');
 
-    expect(code.tiles[1].seconds).toBe(120);
+    expect(driver.tiles[1].seconds).toBe(120);
   });
 
   it('brings back the last step change', () => {
-    const code = startAfterRosc().strikeEntry('ROSC').restoreEntry('ROSC');
+    const driver = startAfterRosc().strikeEntry('ROSC').restoreEntry('ROSC');
 
-    expect(code.state.stepId).toBe('post_arrest');
+    expect(driver.state.stepId).toBe('post_arrest');
   });
 
   it('is refused for a step change that another has followed', () => {
-    const code = startAfterRosc().strikeEntry('ROSC').press('nonshockable');
+    const driver = startAfterRosc().strikeEntry('ROSC').press('nonshockable');
 
-    expect(() => code.restoreEntry('ROSC')).toThrow('Refused');
+    expect(() => driver.restoreEntry('ROSC')).toThrow('Refused');
   });
 
   it('is refused for a step change whose own step is struck out', () => {
-    const code = startArrest()
+    const driver = startArrest()
       .deliverShocks('0:10')
       .strikeEntry('Shock 1')
       .strikeEntry('Shockable');
 
-    expect(() => code.restoreEntry('Shock 1')).toThrow('Refused');
+    expect(() => driver.restoreEntry('Shock 1')).toThrow('Refused');
   });
 
   describe('in an ended session', () => {
     /** Reopened by mistake, with both later entries struck out again. */
     function startEnded() {
-      const code = startArrest().endSession('rosc').wait(60).reopenSession().logEvent('shock');
-      return code.strikeEntry('Shock 1').strikeEntry('Pulse lost');
+      const driver = startArrest().endSession('rosc').wait(60).reopenSession().logEvent('shock');
+      return driver.strikeEntry('Shock 1').strikeEntry('Pulse lost');
     }
 
     it('is refused for a step change after the end', () => {
@@ -141,22 +141,28 @@ describe('restoring', () => {
 
 describe('retiming', () => {
   it('moves a drug timer', () => {
-    const code = startArrest().wait(100).press('epinephrine_iv').retimeEntry('Epinephrine', '0:40');
+    const driver = startArrest()
+      .wait(100)
+      .press('epinephrine_iv')
+      .retimeEntry('Epinephrine', '0:40');
 
-    expect(code.tiles[0].seconds).toBe(60);
+    expect(driver.tiles[0].seconds).toBe(60);
   });
 
   it('moves the CPR timer', () => {
-    const code = startArrest().wait(50).press('nonshockable').retimeEntry('Non-shockable', '0:20');
+    const driver = startArrest()
+      .wait(50)
+      .press('nonshockable')
+      .retimeEntry('Non-shockable', '0:20');
 
-    expect(code.mainTimer.seconds).toBe(90);
+    expect(driver.mainTimer.seconds).toBe(90);
   });
 
   it('renumbers doses that change order', () => {
-    const code = startArrest().wait(60).press('epinephrine_iv').wait(200).press('epinephrine_iv');
-    code.retimeEntry('Epinephrine 1 mg IV/IO given (dose 2)', '0:10');
+    const driver = startArrest().wait(60).press('epinephrine_iv').wait(200).press('epinephrine_iv');
+    driver.retimeEntry('Epinephrine 1 mg IV/IO given (dose 2)', '0:10');
 
-    expect(code.actionTexts.map((text) => text.slice(-8))).toEqual(['(dose 2)', '(dose 1)']);
+    expect(driver.actionTexts.map((text) => text.slice(-8))).toEqual(['(dose 2)', '(dose 1)']);
   });
 
   it.each([
@@ -176,9 +182,9 @@ describe('retiming', () => {
   });
 
   it('keeps ROSC after a "Shockable" press that a late shock predates', () => {
-    const code = startArrest().waitUntil('2:00').press('shockable').logEvent('shock', 30);
+    const driver = startArrest().waitUntil('2:00').press('shockable').logEvent('shock', 30);
 
-    expect(getRange(code.wait(60).press('rosc'), 'ROSC')).toEqual(['2:00', '3:00']);
+    expect(getRange(driver.wait(60).press('rosc'), 'ROSC')).toEqual(['2:00', '3:00']);
   });
 
   it.each(['0:29', '3:01'])('refuses %s, outside the range', (time) => {
@@ -198,17 +204,17 @@ describe('a detail', () => {
     ['Non-shockable', { type: 'choice', choices: ['PEA', 'Asystole'] }],
     ['Epinephrine', null],
   ])('of "%s" is entered as %j', (textStart, input) => {
-    const code = startArrest().deliverShocks('0:00').logEvent('lidocaine_1');
-    code.press('nonshockable', 'epinephrine_iv');
+    const driver = startArrest().deliverShocks('0:00').logEvent('lidocaine_1');
+    driver.press('nonshockable', 'epinephrine_iv');
 
-    expect(getDetailInput(code.getEntry(textStart))).toEqual(input);
+    expect(getDetailInput(driver.getEntry(textStart))).toEqual(input);
   });
 
   it('stays with its shock when the shock is renumbered', () => {
-    const code = startArrest().deliverShocks('0:50');
-    code.correctLog({ type: 'detail', entryId: code.getEntry('Shock 1').id, detail: '200 J' });
+    const driver = startArrest().deliverShocks('0:50');
+    driver.correctLog({ type: 'detail', entryId: driver.getEntry('Shock 1').id, detail: '200 J' });
 
-    expect(code.logEvent('shock', 30).copiedText).toContain('(+00:50) Shock 2 delivered: 200 J');
+    expect(driver.logEvent('shock', 30).copiedText).toContain('(+00:50) Shock 2 delivered: 200 J');
   });
 });
 
@@ -224,17 +230,17 @@ describe('the outcome', () => {
   });
 
   it('can be corrected, and the log says so', () => {
-    const code = startArrest().endSession('terminated');
-    code.correctLog({ type: 'outcome', outcome: 'transferred' });
+    const driver = startArrest().endSession('terminated');
+    driver.correctLog({ type: 'outcome', outcome: 'transferred' });
 
-    expect(code.copiedText).toContain('Outcome: Transferred');
-    expect(code.copiedText).toContain('Code ended: Transferred [outcome corrected]');
+    expect(driver.copiedText).toContain('Outcome: Transferred');
+    expect(driver.copiedText).toContain('Code ended: Transferred [outcome corrected]');
   });
 
   it('cannot be corrected to one that the session does not offer', () => {
-    const code = startArrest().endSession('terminated');
+    const driver = startArrest().endSession('terminated');
 
-    expect(code.tryCorrection({ type: 'outcome', outcome: 'stabilized' })).toBe(false);
+    expect(driver.tryCorrection({ type: 'outcome', outcome: 'stabilized' })).toBe(false);
   });
 
   it('cannot be corrected before the end', () => {
@@ -257,31 +263,31 @@ describe('reopening', () => {
   });
 
   it('is refused while another session is active', () => {
-    const code = startAfterRosc().endSession('rosc');
-    const endedRecord = code.record;
-    code.store.startSession({ protocolId: 'acls', isPractice: false });
+    const driver = startAfterRosc().endSession('rosc');
+    const endedRecord = driver.record;
+    driver.store.startSession({ protocolId: 'acls', isPractice: false });
 
-    expect(code.store.reopenSession(endedRecord)).toBe('ignored');
+    expect(driver.store.reopenSession(endedRecord)).toBe('ignored');
   });
 
   it('starts CPR and continues the drug totals', () => {
-    const code = startAfterRosc().endSession('rosc').wait(600).reopenSession();
+    const driver = startAfterRosc().endSession('rosc').wait(600).reopenSession();
 
-    expect(code.state).toMatchObject({ stepId: 'start_cpr', endedAtMs: null, outcome: null });
-    expect(code.press('epinephrine_iv').actionTexts.at(-1)).toContain('(dose 2)');
+    expect(driver.state).toMatchObject({ stepId: 'start_cpr', endedAtMs: null, outcome: null });
+    expect(driver.press('epinephrine_iv').actionTexts.at(-1)).toContain('(dose 2)');
   });
 
   it('starts a new arrest even if "ROSC" was never pressed', () => {
-    const code = startArrest().press('nonshockable').wait(60).endSession('rosc').wait(600);
+    const driver = startArrest().press('nonshockable').wait(60).endSession('rosc').wait(600);
 
-    expect(code.reopenSession().dueDoses).toEqual(['epinephrine_iv 1 mg due']);
-    expect(code.wait(30).press('rosc').tiles[0].seconds).toBe(90);
+    expect(driver.reopenSession().dueDoses).toEqual(['epinephrine_iv 1 mg due']);
+    expect(driver.wait(30).press('rosc').tiles[0].seconds).toBe(90);
   });
 
   it('can be undone', () => {
-    const code = startAfterRosc().endSession('rosc').wait(60).reopenSession().undoLast();
+    const driver = startAfterRosc().endSession('rosc').wait(60).reopenSession().undoLast();
 
-    expect(code.store.active).toBeNull();
-    expect(code.state.outcome).toBe('rosc');
+    expect(driver.store.active).toBeNull();
+    expect(driver.state.outcome).toBe('rosc');
   });
 });

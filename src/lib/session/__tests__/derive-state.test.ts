@@ -3,12 +3,12 @@ import { deriveSessionState } from '@/lib/session/derive-state';
 import { startArrest } from '../../../../test/support/session-driver';
 
 it('keeps the last status of a reversible cause', () => {
-  const code = startArrest();
-  const [cause] = code.app.content.protocols.acls.causes;
-  code.store.markCause(cause, 'considered');
-  code.store.markCause(cause, 'treated');
+  const driver = startArrest();
+  const [cause] = driver.app.content.protocols.acls.causes;
+  driver.store.markCause(cause, 'considered');
+  driver.store.markCause(cause, 'treated');
 
-  expect(code.state.causeStatuses).toEqual({ hypovolemia: 'treated' });
+  expect(driver.state.causeStatuses).toEqual({ hypovolemia: 'treated' });
 });
 
 it('reads a start entry that holds only its step as a real, guided session', () => {

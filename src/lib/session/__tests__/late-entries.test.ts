@@ -4,32 +4,35 @@ import { startAnaphylaxis, startArrest } from '../../../../test/support/session-
 
 describe('a late shock', () => {
   it('on "Start CPR" sets the rhythm, and times the cycle from the shock', () => {
-    const code = startArrest().wait(10).logEvent('shock', 30);
+    const driver = startArrest().wait(10).logEvent('shock', 30);
 
-    expect(code.state).toMatchObject({ stepId: 'cpr_shockable', rhythm: 'shockable' });
-    expect(code.mainTimer.seconds).toBe(90);
-    expect(code.getButton('shock_delivered')).toBeUndefined();
+    expect(driver.state).toMatchObject({ stepId: 'cpr_shockable', rhythm: 'shockable' });
+    expect(driver.mainTimer.seconds).toBe(90);
+    expect(driver.getButton('shock_delivered')).toBeUndefined();
   });
 
   it('answers a "Shockable" press made up to 60 s after it', () => {
-    const code = startArrest().waitUntil('3:00').press('shockable').logEvent('shock', 60);
+    const driver = startArrest().waitUntil('3:00').press('shockable').logEvent('shock', 60);
 
-    expect(code.getButton('shock_delivered')).toBeUndefined();
-    expect(code.mainTimer).toMatchObject({ seconds: 60, cycleNumber: 1 });
+    expect(driver.getButton('shock_delivered')).toBeUndefined();
+    expect(driver.mainTimer).toMatchObject({ seconds: 60, cycleNumber: 1 });
   });
 
   it('only counts if the press was 61 s after it', () => {
-    const code = startArrest().waitUntil('3:00').press('shockable').logEvent('shock', 61);
+    const driver = startArrest().waitUntil('3:00').press('shockable').logEvent('shock', 61);
 
-    expect(code.prompt).toMatchObject({ kind: 'shock', title: 'Shock 2' });
-    expect(code.mainTimer.seconds).toBe(120);
+    expect(driver.prompt).toMatchObject({ kind: 'shock', title: 'Shock 2' });
+    expect(driver.mainTimer.seconds).toBe(120);
   });
 
   it('only counts in a non-shockable rhythm', () => {
-    const code = startArrest().press('nonshockable').wait(30).logEvent('shock');
+    const driver = startArrest().press('nonshockable').wait(30).logEvent('shock');
 
-    expect(code.state).toMatchObject({ stepId: 'cpr_nonshockable', shockTimesMs: [code.nowMs] });
-    expect(code.mainTimer.seconds).toBe(90);
+    expect(driver.state).toMatchObject({
+      stepId: 'cpr_nonshockable',
+      shockTimesMs: [driver.nowMs],
+    });
+    expect(driver.mainTimer.seconds).toBe(90);
   });
 
   it('does not change the pulse state', () => {
@@ -41,9 +44,9 @@ describe('a late shock', () => {
   });
 
   it('acts on "Start CPR" in an arrest from anaphylaxis, even if dated before the switch', () => {
-    const code = startAnaphylaxis().wait(120).press('cardiac_arrest').logEvent('shock', 30);
+    const driver = startAnaphylaxis().wait(120).press('cardiac_arrest').logEvent('shock', 30);
 
-    expect(code.state.stepId).toBe('cpr_shockable');
+    expect(driver.state.stepId).toBe('cpr_shockable');
   });
 
   describe('in a re-arrest, after ROSC at 2:00', () => {
@@ -64,23 +67,23 @@ describe('a late shock', () => {
   });
 
   it('renumbers the shocks after it', () => {
-    const code = startArrest().deliverShocks('3:00').logEvent('shock', 120);
+    const driver = startArrest().deliverShocks('3:00').logEvent('shock', 120);
 
-    expect(code.actionTexts.slice(1)).toEqual(['Shock 2 delivered', 'Shock 1 delivered']);
+    expect(driver.actionTexts.slice(1)).toEqual(['Shock 2 delivered', 'Shock 1 delivered']);
   });
 
   it('can make a drug due', () => {
-    const code = startArrest().deliverShocks('1:00').logEvent('shock', 60);
+    const driver = startArrest().deliverShocks('1:00').logEvent('shock', 60);
 
-    expect(code.dueDoses).toEqual(['epinephrine_iv 1 mg due']);
+    expect(driver.dueDoses).toEqual(['epinephrine_iv 1 mg due']);
   });
 });
 
 describe('a late dose', () => {
   it('does not move the timer if a later dose is logged', () => {
-    const code = startArrest().waitUntil('5:00').press('epinephrine_iv');
+    const driver = startArrest().waitUntil('5:00').press('epinephrine_iv');
 
-    expect(code.logEvent('epinephrine_iv_1', 240).tiles[0].seconds).toBe(0);
+    expect(driver.logEvent('epinephrine_iv_1', 240).tiles[0].seconds).toBe(0);
   });
 
   it('fires the reminder now if its interval is over', () => {
@@ -90,9 +93,9 @@ describe('a late dose', () => {
   });
 
   it('keeps the recorded order at an equal time', () => {
-    const code = startArrest().logEvent('amiodarone_1').wait(30).logEvent('amiodarone_2', 30);
+    const driver = startArrest().logEvent('amiodarone_1').wait(30).logEvent('amiodarone_2', 30);
 
-    expect(code.actionTexts).toEqual([
+    expect(driver.actionTexts).toEqual([
       'Amiodarone 300 mg IV/IO given (dose 1)',
       'Amiodarone 150 mg IV/IO given (dose 2)',
     ]);
@@ -105,30 +108,30 @@ describe('a late dose', () => {
 
 describe('the start', () => {
   it('moves back to an entry that is dated before it', () => {
-    const code = startArrest().wait(10).press('access').logEvent('epinephrine_iv_1', 130);
+    const driver = startArrest().wait(10).press('access').logEvent('epinephrine_iv_1', 130);
 
-    expect(code.record.log.map(({ elapsedSec }) => elapsedSec)).toEqual([120, 130, 0]);
+    expect(driver.record.log.map(({ elapsedSec }) => elapsedSec)).toEqual([120, 130, 0]);
   });
 
   it('returns when that entry is undone', () => {
-    const code = startArrest().logEvent('epinephrine_iv_1', 120).undoLast();
+    const driver = startArrest().logEvent('epinephrine_iv_1', 120).undoLast();
 
-    expect(code.state.startedAtMs).toBe(code.getTimeMs('0:00'));
+    expect(driver.state.startedAtMs).toBe(driver.getTimeMs('0:00'));
   });
 
   it('can be moved earlier without moving the "Check rhythm" reminder', () => {
-    const code = startArrest().wait(10);
-    code.store.moveEpisodeStart(180);
+    const driver = startArrest().wait(10);
+    driver.store.moveEpisodeStart(180);
 
-    expect(code.state.startedAtMs).toBe(code.getTimeMs('-2:50'));
-    expect(code.waitUntil('1:00').getReminders()).toEqual(['1:00 Check rhythm']);
+    expect(driver.state.startedAtMs).toBe(driver.getTimeMs('-2:50'));
+    expect(driver.waitUntil('1:00').getReminders()).toEqual(['1:00 Check rhythm']);
   });
 
   it('of a re-arrest cannot be moved before ROSC', () => {
-    const code = startArrest().wait(300).press('rosc').wait(60).press('pulse_lost');
+    const driver = startArrest().wait(300).press('rosc').wait(60).press('pulse_lost');
 
-    expect(code.store.moveEpisodeStart(120)).toBe('ignored');
-    expect(code.store.moveEpisodeStart(30)).toBe('logged');
+    expect(driver.store.moveEpisodeStart(120)).toBe('ignored');
+    expect(driver.store.moveEpisodeStart(30)).toBe('logged');
   });
 });
 
@@ -157,9 +160,9 @@ describe('"Log event"', () => {
   });
 
   it('logs an early dose without a confirmation', () => {
-    const code = startArrest().press('epinephrine_iv').wait(30);
+    const driver = startArrest().press('epinephrine_iv').wait(30);
 
-    expect(code.store.logEvent('epinephrine_iv_1', 0)).toBe('logged');
+    expect(driver.store.logEvent('epinephrine_iv_1', 0)).toBe('logged');
   });
 
   it('logs a measurement with its value, including 0', () => {

@@ -1,0 +1,21 @@
+import common from './common.json';
+import device from './device.json';
+import entry from './entry.json';
+import history from './history.json';
+import log from './log.json';
+import metronome from './metronome.json';
+import run from './run.json';
+import session from './session.json';
+import settings from './settings.json';
+
+export const en = {
+  ...common,
+  ...device,
+  ...entry,
+  ...history,
+  ...log,
+  ...metronome,
+  ...run,
+  ...session,
+  ...settings,
+};
