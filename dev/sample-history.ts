@@ -1,3 +1,4 @@
+import type { Content } from '@/lib/protocols/load-content';
 import { MINUTE_MS } from '@/lib/time';
 import type { KeyValueStore, Storage } from '@/services/types';
 import { writeSessionKeys } from '@/stores/storage/session-records';
@@ -22,6 +23,15 @@ function createMemoryStore(): KeyValueStore {
   };
 }
 
+/** A session whose first shock entry fails validation. */
+function addDamagedSample(history: KeyValueStore, startedAtMs: number, content: Content): void {
+  const [script] = SAMPLE_SCRIPTS;
+  if (!script) return;
+  writeSessionKeys(history, runScript(script, 'sample-damaged', startedAtMs, content), content);
+  const logText = history.getString('log:sample-damaged') ?? '';
+  history.set('log:sample-damaged', logText.replace('"increments":"shock"', '"increments":"?"'));
+}
+
 /** Replaces the history area with samples in memory, so that they never mix with stored sessions. */
 export function addSampleHistory(
   storage: Storage,
@@ -39,7 +49,9 @@ export function addSampleHistory(
         content,
       );
   }
-  if (hasUnreadableRecord)
+  if (hasUnreadableRecord) {
     history.set('log:sample-unreadable', '{"formatVersion":1,"entries":[{"id"');
+    addDamagedSample(history, nowMs - 30 * 60 * MINUTE_MS, content);
+  }
   return { openArea: (area) => (area === 'history' ? history : storage.openArea(area)) };
 }

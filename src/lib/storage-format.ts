@@ -6,36 +6,76 @@ import { type Settings, settingsSchema } from '@/models/settings';
 
 /** Raise this, with a migration, whenever an earlier release's records would not validate. */
 const FORMAT_VERSION = 1;
+const VERSION_PATTERN = /^\{"formatVersion":(\d+),/;
+/** Cannot match inside a JSON string, where every quote is escaped. */
+const ENTRY_START_PATTERN = /(?=\{"id":"[^"]*","sessionId":)/;
+const STRING_OR_BRACE_PATTERN = /"(?:[^"\\]|\\.)*"|[{}]/g;
 
 const versionField = { formatVersion: z.literal(FORMAT_VERSION) };
 const storedLogSchema = z.object({ ...versionField, entries: logSchema });
 const storedSessionSchema = sessionSchema.extend(versionField);
 const storedSettingsSchema = settingsSchema.extend(versionField);
+const storedDraftSchema = z.object({ ...versionField, text: z.string() });
 
-/** Returns null for text that is corrupt, truncated or of another format version. */
-function parseRecord<Value>(schema: z.ZodType<Value>, text: string): Value | null {
+/** `value` is null for text that is corrupt, truncated or of another format version. */
+export type ParseResult<Value> = { value: Value; reason: null } | { value: null; reason: string };
+
+function parseRecord<Value>(schema: z.ZodType<Value>, text: string): ParseResult<Value> {
+  let json: unknown;
   try {
-    return schema.safeParse(JSON.parse(text)).data ?? null;
+    json = JSON.parse(text);
   } catch {
-    return null;
+    // The engine's message can quote `text`, which may hold a note.
+    return { value: null, reason: `Invalid JSON: length=${text.length}` };
   }
+  const result = schema.safeParse(json);
+  return result.success
+    ? { value: result.data, reason: null }
+    : { value: null, reason: z.prettifyError(result.error) };
 }
 
 export function serializeRecord(
-  record: Session | Settings | { entries: LogEntry[] } | { timers: TimerState[] },
+  record:
+    Session | Settings | { entries: LogEntry[] } | { timers: TimerState[] } | { text: string },
 ): string {
   return JSON.stringify({ formatVersion: FORMAT_VERSION, ...record });
 }
 
-export function parseLog(text: string): LogEntry[] | null {
-  return parseRecord(storedLogSchema, text)?.entries ?? null;
+export function parseLog(text: string): ParseResult<{ entries: LogEntry[] }> {
+  return parseRecord(storedLogSchema, text);
 }
 
-export function parseSession(text: string): Session | null {
+export function parseSession(text: string): ParseResult<Session> {
   return parseRecord(storedSessionSchema, text);
 }
 
-export function parseSettings(text: string): Settings | null {
-  const stored = parseRecord(storedSettingsSchema, text);
-  return stored && settingsSchema.parse(stored);
+export function parseSettings(text: string): ParseResult<Settings> {
+  const result = parseRecord(storedSettingsSchema, text);
+  return result.value ? { value: settingsSchema.parse(result.value), reason: null } : result;
+}
+
+export function parseDraft(text: string): ParseResult<{ text: string }> {
+  return parseRecord(storedDraftSchema, text);
+}
+
+/** `text` up to the brace that closes its first object, or all of `text` if there is none. */
+function sliceFirstObject(text: string): string {
+  let depth = 0;
+  for (const match of text.matchAll(STRING_OR_BRACE_PATTERN)) {
+    if (match[0] === '{') depth += 1;
+    if (match[0] === '}') depth -= 1;
+    if (depth === 0) return text.slice(0, match.index + 1);
+  }
+  return text;
+}
+
+/**
+ * The valid entries of a log that `parseLog` rejects, which need not be valid JSON. Returns null for
+ * a newer format version, whose fields may have another meaning.
+ */
+export function recoverLogEntries(text: string): LogEntry[] | null {
+  if (Number(VERSION_PATTERN.exec(text)?.[1]) > FORMAT_VERSION) return null;
+  return text
+    .split(ENTRY_START_PATTERN)
+    .flatMap((fragment) => parseRecord(logSchema.element, sliceFirstObject(fragment)).value ?? []);
 }

@@ -26,7 +26,7 @@ export interface App {
   toastStore: StoreApi<ToastState>;
 }
 
-/** One launch: validates the protocols, then reads the settings and the active session only. */
+/** One launch: validates the protocols, then reads the settings, the drafts and the active session only. */
 export function createApp(
   services: Services,
   protocolFiles: ProtocolFiles = BUNDLED_PROTOCOL_FILES,
@@ -34,9 +34,15 @@ export function createApp(
   const content = loadContent(protocolFiles);
   const toastStore = createToastStore();
   const { showToast } = toastStore.getState();
-  const storageStore = createStorageStore(() => showToast('saveFailed'));
+  const storageStore = createStorageStore(services.clock, () => showToast('saveFailed'));
   const { runJob } = storageStore.getState();
-  const repository = createSessionRepository(services.storage, runJob, content);
+  const draftsStore = createDraftsStore(services.storage, runJob);
+  const repository = createSessionRepository({
+    storage: services.storage,
+    content,
+    runJob,
+    deleteDrafts: draftsStore.getState().deleteSessionDrafts,
+  });
   const historyStore = createHistoryStore(repository, () => {
     // The deleted record may be the unreadable session that the Run tab reports.
     const { hasUnreadableSession, loadActiveSession } = sessionStore.getState();
@@ -57,12 +63,13 @@ export function createApp(
   });
 
   settingsStore.getState().loadSettings();
+  draftsStore.getState().loadDrafts();
   sessionStore.getState().loadActiveSession();
   return {
     services,
     content,
     deviceStore: createDeviceStore(services),
-    draftsStore: createDraftsStore(),
+    draftsStore,
     historyStore,
     sessionStore,
     settingsStore,

@@ -99,7 +99,7 @@ describe('after a kill between any two writes of a long code', () => {
     for (const { records, after } of launches) expect(records[0].state).toEqual(after.state);
   });
 
-  test('the note, the rate and the ticks are those from before or after the change', () => {
+  test('the note, the metronome rate and the checked items are those from before or after the change', () => {
     for (const { records, before, after } of launches)
       expect([before.metadata, after.metadata]).toContainEqual(records[0].metadata);
   });
@@ -109,7 +109,7 @@ describe('after a kill between any two writes of a long code', () => {
       expect(items[0].session).toEqual({ formatVersion: 1, ...projectSession(records[0]) });
   });
 
-  test('an ended session leaves nothing in the active area', () => {
+  test('an ended session has no key in the active area', () => {
     for (const { storage } of launches.filter(({ active }) => !active))
       expect(storage.areas.active.size).toBe(0);
   });
@@ -152,7 +152,7 @@ test('a press is in storage, under its three keys, when it returns', () => {
   const { id, log, state } = driver.record;
   const { active } = driver.services.storage.areas;
 
-  expect(parseLog(active.get(`log:${id}`)!)).toEqual(log);
+  expect(parseLog(active.get(`log:${id}`)!).value?.entries).toEqual(log);
   expect(JSON.parse(active.get(`session:${id}`)!)).toMatchObject({ shockCount: 1 });
   expect(JSON.parse(active.get(`timers:${id}`)!).timers).toEqual(
     projectTimerStates(id, state, driver.context.protocol),

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { getHistoryRowNames, swipeHistoryRow } from '../support/history-row';
 import {
@@ -10,7 +10,13 @@ import {
   press,
   pressEach,
 } from '../support/interactions';
-import { advanceTime, launchApp, launchInto, relaunchApp } from '../support/launch-app';
+import {
+  advanceTime,
+  advanceTimers,
+  launchApp,
+  launchInto,
+  relaunchApp,
+} from '../support/launch-app';
 import { startArrest } from '../support/session-driver';
 import { getSessionKeys, getStoredTexts } from '../support/stored-records';
 
@@ -35,7 +41,7 @@ const NEWEST_FIRST = [
   'Cardiac arrest Today, 13:58 · 3 min ROSC',
 ];
 
-test('the empty state leads to the Run tab', async () => {
+test('the empty state links to the Run tab', async () => {
   await launchApp({ initialUrl: '/history' });
   expectText('No resuscitations recorded yet.');
 
@@ -95,4 +101,65 @@ test('a cancelled swipe deletes nothing', async () => {
 
   expect(getButton('Cardiac arrest')).toBeVisible();
   expect(getSessionKeys(storage)).toHaveLength(3);
+});
+
+describe('a session of the previous day is not labelled "Today"', () => {
+  const DAY_MS = 86_400_000;
+
+  async function launchAndAdvanceDay() {
+    const services = await launchInto(startArrest().endSession('rosc'), { initialUrl: '/history' });
+    expect(getButton('Cardiac arrest')).toHaveTextContent(/Today/);
+    services.clock.advanceTime(DAY_MS);
+    return services;
+  }
+
+  test('after a tab change', async () => {
+    await launchAndAdvanceDay();
+
+    await openTab('Run');
+    await openTab('History');
+
+    expect(getHistoryRowNames()).toEqual(['Cardiac arrest Sun 10, 13:58 · 0 s ROSC']);
+  });
+
+  test('after a return to the foreground', async () => {
+    const { appLifecycle } = await launchAndAdvanceDay();
+
+    act(() => appLifecycle.setActive(true));
+
+    expect(getHistoryRowNames()).toEqual(['Cardiac arrest Sun 10, 13:58 · 0 s ROSC']);
+  });
+
+  test('after a minute on the screen', async () => {
+    await launchAndAdvanceDay();
+
+    await advanceTimers(60_000);
+
+    expect(getHistoryRowNames()).toEqual(['Cardiac arrest Sun 10, 13:58 · 0 s ROSC']);
+  });
+});
+
+describe.each([
+  ['Cardiac arrest', false, /^Cardiac arrest, Sun 10 Jan 2027, 13:58\. /],
+  ['Practice', true, /^Practice: Cardiac arrest, Sun 10 Jan 2027, 13:58\. /],
+])('the delete question of "%s" has the title and the full date', (rowName, isPractice, text) => {
+  const launchHistory = () =>
+    launchInto(startArrest({ isPractice }).endSession('rosc'), { initialUrl: '/history' });
+
+  test('in History', async () => {
+    await launchHistory();
+
+    await swipeHistoryRow();
+    await press('Delete');
+
+    expectText(text);
+  });
+
+  test('in the log', async () => {
+    await launchHistory();
+
+    await pressEach(rowName, 'Delete session');
+
+    expectText(text);
+  });
 });

@@ -4,13 +4,15 @@ import {
   addNote,
   copyLog,
   endCode,
+  expectNoText,
   expectText,
   getButton,
   press,
   pressEach,
+  queryButton,
   typeNote,
 } from '../support/interactions';
-import { launchInto, relaunchApp } from '../support/launch-app';
+import { advanceTime, launchInto, relaunchApp } from '../support/launch-app';
 import { startArrest } from '../support/session-driver';
 import { getStoredTexts } from '../support/stored-records';
 
@@ -28,15 +30,26 @@ describe.each([
   ['Edit note', launchLog],
 ])('"%s"', (buttonName, launch) => {
   async function openAndType(text: string) {
-    await launch();
+    const services = await launch();
     await press(buttonName);
     typeNote(text);
+    return services;
   }
 
-  test('counts characters, and hints to leave out identifiers', async () => {
+  async function relaunchAndOpen() {
+    await relaunchApp(5, screen.getPathname());
+    await press(buttonName);
+  }
+
+  test('counts an emoji as one character', async () => {
     await openAndType('Né 👍');
 
     expectText('4 / 2000');
+  });
+
+  test('shows the privacy hint', async () => {
+    await openAndType('Family present');
+
     expectText('Leave out patient identifiers.');
   });
 
@@ -61,6 +74,48 @@ describe.each([
     await pressEach('Dismiss', buttonName);
 
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Half a thought');
+  });
+
+  test('keeps its draft exactly across a relaunch', async () => {
+    await openAndType(' Café 👩‍⚕️\n"half" ');
+
+    await relaunchAndOpen();
+
+    expect(screen.getByLabelText('Note')).toHaveProp('value', ' Café 👩‍⚕️\n"half" ');
+  });
+
+  test('retries a failed write of its draft', async () => {
+    const { storage } = await openAndType('Half');
+    storage.failingWriteCount = 1;
+    typeNote('Half a thought');
+
+    await advanceTime(1);
+    await relaunchAndOpen();
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Half a thought');
+  });
+
+  test('does not restore a discarded draft at a relaunch', async () => {
+    await openAndType('Half a thought');
+
+    await press('Discard draft');
+    await relaunchAndOpen();
+
+    expect(screen.getByLabelText('Note')).toHaveProp('value', '');
+  });
+
+  test('can undo a discard', async () => {
+    await openAndType('Half a thought');
+
+    await pressEach('Discard draft', 'Restore draft');
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Half a thought');
+  });
+
+  test('has no discard button without a draft', async () => {
+    await openAndType('');
+
+    expect(queryButton('Discard draft')).toBeNull();
   });
 });
 
@@ -91,7 +146,7 @@ describe('"Add note"', () => {
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('');
   });
 
-  test('hands an unsaved draft to "Edit note" when the code ends', async () => {
+  test('shows an unsaved draft in "Edit note" after the code ends', async () => {
     await launchLiveScreen();
     await press('Add note');
     typeNote('Half a thought');
@@ -124,5 +179,70 @@ describe('"Edit note"', () => {
 
     expectText('No note yet');
     expect(await copyLog()).not.toContain('Note:');
+  });
+});
+
+describe('a draft', () => {
+  async function typeAndClose(buttonName: string, text: string) {
+    await press(buttonName);
+    typeNote(text);
+    await press('Close');
+  }
+
+  async function endWithDraft() {
+    const services = await launchLiveScreen();
+    await typeAndClose('Add note', 'Half a thought');
+    await endCode('ROSC');
+    return services;
+  }
+
+  test('from "Add note" can be discarded in "Edit note"', async () => {
+    await endWithDraft();
+
+    await pressEach('Edit note', 'Discard draft', 'Close');
+
+    expectNoText('Note · you have unsaved text');
+  });
+
+  test('from a reopened code is appended to the draft of "Edit note"', async () => {
+    await endWithDraft();
+    await typeAndClose('Edit note', 'Witnessed');
+    await press('Pulse lost');
+    await typeAndClose('Add note', 'Second arrest');
+    await endCode('Terminated');
+
+    await press('Edit note');
+
+    expect(screen.getByLabelText('Note')).toHaveProp('value', 'Witnessed\nSecond arrest');
+  });
+
+  test('is replaced by the saved note when it is discarded', async () => {
+    await launchLog();
+    await editNote('Witnessed');
+    await typeAndClose('Edit note', 'Wrong patient');
+
+    await pressEach('Edit note', 'Discard draft');
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Witnessed');
+  });
+
+  test('is removed from storage with its session', async () => {
+    const { storage } = await endWithDraft();
+    expect(storage.areas.settings.size).toBe(2);
+
+    await pressEach('Delete session', 'Delete');
+
+    expect([...storage.areas.settings.keys()]).toEqual(['settings']);
+  });
+
+  test('whose write failed is not stored after its session is deleted', async () => {
+    const { storage } = await launchLog();
+    storage.failingWriteCount = 1;
+    await typeAndClose('Edit note', 'Half a thought');
+
+    await pressEach('Delete session', 'Delete');
+    await advanceTime(1);
+
+    expect([...storage.areas.settings.keys()]).toEqual(['settings']);
   });
 });

@@ -38,13 +38,21 @@ function trackToasts() {
 }
 
 describe('one failed write', () => {
-  test('shows a toast, and the session carries on', async () => {
+  test('shows a toast', async () => {
     const { storage } = await launchInto(startArrest());
     storage.failingWriteCount = 1;
 
     await press('Shockable');
 
     expectText(SAVE_FAILED_TEXT);
+  });
+
+  test('does not block the press', async () => {
+    const { storage } = await launchInto(startArrest());
+    storage.failingWriteCount = 1;
+
+    await press('Shockable');
+
     expect(getText('rhythm-label')).toBe('Shockable');
   });
 
@@ -88,23 +96,38 @@ describe('writes that fail for minutes', () => {
     expect(await runCodeDuringOutage()).toEqual(['saveFailed']);
   });
 
-  test('leave the log to be copied, with a warning that it is not saved', async () => {
+  test('show a warning on the log', async () => {
     await runCodeDuringOutage();
 
     expectText(/^Not saved to this phone yet/);
+  });
+
+  test('do not block copying the log', async () => {
+    await runCodeDuringOutage();
+
     expect(await copyLog()).toContain('Shock 2 delivered');
   });
 
-  test('leave the session listed in History', async () => {
+  test('leave the session listed as not saved', async () => {
     await runCodeDuringOutage();
 
     await press('Back');
     await openTab('History');
 
-    expect(getButton('Cardiac arrest')).toHaveTextContent(/ROSC/);
+    expect(getButton('Cardiac arrest')).toHaveTextContent(/Not saved yet.*ROSC/);
   });
 
-  test('are all saved when storage returns', async () => {
+  test('leave no mark on the row when storage recovers', async () => {
+    await runCodeDuringOutage();
+    await press('Back');
+    await openTab('History');
+
+    await restoreStorage();
+
+    expect(getButton('Cardiac arrest')).not.toHaveTextContent(/Not saved/);
+  });
+
+  test('are all saved when storage recovers', async () => {
     await runCodeDuringOutage();
     const textInMemory = await copyLog();
 
@@ -134,16 +157,31 @@ describe('a delete that fails', () => {
     return services;
   }
 
-  test('is not reported as done', async () => {
+  test('shows a toast that says so', async () => {
     await failDelete();
 
-    expectText(SAVE_FAILED_TEXT);
+    expectText('Couldn’t delete. Retrying; leave the app open.');
   });
 
-  test('hides the session, and removes it when storage returns', async () => {
-    const { storage } = await failDelete();
+  test('leaves the session listed as not deleted', async () => {
+    await failDelete();
+
     await openTab('History');
+
+    expectText('Not deleted yet. Leave the app open.');
+  });
+
+  test('removes the row when storage recovers', async () => {
+    await failDelete();
+    await openTab('History');
+
+    await restoreStorage();
+
     expectText('No resuscitations recorded yet.');
+  });
+
+  test('removes every key when storage recovers', async () => {
+    const { storage } = await failDelete();
 
     await restoreStorage();
 
@@ -163,9 +201,14 @@ describe('storage that cannot be opened at launch', () => {
     return cloneServices(driver.services, 10);
   }
 
-  test('shows a toast, and lets a code run that is saved later', async () => {
-    const { storage } = await launchUnavailable();
+  test('shows a toast', async () => {
+    await launchUnavailable();
+
     expectText(SAVE_FAILED_TEXT);
+  });
+
+  test('lets a code run that is saved later', async () => {
+    const { storage } = await launchUnavailable();
 
     await pressEach('Cardiac arrest', 'I understand', 'Shockable');
     await restoreStorage();
@@ -183,7 +226,7 @@ describe('storage that cannot be opened at launch', () => {
     expect(getButton('Breath cues', 'switch')).toBeChecked();
   });
 
-  test('offers the open session once it returns', async () => {
+  test('offers the open session once it recovers', async () => {
     await launchUnavailable(cloneWithOpenSession());
 
     await restoreStorage();

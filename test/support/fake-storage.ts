@@ -11,20 +11,25 @@ export class FakeStorage implements Storage {
   writeCount = 0;
   /** Opening, reading and writing all throw. */
   isUnavailable = false;
+  /** Opening one of these areas throws. */
+  readonly unavailableAreas = new Set<StorageArea>();
+  /** Every write to one of these areas throws. */
+  readonly readOnlyAreas = new Set<StorageArea>();
   /** This many of the next writes throw. */
   failingWriteCount = 0;
   /** Called after each completed `set` or `remove`. */
   onWrite: (() => void) | undefined;
 
   openArea(area: StorageArea): KeyValueStore {
-    if (this.isUnavailable) throw new Error(`Cannot open area=${area}`);
+    if (this.isUnavailable || this.unavailableAreas.has(area))
+      throw new Error(`Cannot open area=${area}`);
     this.openedAreas.add(area);
     const values = this.areas[area];
     return {
       getString: (key) => values.get(key),
       getAllKeys: () => [...values.keys()],
-      set: (key, value) => this.runWrite(() => values.set(key, value)),
-      remove: (key) => this.runWrite(() => values.delete(key)),
+      set: (key, value) => this.runWrite(area, () => values.set(key, value)),
+      remove: (key) => this.runWrite(area, () => values.delete(key)),
     };
   }
 
@@ -36,7 +41,8 @@ export class FakeStorage implements Storage {
     return copy;
   }
 
-  private runWrite(write: () => void) {
+  private runWrite(area: StorageArea, write: () => void) {
+    if (this.readOnlyAreas.has(area)) throw new Error(`Cannot write to area=${area}`);
     if (this.failingWriteCount > 0) {
       this.failingWriteCount -= 1;
       throw new Error('Write failed');

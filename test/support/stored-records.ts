@@ -10,7 +10,7 @@ export function getSessionKeys({ areas }: FakeStorage) {
 export function getStoredLogs({ areas }: FakeStorage) {
   return [...areas.active, ...areas.history]
     .filter(([key]) => key.startsWith('log:'))
-    .map(([, text]) => parseLog(text)!);
+    .map(([, text]) => parseLog(text).value!.entries);
 }
 
 /** The text of each stored entry that is not struck out, in recorded order. */

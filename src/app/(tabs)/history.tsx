@@ -9,6 +9,7 @@ import { Banner } from '@/components/common/banner';
 import { MessageState } from '@/components/common/message-state';
 import { Screen, ScreenTitle } from '@/components/common/screen';
 import { HistoryList } from '@/components/history/history-list';
+import { useLogValidation } from '@/components/history/use-log-validation';
 import { Button, LinkButton } from '@/components/ui/button';
 import { useApp } from '@/hooks/use-app';
 
@@ -19,11 +20,12 @@ export default function HistoryScreen(): ReactNode {
   const items = useStore(historyStore, (state) => state.items);
   const isIncomplete = useStore(historyStore, (state) => state.isIncomplete);
   useFocusEffect(loadItems);
+  useLogValidation(items);
 
   return (
     <Screen>
       <View className="w-full max-w-[720px] flex-1 self-center">
-        <View className="gap-3 px-4 pt-3">
+        <View className="gap-3 px-4 pb-1 pt-3">
           <ScreenTitle title={t('tabs.history')} />
           {isIncomplete && (
             <Banner text={t('history.incomplete')}>

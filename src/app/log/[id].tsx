@@ -1,6 +1,7 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
+import { DamagedLog } from '@/components/log/damaged-log';
 import { SessionLog } from '@/components/log/session-log';
 import { UnopenedLog } from '@/components/log/unopened-log';
 import { useApp } from '@/hooks/use-app';
@@ -10,6 +11,8 @@ export default function SessionLogScreen(): ReactNode {
   const { openSession } = useApp().historyStore.getState();
   const [result, setResult] = useState(() => openSession(id));
 
+  if (result.status === 'unreadable' && result.damaged)
+    return <DamagedLog sessionId={id} damaged={result.damaged} />;
   if (result.status !== 'found') {
     return (
       <UnopenedLog

@@ -3,31 +3,40 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApp } from '@/hooks/use-app';
+import {
+  formatSessionTitle,
+  formatStartTime,
+  type SessionIdentity,
+} from '@/lib/report/session-identity';
 
 import { ConfirmSheet } from './confirm-sheet';
 
 interface DeleteSessionSheetProps {
   sessionId: string;
-  /** Names the session in the question. */
-  sessionLabel: string;
+  /** Null for an unreadable record. */
+  identity: SessionIdentity | null;
   onDeleted: () => void;
   onCancel: () => void;
 }
 
 export function DeleteSessionSheet({
   sessionId,
-  sessionLabel,
+  identity,
   onDeleted,
   onCancel,
 }: DeleteSessionSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { historyStore, storageStore, toastStore } = useApp();
+  const { historyStore, toastStore } = useApp();
+
+  function getSessionLabel(): string {
+    if (!identity) return t('log.unreadable.title');
+    const label = `${formatSessionTitle(identity)}, ${formatStartTime(identity)}`;
+    return identity.isPractice ? `${t('common.practice')}: ${label}` : label;
+  }
 
   function handleConfirm(): void {
-    historyStore.getState().deleteSession(sessionId);
-    toastStore
-      .getState()
-      .showToast(storageStore.getState().isFailing ? 'saveFailed' : 'sessionDeleted');
+    const isDeleted = historyStore.getState().deleteSession(sessionId);
+    toastStore.getState().showToast(isDeleted ? 'sessionDeleted' : 'deleteFailed');
     onDeleted();
   }
 
@@ -36,7 +45,7 @@ export function DeleteSessionSheet({
       icon={Trash}
       variant="danger"
       title={t('deletion.title')}
-      description={t('deletion.description', { sessionLabel })}
+      description={t('deletion.description', { sessionLabel: getSessionLabel() })}
       confirmLabel={t('deletion.confirm')}
       onConfirm={handleConfirm}
       onCancel={onCancel}

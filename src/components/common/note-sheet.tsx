@@ -1,20 +1,31 @@
-import type { ReactNode } from 'react';
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Button } from '@/components/ui/button';
+import { Button, LinkButton } from '@/components/ui/button';
 import { Sheet, SheetHeader } from '@/components/ui/sheet';
 import { SheetTextInput } from '@/components/ui/sheet-text-input';
-import { Text } from '@/components/ui/text';
+import { Text, TextScale } from '@/components/ui/text';
 import { useApp } from '@/hooks/use-app';
 import { countCharacters } from '@/lib/text';
 import { MAX_NOTE_LENGTH } from '@/models/session';
 
+const inputStyle = tva({
+  base: 'h-[72px] border-line',
+  variants: { isTall: { true: 'h-32' }, isTooLong: { true: 'border-red' } },
+});
+const statusStyle = tva({
+  base: 'text-xs text-muted',
+  variants: { isTooLong: { true: 'font-semibold text-red' } },
+});
+
 interface NoteSheetProps {
   title: string;
   draftKey: string;
-  initialText?: string;
+  /** Shown while there is no draft. */
+  savedText?: string;
   /** Whether saving an empty text is meaningful, as it is for removing a note. */
   allowsEmpty?: boolean;
   onSave: (text: string) => void;
@@ -25,7 +36,7 @@ interface NoteSheetProps {
 function NoteEditor({
   title,
   draftKey,
-  initialText = '',
+  savedText = '',
   allowsEmpty,
   onSave,
   onClose,
@@ -33,11 +44,21 @@ function NoteEditor({
   const { t } = useTranslation();
   const { draftsStore } = useApp();
   const { setDraft } = draftsStore.getState();
-  const text = useStore(draftsStore, ({ textByKey }) => textByKey[draftKey]) ?? initialText;
+  const text = useStore(draftsStore, ({ textByKey }) => textByKey[draftKey]) ?? savedText;
+  const [discardedText, setDiscardedText] = useState<string | null>(null);
   const length = countCharacters(text.trim());
   const excessCount = length - MAX_NOTE_LENGTH;
   const isTooLong = excessCount > 0;
-  const statusColor = isTooLong ? 'font-semibold text-red' : 'text-muted';
+
+  function handleChange(nextText: string): void {
+    setDraft(draftKey, nextText === savedText ? undefined : nextText);
+    setDiscardedText(null);
+  }
+
+  function handleDiscard(): void {
+    setDraft(draftKey, undefined);
+    setDiscardedText(text);
+  }
 
   function handleSave(): void {
     onSave(text.trim());
@@ -60,18 +81,26 @@ function NoteEditor({
         aria-label={t('note.label')}
         autoFocus
         multiline
-        className={`${allowsEmpty ? 'h-32' : 'h-[72px]'} ${isTooLong ? 'border-red' : 'border-line'}`}
+        className={inputStyle({ isTall: allowsEmpty, isTooLong })}
         placeholder={t('note.placeholder')}
         value={text}
-        onChangeText={(nextText) => setDraft(draftKey, nextText)}
+        onChangeText={handleChange}
       />
-      <View className="flex-row gap-3">
-        <Text aria-live="polite" className={`flex-1 text-xs ${statusColor}`}>
-          {isTooLong ? t('note.tooLong', { count: excessCount }) : t('note.privacyHint')}
-        </Text>
-        <Text isNumeric className={`text-xs ${statusColor}`}>
-          {t('note.counter', { length, maxLength: MAX_NOTE_LENGTH })}
-        </Text>
+      <View className="min-h-11 flex-row items-center gap-3">
+        <View className="flex-1">
+          <Text aria-live="polite" className={statusStyle({ isTooLong })}>
+            {isTooLong ? t('note.tooLong', { count: excessCount }) : t('note.privacyHint')}
+          </Text>
+          <Text isNumeric className={statusStyle({ isTooLong })}>
+            {t('note.counter', { length, maxLength: MAX_NOTE_LENGTH })}
+          </Text>
+        </View>
+        <TextScale limit="fixed">
+          {text !== savedText && <LinkButton label={t('draft.discard')} onPress={handleDiscard} />}
+          {discardedText !== null && (
+            <LinkButton label={t('draft.restore')} onPress={() => handleChange(discardedText)} />
+          )}
+        </TextScale>
       </View>
     </View>
   );

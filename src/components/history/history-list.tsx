@@ -5,13 +5,18 @@ import { useTranslation } from 'react-i18next';
 
 import { DeleteSessionSheet } from '@/components/common/delete-session-sheet';
 import { ListCell, SectionTitle } from '@/components/ui/card';
-import { groupByMonth, type HistoryRow } from '@/lib/report/history-rows';
-import type { HistoryItem } from '@/stores/storage/session-repository';
+import {
+  getItemIdentity,
+  groupByMonth,
+  type HistoryItem,
+  type HistoryRow,
+} from '@/lib/report/history-rows';
 
-import { type DeleteRequest, HistoryRowView } from './history-row-view';
+import { HistoryRowView } from './history-row-view';
+import { useTodayMs } from './use-today';
 
 const LIST_PADDING = { paddingHorizontal: 16, paddingBottom: 16 };
-/** By default the list holds its position, which would hide a new session above the top. */
+/** The default anchors the first visible row, which would put a new first row off screen. */
 const NO_POSITION_ANCHOR = { disabled: true };
 
 interface HistoryListProps {
@@ -21,8 +26,9 @@ interface HistoryListProps {
 export function HistoryList({ items }: HistoryListProps): ReactNode {
   const { t } = useTranslation();
   const rows = useMemo(() => groupByMonth(items), [items]);
-  const [deleteRequest, setDeleteRequest] = useState<DeleteRequest | null>(null);
-  const closeSheet = (): void => setDeleteRequest(null);
+  const todayMs = useTodayMs();
+  const [itemToDelete, setItemToDelete] = useState<HistoryItem | null>(null);
+  const closeSheet = (): void => setItemToDelete(null);
 
   const renderRow = useCallback<ListRenderItem<HistoryRow>>(
     ({ item: row }) =>
@@ -30,17 +36,17 @@ export function HistoryList({ items }: HistoryListProps): ReactNode {
         <SectionTitle
           title={
             row.monthStartMs === null
-              ? t('history.unreadableHeading')
+              ? t('history.attentionHeading')
               : format(row.monthStartMs, 'MMMM yyyy')
           }
           className="px-1 pb-2 pt-4"
         />
       ) : (
         <ListCell isFirst={row.isFirst} isLast={row.isLast}>
-          <HistoryRowView id={row.key} session={row.session} onDelete={setDeleteRequest} />
+          <HistoryRowView item={row.item} todayMs={todayMs} onDelete={setItemToDelete} />
         </ListCell>
       ),
-    [t],
+    [t, todayMs],
   );
 
   return (
@@ -54,10 +60,10 @@ export function HistoryList({ items }: HistoryListProps): ReactNode {
         maintainVisibleContentPosition={NO_POSITION_ANCHOR}
         renderItem={renderRow}
       />
-      {deleteRequest && (
+      {itemToDelete && (
         <DeleteSessionSheet
-          sessionId={deleteRequest.id}
-          sessionLabel={deleteRequest.label}
+          sessionId={itemToDelete.id}
+          identity={getItemIdentity(itemToDelete)}
           onDeleted={closeSheet}
           onCancel={closeSheet}
         />

@@ -1,3 +1,4 @@
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,6 +11,12 @@ import { Text } from '@/components/ui/text';
 import { useApp } from '@/hooks/use-app';
 import { getEntryDraftKey, getNoteDraftKey } from '@/stores/drafts/store';
 
+const labelStyle = tva({
+  base: 'text-xs text-muted',
+  variants: { hasUnsavedText: { true: 'font-semibold text-amber' } },
+});
+const noteStyle = tva({ base: 'text-sm', variants: { isEmpty: { true: 'text-muted' } } });
+
 interface NoteCardProps {
   sessionId: string;
   note: string;
@@ -20,38 +27,41 @@ export function NoteCard({ sessionId, note, onSave }: NoteCardProps): ReactNode 
   const { t } = useTranslation();
   const { draftsStore } = useApp();
   const [isEditing, setEditing] = useState(false);
-  // Text left in "Add note" when the code ended is offered here, so that it is not lost.
-  const entryDraft = useStore(
-    draftsStore,
-    ({ textByKey }) => textByKey[getEntryDraftKey(sessionId)],
-  );
-  const noteDraft = useStore(draftsStore, ({ textByKey }) => textByKey[getNoteDraftKey(sessionId)]);
-  const initialText = [note, entryDraft].filter(Boolean).join('\n');
-  const hasUnsavedText = (noteDraft ?? initialText).trim() !== note;
+  const entryKey = getEntryDraftKey(sessionId);
+  const noteKey = getNoteDraftKey(sessionId);
+  const entryDraft = useStore(draftsStore, ({ textByKey }) => textByKey[entryKey]);
+  const noteDraft = useStore(draftsStore, ({ textByKey }) => textByKey[noteKey]);
+  const editedText = [noteDraft ?? note, entryDraft].filter(Boolean).join('\n');
+  const hasUnsavedText = editedText.trim() !== note;
 
-  function handleSave(text: string): void {
-    onSave(text);
-    draftsStore.getState().setDraft(getEntryDraftKey(sessionId), undefined);
+  function handleEdit(): void {
+    // "Add note" is unavailable after the end, so its draft moves to the session's note.
+    if (entryDraft) {
+      const { setDraft } = draftsStore.getState();
+      setDraft(noteKey, editedText);
+      setDraft(entryKey, undefined);
+    }
+    setEditing(true);
   }
 
   return (
     <Card className="flex-row items-start gap-3 px-3.5 py-1.5">
       <View className="flex-1 py-1">
-        <Text className={`text-xs ${hasUnsavedText ? 'font-semibold text-amber' : 'text-muted'}`}>
+        <Text className={labelStyle({ hasUnsavedText })}>
           {t(hasUnsavedText ? 'note.unsaved' : 'note.label')}
         </Text>
-        <Text numberOfLines={8} className={`text-sm ${note ? '' : 'text-muted'}`}>
+        <Text numberOfLines={8} className={noteStyle({ isEmpty: note === '' })}>
           {note || t('note.empty')}
         </Text>
       </View>
-      <LinkButton label={t('note.edit')} onPress={() => setEditing(true)} />
+      <LinkButton label={t('note.edit')} onPress={handleEdit} />
       {isEditing && (
         <NoteSheet
           title={t('note.edit')}
-          draftKey={getNoteDraftKey(sessionId)}
-          initialText={initialText}
+          draftKey={noteKey}
+          savedText={note}
           allowsEmpty
-          onSave={handleSave}
+          onSave={onSave}
           onClose={() => setEditing(false)}
         />
       )}

@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import { router } from 'expo-router';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Trash from 'lucide-react-native/icons/trash';
@@ -12,9 +11,9 @@ import { OutcomeSheet } from '@/components/common/outcome';
 import { Screen, ScreenHeader } from '@/components/common/screen';
 import { IconButton } from '@/components/ui/button';
 import { useApp } from '@/hooks/use-app';
+import { formatSessionTitle, formatStartTime } from '@/lib/report/session-identity';
 import { getLastRecordedAtMs } from '@/lib/rules/transition';
 import { applyCorrection, type Correction, getOutcomeChoices } from '@/lib/session/corrections';
-import { formatAlgorithms } from '@/lib/session/labels';
 import { type SessionRecord, updateMetadata } from '@/lib/session/record';
 
 import { LogView } from './log-view';
@@ -33,8 +32,6 @@ export function SessionLog({ initialRecord }: SessionLogProps): ReactNode {
   const [sheet, setSheet] = useState<'outcome' | 'delete' | null>(null);
   const { state, metadata } = record;
   const endedAtMs = state.endedAtMs ?? state.lastActivityAtMs;
-  const title = formatAlgorithms(state.protocolIds);
-  const startLabel = format(state.startedAtMs, 'EEE d MMM yyyy, HH:mm');
 
   function saveRecord(changedRecord: SessionRecord | null): void {
     if (!changedRecord) return;
@@ -68,7 +65,7 @@ export function SessionLog({ initialRecord }: SessionLogProps): ReactNode {
 
   return (
     <Screen footer={<CopyLogButton record={record} />}>
-      <ScreenHeader title={title} subtitle={startLabel}>
+      <ScreenHeader title={formatSessionTitle(state)} subtitle={formatStartTime(state)}>
         <IconButton
           icon={Trash}
           color="red"
@@ -88,7 +85,7 @@ export function SessionLog({ initialRecord }: SessionLogProps): ReactNode {
       {sheet === 'delete' && (
         <DeleteSessionSheet
           sessionId={record.id}
-          sessionLabel={`${title}, ${startLabel}`}
+          identity={state}
           onDeleted={() => {
             setSheet(null);
             router.back();

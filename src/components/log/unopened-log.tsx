@@ -17,7 +17,6 @@ interface UnopenedLogProps {
 export function UnopenedLog({ sessionId, status, onRetry }: UnopenedLogProps): ReactNode {
   const { t } = useTranslation();
   const [isDeleting, setDeleting] = useState(false);
-  const title = t(`log.${status}.title`);
 
   function handleDeleted(): void {
     setDeleting(false);
@@ -30,7 +29,7 @@ export function UnopenedLog({ sessionId, status, onRetry }: UnopenedLogProps): R
       <MessageState
         icon={FileX}
         tint="amber"
-        title={title}
+        title={t(`log.${status}.title`)}
         description={t(`log.${status}.description`)}
       >
         {status === 'unavailable' ? (
@@ -49,7 +48,7 @@ export function UnopenedLog({ sessionId, status, onRetry }: UnopenedLogProps): R
       {isDeleting && (
         <DeleteSessionSheet
           sessionId={sessionId}
-          sessionLabel={title}
+          identity={null}
           onDeleted={handleDeleted}
           onCancel={() => setDeleting(false)}
         />

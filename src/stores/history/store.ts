@@ -1,46 +1,59 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { type HistoryItem, sortHistoryItems } from '@/lib/report/history-rows';
+import type { SessionIdentity } from '@/lib/report/session-identity';
 import { projectSession, type SessionRecord } from '@/lib/session/record';
-import type {
-  HistoryItem,
-  ReadResult,
-  SessionRepository,
-} from '@/stores/storage/session-repository';
+import { createDamagedItem } from '@/stores/storage/session-reader';
+import type { ReadResult, SessionRepository } from '@/stores/storage/session-repository';
 
 type OpenResult = ReadResult | { status: 'unavailable' };
 
 export interface HistoryState {
-  /** Newest first, with unreadable records on top. Null until History is first opened. */
+  /** In the order of `sortHistoryItems`. Null until History is first opened. */
   items: HistoryItem[] | null;
-  /** True if storage could not be read, so that `items` holds only what is in memory. */
+  /** True if a storage area could not be read, so that `items` may lack sessions. */
   isIncomplete: boolean;
+  /** Reads the session records only. `validateNextLog` finds the damaged logs afterward. */
   loadItems(): void;
+  /** Validates the newest log that has not been validated since the listing. False if none is left. */
+  validateNextLog(): boolean;
   openSession(id: string): OpenResult;
   /** Saves a session in either state. Only an ended one is listed. */
   saveSession(record: SessionRecord): void;
-  deleteSession(id: string): void;
+  /** Returns false if the deletion awaits a retry. */
+  deleteSession(id: string): boolean;
 }
 
-function sortItems(items: HistoryItem[]): HistoryItem[] {
-  const getSortTimeMs = ({ session }: HistoryItem): number =>
-    session ? Date.parse(session.startedAt) : Number.MAX_SAFE_INTEGER;
-  return items
-    .map((item) => ({ item, timeMs: getSortTimeMs(item) }))
-    .sort((left, right) => right.timeMs - left.timeMs)
-    .map(({ item }) => item);
+function getIdentity(result: OpenResult): SessionIdentity | null {
+  if (result.status === 'found') return result.record.state;
+  return result.status === 'unreadable' ? (result.damaged?.identity ?? null) : null;
 }
 
 export function createHistoryStore(
   repository: SessionRepository,
   onDeleted: () => void,
 ): StoreApi<HistoryState> {
+  /** The items whose write awaits a retry, which `readHistory` omits. */
+  const pendingItemsById = new Map<string, HistoryItem>();
+  /** Oldest first. */
+  let unvalidatedIds: string[] = [];
+
   return createStore<HistoryState>((set, get) => {
     function replaceItem(id: string, item: HistoryItem | null): void {
+      if (item && repository.hasPendingWrite(id)) pendingItemsById.set(id, item);
+      else pendingItemsById.delete(id);
+
       const { items } = get();
       if (!items) return;
       const otherItems = items.filter((other) => other.id !== id);
-      if (item) set({ items: sortItems([item, ...otherItems]) });
+      if (item) set({ items: sortHistoryItems([item, ...otherItems]) });
       else if (otherItems.length < items.length) set({ items: otherItems });
+    }
+
+    function listRecord(record: SessionRecord, status: 'saved' | 'unsaved'): void {
+      const { id, state } = record;
+      const isEnded = state.endedAtMs !== null;
+      replaceItem(id, isEnded ? { id, status, session: projectSession(record) } : null);
     }
 
     return {
@@ -48,11 +61,21 @@ export function createHistoryStore(
       isIncomplete: false,
       loadItems() {
         if (get().items && !get().isIncomplete) return;
-        try {
-          set({ items: sortItems(repository.readHistory()), isIncomplete: false });
-        } catch {
-          set({ items: sortItems(repository.listUnsavedItems()), isIncomplete: true });
-        }
+        const { items: storedItems, isIncomplete } = repository.readHistory();
+        const items = sortHistoryItems([...pendingItemsById.values(), ...storedItems]);
+        unvalidatedIds = items
+          .filter(({ status }) => status === 'saved')
+          .map(({ id }) => id)
+          .reverse();
+        set({ items, isIncomplete });
+      },
+      validateNextLog() {
+        const id = unvalidatedIds.pop();
+        if (id === undefined) return false;
+        const result = get().openSession(id);
+        if (result.status === 'unreadable') replaceItem(id, createDamagedItem(id, result.damaged));
+        if (result.status === 'unavailable') set({ isIncomplete: true });
+        return true;
       },
       openSession(id) {
         try {
@@ -62,14 +85,18 @@ export function createHistoryStore(
         }
       },
       saveSession(record) {
-        repository.saveSession(record);
-        const isEnded = record.state.endedAtMs !== null;
-        replaceItem(record.id, isEnded ? { id: record.id, session: projectSession(record) } : null);
+        repository.saveSession(record, () => listRecord(record, 'saved'));
+        if (repository.hasPendingWrite(record.id)) listRecord(record, 'unsaved');
       },
       deleteSession(id) {
-        repository.deleteSession(id);
-        replaceItem(id, null);
-        onDeleted();
+        const identity = getIdentity(get().openSession(id));
+        repository.deleteSession(id, () => {
+          replaceItem(id, null);
+          onDeleted();
+        });
+        if (!repository.hasPendingWrite(id)) return true;
+        replaceItem(id, { id, status: 'undeleted', session: null, identity });
+        return false;
       },
     };
   });

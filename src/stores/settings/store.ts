@@ -4,6 +4,7 @@ import { parseSettings, serializeRecord } from '@/lib/storage-format';
 import { DEFAULT_SETTINGS, type Settings } from '@/models/settings';
 import type { Storage } from '@/services/types';
 import type { StorageState } from '@/stores/storage/store';
+import { validateRecord } from '@/stores/storage/validate-record';
 
 const SETTINGS_KEY = 'settings';
 const UNREADABLE_SETTINGS_KEY = 'settings:unreadable';
@@ -25,14 +26,15 @@ export function createSettingsStore({
   runJob,
   onUnreadable,
 }: SettingsDependencies): StoreApi<SettingsState> {
-  /** Kept apart, so that defaults never overwrite settings that could not be read at launch. */
+  /** Separate from `settings`, so that defaults never overwrite settings that could not be read at launch. */
   let unsavedChanges: Partial<Settings> | null = null;
 
   return createStore<SettingsState>((set, get) => {
     function syncSettings(): void {
       const area = storage.openArea('settings');
       const text = area.getString(SETTINGS_KEY);
-      const stored = text === undefined ? DEFAULT_SETTINGS : parseSettings(text);
+      const stored =
+        text === undefined ? DEFAULT_SETTINGS : validateRecord(SETTINGS_KEY, text, parseSettings);
       if (!stored && text !== undefined) area.set(UNREADABLE_SETTINGS_KEY, text);
 
       const settings = { ...(stored ?? DEFAULT_SETTINGS), ...unsavedChanges };

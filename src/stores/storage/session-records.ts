@@ -1,9 +1,7 @@
 import type { Content } from '@/lib/protocols/load-content';
 import { projectTimerStates } from '@/lib/rules/timer-states';
-import { createMetadata, projectSession, type SessionRecord } from '@/lib/session/record';
-import { parseSession, serializeRecord } from '@/lib/storage-format';
-import type { SessionMetadata } from '@/models/session';
-import { DEFAULT_SETTINGS } from '@/models/settings';
+import { projectSession, type SessionRecord } from '@/lib/session/record';
+import { serializeRecord } from '@/lib/storage-format';
 import type { KeyValueStore } from '@/services/types';
 
 const SESSION_ID_PATTERN = /^(?:log|session):(.+)$/;
@@ -20,14 +18,8 @@ export function readSessionText(area: KeyValueStore, id: string): string | undef
   return area.getString(`session:${id}`);
 }
 
-/** A session record is missing after a kill that followed the first log write. */
-export function parseMetadata(sessionText: string | undefined): SessionMetadata {
-  const defaults = createMetadata(DEFAULT_SETTINGS.metronomeBpm);
-  if (sessionText === undefined) return defaults;
-  const session = parseSession(sessionText);
-  if (!session) return { ...defaults, unreadableRecord: sessionText };
-  const { note, metronome, checklist, unreadableRecord } = session;
-  return { note, metronome, checklist, unreadableRecord };
+export function hasLog(area: KeyValueStore, id: string): boolean {
+  return readLogText(area, id) !== undefined;
 }
 
 /** The log is written first and removed last, since it alone is enough to open the session. */

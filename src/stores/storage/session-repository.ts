@@ -1,128 +1,159 @@
 import type { Content } from '@/lib/protocols/load-content';
-import { createRecord, projectSession, type SessionRecord } from '@/lib/session/record';
-import { parseLog, parseSession } from '@/lib/storage-format';
-import type { Session } from '@/models/session';
-import type { Storage, StorageArea } from '@/services/types';
+import type { HistoryItem } from '@/lib/report/history-rows';
+import type { SessionRecord } from '@/lib/session/record';
+import type { Storage } from '@/services/types';
 
 import {
-  listSessionIds,
-  parseMetadata,
-  readLogText,
-  readSessionText,
-  removeSessionKeys,
-  writeSessionKeys,
-} from './session-records';
+  createDamagedItem,
+  readFromArea,
+  readHistoryItem,
+  type ReadResult,
+} from './session-reader';
+import { listSessionIds, removeSessionKeys, writeSessionKeys } from './session-records';
+import { clearStaleMarker, discardActiveCopy, isActiveCopyStale } from './stale-copies';
 import type { StorageState } from './store';
 
-export type ReadResult =
-  { status: 'found'; record: SessionRecord } | { status: 'missing' } | { status: 'unreadable' };
+export type { ReadResult };
 
-/** `session` is null for a record that failed validation. */
-export interface HistoryItem {
-  id: string;
-  session: Session | null;
-}
-
-/** Reads throw while storage is unavailable. Writes never throw: they are retried. */
+/**
+ * `readActiveArea` and `readSession` throw while storage is unavailable. Writes never throw: they are
+ * retried, and call `onStored` once they succeed.
+ */
 export interface SessionRepository {
   readActiveArea(): ReadResult[];
   readSession(id: string): ReadResult;
-  readHistory(): HistoryItem[];
-  /** The ended sessions that are waiting for a retry. */
-  listUnsavedItems(): HistoryItem[];
-  saveSession(record: SessionRecord): void;
-  deleteSession(id: string): void;
+  /** Omits the sessions with a pending write. `isIncomplete` is true if an area was unavailable. */
+  readHistory(): { items: HistoryItem[]; isIncomplete: boolean };
+  hasPendingWrite(id: string): boolean;
+  saveSession(record: SessionRecord, onStored: () => void): void;
+  deleteSession(id: string, onStored: () => void): void;
 }
 
-export function createSessionRepository(
-  storage: Storage,
-  runJob: StorageState['runJob'],
-  content: Content,
-): SessionRepository {
+interface RepositoryDependencies {
+  storage: Storage;
+  content: Content;
+  runJob: StorageState['runJob'];
+  deleteDrafts(sessionId: string): void;
+}
+
+export function createSessionRepository({
+  storage,
+  content,
+  runJob,
+  deleteDrafts,
+}: RepositoryDependencies): SessionRepository {
   /** Changes that storage does not hold yet. Null is a deletion. */
   const unsavedById = new Map<string, SessionRecord | null>();
-  /** The area in which each session was last read or completely written. */
-  const areaById = new Map<string, StorageArea>();
+  /** The sessions that may have a copy in the history area, which reopening must remove. */
+  const archivedIds = new Set<string>();
 
-  function readFromArea(areaName: StorageArea, id: string): ReadResult {
-    const area = storage.openArea(areaName);
-    const logText = readLogText(area, id);
-    const sessionText = readSessionText(area, id);
-    if (logText === undefined && sessionText === undefined) return { status: 'missing' };
-    const log = parseLog(logText ?? '');
-    if (!log) return { status: 'unreadable' };
-    areaById.set(id, areaName);
-    // After a kill during a move between the areas, the session record is in history only.
-    const metadata = parseMetadata(sessionText ?? readSessionText(storage.openArea('history'), id));
-    return { status: 'found', record: createRecord(id, log, metadata) };
-  }
-
-  /**
-   * Every change goes to the active area first, even a correction in History. That area wins at
-   * launch, which completes a change that a kill interrupted.
-   */
-  function writeSession(record: SessionRecord): void {
-    const { id } = record;
-    const isEnded = record.state.endedAtMs !== null;
+  function writeOpenSession(record: SessionRecord): void {
     writeSessionKeys(storage.openArea('active'), record, content);
-    if (isEnded) {
-      writeSessionKeys(storage.openArea('history'), record, content);
-      removeSessionKeys(storage.openArea('active'), id);
-    } else if (areaById.get(id) === 'history') {
-      removeSessionKeys(storage.openArea('history'), id);
-    }
-    areaById.set(id, isEnded ? 'history' : 'active');
+    if (!archivedIds.has(record.id)) return;
+    clearStaleMarker(storage, record.id);
+    removeSessionKeys(storage.openArea('history'), record.id);
+    archivedIds.delete(record.id);
   }
 
-  function runChange(id: string, record: SessionRecord | null, write: () => void): void {
+  /** The active area is written first, so that a launch completes a change that a kill interrupted. */
+  function writeEndedSession(record: SessionRecord): void {
+    try {
+      writeSessionKeys(storage.openArea('active'), record, content);
+    } catch {
+      // The history area is a separate instance, and may still accept the session.
+    }
+    archivedIds.add(record.id);
+    writeSessionKeys(storage.openArea('history'), record, content);
+    discardActiveCopy(storage, record.id);
+  }
+
+  function runWrite(
+    id: string,
+    record: SessionRecord | null,
+    write: () => void,
+    onStored: () => void,
+  ): void {
     unsavedById.set(id, record);
     runJob(`session:${id}`, () => {
       write();
       unsavedById.delete(id);
+      onStored();
     });
   }
 
-  function listSavedIds(areaName: StorageArea): string[] {
-    return listSessionIds(storage.openArea(areaName)).filter((id) => !unsavedById.has(id));
+  /** Also removes the stale copies, if the active area accepts that. */
+  function listActiveIds(): string[] {
+    const ids = listSessionIds(storage.openArea('active')).filter((id) => !unsavedById.has(id));
+    const staleIds = ids.filter((id) => isActiveCopyStale(storage, id));
+    for (const id of staleIds) discardActiveCopy(storage, id);
+    return ids.filter((id) => !staleIds.includes(id));
   }
 
-  function readHistoryItem(id: string): HistoryItem {
-    const session = parseSession(readSessionText(storage.openArea('history'), id) ?? '');
-    if (session) return { id, session };
-    const result = readFromArea('history', id);
-    return { id, session: result.status === 'found' ? projectSession(result.record) : null };
+  function readActiveCopy(id: string): ReadResult {
+    if (isActiveCopyStale(storage, id)) return { status: 'missing' };
+    return readFromArea(storage, 'active', id);
   }
 
-  function listUnsavedItems(): HistoryItem[] {
-    return [...unsavedById].flatMap(([id, record]) =>
-      record && record.state.endedAtMs !== null ? { id, session: projectSession(record) } : [],
-    );
+  function readArchivedCopy(id: string): ReadResult {
+    const result = readFromArea(storage, 'history', id);
+    if (result.status === 'found') archivedIds.add(id);
+    return result;
+  }
+
+  function readSession(id: string): ReadResult {
+    const unsaved = unsavedById.get(id);
+    if (unsaved) return { status: 'found', record: unsaved };
+    if (unsaved === null) return { status: 'missing' };
+    let activeResult: ReadResult;
+    try {
+      activeResult = readActiveCopy(id);
+    } catch (error) {
+      const result = readArchivedCopy(id);
+      if (result.status === 'missing') throw error;
+      return result;
+    }
+    return activeResult.status === 'missing' ? readArchivedCopy(id) : activeResult;
+  }
+
+  function readHistory(): ReturnType<SessionRepository['readHistory']> {
+    const items: HistoryItem[] = [];
+    const skippedIds = new Set(unsavedById.keys());
+    let isIncomplete = false;
+    try {
+      for (const id of listActiveIds()) {
+        const result = readFromArea(storage, 'active', id);
+        if (result.status === 'unreadable') items.push(createDamagedItem(id, result.damaged));
+        skippedIds.add(id);
+      }
+    } catch {
+      isIncomplete = true;
+    }
+    try {
+      for (const id of listSessionIds(storage.openArea('history'))) {
+        if (!skippedIds.has(id)) items.push(readHistoryItem(storage, id));
+      }
+    } catch {
+      isIncomplete = true;
+    }
+    return { items, isIncomplete };
   }
 
   return {
-    readActiveArea: () => listSavedIds('active').map((id) => readFromArea('active', id)),
-    readSession(id) {
-      const unsaved = unsavedById.get(id);
-      if (unsaved !== undefined)
-        return unsaved ? { status: 'found', record: unsaved } : { status: 'missing' };
-      const result = readFromArea('active', id);
-      return result.status === 'missing' ? readFromArea('history', id) : result;
+    readActiveArea: () => listActiveIds().map((id) => readFromArea(storage, 'active', id)),
+    readSession,
+    readHistory,
+    hasPendingWrite: (id) => unsavedById.has(id),
+    saveSession(record, onStored) {
+      const writeSession = record.state.endedAtMs === null ? writeOpenSession : writeEndedSession;
+      runWrite(record.id, record, () => writeSession(record), onStored);
     },
-    readHistory() {
-      const activeIds = listSavedIds('active');
-      const unreadableItems = activeIds
-        .filter((id) => !areaById.has(id) && readFromArea('active', id).status === 'unreadable')
-        .map((id) => ({ id, session: null }));
-      const archivedIds = listSavedIds('history').filter((id) => !activeIds.includes(id));
-      return [...listUnsavedItems(), ...unreadableItems, ...archivedIds.map(readHistoryItem)];
-    },
-    listUnsavedItems,
-    saveSession: (record) => runChange(record.id, record, () => writeSession(record)),
-    deleteSession: (id) =>
-      runChange(id, null, () => {
-        removeSessionKeys(storage.openArea('active'), id);
+    deleteSession(id, onStored) {
+      const removeSession = (): void => {
+        deleteDrafts(id);
+        discardActiveCopy(storage, id);
         removeSessionKeys(storage.openArea('history'), id);
-        areaById.delete(id);
-      }),
+      };
+      runWrite(id, null, removeSession, onStored);
+    },
   };
 }

@@ -1,5 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { MINUTE_MS } from '@/lib/time';
+import type { Clock } from '@/services/types';
+
+/** Failures closer than this are one outage. It exceeds the gap between two presses in a code. */
+const OUTAGE_GAP_MS = 5 * MINUTE_MS;
+
 /** Runs storage jobs synchronously, and keeps those that throw until a retry succeeds. */
 export interface StorageState {
   isFailing: boolean;
@@ -8,9 +14,17 @@ export interface StorageState {
   retryJobs(): void;
 }
 
-/** `onOutage` is called once for each unbroken period with pending jobs. */
-export function createStorageStore(onOutage: () => void): StoreApi<StorageState> {
+/** `onOutage` is called at the first failure of each outage. */
+export function createStorageStore(clock: Clock, onOutage: () => void): StoreApi<StorageState> {
   const pendingJobs = new Map<string, () => void>();
+  let lastFailureMs = -Infinity;
+
+  function recordFailure(): void {
+    const nowMs = clock.getMonotonicTimeMs();
+    const startsOutage = pendingJobs.size === 0 && nowMs - lastFailureMs >= OUTAGE_GAP_MS;
+    lastFailureMs = nowMs;
+    if (startsOutage) onOutage();
+  }
 
   return createStore<StorageState>((set, get) => ({
     isFailing: false,
@@ -19,12 +33,11 @@ export function createStorageStore(onOutage: () => void): StoreApi<StorageState>
         job();
         pendingJobs.delete(key);
       } catch {
+        recordFailure();
         pendingJobs.set(key, job);
       }
       const isFailing = pendingJobs.size > 0;
-      if (isFailing === get().isFailing) return;
-      set({ isFailing });
-      if (isFailing) onOutage();
+      if (isFailing !== get().isFailing) set({ isFailing });
     },
     retryJobs() {
       for (const key of [...pendingJobs.keys()]) {

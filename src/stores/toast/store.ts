@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 type ToastMessage =
-  'copied' | 'copyFailed' | 'saveFailed' | 'settingsUnreadable' | 'sessionDeleted';
+  'copied' | 'copyFailed' | 'saveFailed' | 'deleteFailed' | 'settingsUnreadable' | 'sessionDeleted';
 
 export interface ToastState {
   /** A new object for each toast, so that a repeated message is shown again. */
