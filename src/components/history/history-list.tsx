@@ -1,4 +1,4 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { ListRenderItem } from '@shopify/flash-list';
 import { format } from 'date-fns/format';
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +13,7 @@ import {
 } from '@/lib/report/history-rows';
 
 import { HistoryRowView } from './history-row-view';
+import { PositionKeepingList } from './position-keeping-list';
 import { useTodayMs } from './use-today';
 
 const LIST_PADDING = { paddingHorizontal: 16, paddingBottom: 16 };
@@ -51,7 +52,7 @@ export function HistoryList({ items }: HistoryListProps): ReactNode {
 
   return (
     <>
-      <FlashList
+      <PositionKeepingList
         testID="history-list"
         data={rows}
         keyExtractor={({ key }) => key}
