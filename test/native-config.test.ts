@@ -47,6 +47,18 @@ it.each([
 describe('iOS', () => {
   const getResults = () => config._internal.modResults.ios;
 
+  // A build made with Xcode 27 crashes at launch without it.
+  it('adopts the scene life cycle', () => {
+    expect(getResults().infoPlist.UIApplicationSceneManifest).toMatchObject({
+      UIApplicationSupportsMultipleScenes: false,
+      UISceneConfigurations: {
+        UIWindowSceneSessionRoleApplication: [
+          { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+        ],
+      },
+    });
+  });
+
   it('has audio as its only background mode', () => {
     expect(getResults().infoPlist.UIBackgroundModes).toEqual(['audio']);
   });
@@ -120,7 +132,7 @@ describe('the Android manifest', () => {
 });
 
 // Introspection skips the mods that write files, so these tests run prebuild on a copy.
-describe('the generated Android project', () => {
+describe('the generated projects', () => {
   let copyRoot: string;
 
   const readSourceFile = (relativePath: string) =>
@@ -132,20 +144,27 @@ describe('the generated Android project', () => {
       cpSync(path.join(PROJECT_ROOT, entry), path.join(copyRoot, entry), { recursive: true });
     }
     symlinkSync(path.join(PROJECT_ROOT, 'node_modules'), path.join(copyRoot, 'node_modules'));
-    runExpoTool('cli', ['prebuild', '--platform', 'android', '--no-install'], copyRoot);
+    runExpoTool('cli', ['prebuild', '--no-install'], copyRoot);
   }, 180_000);
 
   afterAll(() => {
     rmSync(copyRoot, { recursive: true });
   });
 
-  it('removes INTERNET from release builds', () => {
+  it('leave the start of React Native to the iOS scene delegate', () => {
+    const source = readFileSync(path.join(copyRoot, 'ios/Systole/AppDelegate.swift'), 'utf8');
+
+    expect(source).toContain('ExpoReactNativeFactoryProvider');
+    expect(source).not.toContain('startReactNative');
+  });
+
+  it('remove INTERNET from Android release builds', () => {
     expect(readSourceFile('release/AndroidManifest.xml')).toContain(
       '<uses-permission android:name="android.permission.INTERNET" tools:node="remove" />',
     );
   });
 
-  it.each(['cloud-backup', 'device-transfer'])("excludes the app's files from %s", (section) => {
+  it.each(['cloud-backup', 'device-transfer'])("exclude the app's files from %s", (section) => {
     expect(readSourceFile('main/res/xml/data_extraction_rules.xml')).toMatch(
       new RegExp(`<${section}>.*<exclude domain="file" path="." />.*</${section}>`, 's'),
     );
