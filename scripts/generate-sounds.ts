@@ -20,6 +20,7 @@ const SILENCE_DURATION_SEC = 5;
 /** Slots of the two breath tones, counted from the first slot without a beat. */
 const BREATH_SLOT_OFFSETS = [1, 4];
 
+type BitsPerSample = 8 | 16;
 type Samples = Float64Array;
 type SinePartial = [frequencyHz: number, gain: number];
 type Placement = [startSec: number, samples: Samples];
@@ -135,13 +136,14 @@ function mixTone(frequenciesHz: number[], noteSec: number, gapSec: number): Samp
   );
 }
 
-/** Encodes `samples` as mono 16-bit PCM. */
-function encodeWav(samples: Samples): Buffer {
-  const bytesPerSample = 2;
+/** Encodes `samples` as mono PCM, which WAV stores unsigned at 8 bits and signed at 16. */
+function encodeWav(samples: Samples, bitsPerSample: BitsPerSample): Buffer {
+  const bytesPerSample = bitsPerSample / 8;
   const data = Buffer.alloc(samples.length * bytesPerSample);
-  samples.forEach((sample, index) =>
-    data.writeInt16LE(Math.round(sample * 0x7fff), index * bytesPerSample),
-  );
+  samples.forEach((sample, index) => {
+    if (bitsPerSample === 8) data.writeUInt8(0x80 + Math.round(sample * 0x7f), index);
+    else data.writeInt16LE(Math.round(sample * 0x7fff), index * bytesPerSample);
+  });
   const header = Buffer.alloc(44);
   header.write('RIFF', 0);
   header.writeUInt32LE(header.length - 8 + data.length, 4);
@@ -152,21 +154,22 @@ function encodeWav(samples: Samples): Buffer {
   header.writeUInt32LE(SAMPLE_RATE_HZ, 24);
   header.writeUInt32LE(SAMPLE_RATE_HZ * bytesPerSample, 28);
   header.writeUInt16LE(bytesPerSample, 32);
-  header.writeUInt16LE(8 * bytesPerSample, 34);
+  header.writeUInt16LE(bitsPerSample, 34);
   header.write('data', 36);
   header.writeUInt32LE(data.length, 40);
   return Buffer.concat([header, data]);
 }
 
-function writeSound(name: string, samples: Samples): void {
-  writeFileSync(path.join(OUTPUT_DIRECTORY, `${name}.wav`), encodeWav(samples));
+function writeSound(name: string, samples: Samples, bitsPerSample: BitsPerSample = 16): void {
+  writeFileSync(path.join(OUTPUT_DIRECTORY, `${name}.wav`), encodeWav(samples, bitsPerSample));
 }
 
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+// 8 bits halve the long tracks. Their silence stays exact, and a beat masks its quantization noise.
 for (const [sound, beat] of Object.entries(BEATS)) {
-  writeSound(`${sound}-single`, mixClip([[0, beat]]));
-  writeSound(`${sound}-continuous`, mixBeatTrack(beat, 'none'));
-  writeSound(`${sound}-thirty-to-two`, mixBeatTrack(beat, 'thirty_to_two'));
+  writeSound(`${sound}-single`, mixClip([[0, beat]]), 8);
+  writeSound(`${sound}-continuous`, mixBeatTrack(beat, 'none'), 8);
+  writeSound(`${sound}-thirty-to-two`, mixBeatTrack(beat, 'thirty_to_two'), 8);
 }
 writeSound('breath', mixTrack(BREATH_INTERVAL_SEC, [[0, BREATH]]));
 writeSound('silence', mixTrack(SILENCE_DURATION_SEC, []));

@@ -6,6 +6,12 @@ import { MAX_BPM, MIN_BPM, type Settings } from '@/models/settings';
 /** The tempo at which the tracks are generated. Other tempos change the playback rate. */
 export const TRACK_BPM = 110;
 
+/**
+ * 192 s at 120/min. The track restarts with each cycle, so it loops only if a rhythm check is over
+ * a minute late, or "Start CPR" lasts as long. A multiple of 11 beats is a whole number of samples.
+ */
+const CONTINUOUS_BEAT_COUNT = 385;
+
 export interface TrackLayout {
   /** Length of one loop, in beat intervals. */
   slotCount: number;
@@ -16,7 +22,7 @@ export interface TrackLayout {
 export function getTrackLayout(breathPattern: BreathPattern): TrackLayout {
   return breathPattern === 'thirty_to_two'
     ? { slotCount: 37, beatCount: 30 }
-    : { slotCount: 55, beatCount: 55 };
+    : { slotCount: CONTINUOUS_BEAT_COUNT, beatCount: CONTINUOUS_BEAT_COUNT };
 }
 
 export function clampBpm(bpm: number): number {
