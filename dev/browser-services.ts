@@ -1,10 +1,10 @@
 import { createAppLifecycle } from '@/services/app-lifecycle';
 import { createAudioCues } from '@/services/audio-cues';
 import { createClipboard } from '@/services/clipboard';
-import { createClock } from '@/services/clock';
 import { createKeepAwake } from '@/services/keep-awake';
 import { createScreenReader } from '@/services/screen-reader';
 import type {
+  AudioCues,
   KeyValueStore,
   NotificationPermission,
   Notifications,
@@ -35,9 +35,22 @@ function createConsoleNotifications(): Notifications {
       localStorage.setItem(permissionKey, 'granted');
       return getPermission();
     },
+    canScheduleExactAlarms: () => true,
     replaceSchedule: (notifications) => console.debug('Scheduled notifications', notifications),
     openSystemSettings: () => console.debug('Open the system settings'),
     openExactAlarmSettings: null,
+  };
+}
+
+/** A browser with no voices, such as a headless one, would show the speech banner in every session. */
+function createBrowserAudioCues(): AudioCues {
+  const audioCues = createAudioCues();
+  return {
+    ...audioCues,
+    subscribeToCues: (listener) =>
+      audioCues.subscribeToCues((event) => {
+        if (event.cue !== 'speech' || speechSynthesis.getVoices().length > 0) listener(event);
+      }),
   };
 }
 
@@ -54,16 +67,20 @@ export function createBrowserServices(): Services {
     { capture: true },
   );
   return {
-    clock: createClock(),
+    clock: {
+      getWallTimeMs: () => Date.now(),
+      getMonotonicTimeMs: () => performance.now(),
+      getBootId: () => null,
+    },
     appLifecycle: createAppLifecycle(),
-    audioCues: createAudioCues(),
+    audioCues: createBrowserAudioCues(),
     clipboard: createClipboard(),
     screenReader: createScreenReader(),
     keepAwake: createKeepAwake(),
     storage: { openArea: openLocalStorageArea },
     notifications: createConsoleNotifications(),
     haptics: { signalReminder: () => console.debug('Haptic') },
-    volume: { getOutputVolume: () => null },
+    volume: { getOutputVolume: () => null, isOutputExternal: () => false },
     createId: () => crypto.randomUUID(),
   };
 }

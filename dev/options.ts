@@ -1,6 +1,7 @@
 import type { ProtocolFiles } from '@/lib/protocols/load-content';
 import { BUNDLED_PROTOCOL_FILES } from '@/protocols';
-import type { AudioCues, Clock, Services, Storage } from '@/services/types';
+import type { AudioCues, Clock, CueEvent, Services, Storage } from '@/services/types';
+import { combineSubscriptions } from '@/subscriptions/subscribe-to-session';
 
 import { addSampleHistory } from './sample-history';
 
@@ -11,6 +12,7 @@ function createFastClock(clock: Clock, speed: number): Clock {
   const originMs = clock.getMonotonicTimeMs();
   const getGainMs = (): number => Math.round((clock.getMonotonicTimeMs() - originMs) * (speed - 1));
   return {
+    ...clock,
     getWallTimeMs: () => clock.getWallTimeMs() + getGainMs(),
     getMonotonicTimeMs: () => clock.getMonotonicTimeMs() + getGainMs(),
   };
@@ -31,6 +33,21 @@ function createStalledAudio(audioCues: AudioCues): AudioCues {
   };
 }
 
+function createFailingSpeech(audioCues: AudioCues): AudioCues {
+  const listeners = new Set<(event: CueEvent) => void>();
+  return {
+    ...audioCues,
+    speak: () => listeners.forEach((listener) => listener({ cue: 'speech', outcome: 'failed' })),
+    subscribeToCues(listener) {
+      listeners.add(listener);
+      return combineSubscriptions(
+        audioCues.subscribeToCues(listener),
+        () => void listeners.delete(listener),
+      );
+    },
+  };
+}
+
 /** Each option is described in docs/development.md. */
 export function applyDevOptions(original: Services, options: URLSearchParams): Services {
   const services = { ...original };
@@ -46,12 +63,22 @@ export function applyDevOptions(original: Services, options: URLSearchParams): S
   }
   if (options.has('fast-clock'))
     services.clock = createFastClock(services.clock, getNumber('fast-clock', DEFAULT_SPEED));
-  if (options.has('muted')) services.volume = { getOutputVolume: () => 0 };
+  if (options.has('muted')) services.volume = { ...services.volume, getOutputVolume: () => 0 };
+  if (options.has('earbuds'))
+    services.volume = { ...services.volume, isOutputExternal: () => true };
+  if (options.has('failing-speech')) services.audioCues = createFailingSpeech(services.audioCues);
   if (options.has('stalled-audio')) services.audioCues = createStalledAudio(services.audioCues);
   if (options.has('failing-storage')) services.storage = createFailingStorage(services.storage);
   if (options.has('failing-clipboard')) services.clipboard = { copyText: async () => false };
   if (options.has('notifications-denied')) {
     services.notifications = { ...services.notifications, getPermission: async () => 'denied' };
+  }
+  if (options.has('exact-alarms-denied')) {
+    services.notifications = {
+      ...services.notifications,
+      canScheduleExactAlarms: () => false,
+      openExactAlarmSettings: () => console.debug('Open the exact alarm settings'),
+    };
   }
   if (options.has('render-error')) {
     services.notifications = Object.defineProperty(

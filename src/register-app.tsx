@@ -21,10 +21,19 @@ const routes = require.context('./app');
 export function registerApp(services: Services, protocolFiles?: ProtocolFiles): void {
   void SplashScreen.preventAutoHideAsync();
   const app = createApp(services, protocolFiles);
+  let hasMounted = false;
+
+  function handleMount(): void {
+    // A reload would discard the changes that storage does not hold yet.
+    const isStorageFailing = app.storageStore.getState().isFailing;
+    if (hasMounted && !isStorageFailing) services.appLifecycle.recoverFromRemount();
+    hasMounted = true;
+  }
 
   function Root(): ReactNode {
     const [areFontsLoaded, fontError] = useFonts(FONTS);
     const isReady = areFontsLoaded || fontError !== null;
+    useEffect(() => handleMount(), []);
     useEffect(() => {
       if (isReady) SplashScreen.hide();
     }, [isReady]);

@@ -1,8 +1,12 @@
+import { getDeviceSupport } from './device-support';
 import type { Clock } from './types';
 
 export function createClock(): Clock {
+  const deviceSupport = getDeviceSupport();
   return {
     getWallTimeMs: () => Date.now(),
-    getMonotonicTimeMs: () => performance.now(),
+    // performance.now() stops while the device sleeps.
+    getMonotonicTimeMs: () => deviceSupport.getTimeSinceBootMs(),
+    getBootId: () => deviceSupport.getBootId(),
   };
 }

@@ -5,11 +5,20 @@ import type { KeepAwake } from './types';
 
 const KEEP_AWAKE_TAG = 'session';
 
+async function applyRequest(isEnabled: boolean): Promise<void> {
+  // Android sets the window's flag only while it holds no tag, and a tag outlives its activity.
+  // Deactivation rejects when there is no activity, and so no flag to clear.
+  await deactivateKeepAwake(KEEP_AWAKE_TAG).catch(() => undefined);
+  if (isEnabled) await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
+}
+
 export function createKeepAwake(): KeepAwake {
+  let requestQueue = Promise.resolve();
   return {
     setEnabled(isEnabled) {
-      const request = isEnabled ? activateKeepAwakeAsync : deactivateKeepAwake;
-      request(KEEP_AWAKE_TAG).catch((error: unknown) => logFailure('Keep-awake request', error));
+      requestQueue = requestQueue
+        .then(() => applyRequest(isEnabled))
+        .catch((error: unknown) => logFailure('Keep-awake request', error));
     },
   };
 }

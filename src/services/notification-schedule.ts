@@ -19,13 +19,19 @@ const MIN_LEAD_TIME_MS = 2_000;
 /** Android shows no heads-up banner for content with neither a sound nor a vibration pattern. */
 const VIBRATION_PATTERN_MS = [0, 250, 250, 250];
 
+/** `isExact` is part of the comparison: Android fixes an alarm's precision when it is scheduled. */
+type NotificationRequest = ReminderNotification & { isExact: boolean };
+
 interface NotificationSchedule {
-  /** Makes the system's schedule equal `notifications`. Calls must not overlap. */
-  apply(notifications: readonly ReminderNotification[]): Promise<void>;
+  /**
+   * Makes the system's schedule equal `requests`, and adds the nearest first. Stops adding once
+   * `isSuperseded` returns true. Calls must not overlap.
+   */
+  apply(requests: NotificationRequest[], isSuperseded: () => boolean): Promise<void>;
 }
 
 export function createNotificationSchedule(): NotificationSchedule {
-  const scheduledById = new Map<string, ReminderNotification>();
+  const scheduledById = new Map<string, NotificationRequest>();
   let isInitialized = false;
 
   async function initialize(): Promise<void> {
@@ -42,8 +48,8 @@ export function createNotificationSchedule(): NotificationSchedule {
     await dismissNotificationAsync(id);
   }
 
-  async function addNotification(notification: ReminderNotification): Promise<void> {
-    const { id, dueAtMs, title, body, isAudible } = notification;
+  async function addNotification(request: NotificationRequest): Promise<void> {
+    const { id, dueAtMs, title, body, isAudible } = request;
     const triggerAtMs = dueAtMs + TRIGGER_DELAY_MS;
     if (triggerAtMs - Date.now() < MIN_LEAD_TIME_MS) return;
     await scheduleNotificationAsync({
@@ -61,23 +67,31 @@ export function createNotificationSchedule(): NotificationSchedule {
         channelId: getChannelId(isAudible),
       },
     });
-    scheduledById.set(id, notification);
+    scheduledById.set(id, request);
   }
 
   return {
     // A failed step leaves scheduledById unchanged, so the next call retries it.
-    async apply(notifications) {
+    async apply(requests, isSuperseded) {
       if (!isInitialized) await initialize();
-      for (const [id, scheduled] of scheduledById) {
-        if (notifications.some((notification) => isEqual(notification, scheduled))) continue;
-        await removeNotification(id).catch((error: unknown) =>
-          logFailure(`Removing notification ${id}`, error),
+      // Removals are concurrent and come first: an outdated notification is a wrong prompt, and iOS
+      // holds 64 at most.
+      const removals = [...scheduledById.values()]
+        .filter((scheduled) => !requests.some((request) => isEqual(request, scheduled)))
+        .map(({ id }) =>
+          removeNotification(id).catch((error: unknown) =>
+            logFailure(`Removing notification ${id}`, error),
+          ),
         );
-      }
-      for (const notification of notifications) {
-        if (isEqual(notification, scheduledById.get(notification.id))) continue;
-        await addNotification(notification).catch((error: unknown) =>
-          logFailure(`Scheduling notification ${notification.id}`, error),
+      await Promise.all(removals);
+
+      const missingRequests = requests
+        .filter((request) => !isEqual(request, scheduledById.get(request.id)))
+        .sort((left, right) => left.dueAtMs - right.dueAtMs);
+      for (const request of missingRequests) {
+        if (isSuperseded()) return;
+        await addNotification(request).catch((error: unknown) =>
+          logFailure(`Scheduling notification ${request.id}`, error),
         );
       }
     },

@@ -6,6 +6,7 @@ import {
 } from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
+import { getDeviceSupport } from './device-support';
 import { logFailure } from './log-failure';
 import { createChannels } from './notification-channels';
 import { createNotificationSchedule } from './notification-schedule';
@@ -28,7 +29,7 @@ async function getPermission(): Promise<NotificationPermission> {
   }
 }
 
-async function promptForPermission(): Promise<NotificationPermission> {
+async function requestPermission(): Promise<NotificationPermission> {
   try {
     // Android 13+ shows the prompt only after a channel exists.
     await createChannels();
@@ -38,6 +39,15 @@ async function promptForPermission(): Promise<NotificationPermission> {
   } catch (error) {
     logFailure('Requesting the notification permission', error);
     return 'denied';
+  }
+}
+
+function canScheduleExactAlarms(): boolean {
+  try {
+    return getDeviceSupport().canScheduleExactAlarms?.() ?? true;
+  } catch (error) {
+    logFailure('Reading the exact alarm permission', error);
+    return false;
   }
 }
 
@@ -53,7 +63,7 @@ function openExactAlarmSettings(): void {
 
 export function createNotifications(): Notifications {
   const schedule = createNotificationSchedule();
-  let latestNotifications: readonly ReminderNotification[] | null = null;
+  let latestNotifications: readonly ReminderNotification[] = [];
   let updateQueue = Promise.resolve();
 
   // In the foreground the app shows and sounds the reminder itself.
@@ -66,16 +76,13 @@ export function createNotifications(): Notifications {
     }),
   });
 
-  async function updateSchedule(): Promise<void> {
-    if (latestNotifications === null) return;
+  async function updateSchedule(notifications: readonly ReminderNotification[]): Promise<void> {
+    const isSuperseded = (): boolean => notifications !== latestNotifications;
+    if (isSuperseded()) return;
     const isGranted = toPermission(await getPermissionsAsync()) === 'granted';
-    await schedule.apply(isGranted ? latestNotifications : []);
-  }
-
-  function enqueueUpdate(): void {
-    updateQueue = updateQueue
-      .then(updateSchedule)
-      .catch((error: unknown) => logFailure('Updating the notification schedule', error));
+    const isExact = canScheduleExactAlarms();
+    const requests = notifications.map((notification) => ({ ...notification, isExact }));
+    await schedule.apply(isGranted ? requests : [], isSuperseded);
   }
 
   const hasExactAlarmPage =
@@ -83,14 +90,13 @@ export function createNotifications(): Notifications {
 
   return {
     getPermission,
-    async requestPermission() {
-      const permission = await promptForPermission();
-      enqueueUpdate();
-      return permission;
-    },
+    requestPermission,
+    canScheduleExactAlarms,
     replaceSchedule(notifications) {
       latestNotifications = notifications;
-      enqueueUpdate();
+      updateQueue = updateQueue
+        .then(() => updateSchedule(notifications))
+        .catch((error: unknown) => logFailure('Updating the notification schedule', error));
     },
     openSystemSettings,
     openExactAlarmSettings: hasExactAlarmPage ? openExactAlarmSettings : null,

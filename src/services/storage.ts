@@ -12,7 +12,7 @@ function openInstance(area: StorageArea): KeyValueStore {
   const instance = createMMKV({ id: area, recoveryStrategy: 'recover-on-error' });
   // The directory exists only after createMMKV.
   getDeviceSupport()
-    ?.excludeFromBackup?.(MMKV_DIRECTORY)
+    .excludeFromBackup?.(MMKV_DIRECTORY)
     .catch((error: unknown) => logFailure('Excluding storage from backup', error));
   return instance;
 }

@@ -6,13 +6,17 @@ export type Unsubscribe = () => void;
 export interface Clock {
   /** Epoch milliseconds. Follows changes to the device's clock. */
   getWallTimeMs(): number;
-  /** Ignores changes to the device's clock, and may stop while the device sleeps. */
+  /** Ignores changes to the device's clock, and continues while the device sleeps. */
   getMonotonicTimeMs(): number;
+  /** Monotonic times are comparable across launches with the same id. Null if there is none. */
+  getBootId(): string | null;
 }
 
 export interface AppLifecycle {
   isActive(): boolean;
   subscribe(listener: (isActive: boolean) => void): Unsubscribe;
+  /** Recreates the native modules that a destroyed root view leaves unusable. May reload the app. */
+  recoverFromRemount(): void;
 }
 
 /** Synchronous string storage. Every method may throw. */
@@ -37,7 +41,13 @@ export interface PlaybackStatus {
   isStalled: boolean;
 }
 
-/** No method throws: a playback failure is reported through `PlaybackStatus.isStalled`. */
+/** What became of a tone or an utterance. One that has started can still fail. */
+export interface CueEvent {
+  cue: 'tone' | 'speech';
+  outcome: 'started' | 'failed';
+}
+
+/** No method throws: a failure is reported through `PlaybackStatus.isStalled` or a `CueEvent`. */
 export interface AudioCues {
   /** Sets the audio mode and warms the speech engine. Called once, at launch. */
   prepare(): void;
@@ -47,7 +57,7 @@ export interface AudioCues {
   /** Replaces any current utterance with `text`. */
   speak(text: string): void;
   stopSpeech(): void;
-  /** Starts the looped beat, or replaces the running one. */
+  /** Starts the looped beat from its first beat, replacing the running one. */
   startMetronome(config: MetronomeConfig): void;
   /** Changes the tempo of the running beat without a playback gap. */
   setMetronomeRate(bpm: number): void;
@@ -60,6 +70,7 @@ export interface AudioCues {
   stop(): void;
   /** `listener` runs at least once a second during playback, even when JS timers are stopped. */
   subscribe(listener: (status: PlaybackStatus) => void): Unsubscribe;
+  subscribeToCues(listener: (event: CueEvent) => void): Unsubscribe;
 }
 
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
@@ -78,7 +89,12 @@ export interface ReminderNotification {
 export interface Notifications {
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
-  /** Makes `notifications` the only scheduled ones, including those of an earlier launch. */
+  /** False while Android may deliver a notification late. */
+  canScheduleExactAlarms(): boolean;
+  /**
+   * Makes `notifications` the only scheduled ones, including those of an earlier launch. It uses the
+   * permissions at the time of the call, so call it again after a grant.
+   */
   replaceSchedule(notifications: readonly ReminderNotification[]): void;
   openSystemSettings(): void;
   /** Null where the system has no exact-alarm permission. */
@@ -100,6 +116,8 @@ export interface KeepAwake {
 export interface Volume {
   /** Media volume from 0 to 1, or null when it is unknown. */
   getOutputVolume(): number | null;
+  /** True while sound goes to a wired or wireless device instead of the phone's speaker. */
+  isOutputExternal(): boolean;
 }
 
 export interface Clipboard {

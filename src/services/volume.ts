@@ -6,10 +6,18 @@ export function createVolume(): Volume {
   return {
     getOutputVolume() {
       try {
-        return getDeviceSupport()?.getOutputVolume() ?? null;
+        return getDeviceSupport().getOutputVolume();
       } catch (error) {
         logFailure('Reading the output volume', error);
         return null;
+      }
+    },
+    isOutputExternal() {
+      try {
+        return getDeviceSupport().isOutputExternal();
+      } catch (error) {
+        logFailure('Reading the output route', error);
+        return false;
       }
     },
   };

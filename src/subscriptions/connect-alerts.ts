@@ -5,16 +5,18 @@ import type { App } from '@/stores/create-app';
 
 import { subscribeToSession } from './subscribe-to-session';
 
+/** Outlives a connection, because the store still holds its last alert when the root remounts. */
+const handledAlerts = new WeakSet<Alert>();
+
 /** Gives each alert one tone, one haptic and one screen reader announcement. */
 export function connectAlerts(app: App): Unsubscribe {
   const { audioCues, haptics, screenReader } = app.services;
-  let lastAlert: Alert | null = null;
 
   return subscribeToSession(app, ({ record, settings }) => {
     const { alert } = app.sessionStore.getState();
-    if (alert === lastAlert) return;
-    lastAlert = alert;
-    if (!alert || !record) return;
+    if (!alert || handledAlerts.has(alert)) return;
+    handledAlerts.add(alert);
+    if (!record) return;
     if (settings.reminderSoundOn) audioCues.reminder(alert.tone);
     haptics.signalReminder();
     screenReader.announce(expandForSpeech(alert.text));

@@ -7,8 +7,8 @@ import { combineSubscriptions } from './subscribe-to-session';
 const TICK_INTERVAL_MS = 250;
 
 /**
- * The app's one clock. Android stops JS timers in the background, so playback status events and the
- * return to the foreground drive it too.
+ * Advances the session's time on an interval. Android stops JS timers in the background, so playback
+ * status events and the return to the foreground advance it too.
  */
 export function connectClock({
   services,
@@ -25,7 +25,7 @@ export function connectClock({
     if (clock.getMonotonicTimeMs() - lastPollMs < SECOND_MS) return;
     lastPollMs = clock.getMonotonicTimeMs();
     storageStore.getState().retryJobs();
-    if (sessionStore.getState().active) deviceStore.getState().readVolume();
+    if (sessionStore.getState().active) deviceStore.getState().readAudioOutput();
   }
 
   function stopInterval(): void {

@@ -3,10 +3,12 @@ import isEqual from 'fast-deep-equal';
 import { getReminderSchedule } from '@/lib/rules/reminders';
 import type { ReminderNotification, Unsubscribe } from '@/services/types';
 import type { App } from '@/stores/create-app';
+import { isSoundAudible } from '@/stores/device/store';
 import { i18n } from '@/translations';
 
 import {
   combineSubscriptions,
+  getRunningSession,
   type RunningSession,
   subscribeToSession,
 } from './subscribe-to-session';
@@ -23,27 +25,49 @@ function getNotifications({ context, settings }: RunningSession): ReminderNotifi
   }));
 }
 
-/** Mirrors the reminder schedule as local notifications, for a suspended or killed app. */
+/** True while the app is not visible and the room cannot hear its tone. */
+function isReminderImperceptible({ services, deviceStore, settingsStore }: App): boolean {
+  const isToneAudible =
+    settingsStore.getState().settings.reminderSoundOn && isSoundAudible(deviceStore.getState());
+  return !services.appLifecycle.isActive() && !isToneAudible;
+}
+
+/** Schedules each reminder as a local notification, for a suspended or killed app. */
 export function connectNotifications(app: App): Unsubscribe {
-  const { notifications, appLifecycle } = app.services;
+  const { notifications, appLifecycle, clock } = app.services;
   const { readNotificationPermission } = app.deviceStore.getState();
   let scheduled: ReminderNotification[] | null = null;
 
+  function getRaisedNotifications(upcoming: ReminderNotification[]): ReminderNotification[] {
+    const wallMs = clock.getWallTimeMs();
+    return (scheduled ?? []).filter(
+      ({ id, dueAtMs }) => dueAtMs <= wallMs && !upcoming.some((other) => other.id === id),
+    );
+  }
+
+  function syncSchedule(session: RunningSession): void {
+    const upcoming = getNotifications(session);
+    // Raising a reminder cancels its notification, unless that is the only way to notice it.
+    const keepsRaised = session.record !== null && isReminderImperceptible(app);
+    const expected = keepsRaised ? [...getRaisedNotifications(upcoming), ...upcoming] : upcoming;
+    if (isEqual(expected, scheduled)) return;
+    scheduled = expected;
+    notifications.replaceSchedule(expected);
+  }
+
   void readNotificationPermission();
   return combineSubscriptions(
-    subscribeToSession(app, (session) => {
-      const expected = getNotifications(session);
-      if (isEqual(expected, scheduled)) return;
-      scheduled = expected;
-      notifications.replaceSchedule(expected);
-    }),
+    subscribeToSession(app, syncSchedule),
     appLifecycle.subscribe((isActive) => {
-      if (isActive) void readNotificationPermission();
+      if (!isActive) return;
+      syncSchedule(getRunningSession(app));
+      void readNotificationPermission();
     }),
-    app.deviceStore.subscribe(({ notificationPermission }, previous) => {
-      const isNewlyGranted =
-        notificationPermission === 'granted' && previous.notificationPermission !== 'granted';
-      if (isNewlyGranted && scheduled) notifications.replaceSchedule(scheduled);
+    app.deviceStore.subscribe((device, previous) => {
+      const hasPermissionChanged =
+        device.notificationPermission !== previous.notificationPermission ||
+        device.canScheduleExactAlarms !== previous.canScheduleExactAlarms;
+      if (hasPermissionChanged && scheduled) notifications.replaceSchedule(scheduled);
     }),
   );
 }

@@ -5,25 +5,26 @@ import type { App } from '@/stores/create-app';
 
 import { combineSubscriptions, subscribeToSession } from './subscribe-to-session';
 
-/** Keeps the beat and background playback in step with the session. */
+/** Synchronizes the beat and background playback with the session, and records their failures. */
 export function connectPlayback(app: App): Unsubscribe {
   const { audioCues, appLifecycle } = app.services;
-  const { setPlaybackStalled } = app.deviceStore.getState();
+  const { setPlaybackStalled, setSpeechFailing } = app.deviceStore.getState();
   let isRunning = false;
   let playingConfig: MetronomeConfig | null = null;
   let lastCycleStartMs: number | null = null;
 
   function syncMetronome(config: MetronomeConfig | null, cycleStartMs: number | null): void {
     const previous = playingConfig;
-    // A new cycle must start at compression 1, never in the pause for breaths.
-    const restartsCount =
-      config?.breathPattern === 'thirty_to_two' && cycleStartMs !== lastCycleStartMs;
+    // A new cycle restarts the track: a continuous one then has no loop boundary before the next
+    // rhythm check, and a 30:2 one starts at compression 1. An undo moves the start back, during
+    // compressions, and must not interrupt the beat.
+    const isNewCycle = cycleStartMs !== null && cycleStartMs > (lastCycleStartMs ?? -Infinity);
     playingConfig = config;
     lastCycleStartMs = cycleStartMs;
     if (!config) {
       if (previous) audioCues.stopMetronome();
     } else if (
-      restartsCount ||
+      isNewCycle ||
       config.sound !== previous?.sound ||
       config.breathPattern !== previous.breathPattern
     ) {
@@ -36,6 +37,9 @@ export function connectPlayback(app: App): Unsubscribe {
   audioCues.prepare();
   return combineSubscriptions(
     audioCues.subscribe(({ isStalled }) => setPlaybackStalled(isStalled)),
+    audioCues.subscribeToCues(({ cue, outcome }) => {
+      if (cue === 'speech' && isRunning) setSpeechFailing(outcome === 'failed');
+    }),
     appLifecycle.subscribe((isActive) => {
       if (isActive) audioCues.repairPlayback();
     }),
@@ -49,6 +53,7 @@ export function connectPlayback(app: App): Unsubscribe {
       if (isRunning) return audioCues.startBackgroundPlayback();
       audioCues.stop();
       setPlaybackStalled(false);
+      setSpeechFailing(false);
     }),
     () => audioCues.stop(),
   );

@@ -2,7 +2,7 @@ import { type SessionDriver, startArrest } from '../support/session-driver';
 
 const getRequests = (driver: SessionDriver) => driver.services.keepAwake.requests;
 
-test('the screen is held from the start to the end, through ROSC', () => {
+test('keep-awake is enabled from the start to the end, through ROSC', () => {
   const driver = startArrest().deliverShocks('0:20').press('rosc');
   expect(getRequests(driver)).toEqual([true]);
 
@@ -11,7 +11,7 @@ test('the screen is held from the start to the end, through ROSC', () => {
   expect(getRequests(driver)).toEqual([true, false]);
 });
 
-test('the setting releases the screen during a session', () => {
+test('the setting disables keep-awake during a session', () => {
   const driver = startArrest();
 
   driver.app.settingsStore.getState().updateSettings({ keepAwake: false });

@@ -15,10 +15,46 @@ describe('the beat', () => {
     expect(driver.services.audioCues.metronome).toEqual(DEFAULT_BEAT);
   });
 
-  test('is started once for a whole code', () => {
-    const driver = startArrest().deliverShocks('0:20', '2:20').press('epinephrine_iv', 'airway');
+  test('restarts its track with each cycle', () => {
+    const driver = startArrest().press('nonshockable').wait(120);
+    const { metronomeStartCount } = driver.services.audioCues;
 
-    expect(driver.services.audioCues.metronomeStartCount).toBe(1);
+    driver.press('nonshockable');
+
+    expect(driver.services.audioCues.metronomeStartCount).toBe(metronomeStartCount + 1);
+  });
+
+  test('is not restarted by a dose or an airway', () => {
+    const driver = startArrest().press('nonshockable');
+    const { metronomeStartCount } = driver.services.audioCues;
+
+    driver.press('epinephrine_iv', 'airway');
+
+    expect(driver.services.audioCues.metronomeStartCount).toBe(metronomeStartCount);
+  });
+
+  test('is not restarted when the start of a cycle is undone', () => {
+    const driver = startArrest().press('nonshockable').wait(120).press('nonshockable');
+    const { metronomeStartCount } = driver.services.audioCues;
+
+    driver.undoLast();
+
+    expect(driver.services.audioCues.metronomeStartCount).toBe(metronomeStartCount);
+  });
+
+  test.each([
+    ['in "Start CPR"', []],
+    ['through an unanswered rhythm check', ['nonshockable']],
+  ])('plays on with no restart %s', (_description, actionIds) => {
+    const driver = startArrest().press(...actionIds);
+    const { metronomeStartCount } = driver.services.audioCues;
+
+    driver.wait(300);
+
+    expect(driver.services.audioCues).toMatchObject({
+      metronome: DEFAULT_BEAT,
+      metronomeStartCount,
+    });
   });
 
   test('stays paused across steps and a relaunch', () => {
@@ -47,7 +83,7 @@ describe('the beat', () => {
     expect(driver.services.audioCues.metronome).toEqual(DEFAULT_BEAT);
   });
 
-  test('plays in anaphylaxis only while "Cardiac arrest" stands', () => {
+  test('plays in anaphylaxis from "Cardiac arrest" until its undo', () => {
     const driver = startAnaphylaxis();
     const { audioCues } = driver.services;
     expect(audioCues.metronome).toBeNull();
@@ -68,30 +104,30 @@ describe('the beat', () => {
   });
 });
 
-describe('a nudge', () => {
-  function startNudged() {
+describe('a rate adjustment', () => {
+  function startAtAdjustedRate() {
     const driver = startArrest();
     driver.store.adjustMetronomeRate(4);
     return driver;
   }
 
   test('changes the rate without restarting the beat', () => {
-    expect(startNudged().services.audioCues).toMatchObject({
+    expect(startAtAdjustedRate().services.audioCues).toMatchObject({
       metronome: { bpm: 114 },
       metronomeStartCount: 1,
     });
   });
 
   test('is not logged', () => {
-    expect(startNudged().record.log).toHaveLength(1);
+    expect(startAtAdjustedRate().record.log).toHaveLength(1);
   });
 
   test('survives a relaunch', () => {
-    expect(startNudged().relaunch().services.audioCues.metronome?.bpm).toBe(114);
+    expect(startAtAdjustedRate().relaunch().services.audioCues.metronome?.bpm).toBe(114);
   });
 
-  test('does not reach the next session', () => {
-    const driver = startNudged().endSession('terminated');
+  test('does not apply to the next session', () => {
+    const driver = startAtAdjustedRate().endSession('terminated');
 
     driver.store.startSession({ protocolId: 'acls', isPractice: false });
 

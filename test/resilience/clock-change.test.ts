@@ -57,7 +57,7 @@ describe.each([
   });
 });
 
-test('a clock that was set back while the app was closed never runs the log backward', () => {
+test('log times never decrease after a clock was set back across a reboot', () => {
   const driver = startMidCycle().press('airway').relaunch(-3600).wait(10).press('access');
 
   expect(getClockChangeTexts(driver)).toHaveLength(1);
@@ -69,11 +69,22 @@ test('time asleep counts as time, not as a clock change', () => {
   const { appLifecycle, clock } = driver.services;
 
   appLifecycle.setActive(false);
-  clock.wallMs += 30_000;
+  clock.advanceTime(30_000);
   appLifecycle.setActive(true);
 
   expect(driver.mainTimer.seconds).toBe(50);
   expect(getClockChangeTexts(driver)).toEqual([]);
+});
+
+test('a forward change in the background does not make a dose due', () => {
+  const driver = startMidCycle();
+  const { appLifecycle, clock } = driver.services;
+
+  appLifecycle.setActive(false);
+  clock.wallMs += 180_000;
+  appLifecycle.setActive(true);
+
+  expect(driver.getReminders()).toEqual([]);
 });
 
 test('a change between sessions is not logged in the next one', () => {

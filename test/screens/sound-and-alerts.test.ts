@@ -4,6 +4,7 @@ import type { NotificationPermission } from '@/services/types';
 
 import { createFakeServices } from '../support/fake-services';
 import {
+  expectNoText,
   expectText,
   getButton,
   getText,
@@ -14,6 +15,7 @@ import {
 import {
   advanceTime,
   advanceTimers,
+  cloneServices,
   createServices,
   launchApp,
   launchInto,
@@ -25,6 +27,12 @@ const launchCheck = () => launchApp({ initialUrl: '/sound-check' });
 function launchWithPermission(permission: NotificationPermission, initialUrl?: string) {
   const services = createServices();
   services.notifications.permission = permission;
+  return launchApp({ services, initialUrl });
+}
+
+function launchWithoutExactAlarms(initialUrl?: string) {
+  const services = createServices();
+  services.notifications.areExactAlarmsAllowed = false;
   return launchApp({ services, initialUrl });
 }
 
@@ -91,12 +99,111 @@ describe('"Check sound and alerts"', () => {
     expectText(/^On\. Reminders arrive/);
   });
 
-  test('links to the exact alarm permission', async () => {
-    const { notifications } = await launchCheck();
+  test('links to the exact alarm permission while it is denied', async () => {
+    const { notifications } = await launchWithoutExactAlarms('/sound-check');
 
     await press('Open');
 
     expect(notifications.openedPages).toEqual(['exact-alarm']);
+  });
+
+  test('reports earbuds', async () => {
+    const { volume } = await launchCheck();
+
+    volume.hasEarbuds = true;
+    await advanceTimers(1000);
+
+    expectText('Earbuds or Bluetooth');
+  });
+
+  test('does not ask for "Allow" during a session, where that button is absent', async () => {
+    const driver = startArrest();
+    const services = cloneServices(driver.services);
+    services.notifications.permission = 'undetermined';
+
+    await launchInto(driver, { services, initialUrl: '/sound-check' });
+
+    expectText(/once the session has ended/);
+  });
+});
+
+describe('a stage of the sound check', () => {
+  test.each(['reminderSoundOn', 'speechOn'])('is marked "Off" while %s is false', async (key) => {
+    await launchApp({ services: createServices({ [key]: false }), initialUrl: '/sound-check' });
+
+    expectText(/^Turned off in Settings/);
+  });
+
+  test('is skipped while its setting is off', async () => {
+    const services = createServices({ reminderSoundOn: false, speechOn: false });
+    await launchApp({ services, initialUrl: '/sound-check' });
+
+    await press('Play the check');
+    await advanceTimers(3000);
+    await advanceTimers(1500);
+
+    expect(services.audioCues).toMatchObject({ tones: [], utterances: [] });
+  });
+
+  test('says that Experienced mode does not speak', async () => {
+    const services = createServices({ defaultMode: 'experienced' });
+
+    await launchApp({ services, initialUrl: '/sound-check' });
+
+    expectText(/^Only Guided mode speaks/);
+  });
+
+  test('says "Playing" only after the player reports it', async () => {
+    const { audioCues } = await launchCheck();
+    await press('Play the check');
+    expectNoText('Playing');
+
+    act(() => audioCues.emitStatus({ beatPosition: 1 }));
+
+    expectText('Playing');
+  });
+
+  test('says "Did not play" when playback stalls', async () => {
+    const { audioCues } = await launchCheck();
+    await press('Play the check');
+
+    act(() => audioCues.emitStatus({ isStalled: true }));
+
+    expectText('Did not play');
+  });
+
+  test('says "Did not play" after it ends with no report', async () => {
+    const { audioCues } = await launchCheck();
+    await press('Play the check');
+    act(() => audioCues.emitStatus({ beatPosition: 1 }));
+    await advanceTimers(3000);
+    act(() => audioCues.emitCue({ cue: 'tone', outcome: 'started' }));
+    await advanceTimers(1500);
+
+    await advanceTimers(4500);
+
+    expectText(/text-to-speech voice/);
+  });
+});
+
+describe('the Run tab, while exact alarms are denied', () => {
+  test('links to the permission', async () => {
+    const { notifications } = await launchWithoutExactAlarms();
+
+    await press('Turn on');
+
+    expect(notifications.openedPages).toEqual(['exact-alarm']);
+  });
+
+  test('removes its notice on the return from a grant', async () => {
+    const { notifications, appLifecycle } = await launchWithoutExactAlarms();
+    expectText(/^Reminders can come late/);
+
+    notifications.areExactAlarmsAllowed = true;
+    act(() => appLifecycle.setActive(true));
+    await advanceTimers();
+
+    expectNoText(/^Reminders can come late/);
   });
 });
 
@@ -135,7 +242,7 @@ describe('notification permission', () => {
     expectText('Notifications are off');
   });
 
-  test('when denied, leaves the reminders inside the app', async () => {
+  test('when denied, does not affect the reminders inside the app', async () => {
     const { audioCues } = await launchWithPermission('denied');
     await press('Cardiac arrest');
 

@@ -1,6 +1,6 @@
 import type { MetronomeConfig, ReminderTone } from '@/models/cues';
 import type { MetronomeSound } from '@/models/settings';
-import type { AudioCues, PlaybackStatus } from '@/services/types';
+import type { AudioCues, CueEvent, PlaybackStatus } from '@/services/types';
 
 /** Records calls and makes no sound. */
 export class FakeAudioCues implements AudioCues {
@@ -15,6 +15,7 @@ export class FakeAudioCues implements AudioCues {
   isPrepared = false;
   isBackgroundPlaying = false;
   private readonly listeners = new Set<(status: PlaybackStatus) => void>();
+  private readonly cueListeners = new Set<(event: CueEvent) => void>();
 
   prepare() {
     this.isPrepared = true;
@@ -67,6 +68,15 @@ export class FakeAudioCues implements AudioCues {
   subscribe(listener: (status: PlaybackStatus) => void) {
     this.listeners.add(listener);
     return () => void this.listeners.delete(listener);
+  }
+
+  subscribeToCues(listener: (event: CueEvent) => void) {
+    this.cueListeners.add(listener);
+    return () => void this.cueListeners.delete(listener);
+  }
+
+  emitCue(event: CueEvent) {
+    this.cueListeners.forEach((listener) => listener(event));
   }
 
   emitStatus(status: Partial<PlaybackStatus> = {}) {

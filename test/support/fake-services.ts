@@ -13,8 +13,11 @@ function createFakeClock(wallMs: number) {
   const clock = {
     wallMs,
     monotonicMs: 0,
+    /** Null makes every relaunch behave as one after a reboot. */
+    bootId: null as string | null,
     getWallTimeMs: () => clock.wallMs,
     getMonotonicTimeMs: () => clock.monotonicMs,
+    getBootId: () => clock.bootId,
     advanceTime(durationMs: number) {
       clock.wallMs += durationMs;
       clock.monotonicMs += durationMs;
@@ -32,6 +35,7 @@ function createFakeAppLifecycle() {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
+    recoverFromRemount: () => undefined,
     setActive(isActive: boolean) {
       isAppActive = isActive;
       listeners.forEach((listener) => listener(isActive));
@@ -45,6 +49,7 @@ function createFakeNotifications() {
     /** What the user answers to the system's question. */
     requestResult: 'granted' as NotificationPermission,
     requestCount: 0,
+    areExactAlarmsAllowed: true,
     openedPages: [] as string[],
     scheduled: [] as readonly ReminderNotification[],
     getPermission: async () => notifications.permission,
@@ -53,6 +58,7 @@ function createFakeNotifications() {
       notifications.permission = notifications.requestResult;
       return notifications.permission;
     },
+    canScheduleExactAlarms: () => notifications.areExactAlarmsAllowed,
     replaceSchedule(scheduled: readonly ReminderNotification[]) {
       notifications.scheduled = scheduled;
     },
@@ -72,7 +78,12 @@ export function createFakeServices({ storage = new FakeStorage(), wallMs = START
     requests: [] as boolean[],
     setEnabled: (isEnabled: boolean) => void keepAwake.requests.push(isEnabled),
   };
-  const volume = { level: 1 as number | null, getOutputVolume: () => volume.level };
+  const volume = {
+    level: 1 as number | null,
+    hasEarbuds: false,
+    getOutputVolume: () => volume.level,
+    isOutputExternal: () => volume.hasEarbuds,
+  };
   const clipboard = {
     text: null as string | null,
     isFailing: false,

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,9 +12,10 @@ import { useHasActiveSession } from '@/hooks/use-session';
 
 export function RunNotices(): ReactNode {
   const { t } = useTranslation();
-  const { sessionStore, deviceStore, content } = useApp();
+  const { sessionStore, deviceStore, content, services } = useApp();
   const hasUnreadableSession = useStore(sessionStore, (state) => state.hasUnreadableSession);
   const permission = useStore(deviceStore, (state) => state.notificationPermission);
+  const canScheduleExactAlarms = useStore(deviceStore, (state) => state.canScheduleExactAlarms);
   const hasActiveSession = useHasActiveSession();
 
   return (
@@ -30,6 +32,14 @@ export function RunNotices(): ReactNode {
           <LinkButton
             label={t('soundCheck.allow')}
             onPress={deviceStore.getState().requestNotificationPermission}
+          />
+        </Banner>
+      )}
+      {permission === 'granted' && !canScheduleExactAlarms && !hasActiveSession && (
+        <Banner icon={AlarmClock} text={t('notification.exactAlarmsDenied')}>
+          <LinkButton
+            label={t('soundCheck.turnOn')}
+            onPress={() => services.notifications.openExactAlarmSettings?.()}
           />
         </Banner>
       )}

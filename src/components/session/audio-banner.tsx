@@ -1,3 +1,6 @@
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
+import type { LucideIcon } from 'lucide-react-native';
+import Headphones from 'lucide-react-native/icons/headphones';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,29 +10,54 @@ import { useStore } from 'zustand';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
-import { useApp } from '@/hooks/use-app';
+import { useApp, useSetting } from '@/hooks/use-app';
+import { useSessionValue } from '@/hooks/use-session';
+import { repeatPrompt } from '@/subscriptions/connect-speech';
 
-export function AudioBanner(): ReactNode {
-  const { t } = useTranslation();
-  const { deviceStore, services } = useApp();
-  const isMuted = useStore(deviceStore, (state) => state.isMuted);
-  const isStalled = useStore(deviceStore, (state) => state.isPlaybackStalled);
-  if (!isMuted && !isStalled) return null;
+const noticeStyle = tva({
+  base: 'flex-row items-center justify-center gap-1.5 rounded-xl bg-due px-2 py-1',
+  variants: { isPressable: { true: 'min-h-11' } },
+});
 
-  const banner = (
-    <View
-      role="alert"
-      className={`flex-row items-center justify-center gap-1.5 rounded-xl bg-due px-2 py-1 ${isStalled ? 'min-h-11' : ''}`}
-    >
-      <Icon icon={VolumeX} color="on-due" size={16} />
-      <Text className="shrink font-semibold text-xs text-on-due">
-        {t(isStalled ? 'session.playbackStopped' : 'session.muted')}
-      </Text>
+interface AudioNoticeProps {
+  text: string;
+  icon?: LucideIcon;
+  onPress?: () => void;
+}
+
+function AudioNotice({ text, icon = VolumeX, onPress }: AudioNoticeProps): ReactNode {
+  const notice = (
+    <View role="alert" className={noticeStyle({ isPressable: onPress !== undefined })}>
+      <Icon icon={icon} color="on-due" size={16} />
+      <Text className="shrink font-semibold text-xs text-on-due">{text}</Text>
     </View>
   );
-  return isStalled ? (
-    <Pressable onPress={() => services.audioCues.repairPlayback()}>{banner}</Pressable>
-  ) : (
-    banner
-  );
+  return onPress ? <Pressable onPress={onPress}>{notice}</Pressable> : notice;
+}
+
+/** Shows one audio problem at most. Those that silence every sound come first. */
+export function AudioBanner(): ReactNode {
+  const { t } = useTranslation();
+  const app = useApp();
+  const isStalled = useStore(app.deviceStore, (state) => state.isPlaybackStalled);
+  const isMuted = useStore(app.deviceStore, (state) => state.isMuted);
+  const isOutputExternal = useStore(app.deviceStore, (state) => state.isOutputExternal);
+  const isSpeechFailing = useStore(app.deviceStore, (state) => state.isSpeechFailing);
+  const isSpeechOn = useSetting('speechOn');
+  const isGuided = useSessionValue(({ state }) => state.mode === 'guided');
+
+  if (isStalled) {
+    return (
+      <AudioNotice
+        text={t('session.playbackStopped')}
+        onPress={() => app.services.audioCues.repairPlayback()}
+      />
+    );
+  }
+  if (isMuted) return <AudioNotice text={t('session.muted')} />;
+  if (isSpeechFailing && isSpeechOn && isGuided) {
+    return <AudioNotice text={t('audio.speechStopped')} onPress={() => repeatPrompt(app)} />;
+  }
+  if (isOutputExternal) return <AudioNotice text={t('audio.externalOutput')} icon={Headphones} />;
+  return null;
 }

@@ -1,6 +1,7 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
+import Headphones from 'lucide-react-native/icons/headphones';
 import Volume1 from 'lucide-react-native/icons/volume-1';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
@@ -38,9 +39,14 @@ export function AlertStatus(): ReactNode {
   const volume = useStore(deviceStore, (state) => state.volume);
   const permission =
     useStore(deviceStore, (state) => state.notificationPermission) ?? 'undetermined';
+  const isOutputExternal = useStore(deviceStore, (state) => state.isOutputExternal);
+  const canScheduleExactAlarms = useStore(deviceStore, (state) => state.canScheduleExactAlarms);
   const hasActiveSession = useHasActiveSession();
   const level = getVolumeLevel(volume);
   const isGranted = permission === 'granted';
+  // The system's question is never asked during a session.
+  const notificationStatus =
+    permission === 'undetermined' && hasActiveSession ? 'undeterminedInSession' : permission;
 
   return (
     <RowGroup title={t('soundCheck.statusGroup')}>
@@ -49,13 +55,21 @@ export function AlertStatus(): ReactNode {
         label={t('soundCheck.volumeLabel')}
         description={t(`soundCheck.volume.${level}`, { percent: Math.round((volume ?? 0) * 100) })}
       />
+      {isOutputExternal && (
+        <Row
+          icon={Headphones}
+          tint="amber"
+          label={t('soundCheck.outputLabel')}
+          description={t('soundCheck.output')}
+        />
+      )}
       <Row
         icon={isGranted ? Bell : BellOff}
         tint={isGranted ? 'green' : 'amber'}
         label={t('soundCheck.notificationsLabel')}
-        description={t(`soundCheck.notifications.${permission}`)}
+        description={t(`soundCheck.notifications.${notificationStatus}`)}
       >
-        {permission === 'undetermined' && !hasActiveSession && (
+        {notificationStatus === 'undetermined' && (
           <LinkButton
             label={t('soundCheck.allow')}
             onPress={deviceStore.getState().requestNotificationPermission}
@@ -71,10 +85,16 @@ export function AlertStatus(): ReactNode {
       {notifications.openExactAlarmSettings && (
         <Row
           icon={AlarmClock}
+          tint={canScheduleExactAlarms ? 'green' : 'amber'}
           label={t('soundCheck.exactAlarmLabel')}
-          description={t('soundCheck.exactAlarm')}
+          description={t(`soundCheck.exactAlarm.${canScheduleExactAlarms ? 'granted' : 'denied'}`)}
         >
-          <LinkButton label={t('soundCheck.open')} onPress={notifications.openExactAlarmSettings} />
+          {!canScheduleExactAlarms && (
+            <LinkButton
+              label={t('soundCheck.open')}
+              onPress={notifications.openExactAlarmSettings}
+            />
+          )}
         </Row>
       )}
     </RowGroup>

@@ -5,7 +5,7 @@ import type { AudioPlayerOptions, AudioStatus } from 'expo-audio';
 import type { SpeechOptions } from 'expo-speech';
 
 import type * as AudioCuesModule from '@/services/audio-cues';
-import type { PlaybackStatus } from '@/services/types';
+import type { CueEvent, PlaybackStatus } from '@/services/types';
 
 const SOUNDS_DIRECTORY = path.join(__dirname, '../../../assets/sounds');
 
@@ -26,6 +26,7 @@ export class FakePlayer {
   isBuffering = false;
   playbackRate = 1;
   currentTime = 0;
+  playbackState = 'ready';
   isReleased = false;
   isActiveForLockScreen = false;
   /** Every method call and property access made by the adapter, in order. */
@@ -39,8 +40,9 @@ export class FakePlayer {
   ) {}
 
   get currentStatus(): Partial<AudioStatus> {
-    const { currentTime, playbackRate, paused, isBuffering } = this;
-    return { playing: !paused && !isBuffering, currentTime, playbackRate, error: null };
+    const { currentTime, playbackRate, playbackState, paused, isBuffering } = this;
+    const playing = !paused && !isBuffering;
+    return { playing, currentTime, playbackRate, playbackState, error: null };
   }
 
   addListener(_eventName: string, listener: (status: Partial<AudioStatus>) => void) {
@@ -50,7 +52,12 @@ export class FakePlayer {
 
   play() {
     if (this.faults.playError) throw this.faults.playError;
-    if (!this.faults.isPlayIgnored) this.paused = false;
+    if (!this.faults.isPlayIgnored && this.playbackState !== 'idle') this.paused = false;
+  }
+
+  replace() {
+    this.playbackState = 'ready';
+    this.currentTime = 0;
   }
 
   pause() {
@@ -90,6 +97,12 @@ export class FakePlayer {
     this.emitStatus();
   }
 
+  /** Stops the player as Android does for a headset's or a car's STOP command. */
+  emitStop() {
+    this.playbackState = 'idle';
+    this.emitInterruption();
+  }
+
   emitCompletion() {
     this.paused = true;
     this.emitStatus({ didJustFinish: true });
@@ -115,6 +128,7 @@ export function createAudioHarness() {
   const faults: Faults = { createError: null, playError: null, isPlayIgnored: false };
   const players: FakePlayer[] = [];
   const statuses: PlaybackStatus[] = [];
+  const cueEvents: CueEvent[] = [];
   const setAudioModeAsync = jest.fn(async () => {});
   const speech = {
     speak: jest.fn<void, [string, SpeechOptions]>(),
@@ -133,7 +147,7 @@ export function createAudioHarness() {
       return recordAccesses(player);
     },
   }));
-  // Jest resolves every asset to the same number. File names tell the players apart.
+  // Jest resolves every asset to the same number. File names identify the players.
   for (const fileName of readdirSync(SOUNDS_DIRECTORY)) {
     jest.doMock(path.join(SOUNDS_DIRECTORY, fileName), () => fileName);
   }
@@ -142,6 +156,7 @@ export function createAudioHarness() {
     .requireActual<typeof AudioCuesModule>('@/services/audio-cues')
     .createAudioCues();
   cues.subscribe((status) => statuses.push(status));
+  cues.subscribeToCues((event) => cueEvents.push(event));
 
   const getOpenPlayers = () => players.filter((player) => !player.isReleased);
 
@@ -150,6 +165,7 @@ export function createAudioHarness() {
     faults,
     players,
     statuses,
+    cueEvents,
     speech,
     setAudioModeAsync,
     getPlayingFileNames: () =>

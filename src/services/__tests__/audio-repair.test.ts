@@ -104,6 +104,20 @@ describe('with every JS timer stopped', () => {
     expect(audio.getPlayingFileNames()).toEqual(['silence.wav', BEAT_FILE]);
   });
 
+  it.each([BEAT_FILE, 'silence.wav'])("resumes %s after a headset's STOP", (fileName) => {
+    audio.getPlayer(fileName).emitStop();
+
+    expect(audio.getPlayingFileNames()).toEqual(['silence.wav', BEAT_FILE]);
+  });
+
+  it("keeps the player that has the lock screen's controls after a STOP", () => {
+    const silence = audio.getPlayer('silence.wav');
+
+    silence.emitStop();
+
+    expect(silence.isReleased).toBe(false);
+  });
+
   it("resumes a beat that stopped with no event, from the silent loop's events", () => {
     audio.getPlayer(BEAT_FILE).pause();
 

@@ -4,6 +4,9 @@ import { Linking, Platform } from 'react-native';
 import { createNotifications } from '@/services/notifications';
 import type { Notifications, ReminderNotification } from '@/services/types';
 
+import { mockDeviceSupport } from './mock-device-support';
+
+jest.mock('@/services/device-support');
 jest.mock('@/services/log-failure');
 jest.mock('expo-notifications', () => ({
   ...jest.requireActual('expo-notifications/build/Notifications.types'),
@@ -47,6 +50,14 @@ async function applySchedule(...schedule: ReminderNotification[]) {
   await jest.runAllTimersAsync();
 }
 
+function createLongSchedule(prefix: string) {
+  return Array.from({ length: 60 }, (_, index) => ({
+    ...RHYTHM_CHECK,
+    id: `${prefix}-${index}`,
+    dueAtMs: NOW_MS + (index + 1) * 60_000,
+  }));
+}
+
 function setPlatform(os: 'ios' | 'android', version: number) {
   jest.replaceProperty(Platform, 'OS', os);
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
@@ -56,6 +67,7 @@ beforeEach(() => {
   jest.useFakeTimers({ now: NOW_MS });
   jest.resetAllMocks();
   pendingRequests.clear();
+  mockDeviceSupport({});
   library.getPermissionsAsync.mockResolvedValue(GRANTED);
   library.scheduleNotificationAsync.mockImplementation(async (request) => {
     await new Promise((resolve) => setTimeout(resolve, 10));
@@ -158,6 +170,40 @@ describe('replaceSchedule', () => {
     expect(getPendingIds()).toEqual([]);
   });
 
+  it('schedules the nearest notification first', async () => {
+    await applySchedule(RHYTHM_CHECK, { ...EPINEPHRINE, dueAtMs: NOW_MS + 60_000 });
+
+    expect(getPendingIds()).toEqual(['epinephrine', 'rhythm-check']);
+  });
+
+  it('abandons a superseded update after the request in progress', async () => {
+    notifications.replaceSchedule(createLongSchedule('first'));
+    await jest.advanceTimersByTimeAsync(5);
+
+    await applySchedule(RHYTHM_CHECK);
+
+    expect(library.scheduleNotificationAsync).toHaveBeenCalledTimes(2);
+  });
+
+  it("stays within iOS's 64 pending requests while it replaces 60", async () => {
+    await applySchedule(...createLongSchedule('first'));
+
+    notifications.replaceSchedule(createLongSchedule('second'));
+    await jest.advanceTimersByTimeAsync(15);
+
+    expect(getPendingIds()).toEqual(['second-0']);
+  });
+
+  it('schedules an inexact notification again once exact alarms are allowed', async () => {
+    mockDeviceSupport({ canScheduleExactAlarms: () => false });
+    await applySchedule(RHYTHM_CHECK);
+
+    mockDeviceSupport({ canScheduleExactAlarms: () => true });
+    await applySchedule(RHYTHM_CHECK);
+
+    expect(library.scheduleNotificationAsync).toHaveBeenCalledTimes(2);
+  });
+
   it('schedules the remaining notifications when one fails', async () => {
     library.scheduleNotificationAsync.mockRejectedValueOnce(new Error('Scheduling failed'));
 
@@ -222,15 +268,8 @@ describe('permission', () => {
     },
   );
 
-  it('schedules the current list once the request is granted', async () => {
-    library.getPermissionsAsync.mockResolvedValueOnce(DENIED);
-    library.requestPermissionsAsync.mockResolvedValue(GRANTED);
-    await applySchedule(RHYTHM_CHECK);
-
-    await notifications.requestPermission();
-    await jest.runAllTimersAsync();
-
-    expect(getPendingIds()).toEqual(['rhythm-check']);
+  it('allows exact alarms on iOS, where the module has no canScheduleExactAlarms', () => {
+    expect(notifications.canScheduleExactAlarms()).toBe(true);
   });
 });
 

@@ -1,27 +1,34 @@
-import { getDeviceSupport } from '@/services/device-support';
 import { createVolume } from '@/services/volume';
+
+import { mockDeviceSupport } from './mock-device-support';
 
 jest.mock('@/services/device-support');
 jest.mock('@/services/log-failure');
 
+function throwContextLost(): never {
+  throw new Error('React context lost');
+}
+
 it.each([0, 0.5])('returns a media volume of %d', (volume) => {
-  jest.mocked(getDeviceSupport).mockReturnValue({ getOutputVolume: () => volume });
+  mockDeviceSupport({ getOutputVolume: () => volume });
 
   expect(createVolume().getOutputVolume()).toBe(volume);
 });
 
-it('returns null without the native module', () => {
-  jest.mocked(getDeviceSupport).mockReturnValue(null);
+it('returns null when the native module throws', () => {
+  mockDeviceSupport({ getOutputVolume: throwContextLost });
 
   expect(createVolume().getOutputVolume()).toBeNull();
 });
 
-it('returns null when the native module throws', () => {
-  jest.mocked(getDeviceSupport).mockReturnValue({
-    getOutputVolume() {
-      throw new Error('React context lost');
-    },
-  });
+it('reports an external output', () => {
+  mockDeviceSupport({ isOutputExternal: () => true });
 
-  expect(createVolume().getOutputVolume()).toBeNull();
+  expect(createVolume().isOutputExternal()).toBe(true);
+});
+
+it('reports no external output when the native module throws', () => {
+  mockDeviceSupport({ isOutputExternal: throwContextLost });
+
+  expect(createVolume().isOutputExternal()).toBe(false);
 });

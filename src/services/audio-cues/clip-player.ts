@@ -1,6 +1,7 @@
 import type { AudioSource } from 'expo-audio';
 
 import { logFailure } from '@/services/log-failure';
+import type { CueEvent } from '@/services/types';
 
 import { openPlayer, type PlayerHandle } from './player-handle';
 
@@ -16,7 +17,7 @@ interface ClipPlayer {
 }
 
 /** Each clip gets a new player, which no earlier interruption or audio reset can have affected. */
-export function createClipPlayer(): ClipPlayer {
+export function createClipPlayer(onOutcome?: (outcome: CueEvent['outcome']) => void): ClipPlayer {
   let handle: PlayerHandle | null = null;
   let timeout: ReturnType<typeof setTimeout> | undefined;
   const idleCallbacks: (() => void)[] = [];
@@ -35,14 +36,22 @@ export function createClipPlayer(): ClipPlayer {
   return {
     play(source) {
       closePlayer();
+      let hasStarted = false;
       try {
         handle = openPlayer(source, ({ playing, didJustFinish, error }) => {
+          if (error) {
+            onOutcome?.('failed');
+          } else if (!hasStarted && (playing || didJustFinish)) {
+            hasStarted = true;
+            onOutcome?.('started');
+          }
           if (didJustFinish || error || (!playing && handle?.isPaused())) stop();
         });
         handle.player.play();
         timeout = setTimeout(stop, CLIP_TIMEOUT_MS);
       } catch (error) {
         logFailure('Clip playback', error);
+        onOutcome?.('failed');
         stop();
       }
     },

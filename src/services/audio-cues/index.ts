@@ -2,7 +2,7 @@ import { type AudioMode, setAudioModeAsync } from 'expo-audio';
 import { Platform } from 'react-native';
 
 import { logFailure } from '@/services/log-failure';
-import type { AudioCues } from '@/services/types';
+import type { AudioCues, CueEvent } from '@/services/types';
 
 import { createClipPlayer } from './clip-player';
 import { createLoopGroup } from './loop-group';
@@ -32,8 +32,12 @@ const AUDIO_MODE: AudioMode = {
 export function createAudioCues(): AudioCues {
   const loops = createLoopGroup();
   const tickPlayer = createClipPlayer();
-  const tonePlayer = createClipPlayer();
-  const speaker = createSpeaker(tonePlayer.waitUntilIdle);
+  const cueListeners = new Set<(event: CueEvent) => void>();
+  const publishCue = (event: CueEvent): void => cueListeners.forEach((listener) => listener(event));
+  const tonePlayer = createClipPlayer((outcome) => publishCue({ cue: 'tone', outcome }));
+  const speaker = createSpeaker(tonePlayer.waitUntilIdle, (outcome) =>
+    publishCue({ cue: 'speech', outcome }),
+  );
 
   return {
     prepare() {
@@ -52,16 +56,17 @@ export function createAudioCues(): AudioCues {
         source: breathPattern === 'thirty_to_two' ? thirtyToTwo : continuous,
         initialRate: getPlaybackRate(bpm),
       });
-      if (breathPattern === 'every_six_seconds') loops.start('breath', { source: BREATH_SOURCE });
-      else loops.stop('breath');
+      // A running breath loop continues, or a restart could cue two breaths within 6 s.
+      if (breathPattern !== 'every_six_seconds') loops.stop('breath');
+      else if (!loops.get('breath')) loops.start('breath', { source: BREATH_SOURCE });
     },
     setMetronomeRate: (bpm) => loops.get('beat')?.setRate(getPlaybackRate(bpm)),
     stopMetronome: () => loops.stop('beat', 'breath'),
     startBackgroundPlayback() {
       if (loops.get('silence') !== undefined) return;
       if (Platform.OS === 'ios' && !IS_SILENT_LOOP_ENABLED_ON_IOS) return;
-      // Android ends background audio after about 3 minutes unless a player owns the lock screen's
-      // controls. They belong to the silent loop, so that their pause button cannot stop the beat.
+      // Android ends background audio after about 3 minutes unless a player has the lock screen's
+      // controls. The silent loop has them, so that their pause button cannot stop the beat.
       loops.start('silence', { source: SILENCE_SOURCE, lockScreenTitle: LOCK_SCREEN_TITLE });
     },
     repairPlayback: loops.repair,
@@ -72,5 +77,9 @@ export function createAudioCues(): AudioCues {
       loops.stop('beat', 'breath', 'silence');
     },
     subscribe: loops.subscribe,
+    subscribeToCues(listener) {
+      cueListeners.add(listener);
+      return () => void cueListeners.delete(listener);
+    },
   };
 }

@@ -68,6 +68,10 @@ export function startLoop(
         const metadata = { title: lockScreenTitle };
         handle.player.setActiveForLockScreen(true, metadata, { isLiveStream: true });
       }
+    } else if (handle.player.currentStatus.playbackState === 'idle') {
+      // A STOP from a headset or a car leaves Android's player idle, where play() has no effect.
+      // A new source prepares it again. A new player would lose the foreground service.
+      handle.player.replace(source);
     }
     const { player } = handle;
     // iOS selects the pitch algorithm in setPlaybackRate and copies it to the next iteration when

@@ -1,6 +1,10 @@
 import * as Speech from 'expo-speech';
 
 import { logFailure } from '@/services/log-failure';
+import type { CueEvent } from '@/services/types';
+
+/** iOS reports no error, nor does an Android engine that has shut down. Allows for a cold start. */
+const START_TIMEOUT_MS = 5_000;
 
 interface Speaker {
   prepare(): void;
@@ -8,28 +12,53 @@ interface Speaker {
   replaceUtterance(text: string | null): void;
 }
 
-/** An utterance starts after `waitForTone` resolves, so that a tone never masks its first words. */
-export function createSpeaker(waitForTone: () => Promise<void>): Speaker {
-  let latestRequest: { text: string | null } = { text: null };
+interface SpeechRequest {
+  text: string | null;
+}
 
-  async function processRequest(request: typeof latestRequest): Promise<void> {
+/**
+ * An utterance starts after `waitForTone` resolves, so that a tone never masks its first words.
+ * `onOutcome` is not called for an utterance that has been replaced.
+ */
+export function createSpeaker(
+  waitForTone: () => Promise<void>,
+  onOutcome: (outcome: CueEvent['outcome']) => void,
+): Speaker {
+  let latestRequest: SpeechRequest = { text: null };
+  let startTimeout: ReturnType<typeof setTimeout> | undefined;
+
+  function reportOutcome(request: SpeechRequest, outcome: CueEvent['outcome']): void {
+    if (request !== latestRequest || request.text === null) return;
+    clearTimeout(startTimeout);
+    onOutcome(outcome);
+  }
+
+  async function processRequest(request: SpeechRequest): Promise<void> {
     // Speech.speak appends to a native queue.
     await Speech.stop();
     await waitForTone();
     if (request !== latestRequest || request.text === null) return;
+    startTimeout = setTimeout(() => reportOutcome(request, 'failed'), START_TIMEOUT_MS);
     Speech.speak(request.text, {
       language: 'en',
       useApplicationAudioSession: true,
-      // Android holds utterances until its engine is ready, and Speech.stop does not drop those.
       onStart: () => {
+        // Android holds utterances until its engine is ready, and Speech.stop does not drop those.
         if (request !== latestRequest) replaceUtterance(latestRequest.text);
+        else reportOutcome(request, 'started');
       },
+      onError: () => reportOutcome(request, 'failed'),
     });
   }
 
   function replaceUtterance(text: string | null): void {
-    latestRequest = { text };
-    processRequest(latestRequest).catch((error: unknown) => logFailure('Speech', error));
+    const request = { text };
+    latestRequest = request;
+    clearTimeout(startTimeout);
+    processRequest(request).catch((error: unknown) => {
+      logFailure('Speech', error);
+      reportOutcome(request, 'failed');
+    });
   }
 
   return {
