@@ -1,20 +1,32 @@
-// Exports the iOS and Android release bundles, and checks their size and their modules.
+// Exports the iOS and Android release bundles, and checks their modules and their size as bytecode.
+// They are exported as JavaScript, so that test/release can run the same files.
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
-import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { execFile, execFileSync } from 'node:child_process';
+import { readFileSync, statSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import path from 'node:path';
+import { promisify } from 'node:util';
 
-const OUTPUT_DIRECTORY = 'build/bundles';
+import { BUNDLES_DIRECTORY, findBundlePath, PLATFORMS } from './bundle-paths.mjs';
+
+const HERMESC_PATHS = {
+  darwin: 'osx-bin/hermesc',
+  linux: 'linux64-bin/hermesc',
+  win32: 'win64-bin/hermesc.exe',
+};
 const MAX_BUNDLE_BYTES = 5_500_000;
 const RELEASE_SOURCE_PATTERN = /^\/(index\.ts|global\.css|(src|assets|modules)\/)/;
 const NETWORK_API_PATTERN =
   /\b(fetch|XMLHttpRequest|WebSocket|EventSource|sendBeacon)\b|https?:\/\//;
 
+const require = createRequire(import.meta.url);
+
 function exportBundles() {
-  const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
-  const platforms = ['--platform', 'ios', '--platform', 'android'];
-  const expoArguments = ['export', ...platforms, '--output-dir', OUTPUT_DIRECTORY, '--source-maps'];
+  const expoCli = require.resolve('expo/bin/cli');
+  const expoArguments = [
+    'export',
+    ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
+    ...['--output-dir', BUNDLES_DIRECTORY, '--source-maps', '--no-bytecode', '--no-minify'],
+  ];
   const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
   execFileSync(process.execPath, [expoCli, ...expoArguments], {
     env,
@@ -22,12 +34,19 @@ function exportBundles() {
   });
 }
 
-function checkBundle(platform) {
-  const directory = path.join(OUTPUT_DIRECTORY, '_expo/static/js', platform);
-  const bundleName = readdirSync(directory).find((name) => name.endsWith('.hbc'));
-  assert.ok(bundleName, `No Hermes bundle in directory=${directory}`);
-  const bundlePath = path.join(directory, bundleName);
+/** Compiles with React Native's Hermes and the flags of a release build. Returns the output's path. */
+async function compileBytecode(bundlePath) {
+  const hermesc = createRequire(require.resolve('react-native/package.json')).resolve(
+    `hermes-compiler/hermesc/${HERMESC_PATHS[process.platform]}`,
+  );
+  const bytecodePath = `${bundlePath}.hbc`;
+  const flags = ['-emit-binary', '-O', '-w', '-output-source-map'];
+  await promisify(execFile)(hermesc, [...flags, '-out', bytecodePath, bundlePath]);
+  return bytecodePath;
+}
 
+async function checkBundle(platform) {
+  const bundlePath = findBundlePath(platform);
   const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
   const ownSources = sources.filter(
     (source) => source.startsWith('/') && !source.includes('/node_modules/'),
@@ -50,7 +69,7 @@ function checkBundle(platform) {
     `${platform}: the app's own code names a network API or URL`,
   );
 
-  const { size } = statSync(bundlePath);
+  const { size } = statSync(await compileBytecode(bundlePath));
   assert.ok(
     size <= MAX_BUNDLE_BYTES,
     `${platform}: size=${size} exceeds ${MAX_BUNDLE_BYTES} bytes`,
@@ -61,5 +80,4 @@ function checkBundle(platform) {
 }
 
 exportBundles();
-checkBundle('ios');
-checkBundle('android');
+await Promise.all(PLATFORMS.map(checkBundle));
