@@ -197,13 +197,13 @@ describe('the Run tab, while exact alarms are denied', () => {
 
   test('removes its notice on the return from a grant', async () => {
     const { notifications, appLifecycle } = await launchWithoutExactAlarms();
-    expectText(/^Reminders can come late/);
+    expectText(/^On-time alerts are off/);
 
     notifications.areExactAlarmsAllowed = true;
     act(() => appLifecycle.setActive(true));
     await advanceTimers();
 
-    expectNoText(/^Reminders can come late/);
+    expectNoText(/^On-time alerts are off/);
   });
 });
 
