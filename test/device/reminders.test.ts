@@ -86,8 +86,7 @@ describe.each([
       const driver = startWithDose();
       const { appLifecycle, clock } = driver.services;
       appLifecycle.setActive(false);
-      // The monotonic clock stops while the device sleeps.
-      clock.wallMs += 340_000;
+      clock.advanceTime(340_000);
       appLifecycle.setActive(true);
       return driver;
     },

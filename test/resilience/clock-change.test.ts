@@ -1,3 +1,5 @@
+import { createApp } from '@/stores/create-app';
+
 import { type SessionDriver, startArrest } from '../support/session-driver';
 
 const HOUR_MS = 3_600_000;
@@ -94,4 +96,17 @@ test('a change between sessions is not logged in the next one', () => {
   driver.store.startSession({ protocolId: 'acls', isPractice: false });
 
   expect(getClockChangeTexts(driver.wait(1))).toEqual([]);
+});
+
+test('a forward change while the app is killed is not counted as elapsed time', () => {
+  const driver = startMidCycle();
+  const { services } = driver;
+  driver.close();
+  services.clock.bootId = 'boot-1';
+  const { nowMs } = createApp(services).sessionStore.getState();
+
+  services.clock.advanceTime(40_000);
+  services.clock.wallMs += 180_000;
+
+  expect(createApp(services).sessionStore.getState().nowMs).toBe(nowMs + 40_000);
 });
