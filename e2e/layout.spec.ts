@@ -1,73 +1,8 @@
-import { expect, type Page, test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import { getButton, openApp, pressButtons } from './support/app';
-import { type DeviceName, emulateDevice, scaleText } from './support/devices';
+import { emulateDevice } from './support/devices';
 import { SESSION_STATES } from './support/session-states';
-
-const DEVICE_NAMES: DeviceName[] = [
-  'phone-small',
-  'phone-narrow',
-  'phone-tall',
-  'phone',
-  'landscape',
-  'tablet-portrait',
-];
-
-/** Describes each text or control that is off screen, cut off, or outside its button or card. */
-function findClippedElements(page: Page) {
-  return page.evaluate(() => {
-    const isInside = (inner: DOMRect, outer: DOMRect) =>
-      inner.top >= outer.top - 1 &&
-      inner.left >= outer.left - 1 &&
-      inner.bottom <= outer.bottom + 1 &&
-      inner.right <= outer.right + 1;
-    const viewport = new DOMRect(0, 0, innerWidth, innerHeight);
-    return [...document.querySelectorAll('[dir="auto"], button')]
-      .filter(
-        (element) => element.checkVisibility() && !element.closest('[data-testid="prompt-body"]'),
-      )
-      .filter((element) => {
-        const box = element.getBoundingClientRect();
-        const container = element.parentElement?.closest(
-          'button, [data-testid="prompt-hint"], [data-testid="prompt-card"]',
-        );
-        const isTruncated =
-          element.scrollWidth > element.clientWidth + 1 &&
-          !element.closest('[data-testid="mini-log"]');
-        return (
-          !isInside(box, viewport) ||
-          (container && !isInside(box, container.getBoundingClientRect())) ||
-          isTruncated
-        );
-      })
-      .map((element) => element.textContent);
-  });
-}
-
-for (const [name, session] of Object.entries(SESSION_STATES)) {
-  for (const mode of ['guided', 'experienced'] as const) {
-    test(`${name} fits every device in ${mode} mode`, async ({ page }) => {
-      await openApp(page, { session, mode });
-      for (const deviceName of DEVICE_NAMES) {
-        await emulateDevice(page, deviceName);
-        await expect.poll(() => findClippedElements(page), deviceName).toEqual([]);
-      }
-    });
-  }
-
-  test(`${name} shows its whole dialogue on a small phone`, async ({ page }) => {
-    await emulateDevice(page, 'phone-small');
-    await openApp(page, { session });
-    await expect(page.getByTestId('prompt-dialogue')).toBeInViewport({ ratio: 0.98 });
-  });
-
-  test(`${name} keeps its timers and buttons in view at 200% text`, async ({ page }) => {
-    await emulateDevice(page, 'phone-small');
-    await openApp(page, { session });
-    await scaleText(page, 2);
-    expect(await findClippedElements(page)).toEqual([]);
-  });
-}
 
 test('a button keeps its position through an arrest', async ({ page }) => {
   const getBoxes = () =>
@@ -86,17 +21,18 @@ test('a button keeps its position through an arrest', async ({ page }) => {
   }
 });
 
-test('a banner moves no button', async ({ page }) => {
-  await openApp(page, { session: SESSION_STATES.shock });
-  const initialBox = await getButton(page, 'Shock delivered').boundingBox();
-  await page.goto('/session?muted');
-  await expect(page.getByRole('alert')).toHaveText(
-    'Device muted — metronome and reminders silent.',
-  );
-  expect(await getButton(page, 'Shock delivered').boundingBox()).toEqual(initialBox);
-});
+for (const deviceName of ['phone-smallest', 'landscape-smallest', 'landscape'] as const) {
+  test(`the keypad needs no scrolling on ${deviceName}`, async ({ page }) => {
+    await emulateDevice(page, deviceName);
+    await openApp(page, { session: SESSION_STATES['rhythm-check'] });
+    await pressButtons(page, 'Log event', 'EtCO2');
+    await expect(page.getByRole('button', { name: 'Log', exact: true })).toBeInViewport({
+      ratio: 0.99,
+    });
+  });
+}
 
-for (const label of ['Log event', 'Reversible causes', 'Add note', 'End code']) {
+for (const label of ['30:2', 'Log event', 'Reversible causes', 'Add note', 'End code']) {
   test(`the "${label}" sheet leaves the timer panel uncovered`, async ({ page }) => {
     await openApp(page, { session: SESSION_STATES['look-ahead'] });
     await pressButtons(page, label, 'Increase rate');

@@ -1,12 +1,14 @@
 import { test } from '@playwright/test';
 
-import { type DeviceName, emulateDevice, scaleText } from '../support/devices';
+import type { DeviceName } from '../../test/support/devices';
+import { emulateDevice } from '../support/devices';
 import { openState, SCREEN_STATES } from '../support/screen-states';
 
-const VARIANTS: { device: DeviceName; colorScheme: 'light' | 'dark'; textScale?: number }[] = [
+const VARIANTS: { device: DeviceName; colorScheme: 'light' | 'dark' }[] = [
   { device: 'phone-small', colorScheme: 'light' },
   { device: 'phone-small', colorScheme: 'dark' },
-  { device: 'phone-small', colorScheme: 'light', textScale: 2 },
+  { device: 'phone-smallest', colorScheme: 'light' },
+  { device: 'landscape-smallest', colorScheme: 'dark' },
   { device: 'phone', colorScheme: 'light' },
   { device: 'phone', colorScheme: 'dark' },
   { device: 'landscape', colorScheme: 'light' },
@@ -16,18 +18,13 @@ const VARIANTS: { device: DeviceName; colorScheme: 'light' | 'dark'; textScale?:
 
 test.use({ deviceScaleFactor: 2 });
 
-for (const { device, colorScheme, textScale } of VARIANTS) {
-  const directory = [device, colorScheme, ...(textScale ? ['large-text'] : [])].join('-');
+for (const { device, colorScheme } of VARIANTS) {
+  const directory = `${device}-${colorScheme}`;
   for (const [name, state] of Object.entries(SCREEN_STATES)) {
     test(`${directory}/${name}`, async ({ page }) => {
       await page.emulateMedia({ colorScheme });
       await emulateDevice(page, device);
       await openState(page, state);
-      if (textScale) {
-        await scaleText(page, textScale);
-        // A sheet animates to the height of its larger text.
-        await page.waitForTimeout(500);
-      }
       await page.screenshot({ path: `build/screenshots/${directory}/${name}.png` });
     });
   }

@@ -46,6 +46,15 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
     presses: ['Log event', 'Amiodarone, 150'],
   },
   'session-etco2': { session, presses: ['Log event', 'EtCO2', '1', '8'] },
+  'session-metronome': { session: SESSION_STATES['look-ahead'], presses: ['30:2'] },
+  'session-metronome-measured': {
+    session: SESSION_STATES['look-ahead'],
+    presses: ['30:2'],
+    async prepare(page) {
+      for (let index = 0; index < 7; index += 1)
+        await page.getByTestId('tap-pad').click({ delay: 650 });
+    },
+  },
   'session-muted': {
     path: '/session?muted',
     session: SESSION_STATES.shock,

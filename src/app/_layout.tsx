@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 
 import { ToastHost } from '@/components/common/toast-host';
+import { TextScale } from '@/components/ui/text';
 import { useColors } from '@/theme';
 
 export { ErrorScreen as ErrorBoundary } from '@/components/common/error-screen';
@@ -14,7 +15,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function RootLayout(): ReactNode {
   const colors = useColors();
   return (
-    <>
+    <TextScale limit="reading">
       <StatusBar style="auto" />
       <OverlayProvider>
         <Stack
@@ -29,6 +30,6 @@ export default function RootLayout(): ReactNode {
         </Stack>
       </OverlayProvider>
       <ToastHost />
-    </>
+    </TextScale>
   );
 }

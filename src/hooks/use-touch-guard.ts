@@ -3,7 +3,7 @@ import type { GestureResponderEvent } from 'react-native';
 
 import { PRESS_LOCK_MS } from '@/lib/rules/press-lock';
 
-/** How far apart the two touches of a gloved double tap can land. */
+/** The maximum distance, in points, between the two touches of a gloved double tap. */
 const DOUBLE_TAP_RADIUS = 20;
 
 interface Control {
@@ -41,14 +41,14 @@ function acceptTouch(control: Control, { nativeEvent, timeStamp }: GestureRespon
     if (hasScreenChanged && isSamePoint && touch.timeMs - lastTouch.timeMs < PRESS_LOCK_MS)
       return false;
   }
-  // Only the identity of the preceding touch matters, and keeping it would chain every touch.
+  // Only the identity of the preceding touch matters, and a kept reference would retain every earlier touch.
   control.precedingTouch = null;
   lastTouch = touch;
   return true;
 }
 
 /**
- * When the first tap of a double tap opens or closes a screen or a sheet, the second lands on another
+ * When the first tap of a double tap opens or closes a screen or a sheet, the second hits another
  * control. The returned function is false for such a touch.
  */
 export function useTouchGuard(): (event: GestureResponderEvent) => boolean {

@@ -9,6 +9,7 @@ import {
   getButton,
   getText,
   press,
+  TAB_ROLE,
 } from '../support/interactions';
 import { advanceTime, advanceTimers, launchApp, launchInto } from '../support/launch-app';
 import { startArrest } from '../support/session-driver';
@@ -146,6 +147,6 @@ describe('a render error', () => {
 
     await press('Try again');
 
-    expect(getButton('Run', 'tab')).toBeVisible();
+    expect(getButton('Run', TAB_ROLE)).toBeVisible();
   });
 });

@@ -1,3 +1,6 @@
+import { act } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
+
 import {
   expectText,
   getButton,
@@ -45,7 +48,7 @@ test('"Default mode" sets the mode of a new session', async () => {
   expect(getButton('Experienced', 'radio')).toBeChecked();
 });
 
-test('"Keep screen awake" off lets the screen sleep', async () => {
+test('"Keep screen awake" off disables the wake lock', async () => {
   await launchSettings();
 
   await press('Keep screen awake', 'switch');
@@ -146,6 +149,19 @@ test('"Guideline version" comes from each protocol file', async () => {
 
   expectText('Cardiac arrest: AHA 2025\nAnaphylaxis: WAO 2020 / RCUK 2021');
 });
+
+test.each(['Default mode', 'Metronome sound', 'Disclaimer'])(
+  'rotation leaves the "%s" sheet open',
+  async (name) => {
+    await launchSettings();
+    await press(name);
+    const window = { width: 844, height: 390, scale: 3, fontScale: 1 };
+
+    act(() => Dimensions.set({ window, screen: window }));
+
+    expect(getButton('Close')).toBeVisible();
+  },
+);
 
 test('"Disclaimer" shows the statement', async () => {
   await launchSettings();

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 
 import { advanceTimers, getServices } from './launch-app';
 
@@ -93,8 +94,10 @@ export async function doubleTap(name: Name, role = 'button') {
   await advanceTimers();
 }
 
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 export function openTab(name: 'Run' | 'History' | 'Settings') {
-  return press(name, 'tab');
+  return press(name, TAB_ROLE);
 }
 
 export function typeNote(text: string) {

@@ -1,3 +1,4 @@
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import { router } from 'expo-router';
 import Activity from 'lucide-react-native/icons/activity';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
@@ -18,11 +19,26 @@ import { useApp } from '@/hooks/use-app';
 import { useSessionActions } from '@/hooks/use-session';
 import type { StartRequest } from '@/stores/session/types';
 
+const screenStyle = tva({
+  slots: { cards: 'grow gap-2.5', footer: 'pb-0.5', mode: '', practice: '' },
+  variants: {
+    isLandscape: {
+      true: {
+        cards: 'flex-row',
+        footer: 'flex-row items-center gap-2.5',
+        mode: 'flex-[4]',
+        practice: 'flex-[3]',
+      },
+      false: { cards: 'min-h-[280px]', practice: 'min-h-2' },
+    },
+  },
+});
+
 export default function RunScreen(): ReactNode {
   const { t } = useTranslation();
   const { acls } = useApp().content.protocols;
   const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
+  const styles = screenStyle({ isLandscape: width > height });
   const { startSession } = useSessionActions();
   const [blockedRequest, setBlockedRequest] = useState<StartRequest | null>(null);
 
@@ -51,7 +67,7 @@ export default function RunScreen(): ReactNode {
           {acls && <Badge label={acls.guidelineVersion} />}
         </View>
         <ResumeBanner />
-        <View className={`grow gap-2.5 ${isLandscape ? 'flex-row' : 'min-h-[280px]'}`}>
+        <View className={styles.cards()}>
           <StartCard
             protocolId="acls"
             onPress={() => handleStart({ protocolId: 'acls', isPractice: false })}
@@ -62,11 +78,11 @@ export default function RunScreen(): ReactNode {
           />
         </View>
         <RunNotices />
-        <View className={`pb-0.5 ${isLandscape ? 'flex-row items-center gap-2.5' : ''}`}>
-          <View className={isLandscape ? 'flex-[4]' : ''}>
+        <View className={styles.footer()}>
+          <View className={styles.mode()}>
             <ModeCard />
           </View>
-          <View className={isLandscape ? 'flex-[3]' : 'min-h-2'}>
+          <View className={styles.practice()}>
             {acls && (
               <LinkButton
                 label={t('run.practice')}

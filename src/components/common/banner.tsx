@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { type Tint, TINTS } from '@/components/ui/variants';
+import { getTintColor, type Tint, tintStyle } from '@/components/ui/variants';
 import { useApp } from '@/hooks/use-app';
 
 interface BannerProps {
@@ -24,10 +24,11 @@ export function Banner({
   tint = 'amber',
   children,
 }: BannerProps): ReactNode {
+  const styles = tintStyle({ tint });
   return (
-    <View className={`flex-row items-center gap-2.5 rounded-xl px-3 ${TINTS[tint].fill}`}>
-      <Icon icon={icon} color={TINTS[tint].color} size={18} />
-      <Text className={`flex-1 py-2.5 font-semibold text-sm ${TINTS[tint].text}`}>{text}</Text>
+    <View className={styles.fill({ class: 'flex-row items-center gap-2.5 rounded-xl px-3' })}>
+      <Icon icon={icon} color={getTintColor(tint)} size={18} />
+      <Text className={styles.text({ class: 'flex-1 py-2.5 font-semibold text-sm' })}>{text}</Text>
       {children}
     </View>
   );

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
+import { TextScale } from '@/components/ui/text';
 import { useActiveRecord } from '@/hooks/use-session';
 
 import { CopyLogButton } from './copy-log-button';
@@ -21,21 +22,23 @@ export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
   }
 
   return (
-    <Screen>
-      <MessageState
-        icon={TriangleAlert}
-        tint="amber"
-        title={t('error.title')}
-        description={t(record ? 'error.sessionSafe' : 'error.recordsSafe')}
-      >
-        <Button
-          label={t(record ? 'common.resumeSession' : 'common.retry')}
-          variant="primary"
-          onPress={handleRetry}
-        />
-        {record && <CopyLogButton record={record} />}
-      </MessageState>
-      <ToastHost />
-    </Screen>
+    <TextScale limit="reading">
+      <Screen>
+        <MessageState
+          icon={TriangleAlert}
+          tint="amber"
+          title={t('error.title')}
+          description={t(record ? 'error.sessionSafe' : 'error.recordsSafe')}
+        >
+          <Button
+            label={t(record ? 'common.resumeSession' : 'common.retry')}
+            variant="primary"
+            onPress={handleRetry}
+          />
+          {record && <CopyLogButton record={record} />}
+        </MessageState>
+        <ToastHost />
+      </Screen>
+    </TextScale>
   );
 }

@@ -1,3 +1,4 @@
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
@@ -6,6 +7,11 @@ import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/button';
 import { Text, TextScale } from '@/components/ui/text';
+
+const rateStyle = tva({
+  base: 'px-0.5 font-bold text-lg',
+  variants: { isOnPanel: { true: 'text-on-panel' } },
+});
 
 interface RateStepperProps {
   bpm: number;
@@ -17,7 +23,7 @@ export function RateStepper({ bpm, isOnPanel, onStep }: RateStepperProps): React
   const { t } = useTranslation();
   const buttonProps = isOnPanel ? ({ color: 'on-panel' } as const) : { className: 'bg-well' };
   return (
-    <TextScale limit="fixed">
+    <TextScale limit={isOnPanel ? 'none' : 'fixed'}>
       <View className="flex-row items-center">
         <IconButton
           icon={Minus}
@@ -25,19 +31,14 @@ export function RateStepper({ bpm, isOnPanel, onStep }: RateStepperProps): React
           {...buttonProps}
           onPress={() => onStep(-1)}
         />
-        <View
-          accessible
-          aria-label={t('metronome.rate', { bpm })}
-          className="min-w-10 flex-row items-baseline justify-center"
-        >
+        <View accessible aria-label={t('metronome.rate', { bpm })} className="min-w-9 items-center">
           <Text
             isNumeric
             testID={isOnPanel ? 'metronome-rate' : 'default-metronome-rate'}
-            className={`font-bold text-lg ${isOnPanel ? 'text-on-panel' : ''}`}
+            className={rateStyle({ isOnPanel })}
           >
             {bpm}
           </Text>
-          {isOnPanel && <Text className="text-xs text-on-panel">{t('metronome.unit')}</Text>}
         </View>
         <IconButton
           icon={Plus}

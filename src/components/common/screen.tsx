@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/button';
 import { Text, TextScale } from '@/components/ui/text';
+import { useIsSheetOpen } from '@/hooks/use-open-sheets';
 
 interface ScreenProps {
   children: ReactNode;
@@ -16,8 +17,14 @@ interface ScreenProps {
 
 export function Screen({ children, footer }: ScreenProps): ReactNode {
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const isSheetOpen = useIsSheetOpen();
   return (
-    <View className="flex-1 bg-page" style={{ paddingTop: top }}>
+    <View
+      aria-hidden={isSheetOpen}
+      collapsable={false}
+      className="flex-1 bg-page"
+      style={{ paddingTop: top }}
+    >
       <View className="flex-1" style={{ paddingLeft: left, paddingRight: right }}>
         {children}
       </View>

@@ -1,3 +1,4 @@
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useEffect } from 'react';
@@ -8,7 +9,6 @@ import { useStore } from 'zustand';
 
 import { Icon } from '@/components/ui/icon';
 import { Text, TextScale } from '@/components/ui/text';
-import { BUTTON_VARIANTS } from '@/components/ui/variants';
 import { useApp } from '@/hooks/use-app';
 import { useLayout } from '@/hooks/use-layout';
 
@@ -16,15 +16,28 @@ const SUCCESS_DURATION_MS = 2500;
 const FAILURE_DURATION_MS = 6000;
 /** Clears the tab bar and a screen's footer button. */
 const BOTTOM_OFFSET = 82;
-/** A failed save can come during a code, so its toast covers the mini-log and no action button. */
-const SAVE_FAILED_BOTTOM_OFFSET = 56;
+/** A save can fail during a code, so that toast covers the mini-log or the toolbar, and no action. */
+const SAVE_FAILED_BOTTOM_OFFSETS = { tight: 2, compact: 48, regular: 54, large: 64 };
+
+const toastStyle = tva({
+  slots: {
+    container: 'pointer-events-none absolute inset-x-3 items-center',
+    toast: 'max-w-full flex-row items-center gap-2.5 rounded-xl bg-due px-4 py-3',
+    text: 'shrink font-semibold text-sm text-on-due',
+  },
+  variants: {
+    isSuccess: { true: { toast: 'bg-primary', text: 'text-on-primary' } },
+    column: { both: {}, left: { container: 'right-1/2' }, right: { container: 'left-[60%]' } },
+    isDense: { true: { toast: 'px-3 py-1', text: 'text-xs' } },
+  },
+});
 
 export function ToastHost(): ReactNode {
   const { t } = useTranslation();
   const { toastStore } = useApp();
   const toast = useStore(toastStore, (state) => state.toast);
   const { bottom } = useSafeAreaInsets();
-  const { hasTwoColumns } = useLayout();
+  const { hasTwoColumns, size } = useLayout();
   const isSuccess = toast?.message === 'copied' || toast?.message === 'sessionDeleted';
 
   useEffect(() => {
@@ -38,24 +51,28 @@ export function ToastHost(): ReactNode {
   }, [isSuccess, t, toast, toastStore]);
 
   if (!toast) return null;
-  const isOverMiniLog = toast.message === 'saveFailed';
-  const { fill, text, color } = BUTTON_VARIANTS[isSuccess ? 'primary' : 'due'];
+  const isSaveFailure = toast.message === 'saveFailed';
+  const toolbarColumn = size === 'large' ? 'left' : 'right';
+  const styles = toastStyle({
+    isSuccess,
+    column: isSaveFailure && hasTwoColumns ? toolbarColumn : 'both',
+    isDense: isSaveFailure && size === 'tight',
+  });
   return (
     <View
-      className={`pointer-events-none absolute inset-x-3 items-center ${isOverMiniLog && hasTwoColumns ? 'w-1/2' : ''}`}
+      className={styles.container()}
       style={{
-        bottom: bottom + (isOverMiniLog ? SAVE_FAILED_BOTTOM_OFFSET : BOTTOM_OFFSET),
+        bottom: bottom + (isSaveFailure ? SAVE_FAILED_BOTTOM_OFFSETS[size] : BOTTOM_OFFSET),
       }}
     >
-      <View
-        role="alert"
-        className={`max-w-full flex-row items-center gap-2.5 rounded-xl px-4 py-3 ${fill}`}
-      >
-        <Icon icon={isSuccess ? CircleCheck : TriangleAlert} color={color} size={18} />
+      <View role="alert" className={styles.toast()}>
+        <Icon
+          icon={isSuccess ? CircleCheck : TriangleAlert}
+          color={isSuccess ? 'on-primary' : 'on-due'}
+          size={18}
+        />
         <TextScale limit="fixed">
-          <Text className={`shrink font-semibold text-sm ${text}`}>
-            {t(`toast.${toast.message}`)}
-          </Text>
+          <Text className={styles.text()}>{t(`toast.${toast.message}`)}</Text>
         </TextScale>
       </View>
     </View>

@@ -1,3 +1,4 @@
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import type { LucideIcon } from 'lucide-react-native';
 import Activity from 'lucide-react-native/icons/activity';
 import Bell from 'lucide-react-native/icons/bell';
@@ -22,6 +23,11 @@ import { joinSentences, preventDoseWrapping } from '@/lib/text';
 import { formatClockTime, formatElapsed } from '@/lib/time';
 import type { LogEntry } from '@/models/log-entry';
 import type { ColorToken } from '@/theme';
+
+const entryStyle = tva({
+  base: 'text-left text-md',
+  variants: { isReminder: { true: 'text-muted' }, isUndone: { true: 'text-muted line-through' } },
+});
 
 function getEntryIcon({ kind, effects = {} }: LogEntry): [LucideIcon, ColorToken] {
   if (kind === 'reminder') return [Bell, 'muted'];
@@ -49,7 +55,6 @@ export function LogRowView({ row, onPress }: LogRowViewProps): ReactNode {
   const remark = formatTimingRemark(row);
   const clockTime = formatClockTime(row.atMs);
   const elapsed = `+${formatElapsed(row.elapsedSec)}`;
-  const textColor = entry.undone || entry.kind === 'reminder' ? 'text-muted' : 'text-ink';
   const label = joinSentences(
     clockTime,
     elapsed,
@@ -72,7 +77,12 @@ export function LogRowView({ row, onPress }: LogRowViewProps): ReactNode {
       <Icon icon={icon} color={entry.undone ? 'muted' : color} size={18} />
       <TextScale limit="row">
         <View className="flex-1">
-          <Text className={`text-left text-md ${textColor} ${entry.undone ? 'line-through' : ''}`}>
+          <Text
+            className={entryStyle({
+              isReminder: entry.kind === 'reminder',
+              isUndone: entry.undone,
+            })}
+          >
             {preventDoseWrapping(text)}
           </Text>
           {remark ? <Text className="font-semibold text-xs text-amber">{remark}</Text> : null}

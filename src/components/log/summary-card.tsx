@@ -1,3 +1,4 @@
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -27,14 +28,19 @@ function Statistic({ label, value }: StatisticProps): ReactNode {
   );
 }
 
+const markStyle = tva({
+  base: 'absolute -top-[5px] -ml-1.5 h-3 w-3 rounded-full border border-card',
+  variants: { variant: { shock: 'bg-danger', dose: 'bg-due', rosc: 'bg-green' } },
+});
+
 interface TimelineLaneProps {
   label: string;
   timesSec: number[];
   durationSec: number;
-  fill: string;
+  variant: 'shock' | 'dose' | 'rosc';
 }
 
-function TimelineLane({ label, timesSec, durationSec, fill }: TimelineLaneProps): ReactNode {
+function TimelineLane({ label, timesSec, durationSec, variant }: TimelineLaneProps): ReactNode {
   // Marks closer than 1% overlap, so a long log draws each position once.
   const percents = new Set(
     timesSec.map((timeSec) => Math.round((100 * timeSec) / Math.max(1, durationSec))),
@@ -44,11 +50,7 @@ function TimelineLane({ label, timesSec, durationSec, fill }: TimelineLaneProps)
       <Text className="w-16 text-xs text-muted">{label}</Text>
       <View className="mx-1.5 h-0.5 flex-1 bg-line">
         {[...percents].map((percent) => (
-          <View
-            key={percent}
-            className={`absolute -top-[5px] -ml-1.5 h-3 w-3 rounded-full border border-card ${fill}`}
-            style={{ left: `${percent}%` }}
-          />
+          <View key={percent} className={markStyle({ variant })} style={{ left: `${percent}%` }} />
         ))}
       </View>
     </View>
@@ -103,21 +105,21 @@ export function SummaryCard({ state, endedAtMs, onChangeOutcome }: SummaryCardPr
               label={t('summary.shocks')}
               timesSec={shockTimesSec}
               durationSec={durationSec}
-              fill="bg-danger"
+              variant="shock"
             />
           )}
           <TimelineLane
             label={t('summary.drugs')}
             timesSec={doseTimesSec}
             durationSec={durationSec}
-            fill="bg-due"
+            variant="dose"
           />
           {hasArrested && (
             <TimelineLane
               label={t('summary.rosc')}
               timesSec={roscTimesSec}
               durationSec={durationSec}
-              fill="bg-green"
+              variant="rosc"
             />
           )}
         </View>

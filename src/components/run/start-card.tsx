@@ -1,3 +1,4 @@
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Syringe from 'lucide-react-native/icons/syringe';
@@ -13,34 +14,35 @@ import { useApp } from '@/hooks/use-app';
 import { formatAlgorithms } from '@/lib/session/labels';
 import type { ProtocolId } from '@/models/clinical';
 
-const CARD_STYLES = {
-  acls: {
-    icon: HeartPulse,
-    card: 'border-brand bg-brand',
-    tile: 'bg-on-brand/20',
-    iconColor: 'on-brand',
-    arrowColor: 'on-brand',
-    title: 'text-on-brand',
-    caption: 'text-on-brand',
+const cardStyle = tva({
+  slots: {
+    card: 'min-h-[132px] basis-0 justify-between rounded-3xl border px-5 py-3.5',
+    tile: 'h-11 w-11 items-center justify-center rounded-xl bg-amber-tint',
+    title: 'font-extrabold tracking-tight',
+    caption: 'font-semibold text-md',
   },
-  anaphylaxis: {
-    icon: Syringe,
-    card: 'border-line bg-card',
-    tile: 'bg-amber-tint',
-    iconColor: 'amber',
-    arrowColor: 'ink',
-    title: 'text-ink',
-    caption: 'text-muted',
+  variants: {
+    variant: {
+      acls: {
+        card: 'border-brand bg-brand',
+        tile: 'bg-on-brand/20',
+        title: 'text-on-brand',
+        caption: 'text-on-brand',
+      },
+      anaphylaxis: { card: 'border-line bg-card', title: 'text-ink', caption: 'text-muted' },
+      unavailable: { card: 'border-line bg-well', title: 'text-muted', caption: 'text-amber' },
+    },
+    isPrimary: {
+      true: { card: 'grow-[4]', title: 'text-4xl' },
+      false: { card: 'grow-[3]', title: 'text-3xl' },
+    },
   },
-  unavailable: {
-    icon: TriangleAlert,
-    card: 'border-line bg-well',
-    tile: 'bg-amber-tint',
-    iconColor: 'amber',
-    arrowColor: null,
-    title: 'text-muted',
-    caption: 'text-amber',
-  },
+});
+
+const ICONS = {
+  acls: { icon: HeartPulse, iconColor: 'on-brand', arrowColor: 'on-brand' },
+  anaphylaxis: { icon: Syringe, iconColor: 'amber', arrowColor: 'ink' },
+  unavailable: { icon: TriangleAlert, iconColor: 'amber', arrowColor: null },
 } as const;
 
 interface StartCardProps {
@@ -51,32 +53,29 @@ interface StartCardProps {
 export function StartCard({ protocolId, onPress }: StartCardProps): ReactNode {
   const { t } = useTranslation();
   const isAvailable = useApp().content.protocols[protocolId] !== null;
-  const styles = CARD_STYLES[isAvailable ? protocolId : 'unavailable'];
+  const variant = isAvailable ? protocolId : 'unavailable';
+  const styles = cardStyle({ variant, isPrimary: protocolId === 'acls' });
+  const { icon, iconColor, arrowColor } = ICONS[variant];
   const title = formatAlgorithms([protocolId]);
   const caption = t(isAvailable ? `run.caption.${protocolId}` : 'common.protocolUnavailable');
-  const isPrimary = protocolId === 'acls';
 
   return (
     <TextScale limit="fixed">
       <Pressable
         aria-label={`${title}. ${caption}`}
         disabled={!isAvailable}
-        className={`min-h-[132px] basis-0 justify-between rounded-3xl border px-5 py-3.5 ${isPrimary ? 'grow-[4]' : 'grow-[3]'} ${styles.card}`}
+        className={styles.card()}
         onPress={onPress}
       >
         <View className="flex-row items-center justify-between">
-          <View className={`h-11 w-11 items-center justify-center rounded-xl ${styles.tile}`}>
-            <Icon icon={styles.icon} color={styles.iconColor} size={26} />
+          <View className={styles.tile()}>
+            <Icon icon={icon} color={iconColor} size={26} />
           </View>
-          {styles.arrowColor && <Icon icon={ArrowRight} color={styles.arrowColor} size={26} />}
+          {arrowColor && <Icon icon={ArrowRight} color={arrowColor} size={26} />}
         </View>
         <View>
-          <Text
-            className={`font-extrabold tracking-tight ${isPrimary ? 'text-4xl' : 'text-3xl'} ${styles.title}`}
-          >
-            {title}
-          </Text>
-          <Text className={`font-semibold text-md ${styles.caption}`}>{caption}</Text>
+          <Text className={styles.title()}>{title}</Text>
+          <Text className={styles.caption()}>{caption}</Text>
         </View>
       </Pressable>
     </TextScale>

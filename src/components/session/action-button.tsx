@@ -1,3 +1,4 @@
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import isEqual from 'fast-deep-equal';
 import HeartOff from 'lucide-react-native/icons/heart-off';
 import Zap from 'lucide-react-native/icons/zap';
@@ -6,32 +7,43 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { TextScale } from '@/components/ui/text';
-import { type LayoutSize, useLayout } from '@/hooks/use-layout';
+import { Text, TextScale } from '@/components/ui/text';
+import { useLayout } from '@/hooks/use-layout';
 import { useSessionActions } from '@/hooks/use-session';
 import type { ActionButtonModel } from '@/lib/display/buttons';
 import { GRID_COLUMN_COUNT, type Position } from '@/models/protocol';
 
 const ICON_BY_NAME = { shock: Zap, no_pulse: HeartOff };
 
-const LABEL_SIZES: Record<
-  LayoutSize,
-  { narrow: string; medium: string; wide: string; caption: string }
-> = {
-  compact: {
-    narrow: 'text-sm leading-4',
-    medium: 'text-md',
-    wide: 'text-lg',
-    caption: 'text-xs leading-[14px]',
+const gridButtonStyle = tva({
+  slots: { button: 'flex-1 px-0.5', label: '', caption: '' },
+  variants: {
+    size: {
+      tight: {
+        label: 'text-sm leading-[18px]',
+        caption: 'text-[13px] leading-[14px] tracking-tight',
+      },
+      compact: { label: 'text-md leading-[18px]', caption: 'text-[13px] leading-[15px]' },
+      regular: { label: 'text-base leading-5', caption: 'text-md leading-[17px] tracking-tight' },
+      large: { label: 'text-xl', caption: 'text-base leading-5' },
+    },
+    labelKind: { standard: {}, wrapped: {}, prominent: {} },
   },
-  regular: {
-    narrow: 'text-sm leading-4',
-    medium: 'text-base',
-    wide: 'text-xl',
-    caption: 'text-xs',
-  },
-  large: { narrow: 'text-lg', medium: 'text-xl', wide: 'text-2xl', caption: 'text-sm' },
-};
+  compoundVariants: [
+    { size: 'tight', labelKind: 'wrapped', class: { label: 'text-[13px] leading-[14px]' } },
+    { size: 'compact', labelKind: 'wrapped', class: { label: 'text-sm leading-4' } },
+    {
+      size: 'regular',
+      labelKind: 'wrapped',
+      class: { button: 'px-1.5', label: 'text-md leading-[17px]' },
+    },
+    { size: 'large', labelKind: 'wrapped', class: { label: 'text-lg leading-5' } },
+    { size: 'tight', labelKind: 'prominent', class: { label: 'text-md' } },
+    { size: 'compact', labelKind: 'prominent', class: { label: 'text-lg' } },
+    { size: 'regular', labelKind: 'prominent', class: { label: 'text-xl' } },
+    { size: 'large', labelKind: 'prominent', class: { label: 'text-2xl' } },
+  ],
+});
 
 interface GridCellProps {
   position: Position;
@@ -39,12 +51,12 @@ interface GridCellProps {
 }
 
 /** Positioned absolutely in its row, so that no button moves when a neighbor appears. */
-export function GridCell({ position, children }: GridCellProps): ReactNode {
+function GridCell({ position, children }: GridCellProps): ReactNode {
   const toPercent = (columnCount: number): `${number}%` =>
     `${(columnCount * 100) / GRID_COLUMN_COUNT}%`;
   return (
     <View
-      className="absolute inset-y-0 px-[3px]"
+      className="absolute inset-y-0 px-0.5"
       style={{ left: toPercent(position.column), width: toPercent(position.span) }}
     >
       {children}
@@ -60,11 +72,14 @@ interface GridButtonProps {
 export function GridButton({ button, onPress }: GridButtonProps): ReactNode {
   const { t } = useTranslation();
   const { size } = useLayout();
-  const sizes = LABEL_SIZES[size];
   const { name, position, urgency, icon } = button;
   const caption = button.isMaxReached ? t('session.maxReached') : button.caption;
-  const isNarrow = position.span <= 2 && button.label.includes(' ');
-  const labelSize = icon ? sizes.wide : sizes.medium;
+  const isWrapped = position.span <= 2 && button.label.includes(' ');
+  const styles = gridButtonStyle({
+    size,
+    labelKind: isWrapped ? 'wrapped' : icon ? 'prominent' : 'standard',
+  });
+  const isOverdue = urgency === 'overdue';
   const status = urgency === 'none' ? null : t(`tile.status.${urgency}`);
 
   return (
@@ -75,13 +90,22 @@ export function GridButton({ button, onPress }: GridButtonProps): ReactNode {
           label={button.label}
           caption={caption}
           icon={icon ? ICON_BY_NAME[icon] : undefined}
-          variant={button.variant}
+          variant={isOverdue ? 'overdue' : button.variant}
           disabled={button.variant === 'disabled'}
-          sizeClassName={size === 'regular' && isNarrow ? 'flex-1 px-2' : 'flex-1 px-1'}
-          labelClassName={isNarrow ? sizes.narrow : labelSize}
-          captionClassName={sizes.caption}
+          sizeClassName={styles.button()}
+          labelClassName={styles.label()}
+          captionClassName={styles.caption()}
           onPress={onPress}
         />
+        {isOverdue && (
+          <View
+            aria-hidden
+            testID="overdue-badge"
+            className="pointer-events-none absolute -top-2.5 self-center rounded-full bg-panel-alert px-2"
+          >
+            <Text className="font-bold text-[13px] leading-[14px] text-on-panel">{status}</Text>
+          </View>
+        )}
       </TextScale>
     </GridCell>
   );

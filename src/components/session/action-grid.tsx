@@ -1,8 +1,9 @@
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { type LayoutSize, useLayout } from '@/hooks/use-layout';
+import { useLayout } from '@/hooks/use-layout';
 import { useRule } from '@/hooks/use-session';
 import { getActionButtons } from '@/lib/display/buttons';
 import { isInArrest } from '@/lib/session/state';
@@ -12,13 +13,28 @@ import { ActionButton, GridButton } from './action-button';
 import type { SessionSheetName } from './session-sheets';
 
 const CAUSES_POSITION: Position = { row: 0, column: 2, span: 2 };
-/** In an arrest this row holds the drug buttons, which have three lines. */
-const DRUG_ROW = 1;
+/** The rows of the drug buttons, which have up to three lines. */
+const DRUG_ROWS = { arrest: 1, anaphylaxis: 3 };
 
-function getRowHeights(size: LayoutSize, windowHeight: number): { standard: number; tall: number } {
-  if (size === 'large') return { standard: windowHeight / 10, tall: windowHeight / 9 };
-  return size === 'regular' ? { standard: 50, tall: 60 } : { standard: 44, tall: 56 };
-}
+const gridStyle = tva({
+  slots: { grid: '-mx-0.5 justify-end gap-1', row: '' },
+  variants: {
+    size: {
+      tight: { row: 'h-11' },
+      compact: { row: 'h-11' },
+      regular: { grid: 'gap-[5px]', row: 'h-[50px]' },
+      large: { grid: 'gap-1.5', row: 'h-20' },
+    },
+    isTall: { true: {} },
+    fillsColumn: { true: { grid: 'grow', row: 'max-h-20 grow' } },
+  },
+  compoundVariants: [
+    { size: 'tight', isTall: true, class: { row: 'h-12' } },
+    { size: 'compact', isTall: true, class: { row: 'h-[54px]' } },
+    { size: 'regular', isTall: true, class: { row: 'h-[62px]' } },
+    { size: 'large', isTall: true, class: { row: 'h-24' } },
+  ],
+});
 
 interface ActionGridProps {
   onOpenSheet: (name: SessionSheetName) => void;
@@ -26,7 +42,8 @@ interface ActionGridProps {
 
 export const ActionGrid = memo(function ActionGrid({ onOpenSheet }: ActionGridProps): ReactNode {
   const { t } = useTranslation();
-  const heights = getRowHeights(useLayout().size, useWindowDimensions().height);
+  const { size, hasTwoColumns } = useLayout();
+  const styles = gridStyle({ size, fillsColumn: hasTwoColumns && size === 'tight' });
   const grid = useRule((context) => ({
     buttons: getActionButtons(context)
       .filter(({ position }) => position.row !== CARD_ROW)
@@ -38,20 +55,13 @@ export const ActionGrid = memo(function ActionGrid({ onOpenSheet }: ActionGridPr
   }));
   if (!grid) return null;
   const rows = [...new Set(grid.buttons.map(({ position }) => position.row))];
+  const drugRow = DRUG_ROWS[grid.isArrest ? 'arrest' : 'anaphylaxis'];
   const causesLabel = t('causes.title');
 
   return (
-    <View className="-mx-[3px] gap-1.5">
+    <View className={styles.grid()}>
       {rows.map((row) => (
-        <View
-          key={row}
-          style={{
-            height:
-              (grid.isArrest && row === DRUG_ROW) || rows.length < 3
-                ? heights.tall
-                : heights.standard,
-          }}
-        >
+        <View key={row} className={styles.row({ isTall: row === drugRow || rows.length < 3 })}>
           {grid.buttons
             .filter(({ position }) => position.row === row)
             .map((button) => (

@@ -1,27 +1,45 @@
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 
 import { HandoverCard } from '@/components/log/handover-card';
 import { Card } from '@/components/ui/card';
 import { SheetBoundsContext } from '@/components/ui/sheet';
 import { TextScale } from '@/components/ui/text';
-import { useApp } from '@/hooks/use-app';
 import { useLayout } from '@/hooks/use-layout';
+import { useIsSheetOpen } from '@/hooks/use-open-sheets';
 
 import { ActionGrid } from './action-grid';
 import { AudioBanner } from './audio-banner';
 import { DoseWarningSheet } from './dose-warning-sheet';
-import { MiniLog } from './mini-log';
+import { LogStrip } from './log-strip';
 import { PromptCard } from './prompt-card';
 import { SessionSheet, type SessionSheetName } from './session-sheets';
 import { SessionToolbar } from './session-toolbar';
 import { TimerPanel } from './timer-panel';
 
-const GUTTER = 8;
+/** The width that the panel's header and metronome bar need. */
+const PANEL_MIN_WIDTH = 324;
+
+const sessionStyle = tva({
+  slots: { panelBackdrop: '', underPanel: 'flex-1', column: 'flex-1', stack: 'flex-1' },
+  variants: {
+    size: {
+      tight: { underPanel: 'pt-1', column: 'gap-0.5', stack: 'gap-[3px] px-2 py-[3px]' },
+      compact: { stack: 'gap-1 px-2.5 pt-1' },
+      regular: { stack: 'gap-1.5 px-3 pt-1.5' },
+      large: { underPanel: 'gap-2 pt-2', column: 'gap-2' },
+    },
+    isSheetOpen: {
+      // `panelBackdrop` continues a sheet's backdrop behind the panel's rounded corners.
+      true: { panelBackdrop: 'bg-scrim/50', underPanel: 'pointer-events-none opacity-40' },
+      false: { panelBackdrop: 'bg-transparent' },
+    },
+  },
+});
 
 /** Its parts are memoized, so that opening a sheet or measuring the panel re-renders none of them. */
 export function ActiveSession(): ReactNode {
@@ -29,67 +47,81 @@ export function ActiveSession(): ReactNode {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const isFocused = useIsFocused();
+  const isSheetOpen = useIsSheetOpen();
   const [sheetName, setSheetName] = useState<SessionSheetName | null>(null);
-  const hasPendingDose = useStore(useApp().sessionStore, (state) => state.pendingDose !== null);
-  const isSheetOpen = sheetName !== null || hasPendingDose;
   const [panelHeight, setPanelHeight] = useState(0);
+  const styles = sessionStyle({ size, isSheetOpen });
 
-  const panel = <TimerPanel onHeightChange={setPanelHeight} />;
-  const toolbar = <SessionToolbar onOpenSheet={setSheetName} />;
-  const guidance = (
-    <View className={`flex-1 gap-1.5 ${hasTwoColumns ? '' : 'px-3 pt-1.5'}`}>
-      <AudioBanner />
-      <PromptCard />
-      <ActionGrid onOpenSheet={setSheetName} />
-    </View>
-  );
-  const columnPadding = {
-    paddingTop: insets.top + GUTTER,
-    paddingBottom: Math.max(insets.bottom, GUTTER),
-    paddingLeft: Math.max(insets.left, GUTTER),
-    paddingRight: Math.max(insets.right, GUTTER),
+  const gutter = size === 'large' ? 8 : 4;
+  const columnsStyle = {
+    gap: gutter,
+    paddingTop: insets.top + gutter,
+    paddingBottom: Math.max(insets.bottom, gutter),
+    paddingLeft: Math.max(insets.left, gutter),
+    paddingRight: Math.max(insets.right, gutter),
   };
+  const panelWidth = Math.max(PANEL_MIN_WIDTH, (width - insets.left - insets.right) / 2 - gutter);
+  const sheetBounds = hasTwoColumns
+    ? { top: 0, left: columnsStyle.paddingLeft + panelWidth + gutter }
+    : { top: panelHeight, left: 0 };
+
+  const hasLogStrip = hasTwoColumns || size !== 'tight';
+  const coveredProps = { 'aria-hidden': isSheetOpen, collapsable: false };
+  const panel = <TimerPanel onHeightChange={setPanelHeight} onOpenSheet={setSheetName} />;
+  const grid = <ActionGrid onOpenSheet={setSheetName} />;
+  const toolbar = <SessionToolbar hasLogButton={!hasLogStrip} onOpenSheet={setSheetName} />;
+  const logAndToolbar = (
+    <>
+      <LogStrip />
+      <Card>{toolbar}</Card>
+    </>
+  );
 
   return (
-    <View className="flex-1 bg-page">
+    <View testID="active-session" className="flex-1 bg-page">
       {isFocused && !hasTwoColumns && <StatusBar style="light" />}
-      <TextScale limit="fixed">
+      <TextScale limit={size === 'tight' ? 'none' : 'fixed'}>
         {hasTwoColumns ? (
-          <View className="flex-1 flex-row gap-2" style={columnPadding}>
-            <View className="flex-1">
+          <View className="flex-1 flex-row" style={columnsStyle}>
+            <View style={{ width: panelWidth }}>
               {panel}
-              <View
-                aria-hidden={isSheetOpen}
-                className={`flex-1 justify-end gap-2 pt-2 ${isSheetOpen ? 'pointer-events-none opacity-40' : ''}`}
-              >
+              <View {...coveredProps} className={styles.underPanel()}>
                 {size === 'large' && (
                   <ScrollView className="flex-1">
                     <HandoverCard />
                   </ScrollView>
                 )}
-                <Card>
-                  <MiniLog />
-                </Card>
-                <Card>{toolbar}</Card>
+                {size === 'large' ? logAndToolbar : grid}
               </View>
             </View>
-            {guidance}
+            <View {...coveredProps} className={styles.column()}>
+              <PromptCard />
+              {size === 'large' ? grid : logAndToolbar}
+            </View>
           </View>
         ) : (
           <>
-            {/* Continues a sheet's backdrop behind the panel's rounded corners. */}
-            <View className={isSheetOpen ? 'bg-scrim/50' : 'bg-transparent'}>{panel}</View>
-            {guidance}
-            <MiniLog />
-            <View className="border-t border-line bg-card" style={{ paddingBottom: insets.bottom }}>
-              {toolbar}
+            <View className={styles.panelBackdrop()}>{panel}</View>
+            <View {...coveredProps} className="flex-1">
+              <View className={styles.stack()}>
+                {!hasLogStrip && <AudioBanner />}
+                <PromptCard />
+                <View>
+                  {grid}
+                  {hasLogStrip && <LogStrip />}
+                </View>
+              </View>
+              <View
+                className="border-t border-line bg-card"
+                style={{ paddingBottom: insets.bottom }}
+              >
+                {toolbar}
+              </View>
             </View>
           </>
         )}
       </TextScale>
-      <SheetBoundsContext
-        value={hasTwoColumns ? { top: 0, left: width / 2 } : { top: panelHeight, left: 0 }}
-      >
+      <SheetBoundsContext value={sheetBounds}>
         {sheetName && <SessionSheet name={sheetName} onClose={() => setSheetName(null)} />}
         <DoseWarningSheet />
       </SheetBoundsContext>

@@ -1,3 +1,4 @@
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
@@ -6,12 +7,17 @@ import { useBeatPosition } from '@/hooks/use-beat-position';
 import { getTrackLayout } from '@/lib/metronome';
 import type { MetronomeConfig } from '@/models/cues';
 
+const dotStyle = tva({
+  base: 'h-3 w-3 rounded-full bg-pulse',
+  variants: { isPaused: { true: 'bg-on-panel/40' } },
+});
+
 interface BeatPulseProps {
   /** Null while the metronome is paused. */
   config: MetronomeConfig | null;
 }
 
-/** Peaks on each beat, and rests during the breaths of 30:2. With reduced motion it stays still. */
+/** Peaks on each beat, except during the breaths of 30:2. Not animated with reduced motion. */
 export function BeatPulse({ config }: BeatPulseProps): ReactNode {
   const isAnimated = !useReducedMotion() && config !== null;
   const { slotCount, beatCount } = getTrackLayout(config?.breathPattern ?? 'none');
@@ -23,11 +29,11 @@ export function BeatPulse({ config }: BeatPulseProps): ReactNode {
   });
 
   return (
-    <View aria-hidden testID="beat-pulse" className="h-7 w-7 items-center justify-center">
+    <View aria-hidden testID="beat-pulse" className="h-6 w-6 items-center justify-center">
       <Animated.View style={[{ position: 'absolute' }, haloStyle]}>
-        <View className="h-7 w-7 rounded-full bg-pulse" />
+        <View className="h-6 w-6 rounded-full bg-pulse" />
       </Animated.View>
-      <View className={`h-3 w-3 rounded-full ${config ? 'bg-pulse' : 'bg-on-panel/40'}`} />
+      <View className={dotStyle({ isPaused: config === null })} />
     </View>
   );
 }

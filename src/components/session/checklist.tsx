@@ -1,3 +1,4 @@
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -5,46 +6,63 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
-import { useLayout } from '@/hooks/use-layout';
 import { useSessionActions, useSessionValue } from '@/hooks/use-session';
 import { getCheckedItems } from '@/lib/prompts/checklist';
 import { preventDoseWrapping } from '@/lib/text';
 
-/** A longer item takes a whole row. */
-const HALF_ROW_MAX_LENGTH = 17;
+import type { ChecklistGrid } from './prompt-fit';
+
+const checklistStyle = tva({
+  slots: {
+    row: 'flex-1 flex-row items-center gap-2 border-t border-line pr-1',
+    box: 'h-6 w-6 items-center justify-center rounded-md border-2 border-muted',
+  },
+  variants: {
+    hasOneLine: { true: { row: 'border-t-0', box: 'h-4 w-4 rounded' } },
+    // Leaves room for the count of hidden items.
+    hasHiddenItems: { true: { row: 'pr-6' } },
+    isChecked: { true: { box: 'border-green bg-green' } },
+  },
+});
 
 interface ChecklistProps {
   items: string[];
+  grid: ChecklistGrid;
 }
 
-export function Checklist({ items }: ChecklistProps): ReactNode {
+export function Checklist({ items, grid }: ChecklistProps): ReactNode {
+  const { columnCount, rowHeight, textScale, maxLineCount, hiddenCount } = grid;
   const { toggleChecklistItem } = useSessionActions();
   const checkedItems = useSessionValue(getCheckedItems) ?? [];
-  const isLarge = useLayout().size === 'large';
+  const styles = checklistStyle({ hasOneLine: maxLineCount === 1 });
 
   return (
     <View className="flex-row flex-wrap">
-      {items.map((item) => {
+      {items.map((item, index) => {
         const isChecked = checkedItems.includes(item);
-        const width = item.length > HALF_ROW_MAX_LENGTH || isLarge ? 'w-full' : 'min-w-[50%] grow';
         return (
-          <Pressable
-            key={item}
-            role="checkbox"
-            aria-checked={isChecked}
-            aria-label={item}
-            className={`max-w-full flex-row items-center gap-2 border-t border-line py-0.5 ${isLarge ? 'min-h-14' : 'min-h-11'} ${width}`}
-            onPress={() => toggleChecklistItem(item)}
-          >
-            <View
-              className={`h-6 w-6 items-center justify-center rounded-md border-2 ${isChecked ? 'border-green bg-green' : 'border-muted'}`}
+          <View key={item} style={{ width: `${100 / columnCount}%`, height: rowHeight }}>
+            <Pressable
+              role="checkbox"
+              aria-checked={isChecked}
+              aria-label={item}
+              className={styles.row({
+                hasHiddenItems: hiddenCount > 0 && index % columnCount === columnCount - 1,
+              })}
+              onPress={() => toggleChecklistItem(item)}
             >
-              {isChecked && <Icon icon={Check} color="card" size={16} />}
-            </View>
-            <Text className={`shrink font-semibold ${isLarge ? 'text-lg' : 'text-md'}`}>
-              {preventDoseWrapping(item)}
-            </Text>
-          </Pressable>
+              <View className={styles.box({ isChecked })}>
+                {isChecked && <Icon icon={Check} color="card" size={16} />}
+              </View>
+              <Text
+                scale={textScale}
+                numberOfLines={maxLineCount}
+                className="flex-1 font-semibold text-base leading-[19px]"
+              >
+                {preventDoseWrapping(item)}
+              </Text>
+            </Pressable>
+          </View>
         );
       })}
     </View>

@@ -1,54 +1,62 @@
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import Syringe from 'lucide-react-native/icons/syringe';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { TINTS } from '@/components/ui/variants';
 import { useSetting } from '@/hooks/use-app';
 import { useLayout } from '@/hooks/use-layout';
 import { useRule } from '@/hooks/use-session';
 import { getPrompt } from '@/lib/prompts/get-prompt';
 import { preventDoseWrapping } from '@/lib/text';
 
-const HINT_STYLES = {
-  look_ahead: { icon: CornerDownRight, tint: TINTS.blue },
-  due: { icon: Syringe, tint: TINTS.amber },
-  caution: { icon: TriangleAlert, tint: TINTS.amber },
-};
+const ICONS = { look_ahead: CornerDownRight, due: Syringe, caution: TriangleAlert };
 
-const SIZES = {
-  compact: { padding: 'py-[3px]', text: 'text-xs leading-[15px]' },
-  regular: { padding: 'py-1.5', text: 'text-xs' },
-  large: { padding: 'py-2', text: 'text-base' },
-};
-
-export type HintPosition = 'body_top' | 'body_bottom' | 'pinned' | 'beside_button';
+const hintStyle = tva({
+  slots: { box: 'flex-row items-center gap-1.5 rounded-lg px-2', text: 'font-semibold' },
+  variants: {
+    tint: {
+      blue: { box: 'bg-blue-tint', text: 'text-blue' },
+      amber: { box: 'bg-amber-tint', text: 'text-amber' },
+    },
+    size: {
+      tight: { box: 'py-px', text: 'text-[13px] leading-[15px]' },
+      compact: { box: 'py-[3px]', text: 'text-[13px] leading-4' },
+      regular: { box: 'py-[5px]', text: 'text-md leading-[18px]' },
+      large: { box: 'gap-2 px-3 py-2', text: 'text-lg' },
+    },
+    isBesideButton: { true: { box: 'grow rounded-xl py-0' } },
+  },
+});
 
 interface HintLineProps {
-  /** Beside a button there is room for the first line only, and none for the icon. */
+  /** Omits the icon, and all but the first line of a look-ahead. */
   isBesideButton?: boolean;
 }
 
 /** Reads the prompt itself, because its countdown is the only part of the card that ticks. */
 export function HintLine({ isBesideButton }: HintLineProps): ReactNode {
   const weightUnit = useSetting('weightUnit');
-  const sizes = SIZES[useLayout().size];
+  const { size } = useLayout();
   const hint = useRule((context) => getPrompt(context, weightUnit).hint);
+  const isLookAhead = hint?.variant === 'look_ahead';
+  const tint = isLookAhead ? 'blue' : 'amber';
+  const classNames = useMemo(() => {
+    const { box, text } = hintStyle({ tint, size, isBesideButton });
+    return { box: box(), text: text() };
+  }, [tint, size, isBesideButton]);
   if (!hint) return null;
-  const { icon, tint } = HINT_STYLES[hint.variant];
+  const lines = isBesideButton && isLookAhead ? hint.lines.slice(0, 1) : hint.lines;
 
   return (
-    <View
-      testID="prompt-hint"
-      className={`flex-row items-center gap-2 px-2.5 ${isBesideButton ? 'flex-1 rounded-xl' : `rounded-lg ${sizes.padding}`} ${tint.fill}`}
-    >
-      {!isBesideButton && <Icon icon={icon} color={tint.color} size={14} />}
+    <View testID="prompt-hint" className={classNames.box}>
+      {!isBesideButton && <Icon icon={ICONS[hint.variant]} color={tint} size={15} />}
       <View className="flex-1">
-        {hint.lines.slice(0, isBesideButton ? 1 : undefined).map((line, index) => (
-          <Text key={index} className={`font-semibold ${sizes.text} ${tint.text}`}>
+        {lines.map((line, index) => (
+          <Text key={index} className={classNames.text}>
             {preventDoseWrapping(line)}
           </Text>
         ))}

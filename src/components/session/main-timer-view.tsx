@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
+import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,12 +11,26 @@ import { formatTimer } from '@/lib/time';
 
 import { formatTimerLabel } from './panel-display';
 
-/** A long time, such as 125:00 of observation, uses the second size. */
-const DIGIT_SIZES: Record<LayoutSize, [string, string]> = {
-  compact: ['text-6xl', 'text-[44px] leading-[58px]'],
-  regular: ['text-7xl', 'text-[48px] leading-[74px]'],
-  large: ['text-7xl', 'text-[48px] leading-[74px]'],
-};
+/** The length of "1:31". Longer text, such as "+12:06", is scaled down to the same width. */
+const FULL_SIZE_LENGTH = 4;
+
+const timerStyle = tva({
+  slots: {
+    digits: 'font-extrabold tracking-tight text-on-panel',
+    track: 'h-1.5 overflow-hidden rounded-full',
+    bar: 'h-full rounded-full bg-pulse',
+  },
+  variants: {
+    size: {
+      tight: { digits: 'text-5xl' },
+      compact: { digits: 'text-6xl' },
+      regular: { digits: 'text-7xl' },
+      large: { digits: 'text-7xl' },
+    },
+    hasBar: { true: { track: 'bg-on-panel/15' } },
+    isAlert: { true: { bar: 'bg-on-panel' } },
+  },
+});
 
 interface MainTimerViewProps {
   size: LayoutSize;
@@ -24,16 +39,22 @@ interface MainTimerViewProps {
 export function MainTimerView({ size }: MainTimerViewProps): ReactNode {
   const { t } = useTranslation();
   const timer = useRule(getMainTimer);
+  const hasBar = timer?.remainingFraction !== undefined;
+  const isAlert = timer?.variant === 'alert';
+  const classNames = useMemo(() => {
+    const { digits, track, bar } = timerStyle({ size, hasBar, isAlert });
+    return { digits: digits(), track: track(), bar: bar() };
+  }, [size, hasBar, isAlert]);
   if (!timer) return null;
-  const { remainingFraction } = timer;
   const digits = formatTimer(timer.seconds);
 
   return (
     <View accessible className="flex-1 justify-between">
       <Text
         isNumeric
+        scale={1}
         numberOfLines={1}
-        className="font-bold text-xs uppercase tracking-wider text-on-panel-muted"
+        className="font-bold text-[13px] leading-4 uppercase tracking-wide text-on-panel-muted"
       >
         {formatTimerLabel(t, timer)}
       </Text>
@@ -41,17 +62,15 @@ export function MainTimerView({ size }: MainTimerViewProps): ReactNode {
         isNumeric
         testID="cpr-timer"
         numberOfLines={1}
-        maxFontSizeMultiplier={1}
-        className={`font-extrabold tracking-tight text-on-panel ${DIGIT_SIZES[size][digits.length > 4 ? 1 : 0]}`}
+        scale={Math.min(1, FULL_SIZE_LENGTH / digits.length)}
+        className={classNames.digits}
       >
         {digits}
       </Text>
-      <View
-        className={`h-1.5 overflow-hidden rounded-full ${remainingFraction === undefined ? '' : 'bg-on-panel/15'}`}
-      >
+      <View className={classNames.track}>
         <View
-          className="h-full rounded-full bg-pulse"
-          style={{ width: `${(remainingFraction ?? 0) * 100}%` }}
+          className={classNames.bar}
+          style={{ width: `${(timer.remainingFraction ?? 0) * 100}%` }}
         />
       </View>
     </View>

@@ -1,5 +1,7 @@
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
+import Wind from 'lucide-react-native/icons/wind';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,15 +10,30 @@ import { useStore } from 'zustand';
 import { RateStepper } from '@/components/common/rate-stepper';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
-import { Text, TextScale } from '@/components/ui/text';
+import { Text } from '@/components/ui/text';
 import { useApp } from '@/hooks/use-app';
+import type { LayoutSize } from '@/hooks/use-layout';
 import { useSessionActions, useSessionValue } from '@/hooks/use-session';
 import { getBreathRatio, getMetronomeConfig } from '@/lib/metronome';
 import { isInArrest } from '@/lib/session/state';
 
 import { BeatPulse } from './beat-pulse';
 
-export function MetronomeBar(): ReactNode {
+const toggleStyle = tva({
+  base: 'h-7 w-7 items-center justify-center rounded-full bg-on-panel/20',
+  variants: { isPaused: { true: 'bg-on-panel' } },
+});
+const ratioStyle = tva({
+  base: 'h-7 min-w-11 flex-row items-center justify-center gap-1 rounded-full border border-on-panel/40 px-2',
+  variants: { isTight: { true: 'px-1.5' } },
+});
+
+interface MetronomeBarProps {
+  size: LayoutSize;
+  onOpenSheet: () => void;
+}
+
+export function MetronomeBar({ size, onOpenSheet }: MetronomeBarProps): ReactNode {
   const { t } = useTranslation();
   const settings = useStore(useApp().settingsStore, (state) => state.settings);
   const { toggleMetronome, adjustMetronomeRate } = useSessionActions();
@@ -30,24 +47,41 @@ export function MetronomeBar(): ReactNode {
       : null,
   );
   if (!metronome) return null;
-  const action = metronome.isPaused ? 'play' : 'pause';
+  const { isPaused } = metronome;
+  const ratioLabel = t(`metronome.${metronome.ratio}`);
 
   return (
-    <View className="flex-row items-center gap-1.5 rounded-xl bg-on-panel/10">
+    <View className="flex-row items-center rounded-xl bg-on-panel/10">
       <Pressable
-        aria-label={t(`metronome.${action}Label`)}
-        className="h-11 w-[92px] flex-row items-center justify-center gap-1.5 rounded-xl bg-on-panel"
+        aria-label={t(isPaused ? 'metronome.playLabel' : 'metronome.pauseLabel')}
+        className="h-11 flex-row items-center gap-1.5 pl-2 pr-1"
         onPress={toggleMetronome}
       >
-        <Icon icon={metronome.isPaused ? Play : Pause} color="panel" size={16} isFilled />
-        <Text className="font-bold text-sm text-panel">{t(`metronome.${action}`)}</Text>
+        <View className={toggleStyle({ isPaused })}>
+          <Icon
+            icon={isPaused ? Play : Pause}
+            color={isPaused ? 'panel' : 'on-panel'}
+            size={14}
+            isFilled
+          />
+        </View>
+        <Text className="font-bold text-sm text-on-panel">{t('metronome.beat')}</Text>
+        <BeatPulse config={metronome.config} />
       </Pressable>
-      <BeatPulse config={metronome.config} />
-      <TextScale limit="none">
-        <Text numberOfLines={2} className="flex-1 font-semibold text-xs text-on-panel">
-          {t(`metronome.${metronome.ratio}`)}
-        </Text>
-      </TextScale>
+      <View className="flex-1 items-start">
+        <Pressable
+          aria-label={t('metronome.openSheet', { ratio: ratioLabel })}
+          className="h-11 justify-center"
+          onPress={onOpenSheet}
+        >
+          <View className={ratioStyle({ isTight: size === 'tight' })}>
+            {size !== 'tight' && <Icon icon={Wind} color="on-panel" size={14} />}
+            <Text numberOfLines={1} className="font-semibold text-[13px] leading-4 text-on-panel">
+              {ratioLabel}
+            </Text>
+          </View>
+        </Pressable>
+      </View>
       <RateStepper bpm={metronome.bpm} isOnPanel onStep={adjustMetronomeRate} />
     </View>
   );

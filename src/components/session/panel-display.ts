@@ -1,13 +1,13 @@
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import type { TFunction } from 'i18next';
 
-import type { MainTimer, PanelVariant } from '@/lib/display/panel';
+import type { MainTimer } from '@/lib/display/panel';
 import { formatTimer } from '@/lib/time';
 
-export const PANEL_FILLS: Record<PanelVariant, string> = {
-  running: 'bg-panel',
-  alert: 'bg-panel-alert',
-  pulse: 'bg-panel-rosc',
-};
+export const panelFillStyle = tva({
+  variants: { variant: { running: 'bg-panel', alert: 'bg-panel-alert', pulse: 'bg-panel-rosc' } },
+  defaultVariants: { variant: 'running' },
+});
 
 export function formatTimerLabel(
   t: TFunction,

@@ -1,93 +1,108 @@
-import { type ReactNode, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
+import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
+import { type ReactNode, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { Pressable } from '@/components/ui/pressable';
-import { Text, TextScale } from '@/components/ui/text';
-import { useApp } from '@/hooks/use-app';
+import { Icon } from '@/components/ui/icon';
+import { Text, TextScale, useTextScale } from '@/components/ui/text';
 import { useLayout } from '@/hooks/use-layout';
 import type { Prompt } from '@/lib/prompts/types';
-import { preventDoseWrapping } from '@/lib/text';
 import type { Mode } from '@/models/settings';
-import { repeatPrompt } from '@/subscriptions/connect-speech';
 
 import { Checklist } from './checklist';
-import { HintLine, type HintPosition } from './hint-line';
+import { Dialogue } from './dialogue';
+import { getChecklistGrid, MIN_INSTRUCTION_HEIGHT, type Viewport } from './prompt-fit';
 
-const DIALOGUE_SIZES = {
-  compact: 'text-md leading-[19px]',
-  regular: 'text-base leading-[21px]',
-  large: 'text-2xl leading-8',
-};
+/** Used until the first layout event. */
+const INITIAL_AREA: Viewport = { width: 340, height: 132 };
 
 interface PromptBodyProps {
   prompt: Omit<Prompt, 'hint'>;
   mode: Mode;
-  hintPosition: HintPosition | undefined;
+  detail: ReactNode;
+  hint: ReactNode;
 }
 
-/** The text under the headline: the only part of the screen that can scroll. */
-export function PromptBody({ prompt, mode, hintPosition }: PromptBodyProps): ReactNode {
-  const { t } = useTranslation();
-  const app = useApp();
-  const scrollView = useRef<ScrollView>(null);
+/**
+ * The instruction, which is the only part of the screen that scrolls. `detail` and `hint` are fixed
+ * below it, unless that would leave it under `MIN_INSTRUCTION_HEIGHT`; then they scroll with it.
+ */
+export function PromptBody({ prompt, mode, detail, hint }: PromptBodyProps): ReactNode {
   const { size } = useLayout();
-  const targetSize = size === 'large' ? 'text-lg' : 'text-sm';
-  const detail = prompt.detail && (
-    <Text className={`text-muted ${size === 'large' ? 'text-base' : 'text-xs leading-[15px]'}`}>
-      {preventDoseWrapping(prompt.detail)}
-    </Text>
+  const textScale = useTextScale();
+  const scrollView = useRef<ScrollView>(null);
+  const [area, setArea] = useState(INITIAL_AREA);
+  const [detailHeight, setDetailHeight] = useState(0);
+  const [hintHeight, setHintHeight] = useState(0);
+  const heightAboveNotes = area.height - (detail ? detailHeight : 0) - (hint ? hintHeight : 0);
+  const areNotesFixed = heightAboveNotes >= MIN_INSTRUCTION_HEIGHT;
+  const viewport = { width: area.width, height: areNotesFixed ? heightAboveNotes : area.height };
+  const grid =
+    mode === 'guided' ? null : getChecklistGrid(prompt.checklist, viewport, size, textScale);
+
+  const notes = (
+    <>
+      {detail && (
+        <View
+          className="py-px"
+          onLayout={({ nativeEvent }) => setDetailHeight(nativeEvent.layout.height)}
+        >
+          {detail}
+        </View>
+      )}
+      <View className="grow" />
+      {hint && (
+        <View
+          className="pt-0.5"
+          onLayout={({ nativeEvent }) => setHintHeight(nativeEvent.layout.height)}
+        >
+          {hint}
+        </View>
+      )}
+    </>
   );
 
   return (
-    <TextScale limit="reading">
-      {/* The key returns a new prompt to the top. */}
-      <ScrollView
-        key={prompt.headline}
-        testID="prompt-body"
-        ref={scrollView}
-        // These show that the text overflows: the first on Android, the second on iOS.
-        persistentScrollbar
-        onContentSizeChange={() => scrollView.current?.flashScrollIndicators()}
-        className="flex-1"
-        contentContainerClassName="grow gap-1"
-      >
-        {hintPosition === 'body_top' && <HintLine />}
-        {mode === 'guided' ? (
-          <Pressable
-            accessibilityHint={t('session.repeatHint')}
-            className={`min-h-11 gap-0.5 ${prompt.targets.length > 0 ? '' : 'grow'}`}
-            onPress={() => repeatPrompt(app)}
+    <View
+      testID="prompt-body"
+      className="flex-1"
+      onLayout={({ nativeEvent: { layout } }) => {
+        // A screen that is covered by another can report a height of 0.
+        if (layout.height > 0) setArea({ width: layout.width, height: layout.height });
+      }}
+    >
+      <View className="shrink">
+        {/* The key resets the scroll offset for a new prompt. */}
+        <ScrollView
+          key={`${mode}:${prompt.headline}`}
+          testID="prompt-instruction"
+          ref={scrollView}
+          // These show that the text overflows: the first on Android, the second on iOS.
+          persistentScrollbar
+          onContentSizeChange={() => scrollView.current?.flashScrollIndicators()}
+          snapToInterval={grid?.hiddenCount ? grid.rowHeight : undefined}
+        >
+          {grid ? (
+            <Checklist items={prompt.checklist} grid={grid} />
+          ) : (
+            <TextScale limit="reading">
+              <Dialogue dialogue={prompt.dialogue} targets={prompt.targets} viewport={viewport} />
+            </TextScale>
+          )}
+          {!areNotesFixed && notes}
+        </ScrollView>
+        {grid && grid.hiddenCount > 0 && (
+          <View
+            aria-hidden
+            className="pointer-events-none absolute bottom-0 right-1 flex-row items-center"
           >
-            <Text testID="prompt-dialogue" className={`text-body ${DIALOGUE_SIZES[size]}`}>
-              “{preventDoseWrapping(prompt.dialogue)}”
+            <Text scale={1} className="font-bold text-[13px] leading-4 text-blue">
+              {grid.hiddenCount}
             </Text>
-            {detail}
-          </Pressable>
-        ) : (
-          <View className="grow gap-1">
-            {detail}
-            <Checklist items={prompt.checklist} />
+            <Icon icon={ChevronsDown} color="blue" size={14} />
           </View>
         )}
-        {mode === 'guided' && prompt.targets.length > 0 && (
-          <View>
-            {prompt.targets.map(({ label, value }) => (
-              <View
-                key={label}
-                accessible
-                className={`flex-row items-center gap-3 border-t border-line ${size === 'compact' ? 'py-[3px]' : 'py-2'}`}
-              >
-                <Text className={`max-w-[34%] text-muted ${targetSize}`}>{label}</Text>
-                <Text className={`flex-1 text-right font-semibold ${targetSize}`}>
-                  {preventDoseWrapping(value)}
-                </Text>
-              </View>
-            ))}
-          </View>
-        )}
-        {hintPosition === 'body_bottom' && <HintLine />}
-      </ScrollView>
-    </TextScale>
+      </View>
+      {areNotesFixed && notes}
+    </View>
   );
 }

@@ -1,3 +1,4 @@
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,42 +15,93 @@ import { type ActionButtonModel, getActionButtons } from '@/lib/display/buttons'
 import { getPrompt } from '@/lib/prompts/get-prompt';
 import type { Hint } from '@/lib/prompts/types';
 import { preventDoseWrapping } from '@/lib/text';
-import { CARD_ROW, type Position } from '@/models/protocol';
-import type { Mode } from '@/models/settings';
+import { CARD_ROW } from '@/models/protocol';
 
-import { ActionButton, GridCell } from './action-button';
-import { HintLine, type HintPosition } from './hint-line';
+import { ActionButton } from './action-button';
+import { HintLine } from './hint-line';
 import { PromptBody } from './prompt-body';
 
-const HINT_POSITION: Position = { row: CARD_ROW, column: 0, span: 4 };
+/** The grid columns of the card's button row that a hint takes, if no button does. */
+const HINT_COLUMN_COUNT = 4;
 
-const SIZES = {
-  compact: { card: 'px-3 pb-2', header: '-mb-2', headline: 'text-xl', buttons: 'mt-1 h-12' },
-  regular: {
-    card: 'px-3.5 pb-3 pt-0.5',
-    header: '-mb-1.5',
-    headline: 'text-[22px] leading-7',
-    buttons: 'mt-1.5 h-14',
+const cardStyle = tva({
+  slots: {
+    card: 'flex-1',
+    // The mode switch's touch target extends below its track, over the top of the headline.
+    header: 'z-10 flex-row items-center gap-1',
+    title: 'flex-1 font-bold text-xs uppercase tracking-wider text-muted',
+    headline: 'font-extrabold tracking-tight',
+    detail: 'font-semibold text-muted',
+    footer: 'gap-1 pt-0.5',
+    // The row grows with a hint beside the buttons, which keep their height and position.
+    buttonRow: '',
+    buttons: 'absolute -inset-x-0.5 bottom-0',
   },
-  large: { card: 'gap-2 px-5 pb-5 pt-2', header: '', headline: 'text-3xl', buttons: 'h-24' },
-};
+  variants: {
+    size: {
+      tight: {
+        card: 'px-2 pb-1',
+        header: '-mb-2.5 -mt-px',
+        title: 'normal-case tracking-normal',
+        headline: 'text-[19px] leading-[22px]',
+        detail: 'text-[13px] leading-4',
+        footer: 'gap-0.5 pt-0',
+        buttonRow: 'min-h-11',
+        buttons: 'h-11',
+      },
+      compact: {
+        card: 'px-2.5 pb-1.5',
+        header: '-mb-2',
+        headline: 'mb-0.5 text-[23px] leading-[26px]',
+        detail: 'text-[13px] leading-4',
+        footer: 'gap-0.5',
+        buttonRow: 'min-h-12',
+        buttons: 'h-12',
+      },
+      regular: {
+        card: 'px-3 pb-2.5',
+        header: '-mb-2',
+        headline: 'mb-0.5 text-[27px] leading-[30px]',
+        detail: 'text-md leading-[18px]',
+        buttonRow: 'min-h-[52px]',
+        buttons: 'h-[52px]',
+      },
+      large: {
+        card: 'gap-2 px-5 pb-5 pt-2',
+        headline: 'text-3xl',
+        detail: 'text-lg',
+        footer: 'gap-2',
+        buttonRow: 'min-h-24',
+        buttons: 'h-24',
+      },
+    },
+    isOverdue: { true: { title: 'text-red' } },
+    /** The card has both a row of buttons and a `due` hint. */
+    isCrowded: { true: {} },
+  },
+  compoundVariants: [
+    { size: 'compact', isCrowded: true, class: { headline: 'text-xl' } },
+    {
+      size: 'regular',
+      isCrowded: true,
+      class: { card: 'pb-2', headline: 'text-[23px] leading-[26px]' },
+    },
+  ],
+});
 
-function getHintPosition(
-  variant: Hint['variant'],
-  mode: Mode,
-  buttons: ActionButtonModel[],
-): HintPosition {
-  if (buttons.some(({ position }) => position.column < HINT_POSITION.span)) return 'body_top';
-  if (buttons.length > 0) return 'beside_button';
-  // Only the dialogue outranks a hint for room, and only a look-ahead.
-  return variant === 'look_ahead' && mode === 'guided' ? 'body_bottom' : 'pinned';
+type HintPosition = 'beside_button' | 'footer' | 'body';
+
+/** Only a hint in the body can scroll out of view, so a `due` hint is never there. */
+function getHintPosition(variant: Hint['variant'], buttons: ActionButtonModel[]): HintPosition {
+  const isRowFull = buttons.some(({ position }) => position.column < HINT_COLUMN_COUNT);
+  if (buttons.length > 0 && !isRowFull) return 'beside_button';
+  return variant === 'due' ? 'footer' : 'body';
 }
 
 export const PromptCard = memo(function PromptCard(): ReactNode {
   const { t } = useTranslation();
   const weightUnit = useSetting('weightUnit');
   const { size } = useLayout();
-  const sizes = SIZES[size];
   const { setMode } = useSessionActions();
   const card = useRule((context) => {
     const { hint, ...prompt } = getPrompt(context, weightUnit);
@@ -72,42 +124,56 @@ export const PromptCard = memo(function PromptCard(): ReactNode {
 
   const { prompt, hintVariant, buttons, mode } = card;
   const isOverdue = prompt.urgency === 'overdue';
-  const hintPosition = hintVariant && getHintPosition(hintVariant, mode, buttons);
+  const styles = cardStyle({
+    size,
+    isOverdue,
+    isCrowded: buttons.length > 0 && hintVariant === 'due',
+  });
+  const hintPosition = hintVariant && getHintPosition(hintVariant, buttons);
+  const detail = prompt.detail && (
+    <Text testID="prompt-detail" className={styles.detail()}>
+      {preventDoseWrapping(prompt.detail)}
+    </Text>
+  );
 
   return (
-    <Card testID="prompt-card" className={`flex-1 ${sizes.card}`}>
-      <View className={`z-10 flex-row items-center gap-2 ${sizes.header}`}>
-        <Text
-          numberOfLines={1}
-          className={`flex-1 font-bold text-xs uppercase tracking-wider ${isOverdue ? 'text-red' : 'text-muted'}`}
-        >
+    <Card testID="prompt-card" className={styles.card()}>
+      <View className={styles.header()}>
+        <Text numberOfLines={1} className={styles.title()}>
           {isOverdue ? t('tile.status.overdue') : prompt.title}
         </Text>
         <ModeSwitch mode={mode} size="small" onChange={setMode} />
       </View>
       <TextScale limit={size === 'large' ? 'fixed' : 'none'}>
-        <Text
-          role="heading"
-          testID="prompt-headline"
-          className={`mb-0.5 font-extrabold ${sizes.headline}`}
-        >
+        <Text role="heading" testID="prompt-headline" className={styles.headline()}>
           {preventDoseWrapping(prompt.headline)}
         </Text>
       </TextScale>
-      <PromptBody prompt={prompt} mode={mode} hintPosition={hintPosition} />
-      {hintPosition === 'pinned' && <HintLine />}
-      {buttons.length > 0 && (
-        <View className={`-mx-[3px] ${sizes.buttons}`}>
-          {hintPosition === 'beside_button' && (
-            <GridCell position={HINT_POSITION}>
-              <HintLine isBesideButton />
-            </GridCell>
+      <PromptBody
+        prompt={prompt}
+        mode={mode}
+        detail={detail}
+        hint={hintPosition === 'body' && <HintLine />}
+      />
+      <TextScale limit={size === 'large' ? 'fixed' : 'none'}>
+        <View className={styles.footer()}>
+          {hintPosition === 'footer' && <HintLine />}
+          {buttons.length > 0 && (
+            <View className={styles.buttonRow()}>
+              {hintPosition === 'beside_button' && (
+                <View className="w-2/3 grow pr-0.5">
+                  <HintLine isBesideButton />
+                </View>
+              )}
+              <View className={styles.buttons()}>
+                {buttons.map((button) => (
+                  <ActionButton key={button.actionId} button={button} />
+                ))}
+              </View>
+            </View>
           )}
-          {buttons.map((button) => (
-            <ActionButton key={button.actionId} button={button} />
-          ))}
         </View>
-      )}
+      </TextScale>
     </Card>
   );
 });

@@ -1,3 +1,4 @@
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
@@ -9,12 +10,21 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import type { LayoutSize } from '@/hooks/use-layout';
 import { useSessionValue } from '@/hooks/use-session';
 import { getDurationSec } from '@/lib/report/summary';
 import { getDoses } from '@/lib/session/state';
 import { formatElapsed } from '@/lib/time';
 
+const chipStyle = tva({
+  base: 'h-7 flex-row items-center gap-1 rounded-full bg-on-panel/10',
+  variants: {
+    size: { tight: 'gap-0.5 px-1.5', compact: 'px-2', regular: 'px-2.5', large: 'px-2' },
+  },
+});
+
 interface ChipProps {
+  size: LayoutSize;
   label: string;
   testID: string;
   value: string | number;
@@ -22,16 +32,16 @@ interface ChipProps {
   icon?: LucideIcon;
 }
 
-function Chip({ label, testID, value, prefix, icon }: ChipProps): ReactNode {
+function Chip({ size, label, testID, value, prefix, icon }: ChipProps): ReactNode {
   return (
-    <View
-      accessible
-      aria-label={`${label}: ${value}`}
-      className="h-7 flex-row items-center gap-1 rounded-full bg-on-panel/10 px-2"
-    >
+    <View accessible aria-label={`${label}: ${value}`} className={chipStyle({ size })}>
       {icon && <Icon icon={icon} color="on-panel" size={14} />}
-      {prefix ? <Text className="font-semibold text-[13px] text-on-panel">{prefix}</Text> : null}
-      <Text testID={testID} className="font-bold text-[13px] text-on-panel">
+      {prefix ? (
+        <Text scale={1} className="font-semibold text-[13px] text-on-panel">
+          {prefix}
+        </Text>
+      ) : null}
+      <Text scale={1} testID={testID} className="font-bold text-[13px] text-on-panel">
         {value}
       </Text>
     </View>
@@ -43,6 +53,7 @@ function ElapsedTime(): ReactNode {
   return (
     <Text
       isNumeric
+      scale={1}
       testID="elapsed-time"
       numberOfLines={1}
       className="font-bold text-xl leading-6 text-on-panel"
@@ -52,7 +63,11 @@ function ElapsedTime(): ReactNode {
   );
 }
 
-export function SessionHeader(): ReactNode {
+interface SessionHeaderProps {
+  size: LayoutSize;
+}
+
+export function SessionHeader({ size }: SessionHeaderProps): ReactNode {
   const { t } = useTranslation();
   const header = useSessionValue(({ state }) => ({
     protocolId: state.protocolId,
@@ -70,20 +85,19 @@ export function SessionHeader(): ReactNode {
         icon={ChevronDown}
         color="on-panel"
         label={t('session.minimize')}
-        className="-ml-2.5 -mr-1"
+        className="-ml-2 -mr-2"
         onPress={() => router.dismissTo('/')}
       />
       <View className="flex-1">
         <ElapsedTime />
         {header.isPractice ? (
-          <Text
-            numberOfLines={1}
-            className="font-extrabold text-xs uppercase tracking-wider text-on-panel"
-          >
-            {t('common.practice')}
-          </Text>
+          <View className="self-start rounded-full bg-pulse px-1.5">
+            <Text scale={1} className="font-extrabold text-xs text-panel">
+              {t('common.practice')}
+            </Text>
+          </View>
         ) : (
-          <Text numberOfLines={1} className="text-xs text-on-panel-muted">
+          <Text scale={1} numberOfLines={1} className="text-xs text-on-panel-muted">
             {t(`session.subtitle.${header.protocolId}`)}
           </Text>
         )}
@@ -91,11 +105,13 @@ export function SessionHeader(): ReactNode {
       {header.protocolId === 'acls' && (
         <>
           <Chip
+            size={size}
             label={t('session.rhythmLabel')}
             testID="rhythm-label"
             value={t(`session.rhythm.${header.rhythm}`)}
           />
           <Chip
+            size={size}
             label={t('summary.shocks')}
             testID="shock-count"
             icon={Zap}
@@ -104,6 +120,7 @@ export function SessionHeader(): ReactNode {
         </>
       )}
       <Chip
+        size={size}
         label={t('session.epinephrineDoses')}
         testID="epinephrine-count"
         prefix={t(`session.epinephrinePrefix.${header.protocolId}`)}

@@ -9,8 +9,9 @@ import { getEntryDraftKey } from '@/stores/drafts/store';
 
 import { CausesSheet } from './causes-sheet';
 import { EventSheet } from './event-sheet';
+import { MetronomeSheet } from './metronome-sheet';
 
-export type SessionSheetName = 'note' | 'event' | 'causes' | 'end';
+export type SessionSheetName = 'note' | 'event' | 'causes' | 'metronome' | 'end';
 
 interface SessionSheetProps {
   name: SessionSheetName;
@@ -37,6 +38,8 @@ export function SessionSheet({ name, onClose }: SessionSheetProps): ReactNode {
       return <EventSheet state={record.state} onClose={onClose} />;
     case 'causes':
       return <CausesSheet onClose={onClose} />;
+    case 'metronome':
+      return <MetronomeSheet onClose={onClose} />;
     case 'end':
       return (
         <OutcomeSheet

@@ -1,6 +1,9 @@
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
+import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import FastForward from 'lucide-react-native/icons/fast-forward';
+import List from 'lucide-react-native/icons/list';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Square from 'lucide-react-native/icons/square';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -11,6 +14,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
+import { useLayout } from '@/hooks/use-layout';
 import { useRule, useSessionActions, useSessionValue } from '@/hooks/use-session';
 import { getReminderSchedule } from '@/lib/rules/reminders';
 import { getUndoTarget } from '@/lib/session/corrections';
@@ -18,12 +22,25 @@ import { getSecondsUntil } from '@/lib/time';
 
 import type { SessionSheetName } from './session-sheets';
 
-const TEXT_COLORS = { ink: 'text-ink', blue: 'text-blue', red: 'text-red' };
+const toolStyle = tva({
+  slots: {
+    button: 'h-12 flex-1',
+    content: 'flex-1 items-center justify-center',
+    iconRow: 'h-6 flex-row items-center gap-1',
+    text: 'text-center font-semibold text-xs',
+  },
+  variants: {
+    color: { ink: { text: 'text-ink' }, blue: { text: 'text-blue' }, red: { text: 'text-red' } },
+    isDisabled: { true: { content: 'opacity-40' } },
+    // Leaves room for a label of two lines in a narrow column.
+    isTight: { true: { button: 'h-11', iconRow: 'h-[18px]', text: 'leading-[13px]' } },
+  },
+});
 
 interface ToolbarButtonProps {
   icon: LucideIcon;
   label: string;
-  color?: keyof typeof TEXT_COLORS;
+  color?: 'ink' | 'blue' | 'red';
   countdownSec?: number | null;
   isDisabled?: boolean;
   onPress: () => void;
@@ -37,22 +54,29 @@ function ToolbarButton({
   isDisabled,
   onPress,
 }: ToolbarButtonProps): ReactNode {
+  const isTight = useLayout().size === 'tight';
+  const styles = toolStyle({ color, isDisabled, isTight });
   return (
-    <Pressable aria-label={label} disabled={isDisabled} className="h-12 flex-1" onPress={onPress}>
-      <View className={`flex-1 items-center justify-center ${isDisabled ? 'opacity-40' : ''}`}>
-        <View className="h-6 flex-row items-center gap-1">
-          <Icon icon={icon} color={color} />
+    <Pressable
+      aria-label={label}
+      disabled={isDisabled}
+      className={styles.button()}
+      onPress={onPress}
+    >
+      <View className={styles.content()}>
+        <View className={styles.iconRow()}>
+          <Icon icon={icon} color={color} size={isTight ? 17 : 20} />
           {countdownSec ? (
             <Text
               isNumeric
               testID="undo-countdown"
-              className={`font-bold text-sm ${TEXT_COLORS[color]}`}
+              className={styles.text({ class: 'font-bold text-sm' })}
             >
               {countdownSec}
             </Text>
           ) : null}
         </View>
-        <Text numberOfLines={1} className={`font-semibold text-xs ${TEXT_COLORS[color]}`}>
+        <Text scale={1} className={styles.text()}>
           {label}
         </Text>
       </View>
@@ -95,10 +119,13 @@ function SkipButton(): ReactNode {
 }
 
 interface SessionToolbarProps {
+  /** For a screen with no room for the mini-log. */
+  hasLogButton: boolean;
   onOpenSheet: (name: SessionSheetName) => void;
 }
 
 export const SessionToolbar = memo(function SessionToolbar({
+  hasLogButton,
   onOpenSheet,
 }: SessionToolbarProps): ReactNode {
   const { t } = useTranslation();
@@ -116,6 +143,13 @@ export const SessionToolbar = memo(function SessionToolbar({
         label={t('events.title')}
         onPress={() => onOpenSheet('event')}
       />
+      {hasLogButton && (
+        <ToolbarButton
+          icon={List}
+          label={t('liveLog.title')}
+          onPress={() => router.navigate('/session/log')}
+        />
+      )}
       {isPractice && <SkipButton />}
       <ToolbarButton
         icon={Square}

@@ -11,7 +11,7 @@ import { getMainTimer } from '@/lib/display/panel';
 import { isSessionIdle } from '@/lib/rules/reminders';
 import { formatTimer } from '@/lib/time';
 
-import { formatTimerLabel, PANEL_FILLS } from './panel-display';
+import { formatTimerLabel, panelFillStyle } from './panel-display';
 
 interface TimerStripProps {
   title: string;
@@ -28,7 +28,10 @@ export function TimerStrip({ title, subtitle, onPress }: TimerStripProps): React
   return (
     <TextScale limit="fixed">
       <Pressable
-        className={`min-h-16 flex-row items-center gap-2.5 rounded-2xl py-2 pl-4 pr-2 ${PANEL_FILLS[timer?.variant ?? 'running']}`}
+        className={panelFillStyle({
+          variant: timer?.variant,
+          class: 'min-h-16 flex-row items-center gap-2.5 rounded-2xl py-2 pl-4 pr-2',
+        })}
         onPress={onPress}
       >
         <View className="h-2.5 w-2.5 rounded-full bg-pulse" />

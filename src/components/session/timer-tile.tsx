@@ -1,19 +1,45 @@
-import type { ReactNode } from 'react';
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
+import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
+import type { LayoutSize } from '@/hooks/use-layout';
 import { useRule } from '@/hooks/use-session';
 import { getTiles, type Tile } from '@/lib/display/panel';
-import type { Urgency } from '@/lib/rules/drug-status';
 import { formatTimer } from '@/lib/time';
 
-const URGENCY_STYLES: Record<Urgency, { fill: string; text: string }> = {
-  none: { fill: 'border-transparent bg-on-panel/10', text: 'text-on-panel' },
-  due: { fill: 'border-due bg-due', text: 'text-on-due' },
-  // The border keeps the tile distinct on the red panel of a rhythm check.
-  overdue: { fill: 'border-on-panel bg-danger', text: 'text-on-danger' },
-};
+const tileStyle = tva({
+  slots: {
+    tile: 'flex-1 justify-center rounded-xl border px-2',
+    label: 'font-semibold text-[13px] leading-[15px]',
+    value: 'font-bold text-[18px] leading-5',
+    status: 'shrink font-bold',
+  },
+  variants: {
+    urgency: {
+      none: { tile: 'border-transparent bg-on-panel/10' },
+      due: { tile: 'border-due bg-due' },
+      // The border keeps the tile distinct on the red panel of a rhythm check.
+      overdue: { tile: 'border-on-panel bg-danger' },
+    },
+    hasValue: {
+      true: { status: 'text-[13px] leading-4' },
+      false: { status: 'text-md leading-[17px]' },
+    },
+    size: {
+      tight: { tile: 'rounded-[10px]', value: 'text-base leading-[17px]' },
+      compact: {},
+      regular: { tile: 'px-2.5', label: 'leading-4', value: 'text-[20px] leading-6' },
+      large: { tile: 'px-3', label: 'text-sm', value: 'text-xl' },
+    },
+  },
+  compoundSlots: [
+    { slots: ['label', 'value', 'status'], urgency: 'none', class: 'text-on-panel' },
+    { slots: ['label', 'value', 'status'], urgency: 'due', class: 'text-on-due' },
+    { slots: ['label', 'value', 'status'], urgency: 'overdue', class: 'text-on-danger' },
+  ],
+});
 
 const TEST_IDS: Partial<Record<Tile['label'], string>> = {
   epinephrine: 'epinephrine-timer',
@@ -24,31 +50,38 @@ const TEST_IDS: Partial<Record<Tile['label'], string>> = {
 
 interface TimerTileProps {
   index: number;
+  size: LayoutSize;
 }
 
-export function TimerTile({ index }: TimerTileProps): ReactNode {
+export function TimerTile({ index, size }: TimerTileProps): ReactNode {
   const { t } = useTranslation();
   const tile = useRule((context) => getTiles(context)[index]);
+  const urgency = tile?.urgency;
+  const hasValue = tile?.seconds !== undefined;
+  const classNames = useMemo(() => {
+    const styles = tileStyle({ size, urgency, hasValue });
+    return {
+      tile: styles.tile(),
+      label: styles.label(),
+      value: styles.value(),
+      status: styles.status(),
+    };
+  }, [size, urgency, hasValue]);
   if (!tile) return null;
-  const { fill, text } = URGENCY_STYLES[tile.urgency];
-  const hasTime = tile.seconds !== undefined;
 
   return (
-    <View accessible className={`grow justify-center rounded-xl border px-2.5 ${fill}`}>
-      <Text numberOfLines={1} className={`font-semibold text-xs ${text}`}>
+    <View accessible className={classNames.tile}>
+      <Text numberOfLines={1} className={classNames.label}>
         {t(`tile.label.${tile.label}`)}
       </Text>
       <View testID={TEST_IDS[tile.label]} className="flex-row items-baseline justify-between gap-1">
         {tile.seconds !== undefined && (
-          <Text isNumeric className={`font-bold text-[18px] leading-5 ${text}`}>
+          <Text isNumeric className={classNames.value}>
             {formatTimer(tile.seconds)}
           </Text>
         )}
         {tile.status && (
-          <Text
-            numberOfLines={1}
-            className={`shrink font-bold ${hasTime ? 'text-xs' : 'text-md'} ${text}`}
-          >
+          <Text numberOfLines={1} className={classNames.status}>
             {t(`tile.status.${tile.status}`, { number: tile.count })}
           </Text>
         )}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text, TextScale } from './text';
-import { type Tint, TINTS } from './variants';
+import { type Tint, tintStyle } from './variants';
 
 interface BadgeProps {
   label: string;
@@ -10,10 +10,11 @@ interface BadgeProps {
 }
 
 export function Badge({ label, tint = 'neutral' }: BadgeProps): ReactNode {
+  const styles = tintStyle({ tint });
   return (
-    <View className={`rounded-full px-2.5 py-1 ${TINTS[tint].fill}`}>
+    <View className={styles.fill({ class: 'rounded-full px-2.5 py-1' })}>
       <TextScale limit="fixed">
-        <Text className={`font-semibold text-xs ${TINTS[tint].text}`}>{label}</Text>
+        <Text className={styles.text({ class: 'font-semibold text-xs' })}>{label}</Text>
       </TextScale>
     </View>
   );

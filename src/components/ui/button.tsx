@@ -1,3 +1,4 @@
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -7,13 +8,56 @@ import type { ColorToken } from '@/theme';
 import { Icon } from './icon';
 import { Pressable, type PressableProps } from './pressable';
 import { Text } from './text';
-import { BUTTON_VARIANTS, type ButtonVariant } from './variants';
+
+const buttonStyle = tva({
+  slots: {
+    root: 'items-center justify-center rounded-xl border',
+    label: 'shrink text-center font-bold',
+    caption: 'text-center font-semibold',
+  },
+  variants: {
+    variant: {
+      neutral: { root: 'border-line bg-card', label: 'text-ink', caption: 'text-muted' },
+      primary: {
+        root: 'border-primary bg-primary',
+        label: 'text-on-primary',
+        caption: 'text-on-primary',
+      },
+      danger: {
+        root: 'border-danger bg-danger',
+        label: 'text-on-danger',
+        caption: 'text-on-danger',
+      },
+      outlined: { root: 'border-2 border-danger bg-card', label: 'text-red', caption: 'text-red' },
+      due: { root: 'border-due bg-due', label: 'text-on-due', caption: 'text-on-due' },
+      overdue: {
+        root: 'border-[3px] border-panel-alert bg-due',
+        label: 'text-on-due',
+        caption: 'text-on-due',
+      },
+      green: { root: 'border-green/40 bg-green-tint', label: 'text-green', caption: 'text-green' },
+      disabled: { root: 'border-well bg-well', label: 'text-muted', caption: 'text-muted' },
+    },
+  },
+});
+const iconButtonStyle = tva({ base: 'h-11 w-11 items-center justify-center rounded-xl' });
+
+const ICON_COLORS = {
+  neutral: 'ink',
+  primary: 'on-primary',
+  danger: 'on-danger',
+  outlined: 'red',
+  due: 'on-due',
+  overdue: 'on-due',
+  green: 'green',
+  disabled: 'muted',
+} satisfies Record<string, ColorToken>;
 
 interface ButtonProps extends Omit<PressableProps, 'children'> {
   label: string;
   caption?: string | null;
   icon?: LucideIcon;
-  variant?: ButtonVariant;
+  variant?: keyof typeof ICON_COLORS;
   /** Replaces the default height and padding. */
   sizeClassName?: string;
   labelClassName?: string;
@@ -25,28 +69,26 @@ export function Button({
   caption,
   icon,
   variant = 'neutral',
-  className = '',
+  className,
   sizeClassName = 'min-h-[52px] px-3 py-1.5',
   labelClassName = 'text-lg',
   captionClassName = 'text-xs',
   ...props
 }: ButtonProps): ReactNode {
-  const { fill, text, color } = BUTTON_VARIANTS[props.disabled ? 'disabled' : variant];
-  const captionColor = variant === 'neutral' ? 'text-muted' : text;
+  const shownVariant = props.disabled ? 'disabled' : variant;
+  const styles = buttonStyle({ variant: shownVariant });
   return (
     <Pressable
       aria-label={caption ? `${label}, ${caption}` : label}
-      className={`items-center justify-center rounded-xl border ${sizeClassName} ${fill} ${className}`}
+      className={styles.root({ class: [sizeClassName, className] })}
       {...props}
     >
       <View className="max-w-full flex-row items-center gap-2">
-        {icon && <Icon icon={icon} color={color} />}
-        <Text className={`shrink text-center font-bold ${labelClassName} ${text}`}>{label}</Text>
+        {icon && <Icon icon={icon} color={ICON_COLORS[shownVariant]} />}
+        <Text className={styles.label({ class: labelClassName })}>{label}</Text>
       </View>
       {caption ? (
-        <Text className={`text-center font-semibold ${captionClassName} ${captionColor}`}>
-          {caption}
-        </Text>
+        <Text className={styles.caption({ class: captionClassName })}>{caption}</Text>
       ) : null}
     </Pressable>
   );
@@ -60,17 +102,11 @@ interface IconButtonProps {
   onPress: () => void;
 }
 
-export function IconButton({
-  icon,
-  label,
-  color,
-  className = '',
-  onPress,
-}: IconButtonProps): ReactNode {
+export function IconButton({ icon, label, color, className, onPress }: IconButtonProps): ReactNode {
   return (
     <Pressable
       aria-label={label}
-      className={`h-11 w-11 items-center justify-center rounded-xl ${className}`}
+      className={iconButtonStyle({ class: className })}
       onPress={onPress}
     >
       <Icon icon={icon} color={color} size={22} />

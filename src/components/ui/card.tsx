@@ -1,15 +1,18 @@
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import { Children, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { Text } from './text';
 
-export function Card({ className = '', ...props }: ViewProps): ReactNode {
-  return (
-    <View
-      className={`overflow-hidden rounded-2xl border border-line bg-card ${className}`}
-      {...props}
-    />
-  );
+const cardStyle = tva({ base: 'overflow-hidden rounded-2xl border border-line bg-card' });
+const titleStyle = tva({ base: 'font-bold text-xs uppercase tracking-wider text-muted' });
+const cellStyle = tva({
+  base: 'overflow-hidden border-x border-b border-line bg-card',
+  variants: { isFirst: { true: 'rounded-t-2xl border-t' }, isLast: { true: 'rounded-b-2xl' } },
+});
+
+export function Card({ className, ...props }: ViewProps): ReactNode {
+  return <View className={cardStyle({ class: className })} {...props} />;
 }
 
 interface SectionTitleProps {
@@ -17,12 +20,9 @@ interface SectionTitleProps {
   className?: string;
 }
 
-export function SectionTitle({ title, className = '' }: SectionTitleProps): ReactNode {
+export function SectionTitle({ title, className }: SectionTitleProps): ReactNode {
   return (
-    <Text
-      role="heading"
-      className={`font-bold text-xs uppercase tracking-wider text-muted ${className}`}
-    >
+    <Text role="heading" className={titleStyle({ class: className })}>
       {title}
     </Text>
   );
@@ -57,13 +57,5 @@ interface ListCellProps {
 
 /** One row of a card in a virtualized list, which cannot wrap its rows in one view. */
 export function ListCell({ isFirst, isLast, children }: ListCellProps): ReactNode {
-  const topClassName = isFirst ? 'rounded-t-2xl border-t' : '';
-  const bottomClassName = isLast ? 'rounded-b-2xl' : '';
-  return (
-    <View
-      className={`overflow-hidden border-x border-b border-line bg-card ${topClassName} ${bottomClassName}`}
-    >
-      {children}
-    </View>
-  );
+  return <View className={cellStyle({ isFirst, isLast })}>{children}</View>;
 }

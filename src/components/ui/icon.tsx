@@ -1,10 +1,11 @@
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { type ColorToken, useColors } from '@/theme';
 
-import { type Tint, TINTS } from './variants';
+import { getTintColor, type Tint, tintStyle } from './variants';
 
 interface IconProps {
   icon: LucideIcon;
@@ -23,23 +24,28 @@ export function Icon({ icon: Glyph, color = 'ink', size = 20, isFilled }: IconPr
   );
 }
 
-const TILE_SIZES = {
-  small: { className: 'h-9 w-9 rounded-lg', iconSize: 18 },
-  medium: { className: 'h-11 w-11 rounded-xl', iconSize: 22 },
-  large: { className: 'h-20 w-20 rounded-3xl', iconSize: 38 },
-};
+const tileStyle = tva({
+  base: 'items-center justify-center',
+  variants: {
+    size: {
+      small: 'h-9 w-9 rounded-lg',
+      medium: 'h-11 w-11 rounded-xl',
+      large: 'h-20 w-20 rounded-3xl',
+    },
+  },
+});
+const TILE_ICON_SIZES = { small: 18, medium: 22, large: 38 };
 
 interface IconTileProps {
   icon: LucideIcon;
   tint?: Tint;
-  size?: keyof typeof TILE_SIZES;
+  size?: keyof typeof TILE_ICON_SIZES;
 }
 
 export function IconTile({ icon, tint = 'neutral', size = 'medium' }: IconTileProps): ReactNode {
-  const { className, iconSize } = TILE_SIZES[size];
   return (
-    <View className={`items-center justify-center ${className} ${TINTS[tint].fill}`}>
-      <Icon icon={icon} color={TINTS[tint].color} size={iconSize} />
+    <View className={tileStyle({ size, class: tintStyle({ tint }).fill() })}>
+      <Icon icon={icon} color={getTintColor(tint)} size={TILE_ICON_SIZES[size]} />
     </View>
   );
 }

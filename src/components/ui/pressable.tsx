@@ -1,3 +1,4 @@
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import type { ReactNode } from 'react';
 import {
   Pressable as NativePressable,
@@ -6,16 +7,18 @@ import {
 
 import { useTouchGuard } from '@/hooks/use-touch-guard';
 
+const pressableStyle = tva({ base: 'select-none active:opacity-70' });
+
 export interface PressableProps extends Omit<NativePressableProps, 'onPress' | 'style'> {
   onPress: () => void;
 }
 
-export function Pressable({ className = '', onPress, ...props }: PressableProps): ReactNode {
+export function Pressable({ className, onPress, ...props }: PressableProps): ReactNode {
   const acceptTouch = useTouchGuard();
   return (
     <NativePressable
       role="button"
-      className={`select-none active:opacity-70 ${className}`}
+      className={pressableStyle({ class: className })}
       onPress={(event) => {
         if (acceptTouch(event)) onPress();
       }}

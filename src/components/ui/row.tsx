@@ -1,3 +1,4 @@
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -8,6 +9,15 @@ import { Icon, IconTile } from './icon';
 import { Pressable } from './pressable';
 import { Text, TextScale } from './text';
 import type { Tint } from './variants';
+
+const switchStyle = tva({
+  base: 'h-8 w-[52px] justify-center rounded-full bg-muted px-1',
+  variants: { isOn: { true: 'items-end bg-green' } },
+});
+const radioStyle = tva({
+  base: 'h-6 w-6 items-center justify-center rounded-full border-2 border-muted',
+  variants: { isSelected: { true: 'border-primary' } },
+});
 
 interface RowProps {
   label: string;
@@ -65,9 +75,7 @@ export function SwitchRow({
       onPress={onPress}
     >
       <Row {...props}>
-        <View
-          className={`h-8 w-[52px] justify-center rounded-full px-1 ${isOn ? 'items-end bg-green' : 'bg-muted'}`}
-        >
+        <View className={switchStyle({ isOn })}>
           <View className="h-6 w-6 items-center justify-center rounded-full bg-card">
             {isOn && <Icon icon={Check} color="green" size={14} />}
           </View>
@@ -85,9 +93,7 @@ export function RadioRow({
   return (
     <Pressable role="radio" aria-checked={isSelected} onPress={onPress}>
       <Row {...props}>
-        <View
-          className={`h-6 w-6 items-center justify-center rounded-full border-2 ${isSelected ? 'border-primary' : 'border-muted'}`}
-        >
+        <View className={radioStyle({ isSelected })}>
           {isSelected && <View className="h-3 w-3 rounded-full bg-primary" />}
         </View>
       </Row>

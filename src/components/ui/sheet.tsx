@@ -1,5 +1,6 @@
 import { OverlayContainer } from '@gluestack-ui/core/overlay/aria';
 import { useKeyboardDismissable } from '@gluestack-ui/utils/aria';
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
@@ -12,6 +13,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '@/hooks/use-layout';
+import { useSheetRegistration } from '@/hooks/use-open-sheets';
 
 import { IconButton } from './button';
 import { IconTile } from './icon';
@@ -21,6 +23,11 @@ import type { Tint } from './variants';
 
 const OPEN_ANIMATION = { duration: 160 };
 const styles = StyleSheet.create({ container: { pointerEvents: 'box-none' } });
+
+const containerStyle = tva({
+  base: 'flex-1',
+  variants: { isCentered: { true: 'w-full max-w-[560px] self-center' } },
+});
 
 export interface SheetBounds {
   top: number;
@@ -58,6 +65,7 @@ export function Sheet({ label, hasStickyHeader, children, onClose }: SheetProps)
   const bounds = useContext(SheetBoundsContext);
   const isCentered = useLayout().hasTwoColumns && bounds.left === 0;
   useKeyboardDismissable({ enabled: true, callback: onClose });
+  useSheetRegistration();
 
   const contentStyle = {
     gap: 12,
@@ -66,16 +74,20 @@ export function Sheet({ label, hasStickyHeader, children, onClose }: SheetProps)
     paddingRight: 16 + (isCentered ? 0 : insets.right),
   };
   return (
-    <OverlayContainer role="dialog" aria-modal aria-label={label} style={bounds}>
+    // A native `View` ignores `aria-modal`.
+    <OverlayContainer
+      role="dialog"
+      aria-modal
+      accessibilityViewIsModal
+      aria-label={label}
+      style={bounds}
+    >
       <Pressable
         aria-label={t('common.dismiss')}
         className="absolute inset-0 bg-scrim/50"
         onPress={onClose}
       />
-      <View
-        style={styles.container}
-        className={`flex-1 ${isCentered ? 'w-[560px] self-center' : ''}`}
-      >
+      <View style={styles.container} className={containerStyle({ isCentered })}>
         <BottomSheet
           accessible={false}
           accessibilityRole="none"

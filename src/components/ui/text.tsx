@@ -1,12 +1,16 @@
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
-import { createContext, type ReactNode, useContext } from 'react';
+import { createContext, type ReactNode, useContext, useMemo } from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
   type TextStyle,
+  useWindowDimensions,
 } from 'react-native';
 
-/** How far the system's text size can enlarge text, by the room that it has. */
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { parseFontMetrics, scaleFontMetrics } from '@/theme/font-metrics';
+
+/** The largest factor by which the system's text size enlarges each kind of text. */
 const MAX_SCALES = {
   /** Paragraphs that scroll. */
   reading: 2,
@@ -19,23 +23,47 @@ const MAX_SCALES = {
 };
 const NUMERIC_STYLE: TextStyle = { fontVariant: ['tabular-nums'] };
 
-const MaxScaleContext = createContext(MAX_SCALES.reading);
+const ScaleContext = createContext(1);
 const textStyle = tva({ base: 'font-medium text-base text-ink' });
+
+/** The system's text size, within the limit of the nearest `TextScale`. */
+export function useTextScale(): number {
+  return useContext(ScaleContext);
+}
 
 interface TextProps extends Omit<NativeTextProps, 'style'> {
   /** Tabular numerals, so that a clock does not shift as it counts. */
   isNumeric?: boolean;
+  /** Replaces the system's text size, for text that is fitted to its container. */
+  scale?: number;
 }
 
-export function Text({ className, isNumeric, ...props }: TextProps): ReactNode {
-  return (
-    <NativeText
-      className={textStyle({ class: className })}
-      style={isNumeric ? NUMERIC_STYLE : undefined}
-      maxFontSizeMultiplier={useContext(MaxScaleContext)}
-      {...props}
-    />
-  );
+/**
+ * Scales the font size and the line height itself. Android applies `maxFontSizeMultiplier` to the font
+ * size only, so native scaling would let the line height grow without limit.
+ */
+function ScaledText({ className, isNumeric, scale, ...props }: TextProps): ReactNode {
+  const systemScale = useTextScale();
+  const factor = scale ?? systemScale;
+  const styleProps = useMemo(() => {
+    const mergedClassName = textStyle({ class: className });
+    const metrics =
+      factor === 1 ? null : scaleFontMetrics(parseFontMetrics(mergedClassName), factor);
+    return {
+      className: mergedClassName,
+      style: metrics || isNumeric ? { ...metrics, ...(isNumeric && NUMERIC_STYLE) } : undefined,
+    };
+  }, [className, factor, isNumeric]);
+  return <NativeText allowFontScaling={false} {...styleProps} {...props} />;
+}
+
+function LiveText(props: TextProps): ReactNode {
+  useAnnouncement(props['aria-label'] ?? String(props.children));
+  return <ScaledText {...props} />;
+}
+
+export function Text({ 'aria-live': liveMode = 'off', ...props }: TextProps): ReactNode {
+  return liveMode === 'off' ? <ScaledText {...props} /> : <LiveText {...props} />;
 }
 
 interface TextScaleProps {
@@ -43,6 +71,9 @@ interface TextScaleProps {
   children: ReactNode;
 }
 
+/** A system text size under 100% is ignored, since the smallest type is already at its minimum. */
 export function TextScale({ limit, children }: TextScaleProps): ReactNode {
-  return <MaxScaleContext value={MAX_SCALES[limit]}>{children}</MaxScaleContext>;
+  const { fontScale } = useWindowDimensions();
+  const scale = Math.max(1, Math.min(fontScale, MAX_SCALES[limit]));
+  return <ScaleContext value={scale}>{children}</ScaleContext>;
 }
