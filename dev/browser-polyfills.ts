@@ -9,4 +9,10 @@ export function installBrowserPolyfills(): void {
       return this;
     },
   });
+  // Scrolling to a field of a sheet that is still off screen leaves its background unpainted in Chromium.
+  Object.assign(HTMLTextAreaElement.prototype, {
+    focus(this: HTMLElement): void {
+      HTMLElement.prototype.focus.call(this, { preventScroll: true });
+    },
+  });
 }

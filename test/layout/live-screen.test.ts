@@ -1,4 +1,3 @@
-/** @jest-environment ./test/layout/environment.js */
 import { act } from 'expo-router/testing-library';
 
 import type { Prompt } from '@/lib/prompts/types';
@@ -71,6 +70,18 @@ test.each(Object.entries(SESSION_STATES))(
     expect(isInView(layOutScreen('ios'), 'prompt-dialogue')).toBe(true);
   },
 );
+
+test('a main timer of six characters fits every device', async () => {
+  const panel = jest.requireActual('@/lib/display/panel');
+  const getMainTimer = jest
+    .spyOn(panel, 'getMainTimer')
+    .mockReturnValue({ label: 'sinceRosc', variant: 'pulse', seconds: 125 * 60 });
+
+  const faults = findFaultsOnDevices(await renderLiveScreen(SESSION_STATES['rhythm-check']));
+  getMainTimer.mockRestore();
+
+  expect(faults).toEqual({});
+});
 
 test('a banner moves no button', async () => {
   setDevice(DEVICES['phone-small']);

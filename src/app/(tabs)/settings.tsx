@@ -29,9 +29,9 @@ export default function SettingsScreen(): ReactNode {
           </View>
           <View className={styles.column()}>
             <SoundSettings />
-            <AboutSettings />
           </View>
         </View>
+        <AboutSettings />
       </ScrollView>
     </Screen>
   );

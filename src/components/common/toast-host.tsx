@@ -17,7 +17,8 @@ const FAILURE_DURATION_MS = 6000;
 /** Clears the tab bar and a screen's footer button. */
 const BOTTOM_OFFSET = 82;
 /** A save can fail during a code, so that toast covers the mini-log or the toolbar, and no action. */
-const SAVE_FAILED_BOTTOM_OFFSETS = { tight: 2, compact: 48, regular: 54, large: 64 };
+const MINI_LOG_OFFSET = 54;
+const TOOLBAR_OFFSET = 2;
 
 const toastStyle = tva({
   slots: {
@@ -27,7 +28,7 @@ const toastStyle = tva({
   },
   variants: {
     isSuccess: { true: { toast: 'bg-primary', text: 'text-on-primary' } },
-    column: { both: {}, left: { container: 'right-1/2' }, right: { container: 'left-[60%]' } },
+    column: { both: {}, left: { container: 'right-1/2' }, right: { container: 'left-[52%]' } },
     isDense: { true: { toast: 'px-3 py-1', text: 'text-xs' } },
   },
 });
@@ -36,7 +37,7 @@ export function ToastHost(): ReactNode {
   const { t } = useTranslation();
   const { toastStore } = useApp();
   const toast = useStore(toastStore, (state) => state.toast);
-  const { bottom } = useSafeAreaInsets();
+  const { bottom, right } = useSafeAreaInsets();
   const { hasTwoColumns, size } = useLayout();
   const isSuccess = toast?.message === 'copied' || toast?.message === 'sessionDeleted';
 
@@ -52,6 +53,8 @@ export function ToastHost(): ReactNode {
 
   if (!toast) return null;
   const isSaveFailure = toast.message === 'saveFailed';
+  const hasMiniLog = hasTwoColumns || size !== 'tight';
+  const saveFailureOffset = hasMiniLog ? MINI_LOG_OFFSET : TOOLBAR_OFFSET;
   const toolbarColumn = size === 'large' ? 'left' : 'right';
   const styles = toastStyle({
     isSuccess,
@@ -62,7 +65,8 @@ export function ToastHost(): ReactNode {
     <View
       className={styles.container()}
       style={{
-        bottom: bottom + (isSaveFailure ? SAVE_FAILED_BOTTOM_OFFSETS[size] : BOTTOM_OFFSET),
+        paddingRight: right,
+        bottom: bottom + (isSaveFailure ? saveFailureOffset : BOTTOM_OFFSET),
       }}
     >
       <View role="alert" className={styles.toast()}>

@@ -27,7 +27,7 @@ const gridButtonStyle = tva({
       regular: { label: 'text-base leading-5', caption: 'text-md leading-[17px] tracking-tight' },
       large: { label: 'text-xl', caption: 'text-base leading-5' },
     },
-    labelKind: { standard: {}, wrapped: {}, prominent: {} },
+    labelKind: { standard: {}, word: {}, wrapped: {}, prominent: {} },
   },
   compoundVariants: [
     { size: 'tight', labelKind: 'wrapped', class: { label: 'text-[13px] leading-[14px]' } },
@@ -38,6 +38,9 @@ const gridButtonStyle = tva({
       class: { button: 'px-1.5', label: 'text-md leading-[17px]' },
     },
     { size: 'large', labelKind: 'wrapped', class: { label: 'text-lg leading-5' } },
+    { size: 'tight', labelKind: 'word', class: { label: 'text-md leading-[18px]' } },
+    { size: 'compact', labelKind: 'word', class: { label: 'text-base leading-[18px]' } },
+    { size: 'regular', labelKind: 'word', class: { label: 'text-[18px] leading-[21px]' } },
     { size: 'tight', labelKind: 'prominent', class: { label: 'text-md' } },
     { size: 'compact', labelKind: 'prominent', class: { label: 'text-lg' } },
     { size: 'regular', labelKind: 'prominent', class: { label: 'text-xl' } },
@@ -69,16 +72,22 @@ interface GridButtonProps {
   onPress: () => void;
 }
 
+function getLabelKind({
+  label,
+  position,
+  icon,
+}: GridButtonProps['button']): 'standard' | 'word' | 'wrapped' | 'prominent' {
+  if (!label.includes(' ')) return 'word';
+  if (position.span <= 2) return 'wrapped';
+  return icon ? 'prominent' : 'standard';
+}
+
 export function GridButton({ button, onPress }: GridButtonProps): ReactNode {
   const { t } = useTranslation();
   const { size } = useLayout();
   const { name, position, urgency, icon } = button;
   const caption = button.isMaxReached ? t('session.maxReached') : button.caption;
-  const isWrapped = position.span <= 2 && button.label.includes(' ');
-  const styles = gridButtonStyle({
-    size,
-    labelKind: isWrapped ? 'wrapped' : icon ? 'prominent' : 'standard',
-  });
+  const styles = gridButtonStyle({ size, labelKind: getLabelKind(button) });
   const isOverdue = urgency === 'overdue';
   const status = urgency === 'none' ? null : t(`tile.status.${urgency}`);
 

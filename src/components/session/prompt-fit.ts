@@ -19,8 +19,8 @@ const ITEM_LINE_HEIGHT = 19;
 const ITEM_FONT_SIZES = { tight: 14, compact: 15, regular: 17, large: 19 };
 const HALF_ROW_FONT_SIZE = 15;
 const REDUCED_ROW_FONT_SIZE = 13;
-/** The width of the check box and of the count of hidden items. */
-const ITEM_INSET = 56;
+/** The width of the check box and of the count of hidden items, and an allowance for semibold type. */
+const ITEM_INSET = 80;
 const MIN_ROW_HEIGHT = 44;
 /** One checklist row, or two lines of dialogue. */
 export const MIN_INSTRUCTION_HEIGHT = MIN_ROW_HEIGHT;

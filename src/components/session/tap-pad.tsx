@@ -32,7 +32,7 @@ const padStyle = tva({
       amber: { pad: 'border-due bg-amber-tint', text: 'text-amber' },
       green: { pad: 'border-green/40 bg-green-tint', text: 'text-green' },
     },
-    isTight: { true: { pad: 'h-28' } },
+    isTight: { true: { pad: 'h-32', text: 'text-md' } },
   },
 });
 
@@ -59,7 +59,7 @@ export function TapPad({ onLogRate }: TapPadProps): ReactNode {
   }
 
   return (
-    <TextScale limit="fixed">
+    <TextScale limit="none">
       <View className="gap-2">
         <Pressable
           role="button"
