@@ -15,6 +15,16 @@ const LAYERS = [
   'components',
   'app',
 ];
+/** Each directory of src/lib may import only from those before it, so none can form a cycle. */
+const LIB_DIRECTORIES = [
+  'protocols',
+  'session',
+  'rules',
+  'prompts',
+  'display',
+  'report',
+  'commands',
+];
 const TEST_FILES = ['**/__tests__/**', 'test/**', 'e2e/**', 'benchmark/**'];
 
 const DEV_IMPORTS = {
@@ -41,6 +51,12 @@ const createLayerConfig = (layer, index) => {
     rules: { 'no-restricted-imports': ['error', { patterns }] },
   };
 };
+
+const libZones = LIB_DIRECTORIES.slice(0, -1).map((directory, index) => ({
+  target: `./src/lib/${directory}`,
+  from: LIB_DIRECTORIES.slice(index + 1).map((later) => `./src/lib/${later}`),
+  message: `lib/${directory} must not import from a later directory of LIB_DIRECTORIES.`,
+}));
 
 module.exports = defineConfig([
   { ignores: ['build/', 'android/', 'ios/', '**/.expo/'] },
@@ -71,4 +87,12 @@ module.exports = defineConfig([
     rules: { 'no-restricted-imports': ['error', { patterns: [DEV_IMPORTS] }] },
   },
   ...LAYERS.map(createLayerConfig),
+  {
+    files: ['src/lib/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { zones: libZones }],
+    },
+  },
 ]);

@@ -3,7 +3,8 @@ import { MINUTE_MS } from '@/lib/time';
 import type { KeyValueStore, Storage } from '@/services/types';
 import { writeSessionKeys } from '@/stores/storage/session-records';
 
-import { loadBundledContent, runScript, SAMPLE_SCRIPTS } from './sample-sessions';
+import { loadBundledContent, runScript } from './run-script';
+import { SAMPLE_SCRIPTS } from './sample-sessions';
 
 const SAMPLE_SPACING_MS = 5_300 * MINUTE_MS;
 

@@ -177,3 +177,4 @@ writeSound('silence', mixTrack(SILENCE_DURATION_SEC, []));
 writeSound('tone-rhythm-check', mixTone([1047, 1319, 1568], 0.2, 0.04));
 writeSound('tone-drug-due', mixTone([1397, 1047], 0.3, 0.05));
 writeSound('tone-overdue', mixTone([1976, 1397, 1976, 1397, 1976, 1397], 0.1, 0.04));
+writeSound('tone-cue', mixTone([1319], 0.25, 0));

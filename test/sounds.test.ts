@@ -147,6 +147,7 @@ it('loops one breath tone in exactly 6 s', () => {
 });
 
 it.each([
+  ['tone-cue.wav', [0.02]],
   ['tone-drug-due.wav', [0.02, 0.37]],
   ['tone-rhythm-check.wav', [0.02, 0.26, 0.5]],
   ['tone-overdue.wav', [0.02, 0.16, 0.3, 0.44, 0.58, 0.72]],

@@ -7,7 +7,7 @@ import { DEFAULT_SETTINGS, type Mode, type Settings } from '@/models/settings';
 import type { KeyValueStore, StorageArea } from '@/services/types';
 import { writeSessionKeys } from '@/stores/storage/session-records';
 
-import { loadBundledContent, runScript, type SessionScript } from '../../dev/sample-sessions';
+import { loadBundledContent, runScript, type SessionScript } from '../../dev/run-script';
 
 const NOW_MS = new Date(2027, 0, 10, 14, 58, 10).getTime();
 const content = loadBundledContent();

@@ -34,7 +34,7 @@ const ASYSTOLE: Presses = [
   [60, 'epinephrine_iv'],
   [136, 'nonshockable'],
 ];
-const FIRST_IM_DOSE: Presses = [[20, 'first_epinephrine_im']];
+const FIRST_IM_DOSE: Presses = [[20, 'epinephrine_im']];
 const REFRACTORY: Presses = [
   ...FIRST_IM_DOSE,
   [130, 'fluid'],

@@ -2,14 +2,13 @@ import isEqual from 'fast-deep-equal';
 import { useStore } from 'zustand';
 import { useStoreWithEqualityFn } from 'zustand/traditional';
 
-import type { RuleContext } from '@/lib/rules/context';
-import { createRuleContext } from '@/lib/rules/transition';
+import { createRuleContext, type RuleContext } from '@/lib/rules/context';
 import type { SessionRecord } from '@/lib/session/record';
-import type { ControlActions, EntryActions, LifecycleActions } from '@/stores/session/types';
+import type { SessionActions } from '@/stores/session/types';
 
 import { useApp } from './use-app';
 
-export function useSessionActions(): LifecycleActions & EntryActions & ControlActions {
+export function useSessionActions(): SessionActions {
   return useApp().sessionStore.getState();
 }
 
@@ -35,9 +34,10 @@ export function useSessionValue<Value>(
 
 /** As `useSessionValue`, and also null if the session's protocol failed validation. */
 export function useRule<Value>(rule: (context: RuleContext) => Value): Value | null {
-  const { content } = useApp();
+  const { content, settingsStore } = useApp();
+  const settings = useStore(settingsStore, (state) => state.settings);
   return useSessionValue((record, nowMs) => {
-    const context = createRuleContext(record, content, nowMs);
+    const context = createRuleContext(record, { content, settings }, nowMs);
     return context && rule(context);
   });
 }

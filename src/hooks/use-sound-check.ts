@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatDoseWithRoute } from '@/lib/rules/drug-text';
+import { formatDoseWithRoute } from '@/lib/rules/drugs';
 import { expandForSpeech } from '@/lib/speech';
 import { SECOND_MS } from '@/lib/time';
 import type { AudioCues, CueEvent, Unsubscribe } from '@/services/types';

@@ -1,3 +1,5 @@
+import { formatCount, joinSentences } from './text';
+
 const UNDER_TWENTY = (
   'zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen ' +
   'fifteen sixteen seventeen eighteen nineteen'
@@ -11,13 +13,17 @@ const EXPANSIONS: [RegExp, string][] = [
   [/\bmg\b/g, 'milligrams'],
   [/\bmm Hg\b/g, 'millimeters of mercury'],
   [/\bcm\b/g, 'centimeters'],
+  [/\bmL\b/g, 'milliliters'],
+  [/(\d) J\b/g, '$1 joules'],
+  [/\b30:2\b/g, '30 to 2'],
   [/\bEtCO2\b/g, 'end-tidal carbon dioxide'],
   [/\bROSC\b/g, 'return of spontaneous circulation'],
   [/\bIM\b/g, 'intramuscular'],
   [/\bIV\/IO\b/g, 'IV or IO'],
   [/(\d)–(\d)/g, '$1 to $2'],
 ];
-const INITIALISM_PATTERN = /\b(?:CPR|ECG|IV|IO)\b/g;
+const INITIALISM_PATTERN = /\b(?:CPR|ECG|ECPR|IV|IO)\b/g;
+const TIMER_PATTERN = /\b(\d+):(\d\d)\b/g;
 const NUMBER_PATTERN = /(\d+)(?:\.(\d+))?/g;
 
 function spellInteger(value: number): string {
@@ -35,9 +41,22 @@ function spellNumber(_match: string, integer: string, decimals?: string): string
   return `${words} point ${Array.from(decimals, (digit) => spellInteger(Number(digit))).join(' ')}`;
 }
 
+function spellTimer(_match: string, minutes: string, seconds: string): string {
+  return joinSentences(
+    minutes !== '0' && formatCount(Number(minutes), 'minute'),
+    (minutes === '0' || seconds !== '00') && formatCount(Number(seconds), 'second'),
+  );
+}
+
 /** Speech engines receive text unchanged, so every abbreviation, range and number is written out. */
 export function expandForSpeech(text: string): string {
   return EXPANSIONS.reduce((result, [pattern, words]) => result.replace(pattern, words), text)
+    .replace(TIMER_PATTERN, spellTimer)
     .replace(INITIALISM_PATTERN, (letters) => Array.from(letters).join(' '))
     .replace(NUMBER_PATTERN, spellNumber);
+}
+
+/** Counts each spelled letter as a word. */
+export function countSpokenWords(text: string): number {
+  return expandForSpeech(text).split(' ').length;
 }

@@ -15,8 +15,22 @@ export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+export function decapitalizeText(text: string): string {
+  return text.charAt(0).toLowerCase() + text.slice(1);
+}
+
 export function joinSentences(...sentences: (string | false | null | undefined)[]): string {
   return sentences.filter(Boolean).join(' ');
+}
+
+/** "a, b or c" */
+export function joinAlternatives(items: string[]): string {
+  return [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(' or ');
+}
+
+/** "1 shock", "2 shocks" */
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 /** Splits at every character that a text field may treat as a line break. */

@@ -3,6 +3,10 @@ import { format } from 'date-fns/format';
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 
+export function addSeconds(timeMs: number, seconds: number): number {
+  return timeMs + seconds * SECOND_MS;
+}
+
 export function toIsoTime(timeMs: number): string {
   return new Date(timeMs).toISOString();
 }

@@ -12,7 +12,7 @@ export const stepIdSchema = z.enum([
   'refractory',
   'observe',
 ]);
-export const drugIdSchema = z.enum(['epinephrine_iv', 'amiodarone', 'lidocaine', 'epinephrine_im']);
+export const antiarrhythmicIdSchema = z.enum(['amiodarone', 'lidocaine']);
 export const rhythmSchema = z.enum(['shockable', 'nonshockable', 'unknown']);
 export const outcomeSchema = z.enum(['rosc', 'terminated', 'transferred', 'stabilized']);
 
@@ -25,20 +25,24 @@ export const interventionSchema = z.enum([
   'oxygen',
   'trigger_removed',
   'infusion',
+  'pads',
+  'backboard',
 ]);
 
 /** Actions drive the CPR timer only. Drug timers follow the times of the logged doses. */
-export const timerEffectSchema = z.object({
+export const timerEffectSchema = z.strictObject({
   timerId: z.literal('cpr'),
   op: z.enum(['start', 'reset', 'stop']),
 });
 
 export type ProtocolId = z.infer<typeof protocolIdSchema>;
 export type StepId = z.infer<typeof stepIdSchema>;
-export type DrugId = z.infer<typeof drugIdSchema>;
 export type Rhythm = z.infer<typeof rhythmSchema>;
 export type Outcome = z.infer<typeof outcomeSchema>;
 export type Intervention = z.infer<typeof interventionSchema>;
+
+export const IV_EPINEPHRINE_ID = 'epinephrine_iv';
+export const IM_EPINEPHRINE_ID = 'epinephrine_im';
 
 export type Phase = 'arrest' | 'post_arrest' | 'reaction' | 'observation';
 
@@ -53,4 +57,12 @@ export const STEP_TRAITS: Record<StepId, { protocolId: ProtocolId; phase: Phase 
   support: { protocolId: 'anaphylaxis', phase: 'reaction' },
   refractory: { protocolId: 'anaphylaxis', phase: 'reaction' },
   observe: { protocolId: 'anaphylaxis', phase: 'observation' },
+};
+
+/** Only a phase change enters one of these steps. */
+export const FIRST_STEP_IDS: Record<Phase, StepId> = {
+  arrest: 'start_cpr',
+  post_arrest: 'post_arrest',
+  reaction: 'treat',
+  observation: 'observe',
 };

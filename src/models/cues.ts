@@ -1,6 +1,6 @@
 import type { MetronomeSound } from './settings';
 
-export type ReminderTone = 'rhythm_check' | 'drug_due' | 'overdue';
+export type ReminderTone = 'rhythm_check' | 'drug_due' | 'overdue' | 'cue';
 
 /**
  * - `none`: an unbroken beat.

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { interventionSchema } from './clinical';
 import { createTextSchema, plainTextSchema } from './text';
 
-const catalogEventSchema = z.object({
+const catalogEventSchema = z.strictObject({
   id: z.string().min(1),
   group: z.enum(['arrest', 'anaphylaxis', 'procedure', 'other_drug']),
   label: plainTextSchema,
@@ -11,17 +11,24 @@ const catalogEventSchema = z.object({
   logText: createTextSchema('number', 'value'),
   increments: z.literal('shock').optional(),
   intervention: interventionSchema.optional(),
-  dose: z.object({ drugId: z.string().min(1), name: plainTextSchema }).optional(),
+  clearsIntervention: z.literal('infusion').optional(),
+  dose: z.strictObject({ drugId: z.string().min(1), name: plainTextSchema }).optional(),
   /** Present on a measurement, whose value fills `{value}` in `logText`. */
-  valueRange: z.object({ unit: plainTextSchema, min: z.int(), max: z.int() }).optional(),
+  valueRange: z.strictObject({ unit: plainTextSchema, min: z.int(), max: z.int() }).optional(),
 });
 
 /** What "Log event" offers, in addition to the doses in the drug table. */
-export const eventCatalogSchema = z.object({
-  doseLogText: createTextSchema('drug', 'number'),
-  events: z.array(catalogEventSchema),
-});
+export const eventCatalogSchema = z.array(
+  catalogEventSchema
+    .refine(
+      ({ logText, valueRange }) => logText.includes('{value}') === (valueRange !== undefined),
+      'logText must hold {value} if and only if valueRange is set',
+    )
+    .refine(
+      ({ logText, dose, increments }) => !logText.includes('{number}') || dose || increments,
+      'logText holds {number} without dose or increments',
+    ),
+);
 
 export type CatalogEvent = z.infer<typeof catalogEventSchema>;
-export type EventCatalog = z.infer<typeof eventCatalogSchema>;
 export type ValueRange = NonNullable<CatalogEvent['valueRange']>;

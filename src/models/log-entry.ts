@@ -14,7 +14,7 @@ const causeStatusSchema = z.enum(['considered', 'treated']);
 /** Everything that an entry does to the session, so that a log needs no protocol file. */
 const effectsSchema = z.object({
   stepId: stepIdSchema.optional(),
-  /** The step in which the action was pressed. Present with `stepId` on an action. */
+  /** The step in which the action was pressed. Present on a phase change. */
   previousStepId: stepIdSchema.optional(),
   rhythm: rhythmSchema.optional(),
   increments: z.literal('shock').optional(),
@@ -35,6 +35,8 @@ const effectsSchema = z.object({
   isPractice: z.boolean().optional(),
   clockShiftMs: z.int().optional(),
   end: z.object({ outcome: outcomeSchema.nullable() }).optional(),
+  /** Cancels the preceding end. A phase change after an end does so too. */
+  reopens: z.literal(true).optional(),
 });
 
 const logEntrySchema = z.object({
@@ -53,6 +55,7 @@ const logEntrySchema = z.object({
   /** Present when the entry was recorded at another time than `at`. */
   recordedAt: z.iso.datetime().optional(),
   timing: z.enum(['late', 'retimed']).optional(),
+  /** The reminder's kind and due time, as `kind:epochMs`. */
   reminderKey: z.string().optional(),
 });
 

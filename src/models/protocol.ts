@@ -1,129 +1,146 @@
 import { z } from 'zod';
 
-import {
-  drugIdSchema,
-  interventionSchema,
-  protocolIdSchema,
-  rhythmSchema,
-  stepIdSchema,
-  timerEffectSchema,
-} from './clinical';
-import type { Drug } from './drug';
-import { createTextSchema, plainTextSchema } from './text';
+import { actionSchema, sharedActionSchema, sheetButtonSchema } from './action';
+import { interventionSchema, stepIdSchema } from './clinical';
+import type { PromptedDrug } from './drug';
+import { createTextSchema, drugTextSchema, plainTextSchema } from './text';
 
-export const GRID_COLUMN_COUNT = 6;
-/** Rows 0 to 3 count up from the bottom of the button grid. This row is inside the prompt card. */
-export const CARD_ROW = 4;
-
-const idSchema = z.string().min(1);
 const secondsSchema = z.int().positive();
-const checklistSchema = z.array(plainTextSchema).min(1);
-const messageSchema = z.object({ headline: plainTextSchema, dialogue: plainTextSchema });
-const drugTextSchema = createTextSchema('drug');
 
-const positionSchema = z.object({
-  row: z.int().min(0).max(CARD_ROW),
-  column: z
-    .int()
-    .min(0)
-    .max(GRID_COLUMN_COUNT - 1),
-  span: z.int().min(1).max(GRID_COLUMN_COUNT),
-});
-
-const actionSchema = z.object({
-  id: idSchema,
-  label: plainTextSchema,
-  caption: plainTextSchema.optional(),
-  /** Present on an action that is done once: its button then shows this label and the time. */
-  doneLabel: plainTextSchema.optional(),
-  position: positionSchema,
-  nextStepId: stepIdSchema.nullable(),
-  /** `nextStepId` applies only once the log holds this many doses of the drug. */
-  requiredDoses: z.object({ drugId: drugIdSchema, count: z.int().positive() }).optional(),
-  /** The protocol that holds `nextStepId`, if it is another one. */
-  protocolId: protocolIdSchema.optional(),
-  logText: createTextSchema('drug', 'number'),
-  timerEffects: z.array(timerEffectSchema),
-  drugId: drugIdSchema.nullable(),
-  increments: z.literal('shock').nullable(),
-  rhythm: rhythmSchema.optional(),
+/** Ticking an item that has an `intervention` logs it. */
+const checklistItemSchema = z.strictObject({
+  label: createTextSchema('openCount', 'totalCount'),
   intervention: interventionSchema.optional(),
-  clearsIntervention: interventionSchema.optional(),
 });
+const checklistSchema = z.array(checklistItemSchema).min(1);
+
+/** `cue` is what Experienced mode shows in place of `dialogue`. */
+function createMessageSchema(
+  textSchema: z.ZodString,
+): z.ZodObject<
+  { headline: z.ZodString; dialogue: z.ZodString; cue: z.ZodOptional<z.ZodString> },
+  z.core.$strict
+> {
+  return z.strictObject({ headline: textSchema, dialogue: textSchema, cue: textSchema.optional() });
+}
+
+const messageSchema = createMessageSchema(plainTextSchema);
+const doseMessageSchema = createMessageSchema(createTextSchema('drug', 'number'));
 
 const stepSchema = messageSchema.extend({
   id: stepIdSchema,
   title: createTextSchema('shockCount', 'nextShockNumber'),
-  /** Small print, shown in both modes. */
-  detail: plainTextSchema.optional(),
-  targets: z.array(z.object({ label: plainTextSchema, value: plainTextSchema })).optional(),
-  checklist: checklistSchema,
+  targets: z.array(z.strictObject({ label: plainTextSchema, value: plainTextSchema })).optional(),
+  /** Absent on the CPR steps, whose checklist is the open coaching topics. */
+  checklist: checklistSchema.optional(),
   actions: z.array(actionSchema),
 });
 
-const protocolSchema = z.object({
-  name: plainTextSchema,
+const protocolSchema = z.strictObject({
   guidelineVersion: plainTextSchema,
-  startStepId: stepIdSchema,
   /** Actions that several steps offer, in addition to their own. */
-  sharedActions: z.array(actionSchema.extend({ stepIds: z.array(stepIdSchema).min(1) })),
+  sharedActions: z.array(sharedActionSchema),
+  sheetButtons: z.array(sheetButtonSchema),
+  recap: z.strictObject({
+    totals: createTextSchema('minutes', 'shocks'),
+    drug: createTextSchema('doses', 'drug', 'minutes'),
+    noDrugs: plainTextSchema,
+    question: createTextSchema('openCount'),
+  }),
 });
 
-const aclsStepSchema = stepSchema.extend({
-  /** Opens the dialogue at the start of a CPR cycle, before any drug. */
-  leadIn: plainTextSchema.optional(),
-  /** One item for each cycle in turn. The last two alternate afterwards. */
-  cycles: z
-    .array(z.object({ topicIds: z.array(idSchema), checklist: checklistSchema }))
-    .min(2)
-    .optional(),
-  afterAnaphylaxis: z
-    .object({ dialogue: plainTextSchema, checklistItem: plainTextSchema })
-    .optional(),
+const doseMessages = { doseNotLogged: doseMessageSchema, doseQuestion: doseMessageSchema };
+
+const topicSchema = z.strictObject({
+  headline: plainTextSchema,
+  dialogue: plainTextSchema,
+  item: checklistItemSchema.optional(),
 });
+const causeTopicSchema = topicSchema.extend({ dialogue: createTextSchema('causes') });
+
+// `name` is pinned because it is part of the copied log's format.
 
 export const aclsFileSchema = protocolSchema.extend({
   id: z.literal('acls'),
-  steps: z.array(aclsStepSchema),
-  timing: z.object({
-    cycleSec: secondsSchema,
-    prechargeSec: secondsSchema,
-    maxPauseSec: secondsSchema,
-    firstRhythmRepeatSec: secondsSchema,
-    shockTimeoutSec: secondsSchema,
-    resumeCprSec: secondsSchema,
-    topicSec: secondsSchema,
-  }),
-  messages: z.object({
+  name: z.literal('Cardiac arrest'),
+  startStepId: z.literal('start_cpr'),
+  steps: z.array(stepSchema),
+  timing: z
+    .strictObject({
+      cycleSec: secondsSchema,
+      prechargeSec: secondsSchema,
+      maxPauseSec: secondsSchema,
+      rhythmCheckTimeoutSec: secondsSchema,
+      firstRhythmRepeatSec: secondsSchema,
+      shockTimeoutSec: secondsSchema,
+      resumeCprSec: secondsSchema,
+      topicSec: secondsSchema,
+      earlyTopicsSec: secondsSchema,
+      lateTopicsSec: secondsSchema,
+    })
+    .refine(
+      ({ cycleSec, prechargeSec, maxPauseSec, rhythmCheckTimeoutSec, shockTimeoutSec }) =>
+        maxPauseSec < rhythmCheckTimeoutSec &&
+        Math.max(rhythmCheckTimeoutSec, shockTimeoutSec) + prechargeSec < cycleSec,
+      'maxPauseSec, each timeout and prechargeSec must fit within cycleSec, in that order',
+    ),
+  messages: z.strictObject({
+    ...doseMessages,
+    doseOrder: doseMessageSchema,
+    doseOrderWithoutAccess: doseMessageSchema,
+    reArrest: messageSchema,
+    firstRhythm: messageSchema,
+    shockPrecharged: messageSchema,
     shockDeferred: messageSchema,
+    shockQuestion: createMessageSchema(createTextSchema('time')),
     shockUnanswered: messageSchema,
+    resumeAfterShock: messageSchema,
+    resumeWithoutShock: messageSchema,
     precharge: messageSchema,
     rhythmCheck: messageSchema,
-    rhythmCheckLate: messageSchema,
-    firstRhythm: messageSchema,
-    roles: messageSchema,
-    confirmAirway: messageSchema,
-    anaphylaxisFluids: messageSchema,
+    resumeCompressions: messageSchema,
   }),
-  topics: z.array(
-    messageSchema.extend({ id: idSchema, skippedAfter: interventionSchema.optional() }),
-  ),
-  phrases: z.object({
+  checklists: z.strictObject({ precharge: checklistSchema, rhythmCheck: checklistSchema }),
+  topics: z.strictObject({
+    fluid: topicSchema,
+    confirm_airway: topicSchema,
+    access: topicSchema,
+    roles: topicSchema,
+    quality: topicSchema,
+    surface: topicSchema,
+    airway: topicSchema,
+    causes_h: causeTopicSchema,
+    causes_t: causeTopicSchema,
+    ecpr: topicSchema,
+    etco2: topicSchema,
+    ventilation: topicSchema,
+    review: topicSchema.omit({ dialogue: true }),
+  }),
+  phrases: z.strictObject({
     cycleEndTitle: createTextSchema('cycleCount'),
     firstShockEnergy: plainTextSchema,
     laterShockEnergy: plainTextSchema,
+    setEnergy: createTextSchema('joules'),
+    disarm: plainTextSchema,
     pregnancy: plainTextSchema,
-    pulseCheck: plainTextSchema,
-    giveDrug: drugTextSchema,
-    closeLoop: plainTextSchema,
+    arrestAfterAnaphylaxis: plainTextSchema,
+    roscAfterAnaphylaxis: plainTextSchema,
+    ifNoPulse: createTextSchema('text'),
+    dueDrugs: createTextSchema('drugs'),
+    noRhythmLogged: plainTextSchema,
+    noDoseLogged: drugTextSchema,
+    meanwhile: createTextSchema('topic'),
     nextShock: createTextSchema('nextShockNumber'),
+    nextShockWithDrug: createTextSchema('nextShockNumber', 'drug'),
+    nextDose: createTextSchema('drug', 'time'),
     firstRhythmReminder: plainTextSchema,
     rhythmCheckReminder: plainTextSchema,
     shockReminder: plainTextSchema,
   }),
   causes: z.array(
-    z.object({
-      id: idSchema,
+    z.strictObject({
+      id: z.string().min(1),
+      group: z.enum(['h', 't']),
       name: plainTextSchema,
       clue: plainTextSchema,
       response: plainTextSchema,
@@ -133,26 +150,33 @@ export const aclsFileSchema = protocolSchema.extend({
 
 export const anaphylaxisFileSchema = protocolSchema.extend({
   id: z.literal('anaphylaxis'),
+  name: z.literal('Anaphylaxis'),
+  startStepId: z.literal('treat'),
   steps: z.array(
     stepSchema.extend({
+      /** Small print, shown in both modes. */
+      detail: plainTextSchema.optional(),
       /** Replaces the step's own message while a dose is due. */
-      doseDue: z.object({ headline: drugTextSchema, dialogue: drugTextSchema }).optional(),
+      doseDue: doseMessageSchema.optional(),
     }),
   ),
-  messages: z.object({ infusionRunning: messageSchema }),
-  weightCaution: z.object({ kg: plainTextSchema, lb: plainTextSchema }),
+  messages: z.strictObject({
+    ...doseMessages,
+    repeatDoseNotLogged: doseMessageSchema,
+    infusionRunning: messageSchema,
+  }),
+  weightCaution: z.strictObject({ kg: plainTextSchema, lb: plainTextSchema }),
 });
 
 export type Message = z.infer<typeof messageSchema>;
-export type Position = z.infer<typeof positionSchema>;
-export type Action = z.infer<typeof actionSchema>;
-export type AclsStep = z.infer<typeof aclsStepSchema>;
+export type ChecklistItem = z.infer<typeof checklistItemSchema>;
 type AclsFile = z.infer<typeof aclsFileSchema>;
 type AnaphylaxisFile = z.infer<typeof anaphylaxisFileSchema>;
 export type ProtocolFile = AclsFile | AnaphylaxisFile;
 export type Cause = AclsFile['causes'][number];
+export type TopicId = keyof AclsFile['topics'];
 
-/** A validated protocol file, joined with its drugs in prompt priority order. */
-export type AclsProtocol = AclsFile & { drugs: Drug[] };
-export type AnaphylaxisProtocol = AnaphylaxisFile & { drugs: Drug[] };
+/** A validated protocol file, joined with the drugs of its actions in prompt priority order. */
+export type AclsProtocol = AclsFile & { drugs: PromptedDrug[] };
+export type AnaphylaxisProtocol = AnaphylaxisFile & { drugs: PromptedDrug[] };
 export type Protocol = AclsProtocol | AnaphylaxisProtocol;

@@ -5,11 +5,36 @@ import { bpmSchema, modeSchema } from './settings';
 
 export const MAX_NOTE_LENGTH = 2000;
 
+const checklistTicksSchema = z.object({ cycleKey: z.string(), checkedItems: z.array(z.string()) });
+
+/** What Guided mode has said, so that a relaunch repeats no order. */
+const narrationSchema = z.object({
+  /** The keys of the current prompt's lines that have been spoken. */
+  spokenKeys: z.array(z.string()),
+  /** The last utterance, or null if it was stopped. `endsAtMs` is an estimate. */
+  utterance: z
+    .object({ text: z.string(), keys: z.array(z.string()), endsAtMs: z.number() })
+    .nullable(),
+  topic: z.object({ id: z.string(), startedAtMs: z.number() }).nullable(),
+  /** When each coaching topic was last begun, and last begun and heard to its end. */
+  topicStartedAtMs: z.record(z.string(), z.number()),
+  topicSpokenAtMs: z.record(z.string(), z.number()),
+  recapRequestedAtMs: z.number().nullable(),
+});
+
 /** The fields of a session that its log does not hold. */
-const sessionMetadataSchema = z.object({
+export const sessionMetadataSchema = z.object({
   note: z.string(),
   metronome: z.object({ bpm: bpmSchema, isPaused: z.boolean() }),
-  checklist: z.object({ cycleKey: z.string(), checkedItems: z.array(z.string()) }),
+  /** The ticks of the cycle in which an item was last ticked. */
+  checklist: checklistTicksSchema,
+  /** The ticks of every other cycle. */
+  otherChecklists: z.array(checklistTicksSchema).optional(),
+  narration: narrationSchema.optional(),
+  /** The drug action whose confirmation sheet is open. */
+  pendingActionId: z.string().optional(),
+  /** When a command last changed the log. A correction leaves no such time in the log itself. */
+  changedAtMs: z.number().optional(),
   /** The raw text of an earlier session record that failed validation. */
   unreadableRecord: z.string().optional(),
 });
@@ -34,6 +59,7 @@ export const sessionSchema = sessionMetadataSchema.extend({
   outcome: outcomeSchema.nullable(),
 });
 
+export type Narration = z.infer<typeof narrationSchema>;
 export type SessionMetadata = z.infer<typeof sessionMetadataSchema>;
 export type Session = z.infer<typeof sessionSchema>;
 

@@ -1,7 +1,11 @@
 import { z } from 'zod';
 
+import { antiarrhythmicIdSchema } from './clinical';
+
 export const MIN_BPM = 100;
 export const MAX_BPM = 120;
+export const MIN_SHOCK_JOULES = 120;
+export const MAX_SHOCK_JOULES = 360;
 
 export const modeSchema = z.enum(['guided', 'experienced']);
 export const bpmSchema = z.int().min(MIN_BPM).max(MAX_BPM);
@@ -17,6 +21,9 @@ export const settingsSchema = z.object({
   reminderSoundOn: z.boolean(),
   keepAwake: z.boolean(),
   weightUnit: weightUnitSchema,
+  preferredAntiarrhythmic: antiarrhythmicIdSchema.default('amiodarone'),
+  /** Ordered by shock number. The last applies to every later shock. Empty if not set. */
+  shockEnergiesJ: z.array(z.int().min(MIN_SHOCK_JOULES).max(MAX_SHOCK_JOULES)).default([]),
   disclaimerAcceptedAt: z.iso.datetime().nullable(),
 });
 
@@ -34,5 +41,7 @@ export const DEFAULT_SETTINGS: Settings = {
   reminderSoundOn: true,
   keepAwake: true,
   weightUnit: 'kg',
+  preferredAntiarrhythmic: 'amiodarone',
+  shockEnergiesJ: [],
   disclaimerAcceptedAt: null,
 };

@@ -17,3 +17,6 @@ export function createTextSchema(...placeholders: string[]): z.ZodString {
 }
 
 export const plainTextSchema = createTextSchema();
+
+/** Text that names a drug and its dose through `{drug}`. */
+export const drugTextSchema = createTextSchema('drug').includes('{drug}');

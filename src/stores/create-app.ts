@@ -2,6 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import { type Content, loadContent, type ProtocolFiles } from '@/lib/protocols/load-content';
 import { BUNDLED_PROTOCOL_FILES } from '@/protocols';
+import { logFailure } from '@/services/log-failure';
 import type { Services } from '@/services/types';
 
 import { createDeviceStore, type DeviceState } from './device/store';
@@ -32,6 +33,9 @@ export function createApp(
   protocolFiles: ProtocolFiles = BUNDLED_PROTOCOL_FILES,
 ): App {
   const content = loadContent(protocolFiles);
+  for (const [fileName, errors] of Object.entries(content.errors)) {
+    if (errors.length > 0) logFailure(`Validating ${fileName}.json`, errors.join('\n'));
+  }
   const toastStore = createToastStore();
   const { showToast } = toastStore.getState();
   const storageStore = createStorageStore(services.clock, () => showToast('saveFailed'));

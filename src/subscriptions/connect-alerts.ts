@@ -1,4 +1,4 @@
-import type { Alert } from '@/lib/rules/transition';
+import type { Alert } from '@/lib/rules/alerts';
 import { expandForSpeech } from '@/lib/speech';
 import type { Unsubscribe } from '@/services/types';
 import type { App } from '@/stores/create-app';

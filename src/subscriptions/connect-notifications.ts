@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 
-import { getReminderSchedule } from '@/lib/rules/reminders';
+import { getUpcomingAlerts } from '@/lib/rules/alerts';
 import type { ReminderNotification, Unsubscribe } from '@/services/types';
 import type { App } from '@/stores/create-app';
 import { isSoundAudible } from '@/stores/device/store';
@@ -13,14 +13,18 @@ import {
   subscribeToSession,
 } from './subscribe-to-session';
 
+/** iOS holds 64 at most. At the highest rate of alerts, these reach over 30 minutes ahead. */
+const MAX_NOTIFICATION_COUNT = 60;
+
 function getNotifications({ context, settings }: RunningSession): ReminderNotification[] {
   if (!context) return [];
   const { isPractice, clockOffsetMs } = context.state;
-  return getReminderSchedule(context).map(({ key, dueAtMs, text }) => ({
+  const body = i18n.t('notification.body');
+  return getUpcomingAlerts(context, MAX_NOTIFICATION_COUNT).map(({ key, dueAtMs, text }) => ({
     id: key,
     dueAtMs: dueAtMs - clockOffsetMs,
     title: isPractice ? i18n.t('notification.practiceTitle', { text }) : text,
-    body: i18n.t('notification.body'),
+    body,
     isAudible: settings.reminderSoundOn,
   }));
 }
@@ -37,6 +41,8 @@ export function connectNotifications(app: App): Unsubscribe {
   const { notifications, appLifecycle, clock } = app.services;
   const { readNotificationPermission } = app.deviceStore.getState();
   let scheduled: ReminderNotification[] | null = null;
+  let lastSession: RunningSession | null = null;
+  let nextDueAtMs = Infinity;
 
   function getRaisedNotifications(upcoming: ReminderNotification[]): ReminderNotification[] {
     const wallMs = clock.getWallTimeMs();
@@ -47,6 +53,7 @@ export function connectNotifications(app: App): Unsubscribe {
 
   function syncSchedule(session: RunningSession): void {
     const upcoming = getNotifications(session);
+    nextDueAtMs = upcoming[0]?.dueAtMs ?? Infinity;
     // Raising a reminder cancels its notification, unless that is the only way to notice it.
     const keepsRaised = session.record !== null && isReminderImperceptible(app);
     const expected = keepsRaised ? [...getRaisedNotifications(upcoming), ...upcoming] : upcoming;
@@ -55,9 +62,19 @@ export function connectNotifications(app: App): Unsubscribe {
     notifications.replaceSchedule(expected);
   }
 
+  /** A tick changes the schedule only when it passes a notification's time. */
+  function handleSessionChange(session: RunningSession): void {
+    const isUnchanged =
+      session.record?.state === lastSession?.record?.state &&
+      session.settings === lastSession?.settings &&
+      clock.getWallTimeMs() < nextDueAtMs;
+    lastSession = session;
+    if (!isUnchanged) syncSchedule(session);
+  }
+
   void readNotificationPermission();
   return combineSubscriptions(
-    subscribeToSession(app, syncSchedule),
+    subscribeToSession(app, handleSessionChange),
     appLifecycle.subscribe((isActive) => {
       if (!isActive) return;
       syncSchedule(getRunningSession(app));

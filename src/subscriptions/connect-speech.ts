@@ -1,34 +1,22 @@
-import { getPrompt } from '@/lib/prompts/get-prompt';
-import type { Prompt } from '@/lib/prompts/types';
 import { expandForSpeech } from '@/lib/speech';
+import type { Narration } from '@/models/session';
 import type { Unsubscribe } from '@/services/types';
 import type { App } from '@/stores/create-app';
 
-import { getRunningSession, type RunningSession, subscribeToSession } from './subscribe-to-session';
+import { subscribeToSession } from './subscribe-to-session';
 
-function getSpokenPrompt({ context, settings }: RunningSession): Prompt | null {
-  const isSpoken = context?.state.mode === 'guided' && settings.speechOn;
-  return isSpoken ? getPrompt(context, settings.weightUnit) : null;
-}
-
-export function repeatPrompt(app: App): void {
-  const prompt = getSpokenPrompt(getRunningSession(app));
-  if (prompt) app.services.audioCues.speak(expandForSpeech(prompt.speech));
-}
-
-/** Speaks each prompt once, and stops an utterance as soon as its prompt is replaced. */
+/** Speaks each utterance of the session's narration once, and stops it when the narration does. */
 export function connectSpeech(app: App): Unsubscribe {
   const { audioCues } = app.services;
-  let lastPrompt: Prompt | null = null;
-  let lastCoachingKey: string | null = null;
+  let lastUtterance: Narration['utterance'] = null;
 
-  return subscribeToSession(app, (session) => {
-    const prompt = getSpokenPrompt(session);
-    if (prompt?.key === lastPrompt?.key) return;
-    const returnsAfterDrug = lastPrompt?.kind === 'drug' && prompt?.key === lastCoachingKey;
-    lastPrompt = prompt;
-    if (prompt?.kind === 'coaching') lastCoachingKey = prompt.key;
-    if (prompt && !returnsAfterDrug) audioCues.speak(expandForSpeech(prompt.speech));
+  return subscribeToSession(app, ({ context, settings }) => {
+    const utterance = (settings.speechOn && context?.metadata.narration?.utterance) || null;
+    if (utterance === lastUtterance) return;
+    lastUtterance = utterance;
+    // After a relaunch, or when speech is turned on, the stored utterance may be long over.
+    const isCurrent = utterance && context && context.nowMs < utterance.endsAtMs;
+    if (isCurrent) audioCues.speak(expandForSpeech(utterance.text));
     else audioCues.stopSpeech();
   });
 }

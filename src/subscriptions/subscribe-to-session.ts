@@ -1,13 +1,12 @@
-import type { RuleContext } from '@/lib/rules/context';
-import { isSessionIdle } from '@/lib/rules/reminders';
-import { createRuleContext } from '@/lib/rules/transition';
+import { createRuleContext, type RuleContext } from '@/lib/rules/context';
+import { isSessionIdle } from '@/lib/session/lifecycle';
 import type { SessionRecord } from '@/lib/session/record';
 import type { Settings } from '@/models/settings';
 import type { Unsubscribe } from '@/services/types';
 import type { App } from '@/stores/create-app';
 
 export interface RunningSession {
-  /** Null with no session, and while an idle one waits to be resumed. */
+  /** Null with no session, and while it is idle. */
   record: SessionRecord | null;
   /** Also null if the session's protocol failed validation. */
   context: RuleContext | null;
@@ -17,11 +16,9 @@ export interface RunningSession {
 export function getRunningSession({ sessionStore, settingsStore, content }: App): RunningSession {
   const { active, nowMs } = sessionStore.getState();
   const record = active && !isSessionIdle(active.state, nowMs) ? active : null;
-  return {
-    record,
-    context: record && createRuleContext(record, content, nowMs),
-    settings: settingsStore.getState().settings,
-  };
+  const { settings } = settingsStore.getState();
+  const context = record && createRuleContext(record, { content, settings }, nowMs);
+  return { record, context, settings };
 }
 
 export function combineSubscriptions(...subscriptions: Unsubscribe[]): Unsubscribe {

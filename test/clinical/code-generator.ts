@@ -14,7 +14,8 @@ export type Command =
   /** Logs `entry`, and undoes it `durationMs` later. */
   | { type: 'mistake'; entry: EntryCommand; durationMs: number }
   | { type: 'give_due_drug'; index: number }
-  | { type: 'undo' | 'toggle_mode' | 'toggle_metronome' | 'reopen' }
+  | { type: 'undo' | 'toggle_mode' | 'toggle_metronome' }
+  | { type: 'reopen'; isPulseLost: boolean }
   /** `index` counts back from the last entry that the user made. */
   | { type: 'strike' | 'restore'; index: number }
   | { type: 'retime'; index: number; shiftSec: number }
@@ -49,7 +50,7 @@ const durationMs = chooseByWeight(
 );
 const shortDurationMs = fc.integer({ min: 1000, max: 9999 });
 const agoSec = fc.constantFrom(0, 30, 60, 120, 180, 300, 600);
-const index = fc.nat(5);
+const index = fc.nat(9);
 
 const arrestActionId = chooseByWeight(
   [4, fc.constantFrom('shockable', 'nonshockable', 'shock_delivered', 'resume_cpr')],
@@ -60,7 +61,7 @@ const arrestActionId = chooseByWeight(
 
 const anaphylaxisActionId = chooseByWeight(
   [6, fc.constantFrom('epinephrine_im', 'not_improving', 'infusion', 'symptoms_returned')],
-  [2, fc.constantFrom('first_epinephrine_im', 'improving')],
+  [2, fc.constantFrom('epinephrine_im', 'improving', 'infusion_stopped')],
   [1, fc.constantFrom('fluid', 'epinephrine_iv', 'shockable')],
 );
 
@@ -76,7 +77,7 @@ const event = fc.record({
 
 const correction = fc.oneof(
   fc.record({ type: fc.constantFrom('strike', 'restore'), index }),
-  fc.record({ type: fc.constant('retime'), index, shiftSec: fc.integer({ min: -200, max: 100 }) }),
+  fc.record({ type: fc.constant('retime'), index, shiftSec: fc.integer({ min: -400, max: 200 }) }),
 );
 
 function createSingleCommand(actionId: fc.Arbitrary<string>) {
@@ -105,14 +106,22 @@ const shock = shortDurationMs.map((value): Command[] => [
   createPress('shock_delivered'),
 ]);
 
-const reArrest = wait.map((command) => [createPress('rosc'), command, createPress('pulse_lost')]);
+const SUSTAINED_ROSC: Command = { type: 'wait', durationMs: 1_200_000 };
+
+const reArrest = chooseByWeight([4, wait], [1, fc.constant(SUSTAINED_ROSC)]).map((command) => [
+  createPress('rosc'),
+  command,
+  createPress('pulse_lost'),
+]);
 
 const reopening = fc
-  .tuple(wait, correction)
-  .map((commands): Command[] => [
-    { type: 'end', outcome: 'rosc' },
-    ...commands,
-    { type: 'reopen' },
+  .tuple(fc.constantFrom<Outcome>('rosc', 'terminated'), wait, correction, fc.boolean())
+  .map(([outcome, delay, change, isPulseLost]): Command[] => [
+    { type: 'end', outcome },
+    delay,
+    change,
+    { type: 'reopen', isPulseLost },
+    { type: 'reopen', isPulseLost: false },
   ]);
 
 /** Up to `maxLength` command groups, each followed by a wait. */
@@ -125,7 +134,7 @@ const arrest = createSequence(
     [40, createSingleCommand(arrestActionId)],
     [10, shock],
     [2, reArrest],
-    [1, reopening],
+    [2, reopening],
   ),
   80,
 );

@@ -24,7 +24,6 @@ function runCommands(driver: SessionDriver, commands: Command[], observe: Observ
   }
 
   function runCommand(command: Command): unknown {
-    const { store } = driver;
     switch (command.type) {
       case 'wait':
         return driver.advanceTime(command.durationMs);
@@ -33,41 +32,37 @@ function runCommands(driver: SessionDriver, commands: Command[], observe: Observ
       case 'mistake':
         return runMistake(command);
       case 'press':
-        if (store.pressAction(command.actionId) !== 'needs_confirmation') return;
-        return command.isConfirmed ? store.confirmDose() : store.cancelDose();
+        if (driver.tryPress(command.actionId) !== 'needs_confirmation') return;
+        return driver.runCommand({ type: command.isConfirmed ? 'confirm_dose' : 'cancel_dose' });
       case 'give_due_drug': {
         const dueButtons = driver.buttons.filter(({ urgency }) => urgency !== 'none');
         const button = selectItem(dueButtons, command.index);
-        return button && driver.press(button.actionId);
+        return button && driver.press(button.id);
       }
       case 'event':
-        return store.logEvent(command.optionId, command.agoSec);
+        return driver.tryCommand({ ...command, type: 'log_event' });
       case 'note':
-        return store.addNote('Family present');
-      case 'undo':
-        return store.undoLast();
+        return driver.tryCommand({ type: 'add_note', text: 'Family present' });
       case 'strike':
       case 'restore': {
         const isStruck = command.type === 'restore';
         const entries = listUserEntries().filter(({ undone }) => undone === isStruck);
         const entry = selectItem(entries, command.index);
-        return entry && driver.tryCorrection({ type: command.type, entryId: entry.id });
+        return entry && driver.tryCommand({ type: command.type, entryId: entry.id });
       }
       case 'retime': {
         const { id, at } = selectItem(listUserEntries(), command.index);
         const atMs = Date.parse(at) + command.shiftSec * 1000;
-        return driver.tryCorrection({ type: 'retime', entryId: id, atMs });
+        return driver.tryCommand({ type: 'retime', entryId: id, atMs });
       }
       case 'move_start':
-        return store.moveEpisodeStart(command.agoSec);
-      case 'toggle_mode':
-        return store.setMode(driver.state.mode === 'guided' ? 'experienced' : 'guided');
-      case 'toggle_metronome':
-        return store.toggleMetronome();
-      case 'end':
-        return store.endSession(command.outcome);
-      case 'reopen':
-        return store.reopenSession(driver.record);
+        return driver.tryCommand({ ...command, type: 'move_onset' });
+      case 'toggle_mode': {
+        const mode = driver.state.mode === 'guided' ? 'experienced' : 'guided';
+        return driver.tryCommand({ type: 'set_mode', mode });
+      }
+      default:
+        return driver.tryCommand(command);
     }
   }
 

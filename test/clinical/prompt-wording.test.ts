@@ -1,5 +1,7 @@
 import * as fc from 'fast-check';
 
+import { getChecklist } from '@/lib/prompts/checklist';
+import { getPromptLines } from '@/lib/prompts/get-prompt';
 import type { Prompt } from '@/lib/prompts/types';
 import { expandForSpeech } from '@/lib/speech';
 import { BUNDLED_PROTOCOL_FILES } from '@/protocols';
@@ -27,20 +29,25 @@ const TREATMENTS = [
 ];
 
 const prompts = new Map<string, Prompt>();
+const utterances = new Set<string>();
+const checklistLabels = new Set<string>();
 
 function collectPrompt(driver: SessionDriver) {
   if (!driver.store.active) return;
-  const { prompt } = driver;
-  prompts.set(`${prompt.speech}|${prompt.detail}|${prompt.hint?.lines}`, prompt);
+  const { prompt, context, speech } = driver;
+  prompts.set(JSON.stringify(prompt), prompt);
+  if (speech) utterances.add(speech);
+  for (const { text } of getPromptLines(context)) utterances.add(text);
+  for (const { label } of getChecklist(context)) checklistLabels.add(label);
 }
 
 function simulateInterval(driver: SessionDriver, durationSec: number, treatmentIds: string[] = []) {
   for (let second = 0; second < durationSec; second += SAMPLE_INTERVAL_SEC) {
     collectPrompt(driver);
-    for (const { actionId, urgency } of driver.buttons) {
+    for (const { id: actionId, urgency } of driver.buttons) {
       const isDrug = actionId !== 'access' && actionId !== 'airway';
       if (treatmentIds.includes(actionId) && (!isDrug || urgency !== 'none'))
-        driver.store.pressAction(actionId);
+        driver.tryPress(actionId);
     }
     collectPrompt(driver);
     driver.advanceTime(SAMPLE_INTERVAL_SEC * 1000);
@@ -60,7 +67,7 @@ function simulateArrest(driver: SessionDriver, rhythmPresses: string[], treatmen
 
 function simulateAnaphylaxis() {
   const driver = startAnaphylaxis();
-  const actionIds = ['first_epinephrine_im', 'epinephrine_im', 'not_improving', 'epinephrine_im'];
+  const actionIds = ['epinephrine_im', 'epinephrine_im', 'not_improving', 'epinephrine_im'];
   for (const actionId of actionIds) simulateInterval(driver, 900).press(actionId);
   for (const actionId of ['infusion', 'improving', 'symptoms_returned'])
     simulateInterval(driver, 15).press(actionId);
@@ -75,11 +82,13 @@ function findTexts(value: unknown, key: string): string[] {
   );
 }
 
-const listUtterances = () => [...new Set([...prompts.values()].map(({ speech }) => speech))];
-const listCardTexts = () =>
-  [...prompts.values()].map(({ title, headline, dialogue, detail, hint, checklist }) =>
-    [title, headline, dialogue, detail, hint?.lines, checklist].join(' '),
-  );
+const listUtterances = () => [...utterances];
+const listCardTexts = () => [
+  ...checklistLabels,
+  ...[...prompts.values()].map(({ title, headline, dialogue, cue, detail, hint }) =>
+    [title, headline, dialogue, cue, detail, hint?.lines].join(' '),
+  ),
+];
 
 beforeAll(() => {
   for (const rhythmPresses of RHYTHM_PRESSES) {
@@ -88,17 +97,20 @@ beforeAll(() => {
     simulateArrest(startAnaphylaxis().press('cardiac_arrest'), rhythmPresses, ['epinephrine_iv']);
   }
   simulateAnaphylaxis();
+  const confirming = startArrest().press('epinephrine_iv').wait(177);
+  confirming.tryPress('epinephrine_iv');
+  simulateInterval(confirming, 30);
   for (const code of fc.sample(codeArbitrary, { seed: 1, numRuns: 20, unbiased: true }))
     runCode(code, collectPrompt);
 });
 
-it('the walk reaches every dialogue in the protocols', () => {
-  const speech = listUtterances().join('\n');
-  const dialogues = findTexts(BUNDLED_PROTOCOL_FILES, 'dialogue').map((text) =>
-    text.replace('{drug}', 'epinephrine 0.5 mg IM'),
+it('the simulation reaches every dialogue in the protocols', () => {
+  const texts = [...listUtterances(), ...listCardTexts()].join('\n');
+  const fragments = findTexts(BUNDLED_PROTOCOL_FILES, 'dialogue').flatMap((text) =>
+    text.split(/\{\w+\}/),
   );
 
-  expect(dialogues.filter((dialogue) => !speech.includes(dialogue))).toEqual([]);
+  expect(fragments.filter((fragment) => !texts.includes(fragment))).toEqual([]);
 });
 
 describe('speech', () => {
@@ -106,7 +118,7 @@ describe('speech', () => {
     listUtterances().map(expandForSpeech).filter(isMatch);
 
   it('holds no digit, symbol or placeholder', () => {
-    expect(findUtterances((text) => /[^A-Za-z ,.?’-]/.test(text))).toEqual([]);
+    expect(findUtterances((text) => /[^A-Za-z ,.:?’-]/.test(text))).toEqual([]);
   });
 
   it('holds no abbreviation', () => {
@@ -115,8 +127,8 @@ describe('speech', () => {
     expect(findUtterances((text) => pattern.test(text))).toEqual([]);
   });
 
-  it('is at most 35 words long, counting each spelled letter', () => {
-    expect(findUtterances((text) => text.split(' ').length > 35)).toEqual([]);
+  it('is at most 25 words long, counting each spelled letter', () => {
+    expect(findUtterances((text) => text.split(' ').length > 25)).toEqual([]);
   });
 });
 
@@ -128,7 +140,7 @@ it.each([
   ['writes a dose as .5, 1.0 or a ratio', /(^|\D)\.\d|\d\.0\b|1:10+,?0{2}/],
   [
     'asks for epinephrine without dose and route',
-    /epinephrine(?! (1 mg IV\/IO|0\.5 mg IM|infusion))/i,
+    /epinephrine(?! (1 mg IV\/IO|0\.5 mg IM|IM,|infusion))/i,
   ],
 ])('no prompt %s', (_name, pattern) => {
   expect(listCardTexts().filter((text) => pattern.test(text))).toEqual([]);

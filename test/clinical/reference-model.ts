@@ -1,195 +1,158 @@
-import type { LogEntry } from '@/models/log-entry';
+import type { LogRow } from '@/lib/report/log-rows';
 
-// A second reading of docs/clinical.md, for the invariants to compare the app with. It reads the
-// text and times of the log and holds its own numbers: it must import no rule and no protocol.
+// A second reading of docs/clinical.md, for the invariants to compare the app with. It reads the log
+// as a person would, by its text and times, and must import no rule and no protocol.
 
 type Phase = 'arrest' | 'after_rosc' | 'reaction' | 'observation' | 'ended';
+
+interface Line {
+  text: string;
+  atMs: number;
+  /** The phase that this line begins or lies in. */
+  phase: Phase;
+  phaseStartMs: number;
+}
 
 export interface ExpectedDose {
   /** Drug and amount, in lower case. */
   dose: string;
   dueAtMs: number;
   overdueAtMs: number;
-  /** True if time makes the dose due, false if a press does. */
-  hasReminder: boolean;
 }
 
 const SECOND_MS = 1000;
-
 const PHASE_PATTERNS: [RegExp, Phase][] = [
-  [/^(Cardiac arrest|Pulse lost|Shockable|Non-shockable|CPR resumed)/, 'arrest'],
+  [/^(Cardiac arrest|Pulse lost)/, 'arrest'],
   [/^ROSC/, 'after_rosc'],
   [/^(Anaphylaxis started|Symptoms returned)/, 'reaction'],
   [/^Improving/, 'observation'],
-  [/^Code ended/, 'ended'],
 ];
-const SHOCK_PATTERN = /^Shock \d+ delivered/;
+const SHOCK = /^Shock \d+ delivered/;
+const RHYTHM = /^(Shockable|Non-shockable)/;
+const IV_EPINEPHRINE = /^Epinephrine 1 mg IV\/IO given/;
+const IM_EPINEPHRINE = /^Epinephrine 0\.[35] mg IM.* given/;
 
 const ANTIARRHYTHMICS = [
-  { name: 'amiodarone', otherName: 'lidocaine', amounts: ['300 mg', '150 mg'], intervalSec: 180 },
-  {
-    name: 'lidocaine',
-    otherName: 'amiodarone',
-    amounts: ['1–1.5 mg/kg', '0.5–0.75 mg/kg'],
-    intervalSec: 300,
-  },
+  { name: 'amiodarone', amounts: ['300 mg', '150 mg'], intervalSec: 180 },
+  { name: 'lidocaine', amounts: ['1–1.5 mg/kg', '0.5–0.75 mg/kg'], intervalSec: 300 },
 ];
 
-const getTimeMs = (entry: LogEntry) => Date.parse(entry.at);
+const findLines = (lines: Line[], pattern: RegExp) =>
+  lines.filter(({ text }) => pattern.test(text));
 
-/** Reads the entries in recorded order. */
-function readProgress(entries: LogEntry[]) {
-  const progress = {
-    phase: null as Phase | null,
-    phaseStartMs: Math.min(...entries.map(getTimeMs)),
-    lastArrestEndMs: -Infinity,
-    rhythm: 'unknown',
-    shockableSinceMs: null as number | null,
-    /** When "Start CPR" was pressed, until a rhythm is known. */
-    startCprPressMs: null as number | null,
-    cycleStartMs: null as number | null,
-    unansweredShockMs: null as number | null,
-    isInfusing: false,
-  };
-
-  function setRhythm(rhythm: string, atMs: number) {
-    if (rhythm === 'shockable' && progress.rhythm !== rhythm) progress.shockableSinceMs = atMs;
-    Object.assign(progress, { rhythm, startCprPressMs: null, cycleStartMs: atMs });
-    progress.unansweredShockMs = rhythm === 'shockable' ? atMs : null;
-  }
-
-  function readShock(entry: LogEntry, atMs: number) {
-    const isFromButton = entry.effects.stepId !== undefined;
-    const isInThisArrest = progress.phase === 'arrest' && atMs > progress.lastArrestEndMs;
-    const isFirstRhythm = progress.startCprPressMs !== null;
-    const answersPress = atMs >= (progress.unansweredShockMs ?? Infinity) - 60 * SECOND_MS;
-    if (!isFromButton && !(isInThisArrest && (isFirstRhythm || answersPress))) return;
-    setRhythm('shockable', atMs);
-    progress.unansweredShockMs = null;
-  }
-
-  for (const entry of entries) {
-    const { text } = entry;
-    const atMs = getTimeMs(entry);
-    const isShockButton = SHOCK_PATTERN.test(text) && entry.effects.stepId !== undefined;
-    const phase = isShockButton
-      ? 'arrest'
+function readLines(rows: LogRow[]): Line[] {
+  const entryRows = rows.filter(({ entry }) => !entry.undone && entry.kind !== 'reminder');
+  const isAnaphylaxis = entryRows.some(({ entry }) => entry.text === 'Anaphylaxis started');
+  let phase: Phase = isAnaphylaxis ? 'reaction' : 'arrest';
+  let phaseStartMs = entryRows.find(({ entry }) =>
+    entry.text.match(/^\w+( arrest)? started$/),
+  ).atMs;
+  return entryRows.map(({ entry: { text }, atMs }) => {
+    const endsWithRosc = text.startsWith('Code ended: ROSC') && phase === 'arrest';
+    const next = endsWithRosc
+      ? 'after_rosc'
       : PHASE_PATTERNS.find(([pattern]) => pattern.test(text))?.[1];
-    if (phase && phase !== progress.phase) {
-      if (progress.phase === 'arrest') progress.lastArrestEndMs = atMs;
-      if (progress.phase !== null) progress.phaseStartMs = atMs;
-      Object.assign(progress, { phase, startCprPressMs: null });
-      Object.assign(progress, { cycleStartMs: null, unansweredShockMs: null });
-    }
-    if (/^(Cardiac arrest|Pulse lost)/.test(text)) {
-      Object.assign(progress, { rhythm: 'unknown', cycleStartMs: null, unansweredShockMs: null });
-      progress.startCprPressMs = Date.parse(entry.recordedAt ?? entry.at);
-    }
-    if (text.startsWith('Shockable')) setRhythm('shockable', atMs);
-    if (text.startsWith('Non-shockable')) setRhythm('nonshockable', atMs);
-    if (text === 'CPR resumed')
-      Object.assign(progress, { cycleStartMs: atMs, startCprPressMs: null });
-    if (SHOCK_PATTERN.test(text)) readShock(entry, atMs);
-    if (text.startsWith('Epinephrine infusion')) progress.isInfusing = true;
-    if (text === 'Symptoms returned') progress.isInfusing = false;
-  }
-  return progress;
-}
-
-type WorkflowState = ReturnType<typeof readProgress>;
-
-/** The entries of `timeline`, which is in time order, that match `pattern`. */
-const findEntries = (timeline: LogEntry[], pattern: RegExp) =>
-  timeline.filter(({ text }) => pattern.test(text));
-
-function planEpinephrine(
-  { phaseStartMs }: WorkflowState,
-  { dose, lastDose, firstDueAtMs, intervalSec, overdueSec },
-): ExpectedDose[] {
-  const intervalEndMs = lastDose ? getTimeMs(lastDose) + intervalSec * SECOND_MS : firstDueAtMs;
-  const dueAtMs = Math.max(intervalEndMs, phaseStartMs);
-  const isRepeatInPhase = lastDose && getTimeMs(lastDose) >= phaseStartMs;
-  const overdueAtMs = isRepeatInPhase
-    ? getTimeMs(lastDose) + overdueSec * SECOND_MS
-    : dueAtMs + 120 * SECOND_MS;
-  const hasReminder = lastDose !== undefined && intervalEndMs > phaseStartMs;
-  return [{ dose, dueAtMs, overdueAtMs, hasReminder }];
-}
-
-function planAntiarrhythmics(progress: WorkflowState, timeline: LogEntry[]): ExpectedDose[] {
-  if (progress.rhythm !== 'shockable') return [];
-  const shocks = findEntries(timeline, SHOCK_PATTERN);
-  return ANTIARRHYTHMICS.flatMap(({ name, otherName, amounts, intervalSec }) => {
-    const doses = findEntries(timeline, new RegExp(`^${name}`, 'i'));
-    const [firstDose] = doses;
-    if (findEntries(timeline, new RegExp(`^${otherName}`, 'i')).length > 0) return [];
-    if (doses.length > 1 || (firstDose && !firstDose.text.includes(amounts[0]))) return [];
-
-    const earlierEntries = firstDose ? timeline.slice(0, timeline.indexOf(firstDose)) : [];
-    const shockNumber = Math.max(3, findEntries(earlierEntries, SHOCK_PATTERN).length + 2);
-    if (shocks.length < shockNumber) return [];
-    const pressMs = Math.max(getTimeMs(shocks[shockNumber - 1]), progress.shockableSinceMs);
-    const intervalEndMs = firstDose ? getTimeMs(firstDose) + intervalSec * SECOND_MS : -Infinity;
-    return {
-      dose: `${name} ${amounts[doses.length]}`,
-      dueAtMs: Math.max(pressMs, intervalEndMs),
-      overdueAtMs: Infinity,
-      hasReminder: intervalEndMs > pressMs,
-    };
+    if (next && next !== phase && !text.endsWith(' started')) [phase, phaseStartMs] = [next, atMs];
+    return { text, atMs, phase, phaseStartMs };
   });
 }
 
-function planDoses(progress: WorkflowState, timeline: LogEntry[]): ExpectedDose[] {
-  if (progress.phase === 'reaction' && !progress.isInfusing) {
-    return planEpinephrine(progress, {
-      dose: 'epinephrine 0.5 mg',
-      lastDose: findEntries(timeline, /^Epinephrine 0\.[35] mg IM/).at(-1),
-      firstDueAtMs: -Infinity,
-      intervalSec: 300,
-      overdueSec: 900,
-    });
-  }
-  if (progress.phase !== 'arrest') return [];
-  const indications = [
-    findEntries(timeline, /^Non-shockable/)[0],
-    findEntries(timeline, SHOCK_PATTERN)[1],
+/** The rhythms and shocks of every arrest, without the slips. */
+function readArrestLines(lines: Line[]) {
+  const candidates = lines.filter(
+    ({ text, phase }) =>
+      phase !== 'arrest' ||
+      SHOCK.test(text) ||
+      RHYTHM.test(text) ||
+      /^(Code|Pulse lost)/.test(text),
+  );
+  return candidates.filter((line, index) => {
+    if (line.phase !== 'arrest' || /^(Code|Pulse lost)/.test(line.text)) return false;
+    const next = candidates[index + 1];
+    if (SHOCK.test(line.text) || next?.phase !== 'arrest' || next.atMs - line.atMs > 10 * SECOND_MS)
+      return true;
+    return !RHYTHM.test(next.text) && !(SHOCK.test(next.text) && line.text.startsWith('Non'));
+  });
+}
+
+function planEpinephrine(dose: string, fromMs: number, lastDoseMs: number, intervalsSec: number[]) {
+  const [dueSec, overdueSec] = intervalsSec;
+  const dueAtMs = Math.max(fromMs, lastDoseMs + dueSec * SECOND_MS);
+  const overdueAtMs =
+    lastDoseMs >= fromMs ? lastDoseMs + overdueSec * SECOND_MS : dueAtMs + 120 * SECOND_MS;
+  return { dose, dueAtMs, overdueAtMs };
+}
+
+/** The onset of the last arrest that followed no pulse, or 20 minutes with one. */
+function findSeriesStartMs(lines: Line[]) {
+  const onsets = lines.filter(
+    (line, index) => line.phase === 'arrest' && lines[index - 1]?.phase !== 'arrest',
+  );
+  return onsets
+    .filter((onset, index) => {
+      const pulseSinceMs = lines[lines.indexOf(onset) - 1]?.phaseStartMs;
+      return index === 0 || onset.phaseStartMs - pulseSinceMs >= 1200 * SECOND_MS;
+    })
+    .at(-1).phaseStartMs;
+}
+
+function planIvEpinephrine(lines: Line[], arrestLines: Line[]): ExpectedDose {
+  const seriesStartMs = findSeriesStartMs(lines);
+  const series = arrestLines.filter(({ atMs }) => atMs >= seriesStartMs);
+  const lastDoseMs = findLines(lines, IV_EPINEPHRINE).at(-1)?.atMs ?? -Infinity;
+  const indications = [findLines(series, /^Non-shockable/)[0], findLines(series, SHOCK)[1]];
+  const indicatedAtMs =
+    lastDoseMs >= seriesStartMs
+      ? -Infinity
+      : Math.min(...indications.filter(Boolean).map(({ atMs }) => atMs));
+  const fromMs = Math.max(indicatedAtMs, lines.at(-1).phaseStartMs);
+  return planEpinephrine('epinephrine 1 mg', fromMs, lastDoseMs, [180, 300]);
+}
+
+function planAntiarrhythmic(lines: Line[], shocks: Line[]): ExpectedDose[] {
+  const doses = findLines(lines, /^(Amiodarone|Lidocaine)/);
+  const [firstDose] = doses;
+  const { name, amounts, intervalSec } =
+    ANTIARRHYTHMICS[firstDose?.text.startsWith('Lido') ? 1 : 0];
+  if (doses.length > 1 || (firstDose && !firstDose.text.includes(amounts[0]))) return [];
+  const laterShocks = shocks.filter((shock) => lines.indexOf(shock) > lines.indexOf(firstDose));
+  if (shocks.length < 3 || laterShocks.length < 2) return [];
+  const dueAtMs = firstDose ? firstDose.atMs + intervalSec * SECOND_MS : -Infinity;
+  return [{ dose: `${name} ${amounts[doses.length]}`, dueAtMs, overdueAtMs: Infinity }];
+}
+
+function planImEpinephrine(lines: Line[]): ExpectedDose[] {
+  const { phaseStartMs } = lines.at(-1);
+  const infusion = findLines(lines, /^Epinephrine infusion/).at(-1);
+  if (infusion?.text.includes('started') && infusion.atMs >= phaseStartMs) return [];
+  const stops = findLines(lines, /^Epinephrine infusion/).filter(
+    (line, index, all) => line.text.includes('stopped') && all[index - 1]?.text.includes('started'),
+  );
+  const fromMs = Math.max(phaseStartMs, stops.at(-1)?.atMs ?? -Infinity);
+  const lastDoseMs = findLines(lines, IM_EPINEPHRINE).at(-1)?.atMs ?? -Infinity;
+  return [planEpinephrine('epinephrine 0.5 mg', fromMs, lastDoseMs, [300, 900])];
+}
+
+export function readLog(rows: LogRow[], nowMs: number) {
+  const lines = readLines(rows);
+  const { phase } = lines.at(-1);
+  const arrestLines = readArrestLines(lines);
+  const lastOtherIndex = lines.map((line) => line.phase !== 'arrest').lastIndexOf(true);
+  const currentLines = arrestLines.filter((line) => lines.indexOf(line) > lastOtherIndex);
+  const lastLine = currentLines.at(-1);
+  const isShockable = lastLine !== undefined && !lastLine.text.startsWith('Non');
+
+  const doses = [
+    ...(phase === 'reaction' ? planImEpinephrine(lines) : []),
+    ...(phase === 'arrest' ? [planIvEpinephrine(lines, arrestLines)] : []),
+    ...(isShockable ? planAntiarrhythmic(lines, findLines(arrestLines, SHOCK)) : []),
   ];
-  const epinephrine = planEpinephrine(progress, {
-    dose: 'epinephrine 1 mg',
-    lastDose: findEntries(timeline, /^Epinephrine 1 mg IV/).at(-1),
-    firstDueAtMs: Math.min(...indications.filter(Boolean).map(getTimeMs)),
-    intervalSec: 180,
-    overdueSec: 300,
-  });
-  return [...epinephrine, ...planAntiarrhythmics(progress, timeline)];
-}
-
-/** The latest reminder of each subject that `nowMs` has reached, with the time that it was due. */
-function listDueReminders(progress: WorkflowState, dueDoses: ExpectedDose[], nowMs: number) {
-  const { cycleStartMs, unansweredShockMs, startCprPressMs } = progress;
-  const minuteCount = Math.floor((nowMs - (startCprPressMs ?? nowMs)) / 60_000);
-  return [
-    cycleStartMs !== null && { text: 'rhythm check', dueAtMs: cycleStartMs + 120 * SECOND_MS },
-    unansweredShockMs !== null && { text: 'no shock', dueAtMs: unansweredShockMs + 30 * SECOND_MS },
-    minuteCount > 0 && { text: 'check rhythm', dueAtMs: startCprPressMs + minuteCount * 60_000 },
-    ...dueDoses.map(({ dose, dueAtMs, overdueAtMs, hasReminder }) =>
-      nowMs >= overdueAtMs
-        ? { text: dose, dueAtMs: overdueAtMs }
-        : hasReminder && { text: dose, dueAtMs },
-    ),
-  ].filter((reminder) => reminder && reminder.dueAtMs <= nowMs);
-}
-
-export function readLog(log: LogEntry[], nowMs: number) {
-  const entries = log.filter(({ kind, undone }) => !undone && kind !== 'reminder');
-  const timeline = [...entries].sort((left, right) => getTimeMs(left) - getTimeMs(right));
-  const progress = readProgress(entries);
-  const dueDoses = planDoses(progress, timeline).filter(({ dueAtMs }) => dueAtMs <= nowMs);
   return {
-    phase: progress.phase,
-    isShockUnanswered: progress.unansweredShockMs !== null,
-    dueDoses,
-    dueReminders: listDueReminders(progress, dueDoses, nowMs),
-    listTimesMs: (pattern: RegExp) => findEntries(timeline, pattern).map(getTimeMs),
+    phase,
+    lines,
+    isShockUnanswered: lastLine?.text.startsWith('Shockable') ?? false,
+    lastShockAtMs: findLines(currentLines, SHOCK).at(-1)?.atMs ?? -Infinity,
+    dueDoses: doses.filter(({ dueAtMs }) => dueAtMs <= nowMs),
+    listTimesMs: (pattern: RegExp) => findLines(lines, pattern).map(({ atMs }) => atMs),
   };
 }

@@ -60,7 +60,7 @@ describe('the beat', () => {
   test('stays paused across steps and a relaunch', () => {
     const driver = startArrest();
 
-    driver.store.toggleMetronome();
+    driver.runCommand({ type: 'toggle_metronome' });
 
     expect(driver.deliverShocks('0:20').services.audioCues.metronome).toBeNull();
     expect(driver.relaunch().services.audioCues.metronome).toBeNull();
@@ -107,7 +107,7 @@ describe('the beat', () => {
 describe('a rate adjustment', () => {
   function startAtAdjustedRate() {
     const driver = startArrest();
-    driver.store.adjustMetronomeRate(4);
+    driver.runCommand({ type: 'adjust_metronome_rate', deltaBpm: 4 });
     return driver;
   }
 

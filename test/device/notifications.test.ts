@@ -3,15 +3,26 @@ import { formatTimer } from '@/lib/time';
 import { START_TIME_MS } from '../support/fake-services';
 import { type SessionDriver, startArrest } from '../support/session-driver';
 
-/** As in '2:20 Rhythm check / switch compressor', by the device's clock. */
+const CUE_KINDS = ['precharge', 'resume_compressions'];
+
+/** The first notification of each logged kind of reminder, as in '2:20 Rhythm check / switch compressor', by the device's clock. */
 function getSchedule({ services }: SessionDriver) {
-  return services.notifications.scheduled.map(
-    ({ dueAtMs, title }) => `${formatTimer((dueAtMs - START_TIME_MS) / 1000)} ${title}`,
-  );
+  const { scheduled } = services.notifications;
+  const getKind = (id: string) => id.split(':')[0];
+  return scheduled
+    .filter(
+      ({ id }, index) =>
+        !CUE_KINDS.includes(getKind(id)) &&
+        scheduled.findIndex((other) => getKind(other.id) === getKind(id)) === index,
+    )
+    .map(({ dueAtMs, title }) => `${formatTimer((dueAtMs - START_TIME_MS) / 1000)} ${title}`);
 }
 
 const RHYTHM_CHECK = '2:20 Rhythm check / switch compressor';
-const DOSE_REMINDERS = ['3:20 Epinephrine 1 mg IV/IO due', '5:20 Epinephrine 1 mg IV/IO overdue'];
+const DOSE_REMINDERS = [
+  '3:20 If no pulse: epinephrine 1 mg IV/IO due',
+  '5:20 If no pulse: epinephrine 1 mg IV/IO not logged. If given, log it. If not, give it now.',
+];
 
 const startAfterShock = (options = {}) => startArrest(options).deliverShocks('0:20');
 
@@ -20,7 +31,10 @@ test('each press replaces the schedule', () => {
   expect(getSchedule(driver)[0]).toBe('1:00 Check rhythm');
 
   driver.waitUntil('0:20').press('shockable');
-  expect(getSchedule(driver)).toEqual(['0:50 No shock logged', RHYTHM_CHECK]);
+  expect(getSchedule(driver)).toEqual([
+    '0:50 No shock logged. If given, log it. If not, shock now.',
+    RHYTHM_CHECK,
+  ]);
 
   driver.press('shock_delivered', 'epinephrine_iv');
   expect(getSchedule(driver)).toEqual([RHYTHM_CHECK, ...DOSE_REMINDERS]);
@@ -38,13 +52,13 @@ test('an undo restores the earlier schedule, with the same identifiers', () => {
 test('a correction moves its notifications', () => {
   const driver = startAfterShock().press('epinephrine_iv').retimeEntry('Epinephrine', '0:10');
 
-  expect(getSchedule(driver)).toContain('3:10 Epinephrine 1 mg IV/IO due');
+  expect(getSchedule(driver)).toContain('3:10 If no pulse: epinephrine 1 mg IV/IO due');
 });
 
 test('a reminder that the app has raised is cancelled', () => {
   const driver = startAfterShock().press('epinephrine_iv').waitUntil('2:20');
 
-  expect(getSchedule(driver)).toEqual(DOSE_REMINDERS);
+  expect(getSchedule(driver)).not.toContain(RHYTHM_CHECK);
 });
 
 test('a tick leaves the schedule alone', () => {
@@ -72,7 +86,7 @@ test('the end cancels them all, and a delete brings none back', () => {
 test('deleting an earlier session leaves those of the active one', () => {
   const driver = startArrest().endSession('terminated');
   driver.store.startSession({ protocolId: 'acls', isPractice: false });
-  driver.deliverShocks('0:20');
+  driver.waitUntil('0:20').store.dispatch({ type: 'log_event', optionId: 'shock', agoSec: 0 });
 
   driver.app.historyStore.getState().deleteSession(driver.sessionId);
 
@@ -80,7 +94,10 @@ test('deleting an earlier session leaves those of the active one', () => {
 });
 
 test('reopening a session schedules them again', () => {
-  const driver = startAfterShock().endSession('rosc').waitUntil('1:00').reopenSession();
+  const driver = startAfterShock()
+    .endSession('rosc')
+    .waitUntil('1:00')
+    .reopenSession({ isPulseLost: true });
 
   expect(getSchedule(driver)[0]).toBe('2:00 Check rhythm');
 });
@@ -103,9 +120,9 @@ test('a change to the device clock moves them with it', () => {
 test('a practice marks them, and "Skip ahead" brings them forward', () => {
   const driver = startAfterShock({ isPractice: true }).press('epinephrine_iv');
 
-  driver.store.skipAhead();
+  driver.tryCommand({ type: 'skip_ahead' });
 
-  expect(getSchedule(driver)[0]).toBe('1:20 Practice: Epinephrine 1 mg IV/IO due');
+  expect(getSchedule(driver)[0]).toBe('1:20 Practice: If no pulse: epinephrine 1 mg IV/IO due');
 });
 
 test('"Reminder sound" off makes them silent at once', () => {
@@ -113,7 +130,9 @@ test('"Reminder sound" off makes them silent at once', () => {
 
   driver.app.settingsStore.getState().updateSettings({ reminderSoundOn: false });
 
-  expect(driver.services.notifications.scheduled).toMatchObject([{ isAudible: false }]);
+  expect(
+    new Set(driver.services.notifications.scheduled.map(({ isAudible }) => isAudible)),
+  ).toEqual(new Set([false]));
 });
 
 test('a permission granted during a session schedules them again', async () => {

@@ -66,7 +66,7 @@ describe.each<Fault>(['readOnlyAreas', 'unavailableAreas'])('with "active" in %s
     const driver = endDuringFault();
     driver.services.storage[fault].clear();
 
-    driver.wait(30).reopenSession();
+    driver.wait(30).reopenSession({ isPulseLost: true });
 
     expect(relaunch(driver).app.sessionStore.getState().active?.log).toEqual(driver.record.log);
   });
@@ -103,7 +103,7 @@ describe('intermittent write failures', () => {
     const driver = startArrest();
     let toastCount = 0;
     driver.app.toastStore.subscribe(() => (toastCount += 1));
-    for (const actionId of ['shockable', 'shock_delivered', 'epinephrine_iv']) {
+    for (const actionId of ['shockable', 'nonshockable', 'epinephrine_iv']) {
       driver.services.storage.failingWriteCount = 1;
       driver.press(actionId).wait(intervalSec);
     }

@@ -1,5 +1,5 @@
 import { projectTimerStates } from '@/lib/rules/timer-states';
-import { projectSession, type SessionRecord, updateMetadata } from '@/lib/session/record';
+import { projectSession, type SessionRecord } from '@/lib/session/record';
 import { parseLog } from '@/lib/storage-format';
 import { createApp } from '@/stores/create-app';
 
@@ -11,11 +11,11 @@ import { getSessionKeys } from '../support/stored-records';
 type Step = (driver: SessionDriver) => unknown;
 
 const saveNote = (driver: SessionDriver, note: string) =>
-  driver.app.historyStore.getState().saveSession(updateMetadata(driver.record, { note }));
+  driver.runCommand({ type: 'set_note', note });
 
 /** Each step saves the session once. */
 const LONG_CODE: Step[] = [
-  (driver) => driver.wait(30).press('first_epinephrine_im'),
+  (driver) => driver.wait(30).press('epinephrine_im'),
   (driver) => driver.wait(30).press('cardiac_arrest'),
   ...Array.from({ length: 5 }).flatMap((): Step[] => [
     (driver) => driver.wait(5).press('shockable'),
@@ -26,20 +26,19 @@ const LONG_CODE: Step[] = [
   (driver) => driver.press('amiodarone'),
   (driver) => driver.undoLast(),
   (driver) => driver.logEvent('lidocaine_1', 60),
-  (driver) => driver.store.addNote('Family present'),
-  (driver) => driver.store.setMode('experienced'),
-  (driver) => driver.store.toggleChecklistItem('CPR quality'),
-  (driver) => driver.store.adjustMetronomeRate(3),
+  (driver) => driver.addNote('Family present'),
+  (driver) => driver.toggleItem('Switch compressor'),
+  (driver) => driver.runCommand({ type: 'adjust_metronome_rate', deltaBpm: 3 }),
   (driver) => driver.retimeEntry('Epinephrine 1 mg IV/IO given', '11:00'),
   (driver) => driver.press('rosc'),
   (driver) => driver.wait(60).endSession('rosc'),
   (driver) => saveNote(driver, 'Witnessed.'),
-  (driver) => driver.wait(60).reopenSession(),
+  (driver) => driver.wait(60).reopenSession({ isPulseLost: true }),
   (driver) => driver.undoLast(),
-  (driver) => driver.wait(60).reopenSession(),
+  (driver) => driver.wait(60).reopenSession({ isPulseLost: true }),
   (driver) => driver.press('nonshockable'),
   (driver) => driver.wait(10).endSession('terminated'),
-  (driver) => driver.correctLog({ type: 'outcome', outcome: 'transferred' }),
+  (driver) => driver.runCommand({ type: 'outcome', outcome: 'transferred' }),
   (driver) => driver.strikeEntry('Shock 2'),
 ];
 
@@ -61,7 +60,8 @@ function captureWrites(driver: SessionDriver, step: Step) {
 }
 
 function captureKills(): Kill[] {
-  const driver = startAnaphylaxis();
+  // Guided mode also saves what it has said, which would be a second save in a step.
+  const driver = startAnaphylaxis({ settings: { defaultMode: 'experienced' } });
   return LONG_CODE.flatMap((step) => {
     const before = driver.record;
     const captures = captureWrites(driver, step);
@@ -155,7 +155,7 @@ test('a press is in storage, under its three keys, when it returns', () => {
   expect(parseLog(active.get(`log:${id}`)!).value?.entries).toEqual(log);
   expect(JSON.parse(active.get(`session:${id}`)!)).toMatchObject({ shockCount: 1 });
   expect(JSON.parse(active.get(`timers:${id}`)!).timers).toEqual(
-    projectTimerStates(id, state, driver.context.protocol),
+    projectTimerStates(driver.sessionId, driver.context),
   );
 });
 

@@ -1,4 +1,6 @@
-import { getCheckedItems } from '@/lib/prompts/checklist';
+import { getChecklist } from '@/lib/prompts/checklist';
+import { formatSessionLog } from '@/lib/report/copy-text';
+import { createRuleContext } from '@/lib/rules/context';
 import { projectSession } from '@/lib/session/record';
 import { createApp } from '@/stores/create-app';
 
@@ -53,6 +55,15 @@ describe.each(['open', 'ended', 'practice'])('the %s session', (id) => {
     expect(openRecord(id).log).toEqual(getStoredFields(`log:${id}`).entries);
   });
 
+  test('copies every line that its user entered', () => {
+    const text = formatSessionLog(openRecord(id), LAUNCH_TIME_MS);
+    const entries = getStoredFields(`log:${id}`).entries.filter(
+      ({ kind, undone, effects }) => !undone && kind !== 'reminder' && !effects?.clockShiftMs,
+    );
+
+    expect(entries.filter((entry) => !text.includes(entry.text))).toEqual([]);
+  });
+
   test('derives from its log what was stored beside it', () => {
     expect(projectSession(openRecord(id))).toEqual(getStoredFields(`session:${id}`));
   });
@@ -70,10 +81,15 @@ test('History lists the ended sessions', () => {
 });
 
 test('the open session resumes with its timer, its ticks and its metronome', () => {
-  const active = launchOnFixture().sessionStore.getState().active!;
+  const { sessionStore, settingsStore, content } = launchOnFixture();
+  const active = sessionStore.getState().active!;
+  const { settings } = settingsStore.getState();
+  const checklist = getChecklist(createRuleContext(active, { content, settings }, LAUNCH_TIME_MS)!);
 
   expect(active.state.cprStartedAtMs).toBe(LAUNCH_TIME_MS - 30_000);
-  expect(getCheckedItems(active)).toEqual(['CPR quality']);
+  expect(checklist.filter(({ isChecked }) => isChecked).map(({ label }) => label)).toEqual([
+    'CPR quality',
+  ]);
   expect(active.metadata.metronome).toEqual({ bpm: 112, isPaused: true });
 });
 
@@ -82,4 +98,8 @@ test('a launch writes nothing, and never opens the history area', () => {
 
   expect(storage.writeCount).toBe(0);
   expect([...storage.openedAreas]).toEqual(['settings', 'active']);
+});
+
+test('"Symptoms returned" in format 1 ends the infusion', () => {
+  expect(openRecord('ended').state.interventionTimesMs.infusion).toBeUndefined();
 });

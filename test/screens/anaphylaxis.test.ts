@@ -57,7 +57,7 @@ test('no IV epinephrine button and no metronome are offered with a pulse', async
 });
 
 test('"Stabilized" ends the session', async () => {
-  await launchInto(startAnaphylaxis().press('first_epinephrine_im'));
+  await launchInto(startAnaphylaxis().press('epinephrine_im'));
 
   await endCode('Stabilized');
 
@@ -75,7 +75,7 @@ test('"Stabilized" is not an outcome of a session that began as an arrest', asyn
 
 describe('"Cardiac arrest"', () => {
   async function switchToArrest() {
-    await launchInto(startAnaphylaxis().press('first_epinephrine_im').wait(60));
+    await launchInto(startAnaphylaxis().press('epinephrine_im').wait(60));
     await press('Cardiac arrest');
   }
 

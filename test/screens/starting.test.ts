@@ -144,7 +144,7 @@ describe('an invalid protocol', () => {
 
   test.each([
     ['acls', () => startArrest().press('epinephrine_iv')],
-    ['anaphylaxis', () => startAnaphylaxis().press('first_epinephrine_im')],
+    ['anaphylaxis', () => startAnaphylaxis().press('epinephrine_im')],
   ])('%s leaves its open session to be ended, copied and listed', async (protocolId, start) => {
     await launchInto(start(), { protocolFiles: createFiles(protocolId) });
     expect(getText('prompt-card')).toContain('Protocol unavailable');

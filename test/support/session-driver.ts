@@ -1,12 +1,15 @@
-import { getActionButtons } from '@/lib/display/buttons';
-import { getMainTimer, getTiles } from '@/lib/display/panel';
+import { getButtons } from '@/lib/display/buttons';
+import { getMainTimer } from '@/lib/display/main-timer';
+import { getTiles } from '@/lib/display/tiles';
+import { getChecklist } from '@/lib/prompts/checklist';
 import { getPrompt } from '@/lib/prompts/get-prompt';
 import type { ProtocolFiles } from '@/lib/protocols/load-content';
 import { formatSessionLog } from '@/lib/report/copy-text';
-import { getDueDrugs } from '@/lib/rules/drug-status';
-import { createRuleContext } from '@/lib/rules/transition';
-import { applyCorrection, type Correction } from '@/lib/session/corrections';
+import { createRuleContext } from '@/lib/rules/context';
+import { getDueDrugs } from '@/lib/rules/drugs';
+import type { Command } from '@/lib/session/commands';
 import { formatTimer } from '@/lib/time';
+import type { ActionId } from '@/models/action';
 import type { Outcome, ProtocolId } from '@/models/clinical';
 import type { Settings } from '@/models/settings';
 import { type App, createApp } from '@/stores/create-app';
@@ -33,7 +36,7 @@ function requireResult(result: string, expected: string, description: string) {
 /**
  * Runs one session on the real stores, rules and protocols, with fake services and no screen.
  * A time such as '2:40' counts from the press that started the session. An action throws if the app
- * ignores it; call `store` to test a refusal.
+ * ignores it; call `tryCommand` to test a refusal.
  */
 export class SessionDriver {
   services: FakeServices;
@@ -77,15 +80,28 @@ export class SessionDriver {
   }
 
   get context() {
-    return createRuleContext(this.record, this.app.content, this.nowMs)!;
+    const { settings } = this.app.settingsStore.getState();
+    return createRuleContext(this.record, { content: this.app.content, settings }, this.nowMs)!;
   }
 
   get prompt() {
-    return getPrompt(this.context, this.app.settingsStore.getState().settings.weightUnit);
+    return getPrompt(this.context);
+  }
+
+  /** For example, ['CPR quality', '✓ Backboard']. */
+  get checklist() {
+    return getChecklist(this.context).map(({ label, isChecked }) =>
+      isChecked ? `✓ ${label}` : label,
+    );
+  }
+
+  /** The last utterance, before its abbreviations are expanded. */
+  get speech() {
+    return this.record.metadata.narration?.utterance?.text;
   }
 
   get buttons() {
-    return getActionButtons(this.context);
+    return getButtons(this.context);
   }
 
   get mainTimer() {
@@ -115,13 +131,13 @@ export class SessionDriver {
   }
 
   getButton(actionId: string) {
-    return this.buttons.find((button) => button.actionId === actionId);
+    return this.buttons.find((button) => button.id === actionId);
   }
 
-  /** The logged reminders that match `pattern`, as in '5:40 Epinephrine 1 mg IV/IO due'. */
+  /** The reminders that match `pattern` and are not struck out, as in '5:40 Epinephrine 1 mg IV/IO due'. */
   getReminders(pattern = /./) {
     return this.record.log
-      .filter(({ kind, text }) => kind === 'reminder' && pattern.test(text))
+      .filter(({ kind, text, undone }) => kind === 'reminder' && !undone && pattern.test(text))
       .map(({ at, text }) => `${formatTimer((Date.parse(at) - this.startMs) / 1000)} ${text}`);
   }
 
@@ -157,16 +173,33 @@ export class SessionDriver {
     return this.wait((this.getTimeMs(time) - this.nowMs) / 1000);
   }
 
-  /** Presses each button in turn. Throws if one asks for a confirmation. */
-  press(...actionIds: string[]) {
-    for (const id of actionIds) requireResult(this.store.pressAction(id), 'logged', `Press ${id}`);
+  /** Gives `command` to the active or the ended session, and returns its result. */
+  tryCommand(command: Command) {
+    if (this.store.active?.id === this.sessionId) return this.store.dispatch(command);
+    const { record } = this;
+    return this.store.dispatchToInactive(record, command) === record ? 'ignored' : 'applied';
+  }
+
+  runCommand(command: Command) {
+    const result = this.tryCommand(command);
+    if (result !== 'applied')
+      throw new Error(`Refused with result=${result}: ${JSON.stringify(command)}`);
     return this;
   }
 
-  pressAndConfirm(actionId: string) {
-    requireResult(this.store.pressAction(actionId), 'needs_confirmation', `Press ${actionId}`);
-    this.store.confirmDose();
+  tryPress(actionId: ActionId) {
+    return this.tryCommand({ type: 'press', actionId });
+  }
+
+  /** Presses each button in turn. Throws if one asks for a confirmation. */
+  press(...actionIds: ActionId[]) {
+    for (const actionId of actionIds) this.runCommand({ type: 'press', actionId });
     return this;
+  }
+
+  pressAndConfirm(actionId: ActionId) {
+    requireResult(this.tryPress(actionId), 'needs_confirmation', `Press ${actionId}`);
+    return this.runCommand({ type: 'confirm_dose' });
   }
 
   /** Presses "Shockable", then "Shock delivered", at each of `times`. */
@@ -176,51 +209,44 @@ export class SessionDriver {
   }
 
   logEvent(optionId: string, agoSec = 0, value?: number) {
-    requireResult(this.store.logEvent(optionId, agoSec, value), 'logged', `Event ${optionId}`);
-    return this;
+    return this.runCommand({ type: 'log_event', optionId, agoSec, value });
+  }
+
+  addNote(text: string) {
+    return this.runCommand({ type: 'add_note', text });
+  }
+
+  setMode(mode: Settings['defaultMode']) {
+    return this.runCommand({ type: 'set_mode', mode });
+  }
+
+  toggleItem(itemId: string) {
+    return this.runCommand({ type: 'toggle_checklist_item', itemId });
   }
 
   undoLast() {
-    const { log } = this.record;
-    this.store.undoLast();
-    if (this.record.log === log) throw new Error('undoLast changed nothing');
-    return this;
-  }
-
-  /** Corrects the active or the ended session. Returns false if the correction is refused. */
-  tryCorrection(correction: Correction) {
-    if (this.store.active) return this.store.correctLog(correction) === 'logged';
-    const corrected = applyCorrection(this.record, correction, this.nowMs);
-    if (corrected) this.app.historyStore.getState().saveSession(corrected);
-    return corrected !== null;
-  }
-
-  correctLog(correction: Correction) {
-    if (!this.tryCorrection(correction)) throw new Error(`Refused: ${JSON.stringify(correction)}`);
-    return this;
+    return this.runCommand({ type: 'undo' });
   }
 
   strikeEntry(textStart: string) {
-    return this.correctLog({ type: 'strike', entryId: this.getEntry(textStart).id });
+    return this.runCommand({ type: 'strike', entryId: this.getEntry(textStart).id });
   }
 
   restoreEntry(textStart: string) {
-    return this.correctLog({ type: 'restore', entryId: this.getEntry(textStart).id });
+    return this.runCommand({ type: 'restore', entryId: this.getEntry(textStart).id });
   }
 
   retimeEntry(textStart: string, time: string) {
     const entryId = this.getEntry(textStart).id;
-    return this.correctLog({ type: 'retime', entryId, atMs: this.getTimeMs(time) });
+    return this.runCommand({ type: 'retime', entryId, atMs: this.getTimeMs(time) });
   }
 
   endSession(outcome: Outcome | null) {
-    requireResult(this.store.endSession(outcome), 'logged', 'endSession');
-    return this;
+    return this.runCommand({ type: 'end', outcome });
   }
 
-  reopenSession() {
-    requireResult(this.store.reopenSession(this.record), 'logged', 'reopenSession');
-    return this;
+  reopenSession({ isPulseLost = false } = {}) {
+    return this.runCommand({ type: 'reopen', isPulseLost });
   }
 
   /** Kills the app and launches it `absenceSec` later. Only storage and the wall clock carry over. */

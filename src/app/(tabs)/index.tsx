@@ -95,6 +95,7 @@ export default function RunScreen(): ReactNode {
       </ScrollView>
       {blockedRequest && (
         <OpenSessionSheet
+          isPracticeRequested={blockedRequest.isPractice}
           onEnded={() => handleStart(blockedRequest)}
           onClose={() => setBlockedRequest(null)}
         />

@@ -11,21 +11,19 @@ import { HandoverCard } from '@/components/log/handover-card';
 import { LogView } from '@/components/log/log-view';
 import { TimerStrip } from '@/components/session/timer-strip';
 import { SheetBoundsContext } from '@/components/ui/sheet';
-import { useSetting } from '@/hooks/use-app';
 import { useActiveRecord, useRule, useSessionActions } from '@/hooks/use-session';
 import { getPrompt } from '@/lib/prompts/get-prompt';
-import { isSessionIdle } from '@/lib/rules/reminders';
 import { formatAlgorithms } from '@/lib/session/labels';
+import { isSessionIdle } from '@/lib/session/lifecycle';
 import { preventDoseWrapping } from '@/lib/text';
 
 export default function LiveLogScreen(): ReactNode {
   const { t } = useTranslation();
   const record = useActiveRecord();
-  const weightUnit = useSetting('weightUnit');
   const headline = useRule((context) =>
-    isSessionIdle(context.state, context.nowMs) ? null : getPrompt(context, weightUnit).headline,
+    isSessionIdle(context.state, context.nowMs) ? null : getPrompt(context).headline,
   );
-  const { correctLog } = useSessionActions();
+  const { dispatch } = useSessionActions();
   const { top } = useSafeAreaInsets();
   const [headerHeight, setHeaderHeight] = useState(0);
 
@@ -61,7 +59,7 @@ export default function LiveLogScreen(): ReactNode {
         </View>
       </View>
       <SheetBoundsContext value={{ top: top + headerHeight, left: 0 }}>
-        <LogView record={record} summary={summary} isNewestFirst onCorrect={correctLog} />
+        <LogView record={record} summary={summary} isNewestFirst onCorrect={dispatch} />
       </SheetBoundsContext>
     </Screen>
   );

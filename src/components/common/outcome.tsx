@@ -40,13 +40,22 @@ interface OutcomeSheetProps {
   outcomes: Outcome[];
   onSelect: (outcome: Outcome) => void;
   onClose: () => void;
+  /** Shown above the outcomes. */
+  children?: ReactNode;
 }
 
-export function OutcomeSheet({ title, outcomes, onSelect, onClose }: OutcomeSheetProps): ReactNode {
+export function OutcomeSheet({
+  title,
+  outcomes,
+  onSelect,
+  onClose,
+  children,
+}: OutcomeSheetProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Sheet label={title} onClose={onClose}>
       <SheetHeader title={title} />
+      {children}
       <RowGroup>
         {outcomes.map((outcome) => (
           <LinkRow

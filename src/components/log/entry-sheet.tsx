@@ -12,12 +12,12 @@ import { LinkRow, RadioRow } from '@/components/ui/row';
 import { Sheet, SheetHeader } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useApp } from '@/hooks/use-app';
+import { getSessionTimeMs } from '@/lib/commands/session-time';
 import { formatEntryText, type LogRow } from '@/lib/report/log-rows';
-import { getLastRecordedAtMs } from '@/lib/rules/transition';
+import type { Correction } from '@/lib/session/commands';
 import {
   canRestoreEntry,
   canStrikeEntry,
-  type Correction,
   getDetailInput,
   getRetimeRange,
 } from '@/lib/session/corrections';
@@ -35,13 +35,11 @@ interface EntrySheetProps {
 
 export function EntrySheet({ record, row, onCorrect, onClose }: EntrySheetProps): ReactNode {
   const { t } = useTranslation();
-  const { sessionStore } = useApp();
+  const { clock } = useApp().services;
   const [editor, setEditor] = useState<'time' | 'number' | null>(null);
   const { entry } = row;
   const entryId = entry.id;
-  // The store's time stands still while no session is active.
-  const nowMs = Math.max(sessionStore.getState().nowMs, getLastRecordedAtMs(record));
-  const range = getRetimeRange(record, entry, nowMs);
+  const range = getRetimeRange(record, entry, getSessionTimeMs(record, clock.getWallTimeMs()));
   const detailInput = getDetailInput(entry);
   const canStrike = canStrikeEntry(record, entry);
   const canRestore = canRestoreEntry(record, entry);

@@ -2,7 +2,8 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getLogRows, type LogRow } from '@/lib/report/log-rows';
-import type { Correction } from '@/lib/session/corrections';
+import type { Correction } from '@/lib/session/commands';
+import { isCorrectable } from '@/lib/session/corrections';
 import type { SessionRecord } from '@/lib/session/record';
 
 import { EntrySheet } from './entry-sheet';
@@ -26,9 +27,7 @@ export function LogView({ record, summary, isNewestFirst, onCorrect }: LogViewPr
   const selectedRow = rows.find(({ entry }) => entry.id === selectedId);
 
   function getPressHandler({ entry }: LogRow): (() => void) | undefined {
-    const { id, kind, effects } = entry;
-    const isCorrectable = kind === 'action' || kind === 'note' || effects?.stepId || effects?.end;
-    return isCorrectable ? () => setSelectedId(id) : undefined;
+    return isCorrectable(entry) ? () => setSelectedId(entry.id) : undefined;
   }
 
   return (

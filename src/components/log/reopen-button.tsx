@@ -1,12 +1,15 @@
 import { router } from 'expo-router';
 import HeartOff from 'lucide-react-native/icons/heart-off';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { useApp } from '@/hooks/use-app';
 import { useHasActiveSession, useSessionActions } from '@/hooks/use-session';
-import { canReopenSession } from '@/lib/session/corrections';
+import { findPulseLostAction } from '@/lib/commands/lifecycle-commands';
+import { getSessionTimeMs } from '@/lib/commands/session-time';
+import { canReopenSession } from '@/lib/session/lifecycle';
 import type { SessionRecord } from '@/lib/session/record';
 import { SECOND_MS } from '@/lib/time';
 
@@ -20,13 +23,11 @@ export function ReopenButton({ record }: ReopenButtonProps): ReactNode {
     services: { clock },
     content,
   } = useApp();
-  const { reopenSession } = useSessionActions();
+  const { dispatchToInactive } = useSessionActions();
   const hasActiveSession = useHasActiveSession();
   const [wallMs, setWallMs] = useState(() => clock.getWallTimeMs());
   const isOffered =
-    !hasActiveSession &&
-    content.protocols.acls !== null &&
-    canReopenSession(record.state, wallMs + record.state.clockOffsetMs);
+    !hasActiveSession && canReopenSession(record.state, getSessionTimeMs(record, wallMs));
 
   useEffect(() => {
     if (!isOffered) return;
@@ -34,18 +35,30 @@ export function ReopenButton({ record }: ReopenButtonProps): ReactNode {
     return () => clearInterval(interval);
   }, [clock, isOffered]);
 
-  function handlePress(): void {
-    if (reopenSession(record) === 'logged') router.replace('/session');
+  function reopenSession(isPulseLost: boolean): void {
+    const reopened = dispatchToInactive(record, { type: 'reopen', isPulseLost });
+    if (reopened.state.endedAtMs === null) router.replace('/session');
   }
 
   if (!isOffered) return null;
   return (
-    <Button
-      label={t('log.pulseLost')}
-      caption={t('log.pulseLostCaption')}
-      icon={HeartOff}
-      variant="danger"
-      onPress={handlePress}
-    />
+    <>
+      {findPulseLostAction(content, record.state) && (
+        <Button
+          label={t('log.pulseLost')}
+          caption={t('log.pulseLostCaption')}
+          icon={HeartOff}
+          variant="danger"
+          onPress={() => reopenSession(true)}
+        />
+      )}
+      <Button
+        label={t('log.reopen')}
+        caption={t('log.reopenCaption')}
+        icon={RotateCcw}
+        variant="neutral"
+        onPress={() => reopenSession(false)}
+      />
+    </>
   );
 }

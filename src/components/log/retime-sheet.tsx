@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Sheet, SheetHeader } from '@/components/ui/sheet';
 import { Text, TextScale } from '@/components/ui/text';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import type { TimeRange } from '@/lib/session/corrections';
 import { formatClockTime, SECOND_MS } from '@/lib/time';
 
@@ -27,6 +28,7 @@ export function RetimeSheet({
 }: RetimeSheetProps): ReactNode {
   const { t } = useTranslation();
   const [atMs, setAtMs] = useState(initialAtMs);
+  useAnnouncement(formatClockTime(atMs));
   const title = t('correction.changeTime');
   const bounds = {
     min: Number.isFinite(range.minMs) ? formatClockTime(range.minMs) : null,
@@ -60,7 +62,7 @@ export function RetimeSheet({
     <Sheet label={title} onClose={onClose}>
       <SheetHeader title={title} onClose={onClose} />
       <TextScale limit="fixed">
-        <View accessible aria-live="polite" className="items-center rounded-xl bg-well px-3 py-2.5">
+        <View accessible className="items-center rounded-xl bg-well px-3 py-2.5">
           <Text numberOfLines={1} className="text-sm text-body">
             {entryText}
           </Text>

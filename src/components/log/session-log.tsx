@@ -10,11 +10,11 @@ import { DeleteSessionSheet } from '@/components/common/delete-session-sheet';
 import { OutcomeSheet } from '@/components/common/outcome';
 import { Screen, ScreenHeader } from '@/components/common/screen';
 import { IconButton } from '@/components/ui/button';
-import { useApp } from '@/hooks/use-app';
+import { useSessionActions } from '@/hooks/use-session';
 import { formatSessionTitle, formatStartTime } from '@/lib/report/session-identity';
-import { getLastRecordedAtMs } from '@/lib/rules/transition';
-import { applyCorrection, type Correction, getOutcomeChoices } from '@/lib/session/corrections';
-import { type SessionRecord, updateMetadata } from '@/lib/session/record';
+import type { Command } from '@/lib/session/commands';
+import { getOutcomeChoices } from '@/lib/session/lifecycle';
+import type { SessionRecord } from '@/lib/session/record';
 
 import { LogView } from './log-view';
 import { NoteCard } from './note-card';
@@ -27,20 +27,14 @@ interface SessionLogProps {
 
 export function SessionLog({ initialRecord }: SessionLogProps): ReactNode {
   const { t } = useTranslation();
-  const { historyStore } = useApp();
+  const { dispatchToInactive } = useSessionActions();
   const [record, setRecord] = useState(initialRecord);
   const [sheet, setSheet] = useState<'outcome' | 'delete' | null>(null);
   const { state, metadata } = record;
   const endedAtMs = state.endedAtMs ?? state.lastActivityAtMs;
 
-  function saveRecord(changedRecord: SessionRecord | null): void {
-    if (!changedRecord) return;
-    historyStore.getState().saveSession(changedRecord);
-    setRecord(changedRecord);
-  }
-
-  function handleCorrect(correction: Correction): void {
-    saveRecord(applyCorrection(record, correction, getLastRecordedAtMs(record)));
+  function dispatch(command: Command): void {
+    setRecord(dispatchToInactive(record, command));
     setSheet(null);
   }
 
@@ -58,7 +52,7 @@ export function SessionLog({ initialRecord }: SessionLogProps): ReactNode {
       <NoteCard
         sessionId={record.id}
         note={metadata.note}
-        onSave={(note) => saveRecord(updateMetadata(record, { note }))}
+        onSave={(note) => dispatch({ type: 'set_note', note })}
       />
     </>
   );
@@ -73,12 +67,12 @@ export function SessionLog({ initialRecord }: SessionLogProps): ReactNode {
           onPress={() => setSheet('delete')}
         />
       </ScreenHeader>
-      <LogView record={record} summary={summary} onCorrect={handleCorrect} />
+      <LogView record={record} summary={summary} onCorrect={dispatch} />
       {sheet === 'outcome' && (
         <OutcomeSheet
           title={t('outcome.correctTitle')}
           outcomes={getOutcomeChoices(state)}
-          onSelect={(outcome) => handleCorrect({ type: 'outcome', outcome })}
+          onSelect={(outcome) => dispatch({ type: 'outcome', outcome })}
           onClose={() => setSheet(null)}
         />
       )}

@@ -6,22 +6,23 @@ import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useApp, useSetting } from '@/hooks/use-app';
 import { useSessionActions, useSessionValue } from '@/hooks/use-session';
-import { isSessionIdle } from '@/lib/rules/reminders';
+import { isSessionIdle } from '@/lib/session/lifecycle';
 import type { Mode } from '@/models/settings';
 
 /** Shows the current mode: that of the running session if there is one, otherwise the default. */
 export function ModeCard(): ReactNode {
   const { t } = useTranslation();
   const { settingsStore } = useApp();
-  const { setMode } = useSessionActions();
+  const { dispatch } = useSessionActions();
   const defaultMode = useSetting('defaultMode');
-  const mode =
-    useSessionValue(({ state }, nowMs) => (isSessionIdle(state, nowMs) ? null : state.mode)) ??
-    defaultMode;
+  const sessionMode = useSessionValue(({ state }, nowMs) =>
+    isSessionIdle(state, nowMs) ? null : state.mode,
+  );
+  const mode = sessionMode ?? defaultMode;
 
   function handleChange(nextMode: Mode): void {
     settingsStore.getState().updateSettings({ defaultMode: nextMode });
-    setMode(nextMode);
+    if (sessionMode) dispatch({ type: 'set_mode', mode: nextMode });
   }
 
   return (

@@ -17,11 +17,13 @@ export function RunNotices(): ReactNode {
   const permission = useStore(deviceStore, (state) => state.notificationPermission);
   const canScheduleExactAlarms = useStore(deviceStore, (state) => state.canScheduleExactAlarms);
   const hasActiveSession = useHasActiveSession();
+  const hasInvalidEvents = content.errors.events.length + content.errors.drugs.length > 0;
 
   return (
     <>
       <StorageBanner />
       {Object.values(content.protocols).includes(null) && <Banner text={t('run.protocolFailed')} />}
+      {hasInvalidEvents && <Banner text={t('run.eventsFailed')} />}
       {hasUnreadableSession && (
         <Banner text={t('run.unreadableSession')}>
           <LinkButton label={t('run.view')} onPress={() => router.navigate('/history')} />

@@ -10,8 +10,10 @@ import { Button } from '@/components/ui/button';
 import { Text, TextScale } from '@/components/ui/text';
 import { useLayout } from '@/hooks/use-layout';
 import { useSessionActions } from '@/hooks/use-session';
-import type { ActionButtonModel } from '@/lib/display/buttons';
-import { GRID_COLUMN_COUNT, type Position } from '@/models/protocol';
+import type { ButtonModel } from '@/lib/display/buttons';
+import { GRID_COLUMN_COUNT, type Position } from '@/models/action';
+
+import type { SessionSheetName } from './session-sheets';
 
 const ICON_BY_NAME = { shock: Zap, no_pulse: HeartOff };
 
@@ -67,36 +69,46 @@ function GridCell({ position, children }: GridCellProps): ReactNode {
   );
 }
 
-interface GridButtonProps {
-  button: Omit<ActionButtonModel, 'actionId'>;
-  onPress: () => void;
-}
-
 function getLabelKind({
   label,
   position,
   icon,
-}: GridButtonProps['button']): 'standard' | 'word' | 'wrapped' | 'prominent' {
+}: ButtonModel): 'standard' | 'word' | 'wrapped' | 'prominent' {
   if (!label.includes(' ')) return 'word';
   if (position.span <= 2) return 'wrapped';
   return icon ? 'prominent' : 'standard';
 }
 
-export function GridButton({ button, onPress }: GridButtonProps): ReactNode {
+interface ActionButtonProps {
+  button: ButtonModel;
+  onOpenSheet: (name: SessionSheetName) => void;
+}
+
+/** Compared by value, because the rules return new models and most presses change few buttons. */
+export const ActionButton = memo(function ActionButton({
+  button,
+  onOpenSheet,
+}: ActionButtonProps): ReactNode {
   const { t } = useTranslation();
   const { size } = useLayout();
-  const { name, position, urgency, icon } = button;
+  const { dispatch, isPositionLocked } = useSessionActions();
+  const { label, position, urgency, icon } = button;
   const caption = button.isMaxReached ? t('session.maxReached') : button.caption;
   const styles = gridButtonStyle({ size, labelKind: getLabelKind(button) });
   const isOverdue = urgency === 'overdue';
   const status = urgency === 'none' ? null : t(`tile.status.${urgency}`);
 
+  function handlePress(): void {
+    if (button.type === 'action') dispatch({ type: 'press', actionId: button.id });
+    else if (!isPositionLocked(position)) onOpenSheet(button.id);
+  }
+
   return (
     <GridCell position={position}>
       <TextScale limit="none">
         <Button
-          aria-label={[name, caption, status].filter(Boolean).join(', ')}
-          label={button.label}
+          aria-label={[label, caption, status].filter(Boolean).join(', ')}
+          label={label}
           caption={caption}
           icon={icon ? ICON_BY_NAME[icon] : undefined}
           variant={isOverdue ? 'overdue' : button.variant}
@@ -104,7 +116,7 @@ export function GridButton({ button, onPress }: GridButtonProps): ReactNode {
           sizeClassName={styles.button()}
           labelClassName={styles.label()}
           captionClassName={styles.caption()}
-          onPress={onPress}
+          onPress={handlePress}
         />
         {isOverdue && (
           <View
@@ -118,14 +130,4 @@ export function GridButton({ button, onPress }: GridButtonProps): ReactNode {
       </TextScale>
     </GridCell>
   );
-}
-
-interface ActionButtonProps {
-  button: ActionButtonModel;
-}
-
-/** Compared by value, because the rules return new models and most presses change few buttons. */
-export const ActionButton = memo(function ActionButton({ button }: ActionButtonProps): ReactNode {
-  const { pressAction } = useSessionActions();
-  return <GridButton button={button} onPress={() => pressAction(button.actionId)} />;
 }, isEqual);

@@ -1,18 +1,16 @@
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useLayout } from '@/hooks/use-layout';
 import { useRule } from '@/hooks/use-session';
-import { getActionButtons } from '@/lib/display/buttons';
+import { getButtons } from '@/lib/display/buttons';
 import { isInArrest } from '@/lib/session/state';
-import { CARD_ROW, type Position } from '@/models/protocol';
+import { CARD_ROW } from '@/models/action';
 
-import { ActionButton, GridButton } from './action-button';
+import { ActionButton } from './action-button';
 import type { SessionSheetName } from './session-sheets';
 
-const CAUSES_POSITION: Position = { row: 0, column: 2, span: 2 };
 /** The rows of the drug buttons, which have up to three lines. */
 const DRUG_ROWS = { arrest: 1, anaphylaxis: 3 };
 
@@ -41,11 +39,10 @@ interface ActionGridProps {
 }
 
 export const ActionGrid = memo(function ActionGrid({ onOpenSheet }: ActionGridProps): ReactNode {
-  const { t } = useTranslation();
   const { size, hasTwoColumns } = useLayout();
   const styles = gridStyle({ size, fillsColumn: hasTwoColumns && size === 'tight' });
   const grid = useRule((context) => ({
-    buttons: getActionButtons(context)
+    buttons: getButtons(context)
       .filter(({ position }) => position.row !== CARD_ROW)
       .sort(
         (left, right) =>
@@ -56,7 +53,6 @@ export const ActionGrid = memo(function ActionGrid({ onOpenSheet }: ActionGridPr
   if (!grid) return null;
   const rows = [...new Set(grid.buttons.map(({ position }) => position.row))];
   const drugRow = DRUG_ROWS[grid.isArrest ? 'arrest' : 'anaphylaxis'];
-  const causesLabel = t('causes.title');
 
   return (
     <View className={styles.grid()}>
@@ -65,23 +61,8 @@ export const ActionGrid = memo(function ActionGrid({ onOpenSheet }: ActionGridPr
           {grid.buttons
             .filter(({ position }) => position.row === row)
             .map((button) => (
-              <ActionButton key={button.actionId} button={button} />
+              <ActionButton key={button.id} button={button} onOpenSheet={onOpenSheet} />
             ))}
-          {grid.isArrest && row === CAUSES_POSITION.row && (
-            <GridButton
-              button={{
-                name: causesLabel,
-                label: causesLabel,
-                caption: null,
-                position: CAUSES_POSITION,
-                variant: 'neutral',
-                icon: null,
-                urgency: 'none',
-                isMaxReached: false,
-              }}
-              onPress={() => onOpenSheet('causes')}
-            />
-          )}
         </View>
       ))}
     </View>

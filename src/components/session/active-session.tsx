@@ -95,7 +95,7 @@ export function ActiveSession(): ReactNode {
               </View>
             </View>
             <View {...coveredProps} className={styles.column()}>
-              <PromptCard />
+              <PromptCard onOpenSheet={setSheetName} />
               {size === 'large' ? grid : logAndToolbar}
             </View>
           </View>
@@ -105,7 +105,7 @@ export function ActiveSession(): ReactNode {
             <View {...coveredProps} className="flex-1">
               <View className={styles.stack()}>
                 {!hasLogStrip && <AudioBanner />}
-                <PromptCard />
+                <PromptCard onOpenSheet={setSheetName} />
                 <View>
                   {grid}
                   {hasLogStrip && <LogStrip />}

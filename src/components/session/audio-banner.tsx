@@ -1,6 +1,7 @@
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import type { LucideIcon } from 'lucide-react-native';
 import Headphones from 'lucide-react-native/icons/headphones';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,8 +12,8 @@ import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { useApp, useSetting } from '@/hooks/use-app';
-import { useSessionValue } from '@/hooks/use-session';
-import { repeatPrompt } from '@/subscriptions/connect-speech';
+import { useSessionActions, useSessionValue } from '@/hooks/use-session';
+import { isSessionIdle } from '@/lib/session/lifecycle';
 
 const noticeStyle = tva({
   base: 'flex-row items-center justify-center gap-1.5 rounded-xl bg-due px-2 py-1',
@@ -45,7 +46,18 @@ export function AudioBanner(): ReactNode {
   const isSpeechFailing = useStore(app.deviceStore, (state) => state.isSpeechFailing);
   const isSpeechOn = useSetting('speechOn');
   const isGuided = useSessionValue(({ state }) => state.mode === 'guided');
+  const isIdle = useSessionValue(({ state }, nowMs) => isSessionIdle(state, nowMs));
+  const { dispatch } = useSessionActions();
 
+  if (isIdle) {
+    return (
+      <AudioNotice
+        text={t('idle.notice')}
+        icon={Hourglass}
+        onPress={() => dispatch({ type: 'wake' })}
+      />
+    );
+  }
   if (isStalled) {
     return (
       <AudioNotice
@@ -56,7 +68,12 @@ export function AudioBanner(): ReactNode {
   }
   if (isMuted) return <AudioNotice text={t('session.muted')} />;
   if (isSpeechFailing && isSpeechOn && isGuided) {
-    return <AudioNotice text={t('audio.speechStopped')} onPress={() => repeatPrompt(app)} />;
+    return (
+      <AudioNotice
+        text={t('audio.speechStopped')}
+        onPress={() => dispatch({ type: 'repeat_prompt' })}
+      />
+    );
   }
   if (isOutputExternal) return <AudioNotice text={t('audio.externalOutput')} icon={Headphones} />;
   return null;

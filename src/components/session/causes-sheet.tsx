@@ -18,7 +18,7 @@ export function CausesSheet({ onClose }: CausesSheetProps): ReactNode {
   const { t } = useTranslation();
   const causes = useApp().content.protocols.acls?.causes ?? [];
   const statusByCauseId = useSessionValue(({ state }) => state.causeStatuses) ?? {};
-  const { markCause } = useSessionActions();
+  const { dispatch } = useSessionActions();
 
   return (
     <Sheet hasStickyHeader label={t('causes.title')} onClose={onClose}>
@@ -46,7 +46,7 @@ export function CausesSheet({ onClose }: CausesSheetProps): ReactNode {
                     variant={isSelected ? 'primary' : 'neutral'}
                     sizeClassName="h-12 px-2"
                     labelClassName="text-xs"
-                    onPress={() => markCause(cause, status)}
+                    onPress={() => dispatch({ type: 'mark_cause', causeId: cause.id, status })}
                   />
                 );
               })}

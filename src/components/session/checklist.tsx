@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
-import { useSessionActions, useSessionValue } from '@/hooks/use-session';
-import { getCheckedItems } from '@/lib/prompts/checklist';
+import { useSessionActions } from '@/hooks/use-session';
+import type { ChecklistRow } from '@/lib/prompts/checklist';
 import { preventDoseWrapping } from '@/lib/text';
 
 import type { ChecklistGrid } from './prompt-fit';
@@ -26,45 +26,41 @@ const checklistStyle = tva({
 });
 
 interface ChecklistProps {
-  items: string[];
+  rows: ChecklistRow[];
   grid: ChecklistGrid;
 }
 
-export function Checklist({ items, grid }: ChecklistProps): ReactNode {
+export function Checklist({ rows, grid }: ChecklistProps): ReactNode {
   const { columnCount, rowHeight, textScale, maxLineCount, hiddenCount } = grid;
-  const { toggleChecklistItem } = useSessionActions();
-  const checkedItems = useSessionValue(getCheckedItems) ?? [];
+  const { dispatch } = useSessionActions();
   const styles = checklistStyle({ hasOneLine: maxLineCount === 1 });
 
   return (
     <View className="flex-row flex-wrap">
-      {items.map((item, index) => {
-        const isChecked = checkedItems.includes(item);
-        return (
-          <View key={item} style={{ width: `${100 / columnCount}%`, height: rowHeight }}>
-            <Pressable
-              role="checkbox"
-              aria-checked={isChecked}
-              aria-label={item}
-              className={styles.row({
-                hasHiddenItems: hiddenCount > 0 && index % columnCount === columnCount - 1,
-              })}
-              onPress={() => toggleChecklistItem(item)}
+      {rows.map(({ id, label, isChecked }, index) => (
+        <View key={id} style={{ width: `${100 / columnCount}%`, height: rowHeight }}>
+          <Pressable
+            role="checkbox"
+            aria-checked={isChecked}
+            aria-label={label}
+            className={styles.row({
+              hasHiddenItems: hiddenCount > 0 && index % columnCount === columnCount - 1,
+            })}
+            onPress={() => dispatch({ type: 'toggle_checklist_item', itemId: id })}
+          >
+            <View className={styles.box({ isChecked })}>
+              {isChecked && <Icon icon={Check} color="card" size={16} />}
+            </View>
+            <Text
+              scale={textScale}
+              numberOfLines={maxLineCount}
+              className="flex-1 font-semibold text-base leading-[19px]"
             >
-              <View className={styles.box({ isChecked })}>
-                {isChecked && <Icon icon={Check} color="card" size={16} />}
-              </View>
-              <Text
-                scale={textScale}
-                numberOfLines={maxLineCount}
-                className="flex-1 font-semibold text-base leading-[19px]"
-              >
-                {preventDoseWrapping(item)}
-              </Text>
-            </Pressable>
-          </View>
-        );
-      })}
+              {preventDoseWrapping(label)}
+            </Text>
+          </Pressable>
+        </View>
+      ))}
     </View>
   );
 }

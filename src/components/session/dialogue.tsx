@@ -5,11 +5,10 @@ import { View } from 'react-native';
 
 import { Pressable } from '@/components/ui/pressable';
 import { Text, useTextScale } from '@/components/ui/text';
-import { useApp } from '@/hooks/use-app';
 import { useLayout } from '@/hooks/use-layout';
+import { useSessionActions } from '@/hooks/use-session';
 import type { Prompt } from '@/lib/prompts/types';
 import { preventDoseWrapping } from '@/lib/text';
-import { repeatPrompt } from '@/subscriptions/connect-speech';
 
 import { getDialogueScale, type Viewport } from './prompt-fit';
 
@@ -35,7 +34,7 @@ interface DialogueProps extends Pick<Prompt, 'dialogue' | 'targets'> {
 
 export function Dialogue({ dialogue, targets, viewport }: DialogueProps): ReactNode {
   const { t } = useTranslation();
-  const app = useApp();
+  const { dispatch } = useSessionActions();
   const { size } = useLayout();
   const scale = getDialogueScale(dialogue.length, viewport, size, useTextScale());
   const styles = targetStyle({ size });
@@ -45,7 +44,7 @@ export function Dialogue({ dialogue, targets, viewport }: DialogueProps): ReactN
       <Pressable
         accessibilityHint={t('session.repeatHint')}
         className="min-h-11"
-        onPress={() => repeatPrompt(app)}
+        onPress={() => dispatch({ type: 'repeat_prompt' })}
       >
         <Text
           testID="prompt-dialogue"

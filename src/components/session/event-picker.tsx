@@ -66,6 +66,7 @@ export function EventPicker({ options, protocolId, onSelect }: EventPickerProps)
 
   return GROUP_ORDER[protocolId].map((group) => {
     const groupOptions = options.filter((option) => option.group === group);
+    if (groupOptions.length === 0) return null;
     const isAlreadyGiven = groupOptions.some(({ needsConfirmation }) => needsConfirmation);
     return (
       <TextScale limit="fixed" key={group}>

@@ -18,20 +18,28 @@ import { AgoPicker, EventPicker } from './event-picker';
 
 interface EventSheetProps {
   state: SessionState;
+  /** Limits the sheet to one group, as the "Other drug" button does. */
+  group?: EventOption['group'];
+  /** Opens on this option's keypad, as the "EtCO2" button does. */
+  optionId?: string;
   onClose: () => void;
 }
 
-export function EventSheet({ state, onClose }: EventSheetProps): ReactNode {
+export function EventSheet({ state, group, optionId, onClose }: EventSheetProps): ReactNode {
   const { t } = useTranslation();
   const { content } = useApp();
-  const { logEvent, moveEpisodeStart } = useSessionActions();
+  const { dispatch } = useSessionActions();
   const [agoSec, setAgoSec] = useState(0);
-  const [pendingOption, setPendingOption] = useState<EventOption | null>(null);
+  const options = getEventOptions(content, state);
+  const [pendingOption, setPendingOption] = useState(
+    options.find(({ id }) => id === optionId) ?? null,
+  );
   const [isStartRefused, setStartRefused] = useState(false);
   const { phase } = state.episode;
+  const title = t(group ? 'events.otherDrugTitle' : 'events.title');
 
   function logOption(option: EventOption, value?: number): void {
-    logEvent(option.id, agoSec, value);
+    dispatch({ type: 'log_event', optionId: option.id, agoSec, value });
     onClose();
   }
 
@@ -41,7 +49,7 @@ export function EventSheet({ state, onClose }: EventSheetProps): ReactNode {
   }
 
   function handleMoveStart(): void {
-    if (moveEpisodeStart(agoSec) === 'logged') onClose();
+    if (dispatch({ type: 'move_onset', agoSec }) === 'applied') onClose();
     else setStartRefused(true);
   }
 
@@ -52,7 +60,7 @@ export function EventSheet({ state, onClose }: EventSheetProps): ReactNode {
         range={pendingOption.valueRange}
         submitLabel={t('events.log')}
         onSubmit={(value) => logOption(pendingOption, value)}
-        onClose={() => setPendingOption(null)}
+        onClose={optionId ? onClose : () => setPendingOption(null)}
       />
     );
   }
@@ -72,9 +80,9 @@ export function EventSheet({ state, onClose }: EventSheetProps): ReactNode {
     );
   }
   return (
-    <Sheet hasStickyHeader label={t('events.title')} onClose={onClose}>
-      <SheetHeader title={t('events.title')} onClose={onClose}>
-        {(phase === 'arrest' || phase === 'reaction') && (
+    <Sheet hasStickyHeader label={title} onClose={onClose}>
+      <SheetHeader title={title} onClose={onClose}>
+        {!group && (phase === 'arrest' || phase === 'reaction') && (
           <Button
             label={t(`events.began.${phase}`)}
             icon={RotateCcwClock}
@@ -87,7 +95,7 @@ export function EventSheet({ state, onClose }: EventSheetProps): ReactNode {
       {isStartRefused && <Banner text={t('events.startRefused')} />}
       <AgoPicker agoSec={agoSec} onChange={setAgoSec} />
       <EventPicker
-        options={getEventOptions(content, state)}
+        options={options.filter((option) => !group || option.group === group)}
         protocolId={state.protocolId}
         onSelect={handleSelect}
       />

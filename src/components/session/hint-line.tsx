@@ -7,7 +7,6 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { useSetting } from '@/hooks/use-app';
 import { useLayout } from '@/hooks/use-layout';
 import { useRule } from '@/hooks/use-session';
 import { getPrompt } from '@/lib/prompts/get-prompt';
@@ -39,9 +38,8 @@ interface HintLineProps {
 
 /** Reads the prompt itself, because its countdown is the only part of the card that ticks. */
 export function HintLine({ isBesideButton }: HintLineProps): ReactNode {
-  const weightUnit = useSetting('weightUnit');
   const { size } = useLayout();
-  const hint = useRule((context) => getPrompt(context, weightUnit).hint);
+  const hint = useRule((context) => getPrompt(context).hint);
   const isLookAhead = hint?.variant === 'look_ahead';
   const tint = isLookAhead ? 'blue' : 'amber';
   const classNames = useMemo(() => {

@@ -6,8 +6,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import type { LayoutSize } from '@/hooks/use-layout';
 import { useRule } from '@/hooks/use-session';
-import { getMainTimer } from '@/lib/display/panel';
-import { formatTimer } from '@/lib/time';
+import { formatMainTimer, getMainTimer } from '@/lib/display/main-timer';
 
 import { formatTimerLabel } from './panel-display';
 
@@ -46,7 +45,7 @@ export function MainTimerView({ size }: MainTimerViewProps): ReactNode {
     return { digits: digits(), track: track(), bar: bar() };
   }, [size, hasBar, isAlert]);
   if (!timer) return null;
-  const digits = formatTimer(timer.seconds);
+  const digits = formatMainTimer(timer);
 
   return (
     <View accessible className="flex-1 justify-between">

@@ -15,6 +15,7 @@ import { useApp } from '@/hooks/use-app';
 import type { LayoutSize } from '@/hooks/use-layout';
 import { useSessionActions, useSessionValue } from '@/hooks/use-session';
 import { getBreathRatio, getMetronomeConfig } from '@/lib/metronome';
+import { isSessionIdle } from '@/lib/session/lifecycle';
 import { isInArrest } from '@/lib/session/state';
 
 import { BeatPulse } from './beat-pulse';
@@ -36,18 +37,18 @@ interface MetronomeBarProps {
 export function MetronomeBar({ size, onOpenSheet }: MetronomeBarProps): ReactNode {
   const { t } = useTranslation();
   const settings = useStore(useApp().settingsStore, (state) => state.settings);
-  const { toggleMetronome, adjustMetronomeRate } = useSessionActions();
-  const metronome = useSessionValue((record) =>
+  const { dispatch } = useSessionActions();
+  const metronome = useSessionValue((record, nowMs) =>
     isInArrest(record.state)
       ? {
-          ...record.metadata.metronome,
-          config: getMetronomeConfig(record, settings),
+          bpm: record.metadata.metronome.bpm,
+          config: isSessionIdle(record.state, nowMs) ? null : getMetronomeConfig(record, settings),
           ratio: getBreathRatio(record.state),
         }
       : null,
   );
   if (!metronome) return null;
-  const { isPaused } = metronome;
+  const isPaused = metronome.config === null;
   const ratioLabel = t(`metronome.${metronome.ratio}`);
 
   return (
@@ -55,7 +56,7 @@ export function MetronomeBar({ size, onOpenSheet }: MetronomeBarProps): ReactNod
       <Pressable
         aria-label={t(isPaused ? 'metronome.playLabel' : 'metronome.pauseLabel')}
         className="h-11 flex-row items-center gap-1.5 pl-2 pr-1"
-        onPress={toggleMetronome}
+        onPress={() => dispatch({ type: 'toggle_metronome' })}
       >
         <View className={toggleStyle({ isPaused })}>
           <Icon
@@ -82,7 +83,11 @@ export function MetronomeBar({ size, onOpenSheet }: MetronomeBarProps): ReactNod
           </View>
         </Pressable>
       </View>
-      <RateStepper bpm={metronome.bpm} isOnPanel onStep={adjustMetronomeRate} />
+      <RateStepper
+        bpm={metronome.bpm}
+        isOnPanel
+        onStep={(deltaBpm) => dispatch({ type: 'adjust_metronome_rate', deltaBpm })}
+      />
     </View>
   );
 }

@@ -18,12 +18,12 @@ interface MetronomeSheetProps {
 export function MetronomeSheet({ onClose }: MetronomeSheetProps): ReactNode {
   const { t } = useTranslation();
   const { updateSettings } = useApp().settingsStore.getState();
-  const { addNote } = useSessionActions();
+  const { dispatch } = useSessionActions();
   const breathCuesOn = useSetting('breathCuesOn');
   const sound = useSetting('metronomeSound');
 
   function handleLogRate(rate: number): void {
-    addNote(t('metronome.tapPad.logText', { rate }));
+    dispatch({ type: 'log_event', optionId: 'compression_rate', agoSec: 0, value: rate });
     onClose();
   }
 

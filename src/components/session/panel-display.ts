@@ -1,8 +1,7 @@
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import type { TFunction } from 'i18next';
 
-import type { MainTimer, PanelVariant } from '@/lib/display/panel';
-import { formatTimer } from '@/lib/time';
+import type { MainTimer, PanelVariant } from '@/lib/display/main-timer';
 
 export const panelFillStyle = tva({
   variants: {
@@ -15,9 +14,6 @@ export const panelFillStyle = tva({
   defaultVariants: { variant: 'running' },
 });
 
-export function formatTimerLabel(
-  t: TFunction,
-  { label, cycleNumber, overdueSec = 0 }: MainTimer,
-): string {
-  return t(`timer.${label}`, { cycleNumber, overdue: formatTimer(overdueSec) });
+export function formatTimerLabel(t: TFunction, { label, cycleNumber }: MainTimer): string {
+  return t(`timer.${label}`, { cycleNumber });
 }

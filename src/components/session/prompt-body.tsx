@@ -5,8 +5,8 @@ import { ScrollView, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text, TextScale, useTextScale } from '@/components/ui/text';
 import { useLayout } from '@/hooks/use-layout';
+import type { ChecklistRow } from '@/lib/prompts/checklist';
 import type { Prompt } from '@/lib/prompts/types';
-import type { Mode } from '@/models/settings';
 
 import { Checklist } from './checklist';
 import { Dialogue } from './dialogue';
@@ -17,7 +17,8 @@ const INITIAL_AREA: Viewport = { width: 340, height: 132 };
 
 interface PromptBodyProps {
   prompt: Omit<Prompt, 'hint'>;
-  mode: Mode;
+  /** Null in Guided mode. */
+  checklist: ChecklistRow[] | null;
   detail: ReactNode;
   hint: ReactNode;
 }
@@ -26,7 +27,7 @@ interface PromptBodyProps {
  * The instruction, which is the only part of the screen that scrolls. `detail` and `hint` are fixed
  * below it, unless that would leave it under `MIN_INSTRUCTION_HEIGHT`; then they scroll with it.
  */
-export function PromptBody({ prompt, mode, detail, hint }: PromptBodyProps): ReactNode {
+export function PromptBody({ prompt, checklist, detail, hint }: PromptBodyProps): ReactNode {
   const { size } = useLayout();
   const textScale = useTextScale();
   const scrollView = useRef<ScrollView>(null);
@@ -37,7 +38,13 @@ export function PromptBody({ prompt, mode, detail, hint }: PromptBodyProps): Rea
   const areNotesFixed = heightAboveNotes >= MIN_INSTRUCTION_HEIGHT;
   const viewport = { width: area.width, height: areNotesFixed ? heightAboveNotes : area.height };
   const grid =
-    mode === 'guided' ? null : getChecklistGrid(prompt.checklist, viewport, size, textScale);
+    checklist &&
+    getChecklistGrid(
+      checklist.map(({ label }) => label),
+      viewport,
+      size,
+      textScale,
+    );
 
   const notes = (
     <>
@@ -73,7 +80,7 @@ export function PromptBody({ prompt, mode, detail, hint }: PromptBodyProps): Rea
       <View className="shrink">
         {/* The key resets the scroll offset for a new prompt. */}
         <ScrollView
-          key={`${mode}:${prompt.headline}`}
+          key={`${checklist === null}:${prompt.headline}`}
           testID="prompt-instruction"
           ref={scrollView}
           // These show that the text overflows: the first on Android, the second on iOS.
@@ -81,8 +88,8 @@ export function PromptBody({ prompt, mode, detail, hint }: PromptBodyProps): Rea
           onContentSizeChange={() => scrollView.current?.flashScrollIndicators()}
           snapToInterval={grid?.hiddenCount ? grid.rowHeight : undefined}
         >
-          {grid ? (
-            <Checklist items={prompt.checklist} grid={grid} />
+          {checklist && grid ? (
+            <Checklist rows={checklist} grid={grid} />
           ) : (
             <TextScale limit="reading">
               <Dialogue dialogue={prompt.dialogue} targets={prompt.targets} viewport={viewport} />

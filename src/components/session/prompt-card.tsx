@@ -8,18 +8,19 @@ import { MessageState } from '@/components/common/message-state';
 import { ModeSwitch } from '@/components/common/mode-switch';
 import { Card } from '@/components/ui/card';
 import { Text, TextScale } from '@/components/ui/text';
-import { useSetting } from '@/hooks/use-app';
 import { useLayout } from '@/hooks/use-layout';
 import { useRule, useSessionActions } from '@/hooks/use-session';
-import { type ActionButtonModel, getActionButtons } from '@/lib/display/buttons';
+import { type ButtonModel, getButtons } from '@/lib/display/buttons';
+import { getChecklist } from '@/lib/prompts/checklist';
 import { getPrompt } from '@/lib/prompts/get-prompt';
 import type { Hint } from '@/lib/prompts/types';
 import { preventDoseWrapping } from '@/lib/text';
-import { CARD_ROW } from '@/models/protocol';
+import { CARD_ROW } from '@/models/action';
 
 import { ActionButton } from './action-button';
 import { HintLine } from './hint-line';
 import { PromptBody } from './prompt-body';
+import type { SessionSheetName } from './session-sheets';
 
 /** The grid columns of the card's button row that a hint takes, if no button does. */
 const HINT_COLUMN_COUNT = 4;
@@ -31,6 +32,7 @@ const cardStyle = tva({
     header: 'z-10 flex-row items-center gap-1',
     title: 'flex-1 font-bold text-xs uppercase tracking-wider text-muted',
     headline: 'font-extrabold tracking-tight',
+    cue: 'pb-0.5 font-semibold text-body',
     detail: 'font-semibold text-muted',
     footer: 'gap-1 pt-0.5',
     // The row grows with a hint beside the buttons, which keep their height and position.
@@ -45,6 +47,7 @@ const cardStyle = tva({
         title: 'normal-case tracking-normal',
         headline: 'text-[19px] leading-[22px]',
         detail: 'text-[13px] leading-4',
+        cue: 'pb-0 text-sm leading-4',
         footer: 'gap-0.5 pt-0',
         buttonRow: 'min-h-11',
         buttons: 'h-11',
@@ -54,6 +57,7 @@ const cardStyle = tva({
         header: '-mb-2',
         headline: 'mb-0.5 text-[23px] leading-[26px]',
         detail: 'text-[13px] leading-4',
+        cue: 'text-md leading-[18px]',
         footer: 'gap-0.5',
         buttonRow: 'min-h-12',
         buttons: 'h-12',
@@ -62,6 +66,7 @@ const cardStyle = tva({
         card: 'px-3 pb-2.5',
         header: '-mb-2',
         headline: 'mb-0.5 text-[27px] leading-[30px]',
+        cue: 'pb-1 text-[17px] leading-5',
         detail: 'text-md leading-[18px]',
         buttonRow: 'min-h-[52px]',
         buttons: 'h-[52px]',
@@ -69,6 +74,7 @@ const cardStyle = tva({
       large: {
         card: 'gap-2 px-5 pb-5 pt-2',
         headline: 'text-3xl',
+        cue: 'text-xl',
         detail: 'text-lg',
         footer: 'gap-2',
         buttonRow: 'min-h-24',
@@ -92,21 +98,26 @@ const cardStyle = tva({
 type HintPosition = 'beside_button' | 'footer' | 'body';
 
 /** Only a hint in the body can scroll out of view, so a `due` hint is never there. */
-function getHintPosition(variant: Hint['variant'], buttons: ActionButtonModel[]): HintPosition {
+function getHintPosition(variant: Hint['variant'], buttons: ButtonModel[]): HintPosition {
   const isRowFull = buttons.some(({ position }) => position.column < HINT_COLUMN_COUNT);
   if (buttons.length > 0 && !isRowFull) return 'beside_button';
   return variant === 'due' ? 'footer' : 'body';
 }
 
-export const PromptCard = memo(function PromptCard(): ReactNode {
+interface PromptCardProps {
+  onOpenSheet: (name: SessionSheetName) => void;
+}
+
+export const PromptCard = memo(function PromptCard({ onOpenSheet }: PromptCardProps): ReactNode {
   const { t } = useTranslation();
-  const weightUnit = useSetting('weightUnit');
   const { size } = useLayout();
-  const { setMode } = useSessionActions();
+  const { dispatch } = useSessionActions();
   const card = useRule((context) => {
-    const { hint, ...prompt } = getPrompt(context, weightUnit);
-    const buttons = getActionButtons(context).filter(({ position }) => position.row === CARD_ROW);
-    return { prompt, hintVariant: hint?.variant, buttons, mode: context.state.mode };
+    const { hint, ...prompt } = getPrompt(context);
+    const buttons = getButtons(context).filter(({ position }) => position.row === CARD_ROW);
+    const { mode } = context.state;
+    const checklist = mode === 'guided' ? null : getChecklist(context);
+    return { prompt, hintVariant: hint?.variant, buttons, mode, checklist };
   });
 
   if (!card) {
@@ -122,7 +133,7 @@ export const PromptCard = memo(function PromptCard(): ReactNode {
     );
   }
 
-  const { prompt, hintVariant, buttons, mode } = card;
+  const { prompt, hintVariant, buttons, mode, checklist } = card;
   const isOverdue = prompt.urgency === 'overdue';
   const styles = cardStyle({
     size,
@@ -142,16 +153,25 @@ export const PromptCard = memo(function PromptCard(): ReactNode {
         <Text numberOfLines={1} className={styles.title()}>
           {isOverdue ? t('tile.status.overdue') : prompt.title}
         </Text>
-        <ModeSwitch mode={mode} size="small" onChange={setMode} />
+        <ModeSwitch
+          mode={mode}
+          size="small"
+          onChange={(nextMode) => dispatch({ type: 'set_mode', mode: nextMode })}
+        />
       </View>
       <TextScale limit={size === 'large' ? 'fixed' : 'none'}>
         <Text role="heading" testID="prompt-headline" className={styles.headline()}>
           {preventDoseWrapping(prompt.headline)}
         </Text>
+        {checklist && prompt.cue && (
+          <Text testID="prompt-cue" className={styles.cue()}>
+            {preventDoseWrapping(prompt.cue)}
+          </Text>
+        )}
       </TextScale>
       <PromptBody
         prompt={prompt}
-        mode={mode}
+        checklist={checklist}
         detail={detail}
         hint={hintPosition === 'body' && <HintLine />}
       />
@@ -167,7 +187,7 @@ export const PromptCard = memo(function PromptCard(): ReactNode {
               )}
               <View className={styles.buttons()}>
                 {buttons.map((button) => (
-                  <ActionButton key={button.actionId} button={button} />
+                  <ActionButton key={button.id} button={button} onOpenSheet={onOpenSheet} />
                 ))}
               </View>
             </View>

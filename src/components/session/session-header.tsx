@@ -9,11 +9,11 @@ import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
+import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import type { LayoutSize } from '@/hooks/use-layout';
-import { useSessionValue } from '@/hooks/use-session';
-import { getDurationSec } from '@/lib/report/summary';
-import { getDoses } from '@/lib/session/state';
+import { useSessionActions, useSessionValue } from '@/hooks/use-session';
+import { getDoses, getDurationSec } from '@/lib/session/state';
 import { formatElapsed } from '@/lib/time';
 
 const chipStyle = tva({
@@ -65,10 +65,12 @@ function ElapsedTime(): ReactNode {
 
 interface SessionHeaderProps {
   size: LayoutSize;
+  onOpenRecap: () => void;
 }
 
-export function SessionHeader({ size }: SessionHeaderProps): ReactNode {
+export function SessionHeader({ size, onOpenRecap }: SessionHeaderProps): ReactNode {
   const { t } = useTranslation();
+  const { dispatch } = useSessionActions();
   const header = useSessionValue(({ state }) => ({
     protocolId: state.protocolId,
     isPractice: state.isPractice,
@@ -79,16 +81,25 @@ export function SessionHeader({ size }: SessionHeaderProps): ReactNode {
   }));
   if (!header) return null;
 
+  function handleRecap(): void {
+    dispatch({ type: 'request_recap' });
+    onOpenRecap();
+  }
+
   return (
     <View className="min-h-11 flex-row items-center gap-1">
       <IconButton
         icon={ChevronDown}
         color="on-panel"
         label={t('session.minimize')}
-        className="-ml-2 -mr-2"
+        className="-ml-2 -mr-1"
         onPress={() => router.dismissTo('/')}
       />
-      <View className="flex-1">
+      <Pressable
+        accessibilityHint={t('session.recapHint')}
+        className="min-h-11 flex-1 justify-center"
+        onPress={handleRecap}
+      >
         <ElapsedTime />
         {header.isPractice ? (
           <View className="self-start rounded-full bg-pulse px-1.5">
@@ -101,7 +112,7 @@ export function SessionHeader({ size }: SessionHeaderProps): ReactNode {
             {t(`session.subtitle.${header.protocolId}`)}
           </Text>
         )}
-      </View>
+      </Pressable>
       {header.protocolId === 'acls' && (
         <>
           <Chip

@@ -2,16 +2,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NoteSheet } from '@/components/common/note-sheet';
-import { OutcomeSheet } from '@/components/common/outcome';
 import { useActiveRecord, useSessionActions } from '@/hooks/use-session';
-import { getOutcomeChoices } from '@/lib/session/corrections';
+import type { SheetButton } from '@/models/action';
 import { getEntryDraftKey } from '@/stores/drafts/store';
 
 import { CausesSheet } from './causes-sheet';
+import { EndSheet } from './end-sheet';
 import { EventSheet } from './event-sheet';
 import { MetronomeSheet } from './metronome-sheet';
+import { RecapSheet } from './recap-sheet';
 
-export type SessionSheetName = 'note' | 'event' | 'causes' | 'metronome' | 'end';
+export type SessionSheetName = SheetButton['id'] | 'note' | 'event' | 'metronome' | 'recap' | 'end';
 
 interface SessionSheetProps {
   name: SessionSheetName;
@@ -21,7 +22,7 @@ interface SessionSheetProps {
 export function SessionSheet({ name, onClose }: SessionSheetProps): ReactNode {
   const { t } = useTranslation();
   const record = useActiveRecord();
-  const { addNote, endSession } = useSessionActions();
+  const { dispatch } = useSessionActions();
   if (!record) return null;
 
   switch (name) {
@@ -30,24 +31,23 @@ export function SessionSheet({ name, onClose }: SessionSheetProps): ReactNode {
         <NoteSheet
           title={t('session.addNote')}
           draftKey={getEntryDraftKey(record.id)}
-          onSave={addNote}
+          onSave={(text) => dispatch({ type: 'add_note', text })}
           onClose={onClose}
         />
       );
     case 'event':
       return <EventSheet state={record.state} onClose={onClose} />;
+    case 'other_drug':
+      return <EventSheet state={record.state} group="other_drug" onClose={onClose} />;
+    case 'etco2':
+      return <EventSheet state={record.state} optionId={name} onClose={onClose} />;
+    case 'recap':
+      return <RecapSheet onClose={onClose} />;
     case 'causes':
       return <CausesSheet onClose={onClose} />;
     case 'metronome':
       return <MetronomeSheet onClose={onClose} />;
     case 'end':
-      return (
-        <OutcomeSheet
-          title={t('outcome.endTitle')}
-          outcomes={getOutcomeChoices(record.state)}
-          onSelect={endSession}
-          onClose={onClose}
-        />
-      );
+      return <EndSheet title={t('outcome.endTitle')} onEnd={dispatch} onClose={onClose} />;
   }
 }

@@ -16,7 +16,7 @@ import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { useLayout } from '@/hooks/use-layout';
 import { useRule, useSessionActions, useSessionValue } from '@/hooks/use-session';
-import { getReminderSchedule } from '@/lib/rules/reminders';
+import { getSkipTarget } from '@/lib/rules/alerts';
 import { getUndoTarget } from '@/lib/session/corrections';
 import { getSecondsUntil } from '@/lib/time';
 
@@ -86,7 +86,7 @@ function ToolbarButton({
 
 function UndoButton(): ReactNode {
   const { t } = useTranslation();
-  const { undoLast } = useSessionActions();
+  const { dispatch } = useSessionActions();
   const remainingSec = useSessionValue((record, nowMs) => {
     const target = getUndoTarget(record, nowMs);
     return target && getSecondsUntil(target.expiresAtMs, nowMs);
@@ -98,22 +98,22 @@ function UndoButton(): ReactNode {
       color={remainingSec ? 'blue' : 'ink'}
       countdownSec={remainingSec}
       isDisabled={!remainingSec}
-      onPress={undoLast}
+      onPress={() => dispatch({ type: 'undo' })}
     />
   );
 }
 
 function SkipButton(): ReactNode {
   const { t } = useTranslation();
-  const { skipAhead } = useSessionActions();
-  const hasReminder = useRule((context) => getReminderSchedule(context).length > 0);
+  const { dispatch } = useSessionActions();
+  const hasReminder = useRule((context) => getSkipTarget(context) !== undefined);
   return (
     <ToolbarButton
       icon={FastForward}
       label={t('session.skipAhead')}
       color="blue"
       isDisabled={!hasReminder}
-      onPress={skipAhead}
+      onPress={() => dispatch({ type: 'skip_ahead' })}
     />
   );
 }

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TextScale } from '@/components/ui/text';
 import { useLayout } from '@/hooks/use-layout';
 import { useRule } from '@/hooks/use-session';
-import { getMainTimer } from '@/lib/display/panel';
+import { getMainTimer } from '@/lib/display/main-timer';
 
 import { MainTimerView } from './main-timer-view';
 import { MetronomeBar } from './metronome-bar';
@@ -54,7 +54,7 @@ export const TimerPanel = memo(function TimerPanel({
       onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
     >
       <View className={styles.content()}>
-        <SessionHeader size={size} />
+        <SessionHeader size={size} onOpenRecap={() => onOpenSheet('recap')} />
         {variant && (
           <View className={styles.timers()}>
             <MainTimerView size={size} />

@@ -7,9 +7,8 @@ import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text, TextScale } from '@/components/ui/text';
 import { useRule } from '@/hooks/use-session';
-import { getMainTimer } from '@/lib/display/panel';
-import { isSessionIdle } from '@/lib/rules/reminders';
-import { formatTimer } from '@/lib/time';
+import { formatMainTimer, getMainTimer } from '@/lib/display/main-timer';
+import { isSessionIdle } from '@/lib/session/lifecycle';
 
 import { formatTimerLabel, panelFillStyle } from './panel-display';
 
@@ -42,7 +41,7 @@ export function TimerStrip({ title, subtitle, onPress }: TimerStripProps): React
         {timer && (
           <View className="items-end">
             <Text isNumeric testID="strip-timer" className="font-extrabold text-2xl text-on-panel">
-              {formatTimer(timer.seconds)}
+              {formatMainTimer(timer)}
             </Text>
             <Text isNumeric className="text-xs text-on-panel-muted">
               {formatTimerLabel(t, timer)}

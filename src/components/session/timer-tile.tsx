@@ -6,7 +6,8 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import type { LayoutSize } from '@/hooks/use-layout';
 import { useRule } from '@/hooks/use-session';
-import { getTiles, type Tile } from '@/lib/display/panel';
+import { getTiles } from '@/lib/display/tiles';
+import type { Tile } from '@/lib/rules/drugs/types';
 import { formatTimer } from '@/lib/time';
 
 const tileStyle = tva({

@@ -8,9 +8,11 @@ import Music from 'lucide-react-native/icons/music';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Speech from 'lucide-react-native/icons/speech';
 import Sun from 'lucide-react-native/icons/sun';
+import Syringe from 'lucide-react-native/icons/syringe';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import Weight from 'lucide-react-native/icons/weight';
 import Wind from 'lucide-react-native/icons/wind';
+import Zap from 'lucide-react-native/icons/zap';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -25,7 +27,13 @@ import { formatAlgorithms, MODE_LABELS } from '@/lib/session/labels';
 import { protocolIdSchema } from '@/models/clinical';
 import { weightUnitSchema } from '@/models/settings';
 
-import { DefaultModeSheet, DisclaimerSheet, MetronomeSoundSheet } from './settings-sheets';
+import {
+  AntiarrhythmicSheet,
+  DefaultModeSheet,
+  DisclaimerSheet,
+  MetronomeSoundSheet,
+} from './settings-sheets';
+import { ShockEnergiesSheet } from './shock-energies-sheet';
 
 const WEIGHT_OPTIONS = weightUnitSchema.options.map((value) => ({ value, label: value }));
 
@@ -55,7 +63,10 @@ export function CodeSettings(): ReactNode {
   const { updateSettings } = useApp().settingsStore.getState();
   const defaultMode = useSetting('defaultMode');
   const weightUnit = useSetting('weightUnit');
-  const [isSheetOpen, setSheetOpen] = useState(false);
+  const antiarrhythmicId = useSetting('preferredAntiarrhythmic');
+  const energiesJ = useSetting('shockEnergiesJ');
+  const [sheet, setSheet] = useState<'mode' | 'antiarrhythmic' | 'energies' | null>(null);
+  const closeSheet = (): void => setSheet(null);
   return (
     <>
       <RowGroup title={t('settings.codeGroup')}>
@@ -63,7 +74,21 @@ export function CodeSettings(): ReactNode {
           icon={MessageSquareQuote}
           label={t('settings.defaultMode')}
           value={MODE_LABELS[defaultMode]}
-          onPress={() => setSheetOpen(true)}
+          onPress={() => setSheet('mode')}
+        />
+        <LinkRow
+          icon={Syringe}
+          label={t('settings.antiarrhythmic.title')}
+          description={t(`settings.antiarrhythmic.${antiarrhythmicId}`)}
+          onPress={() => setSheet('antiarrhythmic')}
+        />
+        <LinkRow
+          icon={Zap}
+          label={t('settings.energies.title')}
+          description={
+            energiesJ.length > 0 ? `${energiesJ.join(', ')} J` : t('settings.energies.notSet')
+          }
+          onPress={() => setSheet('energies')}
         />
         <SettingSwitch name="keepAwake" icon={Sun} />
         <Row
@@ -80,7 +105,9 @@ export function CodeSettings(): ReactNode {
           />
         </Row>
       </RowGroup>
-      {isSheetOpen && <DefaultModeSheet onClose={() => setSheetOpen(false)} />}
+      {sheet === 'mode' && <DefaultModeSheet onClose={closeSheet} />}
+      {sheet === 'antiarrhythmic' && <AntiarrhythmicSheet onClose={closeSheet} />}
+      {sheet === 'energies' && <ShockEnergiesSheet onClose={closeSheet} />}
     </>
   );
 }

@@ -10,11 +10,13 @@ import { Sheet, SheetHeader } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useApp, useSetting } from '@/hooks/use-app';
 import { MODE_LABELS } from '@/lib/session/labels';
+import { antiarrhythmicIdSchema } from '@/models/clinical';
 import {
   type MetronomeSound,
   metronomeSoundSchema,
   type Mode,
   modeSchema,
+  type Settings,
 } from '@/models/settings';
 
 interface SettingsSheetProps {
@@ -45,6 +47,34 @@ export function DefaultModeSheet({ onClose }: SettingsSheetProps): ReactNode {
           />
         ))}
       </RowGroup>
+    </Sheet>
+  );
+}
+
+export function AntiarrhythmicSheet({ onClose }: SettingsSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { updateSettings } = useApp().settingsStore.getState();
+  const preferredId = useSetting('preferredAntiarrhythmic');
+
+  function handleSelect(preferredAntiarrhythmic: Settings['preferredAntiarrhythmic']): void {
+    updateSettings({ preferredAntiarrhythmic });
+    onClose();
+  }
+
+  return (
+    <Sheet label={t('settings.antiarrhythmic.title')} onClose={onClose}>
+      <SheetHeader title={t('settings.antiarrhythmic.title')} onClose={onClose} />
+      <RowGroup>
+        {antiarrhythmicIdSchema.options.map((id) => (
+          <RadioRow
+            key={id}
+            label={t(`settings.antiarrhythmic.${id}`)}
+            isSelected={id === preferredId}
+            onPress={() => handleSelect(id)}
+          />
+        ))}
+      </RowGroup>
+      <Text className="text-sm text-muted">{t('settings.antiarrhythmic.description')}</Text>
     </Sheet>
   );
 }

@@ -1,17 +1,18 @@
-import { getOfferedActions, type OfferedAction } from '@/lib/rules/actions';
-import type { RuleContext } from '@/lib/rules/context';
-import { isRhythmCheckDue } from '@/lib/rules/cpr-cycle';
-import { isAntiarrhythmic, type Urgency } from '@/lib/rules/drug-status';
-import { formatElapsed, getElapsedSec } from '@/lib/time';
-import { STEP_TRAITS } from '@/models/clinical';
-import type { Position } from '@/models/protocol';
+import {
+  getActionRhythm,
+  getOfferedActions,
+  type OfferedAction,
+  removeOverlapping,
+} from '@/lib/rules/actions';
+import { isAclsContext, type RuleContext } from '@/lib/rules/context';
+import { getDrugRule } from '@/lib/rules/drugs';
+import type { Urgency } from '@/lib/rules/drugs/types';
+import { getShockStage, getUnansweredCheckMs } from '@/lib/rules/pacing';
+import type { ActionId, Position, SheetButton } from '@/models/action';
 
-type ButtonVariant = 'neutral' | 'primary' | 'danger' | 'due' | 'green' | 'disabled';
+type ButtonVariant = 'neutral' | 'primary' | 'danger' | 'outlined' | 'due' | 'green' | 'disabled';
 
-export interface ActionButtonModel {
-  actionId: string;
-  /** The action's label, with which the accessible name starts. */
-  name: string;
+interface ButtonAppearance {
   label: string;
   caption: string | null;
   position: Position;
@@ -21,56 +22,69 @@ export interface ActionButtonModel {
   isMaxReached: boolean;
 }
 
-const URGENCY_VARIANTS: Record<Urgency, ButtonVariant> = {
-  none: 'neutral',
-  due: 'due',
-  overdue: 'danger',
-};
+export type ButtonModel = ButtonAppearance &
+  ({ type: 'action'; id: ActionId } | { type: 'sheet'; id: SheetButton['id'] });
 
-function getVariant(
-  { state, protocol, nowMs }: RuleContext,
-  { action, drugStatus, isDisabled }: OfferedAction,
-): ButtonVariant {
-  if (isDisabled) return 'disabled';
-  if (drugStatus) return URGENCY_VARIANTS[drugStatus.urgency];
-  if (action.increments === 'shock' || action.nextStepId === 'start_cpr') return 'danger';
-  if (action.rhythm && protocol.id === 'acls') {
-    const needsRhythm =
-      state.stepId === 'start_cpr' || isRhythmCheckDue({ state, protocol, nowMs });
-    if (needsRhythm) return action.rhythm === 'shockable' ? 'danger' : 'primary';
-  }
-  const nextPhase = action.nextStepId && STEP_TRAITS[action.nextStepId].phase;
-  return nextPhase === 'post_arrest' || nextPhase === 'observation' ? 'green' : 'neutral';
+/** A red fill means a shock or a lost pulse, and nothing else. */
+function getVariant(context: RuleContext, { action, drugStatus }: OfferedAction): ButtonVariant {
+  if (drugStatus?.isMaxReached) return 'disabled';
+  if (drugStatus) return drugStatus.urgency === 'none' ? 'neutral' : 'due';
+  if (action.nextStepId === 'post_arrest' || action.nextStepId === 'observe') return 'green';
+  if (!isAclsContext(context)) return action.nextStepId === 'start_cpr' ? 'outlined' : 'neutral';
+
+  if (action.nextStepId === 'start_cpr') return 'danger';
+  if (action.increments) return getShockStage(context) === 'question' ? 'neutral' : 'danger';
+  const rhythm = getActionRhythm(action);
+  const needsRhythm =
+    context.state.stepId === 'start_cpr' || getUnansweredCheckMs(context) !== null;
+  if (!rhythm || !needsRhythm) return 'neutral';
+  return rhythm === 'shockable' ? 'danger' : 'primary';
 }
 
-function getCaption(
-  { state }: RuleContext,
-  { action, drugStatus, doneAtMs }: OfferedAction,
-): string | null {
-  if (doneAtMs !== null) return formatElapsed(getElapsedSec(state.startedAtMs, doneAtMs));
-  if (!drugStatus) return action.caption ?? null;
-  const { drug, amount } = drugStatus;
-  return isAntiarrhythmic(drug) ? amount : `${amount} ${drug.route}`;
-}
-
-function getIcon({ action }: OfferedAction): ActionButtonModel['icon'] {
-  if (action.increments === 'shock') return 'shock';
+function getIcon({ action }: OfferedAction): ButtonModel['icon'] {
+  if (action.increments) return 'shock';
   return action.nextStepId === 'start_cpr' ? 'no_pulse' : null;
 }
 
-export function getActionButtons(context: RuleContext): ActionButtonModel[] {
-  return getOfferedActions(context).map((offered) => {
-    const { action, drugStatus, doneAtMs } = offered;
-    return {
-      actionId: action.id,
-      name: action.label,
-      label: doneAtMs !== null && action.doneLabel ? action.doneLabel : action.label,
-      caption: getCaption(context, offered),
-      position: action.position,
-      variant: getVariant(context, offered),
-      icon: getIcon(offered),
-      urgency: drugStatus?.urgency ?? 'none',
-      isMaxReached: drugStatus?.isMaxReached ?? false,
-    };
-  });
+function createActionButton(context: RuleContext, offered: OfferedAction): ButtonModel {
+  const { action, drugStatus } = offered;
+  const dose =
+    drugStatus && getDrugRule(drugStatus.drug).formatDose(drugStatus.drug, drugStatus.amount);
+  return {
+    type: 'action',
+    id: action.id,
+    label: action.label,
+    caption: dose ?? action.caption ?? null,
+    position: action.position,
+    variant: getVariant(context, offered),
+    icon: getIcon(offered),
+    urgency: drugStatus?.urgency ?? 'none',
+    isMaxReached: drugStatus?.isMaxReached ?? false,
+  };
+}
+
+function createSheetButton({ id, label, caption, position }: SheetButton): ButtonModel {
+  return {
+    type: 'sheet',
+    id,
+    label,
+    caption: caption ?? null,
+    position,
+    variant: 'neutral',
+    icon: null,
+    urgency: 'none',
+    isMaxReached: false,
+  };
+}
+
+/** The offered actions, and the sheet buttons whose positions those leave free. */
+export function getButtons(context: RuleContext): ButtonModel[] {
+  const { state, protocol } = context;
+  const buttons = [
+    ...getOfferedActions(context).map((offered) => createActionButton(context, offered)),
+    ...protocol.sheetButtons
+      .filter(({ stepIds }) => stepIds.includes(state.stepId))
+      .map(createSheetButton),
+  ];
+  return removeOverlapping(buttons, ({ position }) => position);
 }

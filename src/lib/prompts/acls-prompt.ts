@@ -1,25 +1,20 @@
 import { getStep } from '@/lib/protocols/steps';
-import {
-  type AclsContext,
-  countFirstRhythmReminders,
-  getShockStage,
-  isResumingCpr,
-  isRhythmCheckLate,
-} from '@/lib/rules/cpr-cycle';
-import { type DrugStatus, getDueDrugs } from '@/lib/rules/drug-status';
-import { formatDose, formatDoseList } from '@/lib/rules/drug-text';
-import { capitalizeText, fillPlaceholders, joinSentences } from '@/lib/text';
+import type { AclsContext } from '@/lib/rules/context';
+import { getDueDrugs } from '@/lib/rules/drugs';
+import type { DrugStatus } from '@/lib/rules/drugs/types';
+import { getCycleStage, getShockStage } from '@/lib/rules/pacing';
+import { fillPlaceholders } from '@/lib/text';
 
-import { getAclsChecklist } from './coaching';
-import { getLookAheadLines } from './look-ahead';
-import { getPrimaryMessage, type PrimaryMessage } from './primary-message';
-import type { Hint, Prompt } from './types';
+import { getSetEnergy } from './arrest-messages';
+import { getHint } from './hint';
+import { getPrimaryMessage } from './primary-message';
+import type { Prompt, PromptKind } from './types';
 
-function getTitle(context: AclsContext, { kind }: PrimaryMessage): string {
+function getTitle(context: AclsContext): string {
   const { state, protocol } = context;
-  const isCycleEnding =
-    state.stepId !== 'start_cpr' && (kind === 'precharge' || kind === 'rhythm_check');
-  const { title } = getStep(protocol, getShockStage(context) === 'none' ? state.stepId : 'shock');
+  const isShockOrdered = ['ordered', 'unanswered'].includes(getShockStage(context));
+  const { title } = getStep(protocol, isShockOrdered ? 'shock' : state.stepId);
+  const isCycleEnding = getCycleStage(context) !== 'compressions';
   return fillPlaceholders(isCycleEnding ? protocol.phrases.cycleEndTitle : title, {
     cycleCount: state.cycleCount,
     shockCount: state.shockTimesMs.length,
@@ -27,79 +22,28 @@ function getTitle(context: AclsContext, { kind }: PrimaryMessage): string {
   });
 }
 
-/** What is said before a drug or a coaching message. */
-function getLeadIn(context: AclsContext, { kind }: PrimaryMessage): string | undefined {
+function getDetail(context: AclsContext, kind: PromptKind, topDrug?: DrugStatus): string | null {
   const { state, protocol } = context;
-  if (kind !== 'drug' && kind !== 'coaching') return undefined;
-  if (getShockStage(context) === 'unanswered')
-    return `${protocol.messages.shockUnanswered.headline}.`;
-  return isResumingCpr(context) ? getStep(protocol, state.stepId).leadIn : undefined;
-}
-
-function getDetail(
-  { state, protocol }: AclsContext,
-  { kind }: PrimaryMessage,
-  dueDrugs: DrugStatus[],
-): string | null {
-  if (kind === 'shock' || kind === 'shock_unanswered') {
-    return state.shockTimesMs.length === 0
-      ? protocol.phrases.firstShockEnergy
-      : protocol.phrases.laterShockEnergy;
-  }
-  const [onlyDrug] = dueDrugs;
-  return kind === 'drug' && onlyDrug && dueDrugs.length === 1 ? onlyDrug.drug.guidance : null;
-}
-
-function getHint(
-  context: AclsContext,
-  { kind }: PrimaryMessage,
-  dueDrugs: DrugStatus[],
-): Hint | null {
-  const { state, protocol } = context;
-  if (kind === 'shock' || state.stepId === 'post_arrest') return null;
-
-  // The dialogue names every due drug. The headline, which Experienced mode shows alone, names one.
-  const namedCount = kind !== 'drug' ? 0 : state.mode === 'guided' ? dueDrugs.length : 1;
-  if (dueDrugs.length > namedCount)
-    return { variant: 'due', lines: [`Due: ${formatDoseList(dueDrugs)}`] };
-
-  if (state.stepId === 'start_cpr')
-    return { variant: 'look_ahead', lines: [protocol.phrases.pregnancy] };
-  const lines =
-    kind === 'rhythm_check' ? [protocol.phrases.pulseCheck] : getLookAheadLines(context);
-  return lines.length > 0 ? { variant: 'look_ahead', lines } : null;
-}
-
-/** A step that can wait indefinitely for a rhythm must not keep epinephrine unspoken. */
-function getWaitingDrugSentence(context: AclsContext, [topDrug]: DrugStatus[]): string | undefined {
-  const isAwaitingRhythm = context.state.stepId === 'start_cpr' || isRhythmCheckLate(context);
-  if (!isAwaitingRhythm || !topDrug) return undefined;
-  return `${capitalizeText(formatDose(topDrug))} is ${topDrug.urgency}.`;
+  if (kind === 'drug') return topDrug?.drug.guidance ?? null;
+  if (kind !== 'shock' && kind !== 'shock_unanswered') return null;
+  const { firstShockEnergy, laterShockEnergy } = protocol.phrases;
+  const isFirstShock = state.arrestShockTimesMs.length === 0;
+  return getSetEnergy(context) ?? (isFirstShock ? firstShockEnergy : laterShockEnergy);
 }
 
 export function getAclsPrompt(context: AclsContext): Prompt {
-  const { state, protocol } = context;
   const dueDrugs = getDueDrugs(context);
-  const lead = getPrimaryMessage(context, dueDrugs);
-  const leadIn = getLeadIn(context, lead);
-  const message = joinSentences(
-    lead.kind !== 'drug' && `${lead.headline}.`,
-    lead.dialogue,
-    getWaitingDrugSentence(context, dueDrugs),
-  );
-  const repeatCount = state.stepId === 'start_cpr' ? countFirstRhythmReminders(context) : 0;
+  const [topDrug] = dueDrugs;
+  const { kind, headline, dialogue, cue } = getPrimaryMessage(context, dueDrugs);
   return {
-    kind: lead.kind,
-    // The lead-in is left out, so that its expiry does not repeat the message.
-    key: [state.stepChanges.at(-1)?.entryId, repeatCount, message].join('|'),
-    title: getTitle(context, lead),
-    headline: lead.headline,
-    dialogue: joinSentences(leadIn, lead.dialogue),
-    speech: joinSentences(leadIn, message),
-    urgency: lead.kind === 'drug' ? (dueDrugs[0]?.urgency ?? 'none') : 'none',
-    detail: getDetail(context, lead, dueDrugs),
-    hint: getHint(context, lead, dueDrugs),
-    checklist: getAclsChecklist(context),
-    targets: getStep(protocol, state.stepId).targets ?? [],
+    kind,
+    title: getTitle(context),
+    headline,
+    dialogue,
+    cue: cue || null,
+    urgency: kind === 'drug' && topDrug ? topDrug.urgency : 'none',
+    detail: getDetail(context, kind, topDrug),
+    hint: getHint(context, kind, dueDrugs),
+    targets: getStep(context.protocol, context.state.stepId).targets ?? [],
   };
 }

@@ -1,50 +1,50 @@
 import { getStep } from '@/lib/protocols/steps';
 import type { RuleContext } from '@/lib/rules/context';
-import { getDueDrugs } from '@/lib/rules/drug-status';
-import { formatDose } from '@/lib/rules/drug-text';
-import { getInterventionTimeMs } from '@/lib/session/state';
-import { fillPlaceholders, joinSentences } from '@/lib/text';
-import type { AnaphylaxisProtocol } from '@/models/protocol';
-import type { WeightUnit } from '@/models/settings';
+import { getDueDrugs } from '@/lib/rules/drugs';
+import { isCompleted } from '@/lib/session/state';
+import { joinSentences } from '@/lib/text';
+import type { AnaphylaxisProtocol, Message } from '@/models/protocol';
 
-import type { Prompt } from './types';
+import { getDrugMessage } from './drug-messages';
+import { formatSpeech } from './messages';
+import type { Prompt, SpokenLine } from './types';
 
-export function getAnaphylaxisPrompt(
-  context: RuleContext<AnaphylaxisProtocol>,
-  weightUnit: WeightUnit,
-): Prompt {
+type AnaphylaxisContext = RuleContext<AnaphylaxisProtocol>;
+
+function getMessage(context: AnaphylaxisContext): Message & { key: string; speech: string } {
   const { state, protocol } = context;
   const step = getStep(protocol, state.stepId);
   const [dueDrug] = getDueDrugs(context);
-  const isInfusing =
-    state.stepId === 'refractory' && getInterventionTimeMs(state, 'infusion') !== null;
-  const message =
-    (dueDrug && step.doseDue) ?? (isInfusing ? protocol.messages.infusionRunning : step);
+  if (dueDrug && step.doseDue) return getDrugMessage(context, dueDrug, step.doseDue);
 
-  const values = { drug: dueDrug ? formatDose(dueDrug) : '' };
-  const headline = fillPlaceholders(message.headline, values);
-  const dialogue = fillPlaceholders(message.dialogue, values);
-  const urgency = dueDrug?.urgency ?? 'none';
+  const isInfusing = state.episode.phase === 'reaction' && isCompleted(state, 'infusion');
+  const message = isInfusing ? protocol.messages.infusionRunning : step;
+  const key = `${state.episode.entryId}:${message.headline}`;
+  return { ...message, key, speech: formatSpeech(message) };
+}
+
+export function getAnaphylaxisPrompt(context: AnaphylaxisContext): Prompt {
+  const { state, protocol, settings } = context;
+  const step = getStep(protocol, state.stepId);
+  const [dueDrug] = getDueDrugs(context);
+  const { headline, dialogue, cue } = getMessage(context);
   const guidance = dueDrug?.drug.guidance;
-  const speech = joinSentences(
-    urgency === 'overdue' && 'Overdue.',
-    !dueDrug && `${headline}.`,
-    dialogue,
-  );
   return {
     kind: dueDrug ? 'drug' : 'step',
-    key: [state.stepChanges.at(-1)?.entryId, speech].join('|'),
     title: step.title,
     headline,
     dialogue,
-    speech,
-    urgency,
+    cue: cue ?? null,
+    urgency: dueDrug?.urgency ?? 'none',
     detail: joinSentences(guidance && `${dueDrug.drug.route}: ${guidance}.`, step.detail) || null,
-    hint:
-      state.episode.phase === 'reaction'
-        ? { variant: 'caution', lines: [protocol.weightCaution[weightUnit]] }
-        : null,
-    checklist: step.checklist,
+    hint: dueDrug
+      ? { variant: 'caution', lines: [protocol.weightCaution[settings.weightUnit]] }
+      : null,
     targets: step.targets ?? [],
   };
+}
+
+export function getAnaphylaxisLines(context: AnaphylaxisContext): SpokenLine[] {
+  const { key, speech } = getMessage(context);
+  return [{ key, text: speech }];
 }

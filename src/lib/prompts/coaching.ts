@@ -1,95 +1,84 @@
-import { getStep } from '@/lib/protocols/steps';
-import type { AclsContext } from '@/lib/rules/cpr-cycle';
-import { getDrugStatus } from '@/lib/rules/drug-status';
-import { getDoses, getInterventionTimeMs, isAirwayConfirmed } from '@/lib/session/state';
-import { getSecondsSince, SECOND_MS } from '@/lib/time';
-import type { Intervention } from '@/models/clinical';
-import type { AclsStep, Message } from '@/models/protocol';
+import type { AclsContext } from '@/lib/rules/context';
+import { getCycleStage, getFirstRhythmCallMs, getShockStage } from '@/lib/rules/pacing';
+import { isInArrest } from '@/lib/session/state';
+import { decapitalizeText, fillPlaceholders, joinAlternatives } from '@/lib/text';
+import { addSeconds, MINUTE_MS } from '@/lib/time';
+import type { TopicId } from '@/models/protocol';
+import type { Narration } from '@/models/session';
 
-type Cycle = NonNullable<AclsStep['cycles']>[number];
+import { getRecapLines } from './recap';
+import { getOpenCauses, TOPIC_RULES, type TopicRule } from './topics';
 
-/** The shockable path advances by shocks, the non-shockable path by cycles. */
-function getCycle({ state, protocol }: AclsContext): Cycle | undefined {
-  const { cycles } = getStep(protocol, state.stepId);
-  if (!cycles) return undefined;
-  const count = state.stepId === 'cpr_shockable' ? state.shockTimesMs.length : state.cycleCount;
-  const index = Math.max(0, count - 1);
-  const overflow = index - cycles.length;
-  return overflow < 0 ? cycles[index] : cycles[cycles.length - 2 + (overflow % 2)];
+const MIN_REPEAT_MS = MINUTE_MS;
+
+export interface Topic {
+  id: TopicId;
+  headline: string;
+  lines: string[];
 }
 
-function needsAnaphylaxisFluids({ state }: AclsContext): boolean {
-  const fluidAtMs = getInterventionTimeMs(state, 'fluid') ?? -Infinity;
-  return state.protocolIds.includes('anaphylaxis') && fluidAtMs < state.episode.startedAtMs;
+export function createTopic(context: AclsContext, id: TopicId): Topic {
+  const { topics } = context.protocol;
+  const { headline } = topics[id];
+  if (id === 'review') return { id, headline, lines: getRecapLines(context) };
+  const causeNames = getOpenCauses(context)
+    .filter(({ group }) => id === `causes_${group}`)
+    .map(({ name }) => decapitalizeText(name));
+  const dialogue = fillPlaceholders(topics[id].dialogue, { causes: joinAlternatives(causeNames) });
+  return { id, headline, lines: [dialogue] };
 }
 
-/**
- * When a message that was to start at `fromMs` gets the card. A due drug outranks coaching, so one
- * that interrupted the message postpones it until the dose is given.
- */
-function getMessageStartMs({ state, protocol }: AclsContext, fromMs: number): number {
-  const untilMs = fromMs + protocol.timing.topicSec * SECOND_MS;
-  const givenTimesMs = protocol.drugs.flatMap((drug) => {
-    const doses = getDoses(state, drug.id);
-    const nextDose = doses.find(({ atMs }) => atMs > fromMs);
-    if (!nextDose) return [];
-    const earlierDoses = doses.slice(0, doses.indexOf(nextDose));
-    const dosesByDrugId = { ...state.dosesByDrugId, [drug.id]: earlierDoses };
-    const { window } = getDrugStatus({ ...state, dosesByDrugId }, drug, fromMs);
-    return window && window.dueAtMs < Math.min(nextDose.atMs, untilMs) ? nextDose.atMs : [];
-  });
-  return Math.max(fromMs, ...givenTimesMs);
-}
-
-function needsAirwayConfirmation(context: AclsContext, cycleStartMs: number): boolean {
-  const { state, protocol, nowMs } = context;
-  const placedAtMs = getInterventionTimeMs(state, 'airway');
-  if (placedAtMs === null || isAirwayConfirmed(state)) return false;
-  // A placement late in a cycle is outranked by the rhythm check, so it leads the next cycle too.
-  const topicMs = protocol.timing.topicSec * SECOND_MS;
-  const fromMs =
-    cycleStartMs - placedAtMs < topicMs ? Math.max(placedAtMs, cycleStartMs) : placedAtMs;
-  return nowMs < getMessageStartMs(context, fromMs) + topicMs;
-}
-
-function isInterventionDone({ state, protocol }: AclsContext, intervention: Intervention): boolean {
-  // Every drug of this protocol is given IV/IO, so a dose implies access.
-  const hasDose = protocol.drugs.some(({ id }) => getDoses(state, id).length > 0);
+/** False while a shock, a rhythm check or the start of CPR needs the team's attention. */
+export function isCoachingAllowed(context: AclsContext): boolean {
+  if (!isInArrest(context.state)) return false;
+  if (context.state.stepId === 'start_cpr') return getFirstRhythmCallMs(context) !== null;
   return (
-    getInterventionTimeMs(state, intervention) !== null || (intervention === 'access' && hasDose)
+    ['compressions', 'no_rhythm'].includes(getCycleStage(context)) &&
+    ['none', 'unanswered'].includes(getShockStage(context))
   );
 }
 
-/** What to tell the team during CPR when nothing is due. It moves on every `topicSec`. */
-export function getCoachingMessage(context: AclsContext): Message {
-  const { state, protocol, nowMs } = context;
-  const cycleStartMs = state.cprStartedAtMs ?? nowMs;
-  if (needsAirwayConfirmation(context, cycleStartMs)) return protocol.messages.confirmAirway;
-
-  const topics = (getCycle(context)?.topicIds ?? [])
-    .flatMap((topicId) => protocol.topics.filter(({ id }) => id === topicId))
-    .filter(({ skippedAfter }) => !skippedAfter || !isInterventionDone(context, skippedAfter));
-  const messages = [
-    ...(state.cycleCount === 1 ? [protocol.messages.roles] : []),
-    ...(state.cycleCount <= 2 && needsAnaphylaxisFluids(context)
-      ? [protocol.messages.anaphylaxisFluids]
-      : []),
-    ...topics,
-  ];
-  const elapsedSec = getSecondsSince(getMessageStartMs(context, cycleStartMs), nowMs);
-  const index = Math.floor(elapsedSec / protocol.timing.topicSec);
-  return messages[index] ?? getStep(protocol, state.stepId);
+/** The topic on the card. Experienced mode shows only an urgent one, and lists the others. */
+export function getCurrentTopic(context: AclsContext): Topic | null {
+  const { state, metadata } = context;
+  if (!isCoachingAllowed(context)) return null;
+  const rule = TOPIC_RULES.find(
+    ({ id, isOpen, getUrgentSinceMs }) =>
+      (state.mode === 'guided' ? id === metadata.narration?.topic?.id : getUrgentSinceMs) &&
+      isOpen(context),
+  );
+  return rule ? createTopic(context, rule.id) : null;
 }
 
-export function getAclsChecklist(context: AclsContext): string[] {
-  const { state, protocol } = context;
-  const step = getStep(protocol, state.stepId);
-  const addition = state.protocolIds.includes('anaphylaxis') ? step.afterAnaphylaxis : undefined;
-  return [
-    // Second, so that a small card shows it without scrolling.
-    ...step.checklist.slice(0, 1),
-    ...(addition ? [addition.checklistItem] : []),
-    ...step.checklist.slice(1),
-    ...(getCycle(context)?.checklist ?? []),
-  ];
+/** When `rule` was last spoken. An urgent topic that has arisen again counts as never spoken. */
+function getSpokenAtMs({ state }: AclsContext, narration: Narration, rule: TopicRule): number {
+  const spokenAtMs = narration.topicSpokenAtMs[rule.id] ?? -Infinity;
+  return spokenAtMs < (rule.getUrgentSinceMs?.(state) ?? -Infinity) ? -Infinity : spokenAtMs;
+}
+
+function getNextTurnMs({ protocol }: AclsContext, narration: Narration, rule: TopicRule): number {
+  const spokenAtMs = narration.topicSpokenAtMs[rule.id];
+  if (spokenAtMs !== undefined && rule.repeats === 'never') return Infinity;
+  if (spokenAtMs !== undefined && rule.repeats === 'rarely')
+    return addSeconds(spokenAtMs, protocol.timing.lateTopicsSec);
+  return (narration.topicStartedAtMs[rule.id] ?? -Infinity) + MIN_REPEAT_MS;
+}
+
+/** The first open topic of those that have waited longest since they were spoken. */
+export function selectNextTopic(
+  context: AclsContext,
+  narration: Narration,
+  skippedId: TopicId | null,
+): { id: TopicId; isUrgent: boolean } | null {
+  let selected: { rule: TopicRule; spokenAtMs: number } | null = null;
+  for (const rule of TOPIC_RULES) {
+    const spokenAtMs = getSpokenAtMs(context, narration, rule);
+    const isReady =
+      rule.id !== skippedId && context.nowMs >= getNextTurnMs(context, narration, rule);
+    if (isReady && spokenAtMs < (selected?.spokenAtMs ?? Infinity) && rule.isOpen(context))
+      selected = { rule, spokenAtMs };
+  }
+  if (!selected) return null;
+  const { rule, spokenAtMs } = selected;
+  return { id: rule.id, isUrgent: rule.getUrgentSinceMs !== undefined && spokenAtMs === -Infinity };
 }

@@ -1,12 +1,18 @@
 import type { RuleContext } from '@/lib/rules/context';
-import type { WeightUnit } from '@/models/settings';
 
+import { getAclsLines } from './acls-lines';
 import { getAclsPrompt } from './acls-prompt';
-import { getAnaphylaxisPrompt } from './anaphylaxis-prompt';
-import type { Prompt } from './types';
+import { getAnaphylaxisLines, getAnaphylaxisPrompt } from './anaphylaxis-prompt';
+import type { Prompt, SpokenLine } from './types';
 
-export function getPrompt({ state, protocol, nowMs }: RuleContext, weightUnit: WeightUnit): Prompt {
+export function getPrompt({ protocol, ...context }: RuleContext): Prompt {
   return protocol.id === 'acls'
-    ? getAclsPrompt({ state, protocol, nowMs })
-    : getAnaphylaxisPrompt({ state, protocol, nowMs }, weightUnit);
+    ? getAclsPrompt({ ...context, protocol })
+    : getAnaphylaxisPrompt({ ...context, protocol });
+}
+
+export function getPromptLines({ protocol, ...context }: RuleContext): SpokenLine[] {
+  return protocol.id === 'acls'
+    ? getAclsLines({ ...context, protocol })
+    : getAnaphylaxisLines({ ...context, protocol });
 }

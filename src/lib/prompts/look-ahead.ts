@@ -1,6 +1,7 @@
-import { type AclsContext, getCycleEndMs } from '@/lib/rules/cpr-cycle';
-import { type DrugStatus, getDrugStatuses, getDueDrugs } from '@/lib/rules/drug-status';
-import { formatDose } from '@/lib/rules/drug-text';
+import type { AclsContext } from '@/lib/rules/context';
+import { formatDose, getDrugStatuses, getDueDrugs } from '@/lib/rules/drugs';
+import type { DrugStatus } from '@/lib/rules/drugs/types';
+import { getCycleEndMs, getShockStage } from '@/lib/rules/pacing';
 import { fillPlaceholders } from '@/lib/text';
 import { formatTimer, getSecondsUntil } from '@/lib/time';
 
@@ -8,7 +9,10 @@ import { formatTimer, getSecondsUntil } from '@/lib/time';
 function getDrugsDueAfterShock(context: AclsContext, shockAtMs: number): DrugStatus[] {
   const { state } = context;
   const dueIds = getDueDrugs({ ...context, nowMs: shockAtMs }).map(({ drug }) => drug.id);
-  const stateAfterShock = { ...state, shockTimesMs: [...state.shockTimesMs, shockAtMs] };
+  const stateAfterShock = {
+    ...state,
+    arrestShockTimesMs: [...state.arrestShockTimesMs, shockAtMs],
+  };
   return getDueDrugs({ ...context, state: stateAfterShock, nowMs: shockAtMs }).filter(
     ({ drug }) => !dueIds.includes(drug.id),
   );
@@ -17,13 +21,14 @@ function getDrugsDueAfterShock(context: AclsContext, shockAtMs: number): DrugSta
 function getNextShockLine(context: AclsContext): string | null {
   const { state, protocol, nowMs } = context;
   const cycleEndMs = getCycleEndMs(context);
-  if (state.rhythm !== 'shockable' || state.shockRequestedAtMs !== null || cycleEndMs === null)
+  if (state.rhythm !== 'shockable' || getShockStage(context) !== 'none' || cycleEndMs === null)
     return null;
-  const shock = fillPlaceholders(protocol.phrases.nextShock, {
-    nextShockNumber: state.shockTimesMs.length + 1,
-  });
+  const { nextShock, nextShockWithDrug } = protocol.phrases;
+  const nextShockNumber = state.shockTimesMs.length + 1;
   const [nextDrug] = getDrugsDueAfterShock(context, Math.max(cycleEndMs, nowMs));
-  return nextDrug ? `${shock}, then ${formatDose(nextDrug)}` : shock;
+  return nextDrug
+    ? fillPlaceholders(nextShockWithDrug, { nextShockNumber, drug: formatDose(nextDrug) })
+    : fillPlaceholders(nextShock, { nextShockNumber });
 }
 
 function getNextDoseLine(context: AclsContext): string | null {
@@ -35,7 +40,10 @@ function getNextDoseLine(context: AclsContext): string | null {
     )
     .sort((left, right) => left.dueAtMs - right.dueAtMs);
   if (!next) return null;
-  return `Next: ${formatDose(next.status)} in ${formatTimer(getSecondsUntil(next.dueAtMs, context.nowMs))}`;
+  return fillPlaceholders(context.protocol.phrases.nextDose, {
+    drug: formatDose(next.status),
+    time: formatTimer(getSecondsUntil(next.dueAtMs, context.nowMs)),
+  });
 }
 
 /** What to draw up next, from the same rules as the prompts. */

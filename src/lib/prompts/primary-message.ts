@@ -1,78 +1,48 @@
 import { getStep } from '@/lib/protocols/steps';
+import type { AclsContext } from '@/lib/rules/context';
+import type { DrugStatus } from '@/lib/rules/drugs/types';
+import { getShockStage } from '@/lib/rules/pacing';
+import { joinSentences } from '@/lib/text';
+
 import {
-  type AclsContext,
-  countFirstRhythmReminders,
-  getShockStage,
-  isPrechargeDue,
-  isRhythmCheckDue,
-  isRhythmCheckLate,
-} from '@/lib/rules/cpr-cycle';
-import type { DrugStatus } from '@/lib/rules/drug-status';
-import { formatDose, formatDoseList } from '@/lib/rules/drug-text';
-import { capitalizeText, fillPlaceholders, joinSentences } from '@/lib/text';
-import type { Message } from '@/models/protocol';
+  getAnaphylaxisAddition,
+  getArrestDrugMessage,
+  getResumeMessage,
+  getTimedMessage,
+} from './arrest-messages';
+import { getCurrentTopic } from './coaching';
+import type { PrimaryMessage } from './types';
 
-import { getCoachingMessage } from './coaching';
-import type { PromptKind } from './types';
-
-export interface PrimaryMessage extends Message {
-  kind: PromptKind;
-}
-
-function getStepMessage({ state, protocol }: AclsContext): PrimaryMessage {
-  const { headline, dialogue, afterAnaphylaxis } = getStep(protocol, state.stepId);
-  const addition = state.protocolIds.includes('anaphylaxis') && afterAnaphylaxis?.dialogue;
-  return { kind: 'step', headline, dialogue: joinSentences(dialogue, addition) };
-}
-
-function getDrugMessage(
-  { protocol }: AclsContext,
-  topDrug: DrugStatus,
-  dueDrugs: DrugStatus[],
-): PrimaryMessage {
-  const isSingleDose = dueDrugs.length === 1 || topDrug.drug.id !== 'epinephrine_iv';
-  return {
-    kind: 'drug',
-    headline: fillPlaceholders(protocol.phrases.giveDrug, { drug: formatDose(topDrug) }),
-    dialogue: joinSentences(
-      topDrug.urgency === 'overdue' && 'Overdue.',
-      `${capitalizeText(formatDoseList(dueDrugs))}.`,
-      isSingleDose && protocol.phrases.closeLoop,
-    ),
-  };
-}
-
-/** The top item: shock, rhythm check, pre-charge, epinephrine, antiarrhythmic, the step's text. */
-export function getPrimaryMessage(context: AclsContext, dueDrugs: DrugStatus[]): PrimaryMessage {
+/** The first that applies: shock, rhythm check, pre-charge, a drug, a missing shock, coaching. */
+export function getPrimaryMessage(context: AclsContext, [topDrug]: DrugStatus[]): PrimaryMessage {
   const { state, protocol } = context;
-  const { messages } = protocol;
-  if (state.stepId === 'post_arrest') return getStepMessage(context);
-  // Starting compressions and finding the rhythm is this step's rhythm check, so it outranks a drug.
-  if (state.stepId === 'start_cpr') {
-    return countFirstRhythmReminders(context) > 0
-      ? { kind: 'rhythm_check', ...messages.firstRhythm }
-      : getStepMessage(context);
+  const timed = getTimedMessage(context);
+  if (timed?.kind === 'step') {
+    const addition = getAnaphylaxisAddition(context);
+    const dialogue = joinSentences(timed.dialogue, addition);
+    return { ...timed, dialogue, cue: joinSentences(timed.cue, addition) };
   }
+  if (timed) return timed;
 
-  const shockStage = getShockStage(context);
-  if (shockStage === 'requested') {
+  const resume = getResumeMessage(context);
+  if (topDrug) {
+    const { headline, dialogue, cue } = getArrestDrugMessage(context, topDrug);
     return {
-      ...(state.stepId === 'shock' ? getStepMessage(context) : messages.shockDeferred),
-      kind: 'shock',
+      kind: 'drug',
+      headline,
+      dialogue: joinSentences(resume?.dialogue, dialogue),
+      cue: joinSentences(resume?.cue, cue),
     };
   }
-  if (isRhythmCheckDue(context)) {
-    return {
-      kind: 'rhythm_check',
-      ...(isRhythmCheckLate(context) ? messages.rhythmCheckLate : messages.rhythmCheck),
-    };
-  }
-  if (isPrechargeDue(context)) return { kind: 'precharge', ...messages.precharge };
-  const [topDrug] = dueDrugs;
-  if (topDrug) return getDrugMessage(context, topDrug, dueDrugs);
-  if (shockStage === 'unanswered') return { kind: 'shock_unanswered', ...messages.shockUnanswered };
+  if (getShockStage(context) === 'unanswered')
+    return { kind: 'shock_unanswered', ...protocol.messages.shockUnanswered };
 
-  const { headline, dialogue } =
-    state.mode === 'guided' ? getCoachingMessage(context) : getStep(protocol, state.stepId);
-  return { kind: 'coaching', headline, dialogue };
+  const topic = getCurrentTopic(context);
+  if (resume && !(topic && state.mode === 'guided')) return { kind: 'resume_cpr', ...resume };
+  if (topic) return { kind: 'coaching', headline: topic.headline, dialogue: topic.lines.join(' ') };
+  const { headline, dialogue, cue } = getStep(
+    protocol,
+    state.stepId === 'shock' ? 'cpr_shockable' : state.stepId,
+  );
+  return { kind: 'coaching', headline, dialogue, cue };
 }

@@ -1,7 +1,21 @@
-import type { Urgency } from '@/lib/rules/drug-status';
+import type { Urgency } from '@/lib/rules/drugs/types';
+import type { Message } from '@/models/protocol';
 
 export type PromptKind =
-  'shock' | 'rhythm_check' | 'precharge' | 'drug' | 'shock_unanswered' | 'coaching' | 'step';
+  | 'step'
+  | 'shock'
+  | 'shock_question'
+  | 'rhythm_check'
+  | 'precharge'
+  | 'drug'
+  | 'shock_unanswered'
+  | 'resume_cpr'
+  | 'coaching';
+
+/** The item with the highest priority, which has the headline. */
+export interface PrimaryMessage extends Message {
+  kind: PromptKind;
+}
 
 export interface Hint {
   variant: 'look_ahead' | 'due' | 'caution';
@@ -10,17 +24,25 @@ export interface Hint {
 
 export interface Prompt {
   kind: PromptKind;
-  /** Changes when the prompt must be spoken again, and at no other time. */
-  key: string;
   title: string;
   headline: string;
   dialogue: string;
-  /** The utterance before expansion. */
-  speech: string;
+  /** The safety cue that Experienced mode shows in place of `dialogue`. */
+  cue: string | null;
   urgency: Urgency;
   /** Small print for both modes. */
   detail: string | null;
   hint: Hint | null;
-  checklist: string[];
   targets: { label: string; value: string }[];
+}
+
+/** A sentence or two that Guided mode says once while it applies. */
+export interface SpokenLine {
+  /** Changes when the line must be spoken again, and at no other time. */
+  key: string;
+  text: string;
+  /** True for a shock or a rhythm check, which stops any other utterance. */
+  interrupts?: boolean;
+  /** True while the line applies and must not be spoken yet. */
+  isDeferred?: boolean;
 }

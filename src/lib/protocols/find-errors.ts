@@ -1,19 +1,33 @@
+import type { Action, ActionId } from '@/models/action';
 import {
-  type DrugId,
+  FIRST_STEP_IDS,
   type ProtocolId,
   STEP_TRAITS,
   type StepId,
   stepIdSchema,
 } from '@/models/clinical';
-import type { Action, ProtocolFile } from '@/models/protocol';
+import type { ProtocolFile } from '@/models/protocol';
 
 import { getAllActions, getStepActions } from './steps';
 
-/** The drugs that each protocol prompts, in priority order. */
-export const PROTOCOL_DRUG_IDS: Record<ProtocolId, DrugId[]> = {
-  acls: ['epinephrine_iv', 'amiodarone', 'lidocaine'],
-  anaphylaxis: ['epinephrine_im'],
+/** The actions that the rules need. */
+const REQUIRED_ACTION_IDS: Record<ProtocolId, ActionId[]> = {
+  acls: [
+    'shock_delivered',
+    'resume_cpr',
+    'epinephrine_iv',
+    'amiodarone',
+    'lidocaine',
+    'pulse_lost',
+  ],
+  anaphylaxis: ['epinephrine_im', 'cardiac_arrest'],
 };
+const CPR_STEP_IDS: StepId[] = ['cpr_shockable', 'cpr_nonshockable'];
+
+/** The message of each check that does not hold. */
+function listFailures(checks: [isValid: boolean, message: string][]): string[] {
+  return checks.filter(([isValid]) => !isValid).map(([, message]) => message);
+}
 
 export function findDuplicateIds(itemName: string, items: { id: string }[]): string[] {
   return items
@@ -25,9 +39,8 @@ function findStepErrors(file: ProtocolFile): string[] {
   const isOwnStep = (stepId: StepId): boolean => STEP_TRAITS[stepId].protocolId === file.id;
   const stepIds = file.steps.map(({ id }) => id);
   const referencedIds = [
-    file.startStepId,
     ...stepIds,
-    ...file.sharedActions.flatMap((action) => action.stepIds),
+    ...[...file.sharedActions, ...file.sheetButtons].flatMap((button) => button.stepIds),
   ];
   return [
     ...findDuplicateIds('step', file.steps),
@@ -40,74 +53,94 @@ function findStepErrors(file: ProtocolFile): string[] {
   ];
 }
 
-function findActionErrors(file: ProtocolFile, action: Action): string[] {
-  const errors: string[] = [];
-  const targetProtocolId = action.protocolId ?? file.id;
-  if (action.nextStepId && STEP_TRAITS[action.nextStepId].protocolId !== targetProtocolId) {
-    errors.push(`nextStepId "${action.nextStepId}" is not in protocol "${targetProtocolId}"`);
-  }
-  if (action.drugId && !PROTOCOL_DRUG_IDS[file.id].includes(action.drugId)) {
-    errors.push(`drugId "${action.drugId}" is not a drug of this protocol`);
-  }
-  if (action.logText.includes('{drug}') !== (action.drugId !== null)) {
-    errors.push('logText must hold {drug} if and only if drugId is set');
-  }
-  if (action.logText.includes('{number}') && !action.drugId && !action.increments) {
-    errors.push('logText holds {number} without drugId or increments');
-  }
-  return errors.map((error) => `Action "${action.id}": ${error}`);
+/** What entering `stepId` does to the CPR timer. */
+function getTimerOperation(stepId: StepId | null): 'reset' | 'stop' | '' {
+  if (stepId === null || STEP_TRAITS[stepId].protocolId !== 'acls') return '';
+  return Object.values(FIRST_STEP_IDS).includes(stepId) ? 'stop' : 'reset';
 }
 
-function findDrugErrors(file: ProtocolFile): string[] {
-  const actions = getAllActions(file);
-  return PROTOCOL_DRUG_IDS[file.id]
-    .filter((drugId) => !actions.some((action) => action.drugId === drugId))
-    .map((drugId) => `No action logs drug "${drugId}"`);
+function findActionErrors(file: ProtocolFile, action: Action): string[] {
+  const { id, nextStepId, drugId, increments, logText, intervention } = action;
+  const timerOperation = getTimerOperation(nextStepId);
+  const isOwnStep = !nextStepId || STEP_TRAITS[nextStepId].protocolId === file.id;
+  const doseStepId = file.id === 'anaphylaxis' ? 'support' : null;
+  return listFailures([
+    [
+      isOwnStep || nextStepId === 'start_cpr',
+      `nextStepId "${nextStepId}" is not in protocol "${file.id}"`,
+    ],
+    [
+      action.timerEffects.map(({ op }) => op).join() === timerOperation,
+      `timerEffects must be [${timerOperation}] with nextStepId ${nextStepId}`,
+    ],
+    [drugId === null || drugId === id, `drugId "${drugId}" must equal the id of its action`],
+    [
+      drugId === null ||
+        (nextStepId === doseStepId && !increments && !intervention && !action.caption),
+      `a dose needs nextStepId ${doseStepId}, and no increments, intervention or caption`,
+    ],
+    [
+      (increments !== null) === (id === 'shock_delivered'),
+      'increments must be set on "shock_delivered" only',
+    ],
+    [!increments || nextStepId === 'cpr_shockable', 'a shock needs nextStepId "cpr_shockable"'],
+    [!action.isOnce || intervention !== undefined, 'isOnce needs an intervention'],
+    [
+      logText.includes('{drug}') === (drugId !== null),
+      'logText must hold {drug} if and only if drugId is set',
+    ],
+    [
+      !logText.includes('{number}') || drugId !== null || increments !== null,
+      'logText holds {number} without drugId or increments',
+    ],
+  ]).map((error) => `Action "${id}": ${error}`);
 }
 
 function findGraphErrors(file: ProtocolFile): string[] {
   const getNextStepIds = (stepId: StepId): StepId[] =>
     getStepActions(file, stepId).flatMap(({ nextStepId }) => nextStepId ?? []);
-  const reachedIds = new Set([file.startStepId]);
+  const reachedIds = new Set<StepId>([file.startStepId]);
   // A Set's iterator also visits the items that are added during iteration.
   for (const stepId of reachedIds) {
     if (STEP_TRAITS[stepId].protocolId !== file.id) continue;
     getNextStepIds(stepId).forEach((nextStepId) => reachedIds.add(nextStepId));
   }
-  return file.steps.flatMap(({ id }) => [
-    ...(reachedIds.has(id) ? [] : [`Step "${id}" is unreachable`]),
-    ...(getNextStepIds(id).some((nextId) => nextId !== id) ? [] : [`Step "${id}" has no exit`]),
-  ]);
+  return file.steps.flatMap(({ id }) =>
+    listFailures([
+      [reachedIds.has(id), `Step "${id}" is unreachable`],
+      [getNextStepIds(id).some((nextId) => nextId !== id), `Step "${id}" has no exit`],
+    ]),
+  );
 }
 
-function findMessageErrors(file: ProtocolFile): string[] {
-  if (file.id === 'anaphylaxis') {
-    return file.steps
-      .filter((step) => STEP_TRAITS[step.id].phase === 'reaction' && !step.doseDue)
-      .map(({ id }) => `Step "${id}" has no doseDue message`);
-  }
-  const topicIds = file.steps
-    .flatMap((step) => step.cycles ?? [])
-    .flatMap((cycle) => cycle.topicIds);
-  return [
-    ...findDuplicateIds('topic', file.topics),
-    ...findDuplicateIds('cause', file.causes),
-    ...topicIds
-      .filter((topicId) => !file.topics.some(({ id }) => id === topicId))
-      .map((topicId) => `Unknown topic id "${topicId}"`),
-  ];
+function findMessageErrors({ steps }: ProtocolFile): string[] {
+  return steps.flatMap((step) =>
+    listFailures([
+      [
+        'doseDue' in step === (STEP_TRAITS[step.id].phase === 'reaction'),
+        `Step "${step.id}" must have doseDue if and only if it is part of a reaction`,
+      ],
+      [
+        'checklist' in step !== CPR_STEP_IDS.includes(step.id),
+        `Step "${step.id}" must have a checklist unless it is a CPR step`,
+      ],
+    ]),
+  );
 }
 
-/** Checks what the schema cannot: unique ids, references and reachability. */
+/** Checks what the schema cannot: unique ids, references, consistency and reachability. */
 export function findProtocolErrors(file: ProtocolFile): string[] {
   const stepErrors = findStepErrors(file);
   if (stepErrors.length > 0) return stepErrors;
   const actions = getAllActions(file);
   return [
     ...findDuplicateIds('action', actions),
+    ...REQUIRED_ACTION_IDS[file.id]
+      .filter((actionId) => !actions.some(({ id }) => id === actionId))
+      .map((actionId) => `Missing action "${actionId}"`),
     ...actions.flatMap((action) => findActionErrors(file, action)),
-    ...findDrugErrors(file),
     ...findGraphErrors(file),
     ...findMessageErrors(file),
+    ...(file.id === 'acls' ? findDuplicateIds('cause', file.causes) : []),
   ];
 }

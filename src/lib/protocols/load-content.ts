@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
-import type { ProtocolId } from '@/models/clinical';
-import { type Drug, drugSchema } from '@/models/drug';
-import { type EventCatalog, eventCatalogSchema } from '@/models/event-catalog';
+import { type Drug, drugSchema, type PromptedDrug } from '@/models/drug';
+import { type CatalogEvent, eventCatalogSchema } from '@/models/event-catalog';
 import {
   aclsFileSchema,
   type AclsProtocol,
@@ -11,7 +10,8 @@ import {
   type ProtocolFile,
 } from '@/models/protocol';
 
-import { findDuplicateIds, findProtocolErrors, PROTOCOL_DRUG_IDS } from './find-errors';
+import { findDuplicateIds, findProtocolErrors } from './find-errors';
+import { getAllActions } from './steps';
 
 export interface ProtocolFiles {
   acls: unknown;
@@ -24,49 +24,83 @@ export interface ProtocolFiles {
 export interface Content {
   protocols: { acls: AclsProtocol | null; anaphylaxis: AnaphylaxisProtocol | null };
   drugs: Drug[];
-  eventCatalog: EventCatalog | null;
-  errors: Record<ProtocolId, string[]>;
+  events: CatalogEvent[];
+  /** Why each file, or a part of it, was rejected. */
+  errors: Record<keyof ProtocolFiles, string[]>;
 }
+
+interface Loaded<Value> {
+  value: Value;
+  errors: string[];
+}
+
+/** The categories that each protocol can prompt, in priority order. */
+const PROMPTED_CATEGORIES: Record<ProtocolFile['id'], PromptedDrug['category'][]> = {
+  acls: ['iv_epinephrine', 'antiarrhythmic'],
+  anaphylaxis: ['im_epinephrine'],
+};
 
 /** Validates each drug alone, so that an invalid one does not block the others. */
-function loadDrugs(file: unknown): Drug[] {
-  const drugs = (Array.isArray(file) ? file : []).flatMap(
-    (item) => drugSchema.safeParse(item).data ?? [],
-  );
-  return drugs.filter((drug) => drugs.filter(({ id }) => id === drug.id).length === 1);
+function loadDrugs(file: unknown): Loaded<Drug[]> {
+  if (!Array.isArray(file)) return { value: [], errors: ['The drug table must be an array'] };
+  const results = file.map((row) => drugSchema.safeParse(row));
+  const drugs = results.flatMap(({ data }) => data ?? []);
+  return {
+    value: drugs.filter((drug) => drugs.filter(({ id }) => id === drug.id).length === 1),
+    errors: [
+      ...results.flatMap(({ error }, index) =>
+        error ? `Row ${index}: ${z.prettifyError(error)}` : [],
+      ),
+      ...findDuplicateIds('drug', drugs),
+    ],
+  };
 }
 
-function loadEventCatalog(file: unknown): EventCatalog | null {
-  const catalog = eventCatalogSchema.safeParse(file).data;
-  return catalog && findDuplicateIds('event', catalog.events).length === 0 ? catalog : null;
+function loadEvents(file: unknown, drugs: Drug[]): Loaded<CatalogEvent[]> {
+  const { data, error } = eventCatalogSchema.safeParse(file);
+  if (error) return { value: [], errors: [z.prettifyError(error)] };
+  const errors = findDuplicateIds('event or drug', [...drugs, ...data]);
+  return { value: errors.length === 0 ? data : [], errors };
 }
 
 function loadProtocol<File extends ProtocolFile>(
   schema: z.ZodType<File>,
   file: unknown,
   allDrugs: Drug[],
-): { protocol: (File & { drugs: Drug[] }) | null; errors: string[] } {
-  const result = schema.safeParse(file);
-  if (!result.success) return { protocol: null, errors: [z.prettifyError(result.error)] };
+): Loaded<(File & { drugs: PromptedDrug[] }) | null> {
+  const { data, error } = schema.safeParse(file);
+  if (error) return { value: null, errors: [z.prettifyError(error)] };
 
-  const errors = findProtocolErrors(result.data);
-  const drugs: Drug[] = [];
-  for (const drugId of PROTOCOL_DRUG_IDS[result.data.id]) {
-    const drug = allDrugs.find(({ id }) => id === drugId);
-    if (drug) drugs.push(drug);
-    else errors.push(`Drug "${drugId}" is missing, duplicated or invalid`);
-  }
-  return { protocol: errors.length === 0 ? { ...result.data, drugs } : null, errors };
+  const drugIds = getAllActions(data).flatMap(({ drugId }) => drugId ?? []);
+  const drugs = PROMPTED_CATEGORIES[data.id].flatMap((category) =>
+    allDrugs.filter((drug): drug is PromptedDrug => drug.category === category),
+  );
+  const errors = [
+    ...findProtocolErrors(data),
+    ...drugIds
+      .filter((drugId) => !drugs.some(({ id }) => id === drugId))
+      .map((drugId) => `Drug "${drugId}" is missing, invalid or not a drug of this protocol`),
+    ...drugs
+      .filter(({ id }) => !drugIds.includes(id))
+      .map(({ id }) => `No action logs drug "${id}"`),
+  ];
+  return { value: errors.length === 0 ? { ...data, drugs } : null, errors };
 }
 
 export function loadContent(files: ProtocolFiles): Content {
   const drugs = loadDrugs(files.drugs);
-  const acls = loadProtocol(aclsFileSchema, files.acls, drugs);
-  const anaphylaxis = loadProtocol(anaphylaxisFileSchema, files.anaphylaxis, drugs);
+  const events = loadEvents(files.events, drugs.value);
+  const acls = loadProtocol(aclsFileSchema, files.acls, drugs.value);
+  const anaphylaxis = loadProtocol(anaphylaxisFileSchema, files.anaphylaxis, drugs.value);
   return {
-    protocols: { acls: acls.protocol, anaphylaxis: anaphylaxis.protocol },
-    drugs,
-    eventCatalog: loadEventCatalog(files.events),
-    errors: { acls: acls.errors, anaphylaxis: anaphylaxis.errors },
+    protocols: { acls: acls.value, anaphylaxis: anaphylaxis.value },
+    drugs: drugs.value,
+    events: events.value,
+    errors: {
+      acls: acls.errors,
+      anaphylaxis: anaphylaxis.errors,
+      drugs: drugs.errors,
+      events: events.errors,
+    },
   };
 }

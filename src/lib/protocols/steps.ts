@@ -1,5 +1,6 @@
+import type { Action } from '@/models/action';
 import type { StepId } from '@/models/clinical';
-import type { Action, ProtocolFile } from '@/models/protocol';
+import type { ProtocolFile } from '@/models/protocol';
 
 /** Validation guarantees that a protocol holds every one of its steps. */
 export function getStep<Step extends { id: StepId }>(

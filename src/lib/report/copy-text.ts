@@ -2,21 +2,41 @@ import { format } from 'date-fns/format';
 
 import { formatAlgorithms, formatOutcome, PRACTICE_LABEL } from '@/lib/session/labels';
 import type { SessionRecord } from '@/lib/session/record';
-import type { SessionState } from '@/lib/session/state';
+import { getDurationSec, type SessionState } from '@/lib/session/state';
 import { joinSentences, splitLines } from '@/lib/text';
 import { formatClockTime, formatElapsed } from '@/lib/time';
 
 import { getHandoverItems } from './handover';
 import { formatEntryText, formatTimingRemark, getLogRows, type LogRow } from './log-rows';
-import { getDurationSec } from './summary';
 
-function getHeaderLines(state: SessionState, nowMs: number): string[] {
+interface Header {
+  isPractice: boolean;
+  /** A line under the practice label. */
+  warning?: string;
+  algorithm: string;
+  startedAtMs: number;
+  duration: string;
+  outcome: string;
+}
+
+function getHeader(state: SessionState, nowMs: number): Header {
+  return {
+    isPractice: state.isPractice,
+    algorithm: formatAlgorithms(state.protocolIds),
+    startedAtMs: state.startedAtMs,
+    duration: formatElapsed(getDurationSec(state, nowMs)),
+    outcome: state.endedAtMs === null ? 'In progress' : formatOutcome(state.outcome),
+  };
+}
+
+function getHeaderLines(header: Header): string[] {
   return [
-    ...(state.isPractice ? [PRACTICE_LABEL] : []),
-    `Algorithm: ${formatAlgorithms(state.protocolIds)}`,
-    `Start time: ${format(state.startedAtMs, 'yyyy-MM-dd HH:mm:ss')}`,
-    `Duration: ${formatElapsed(getDurationSec(state, nowMs))}`,
-    `Outcome: ${state.endedAtMs === null ? 'In progress' : formatOutcome(state.outcome)}`,
+    ...(header.isPractice ? [PRACTICE_LABEL] : []),
+    ...(header.warning ? [header.warning] : []),
+    `Algorithm: ${header.algorithm}`,
+    `Start time: ${format(header.startedAtMs, 'yyyy-MM-dd HH:mm:ss')}`,
+    `Duration: ${header.duration}`,
+    `Outcome: ${header.outcome}`,
   ];
 }
 
@@ -42,20 +62,18 @@ function joinSections(...sections: string[][]): string {
     .join('\n\n');
 }
 
+export function formatLog(header: Header, rows: LogRow[], note: string): string {
+  const logLines = rows.filter(({ entry }) => !entry.undone).map(formatLogLine);
+  return joinSections(getHeaderLines(header), logLines, getNoteLines(note));
+}
+
 export function formatSessionLog(record: SessionRecord, nowMs: number): string {
-  const logLines = getLogRows(record)
-    .filter(({ entry }) => !entry.undone)
-    .map(formatLogLine);
-  return joinSections(
-    getHeaderLines(record.state, nowMs),
-    logLines,
-    getNoteLines(record.metadata.note),
-  );
+  return formatLog(getHeader(record.state, nowMs), getLogRows(record), record.metadata.note);
 }
 
 export function formatHandover(state: SessionState, nowMs: number): string {
   const itemLines = getHandoverItems(state, nowMs).map(({ label, value }) => `${label}: ${value}`);
-  return joinSections(getHeaderLines(state, nowMs), [
+  return joinSections(getHeaderLines(getHeader(state, nowMs)), [
     `Handover at ${formatClockTime(nowMs)}`,
     ...itemLines,
   ]);

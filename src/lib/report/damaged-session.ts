@@ -1,13 +1,11 @@
-import { format } from 'date-fns/format';
-
-import { formatOutcome, PRACTICE_LABEL } from '@/lib/session/labels';
-import { joinSentences, splitLines } from '@/lib/text';
-import { formatClockTime, formatElapsed, getElapsedSec, SECOND_MS } from '@/lib/time';
+import { formatOutcome } from '@/lib/session/labels';
+import { formatElapsed, getElapsedSec, SECOND_MS } from '@/lib/time';
 import { STEP_TRAITS } from '@/models/clinical';
 import type { LogEntry } from '@/models/log-entry';
 import type { Session } from '@/models/session';
 
-import { formatEntryText, formatTimingRemark, type LogRow } from './log-rows';
+import { formatLog } from './copy-text';
+import type { LogRow } from './log-rows';
 import { formatSessionTitle, getSessionIdentity, type SessionIdentity } from './session-identity';
 
 const INCOMPLETE_LABEL =
@@ -70,30 +68,14 @@ export function getRecordedResult({ identity, session }: DamagedSession): {
   };
 }
 
-function formatLogLine(row: LogRow): string {
-  return joinSentences(
-    `${formatClockTime(row.atMs)} (+${formatElapsed(row.elapsedSec)})`,
-    row.entry.kind === 'reminder' && 'Reminder:',
-    formatEntryText(row.entry),
-    formatTimingRemark(row),
-  );
-}
-
 /** The format of `formatSessionLog`, with `INCOMPLETE_LABEL` above the header. */
 export function formatDamagedLog(damaged: DamagedSession): string {
   const { identity, session } = damaged;
-  const { duration, outcome } = getRecordedResult(damaged);
-  const headerLines = [
-    ...(identity.isPractice ? [PRACTICE_LABEL] : []),
-    INCOMPLETE_LABEL,
-    `Algorithm: ${formatSessionTitle(identity)}`,
-    `Start time: ${format(identity.startedAtMs, 'yyyy-MM-dd HH:mm:ss')}`,
-    `Duration: ${duration}`,
-    `Outcome: ${outcome}`,
-  ];
-  const logLines = getIntactRows(damaged)
-    .filter(({ entry }) => !entry.undone)
-    .map(formatLogLine);
-  const note = session?.note && `Note: ${splitLines(session.note).join('\n  ')}`;
-  return [headerLines.join('\n'), logLines.join('\n'), note].filter(Boolean).join('\n\n');
+  const header = {
+    ...identity,
+    ...getRecordedResult(damaged),
+    warning: INCOMPLETE_LABEL,
+    algorithm: formatSessionTitle(identity),
+  };
+  return formatLog(header, getIntactRows(damaged), session?.note ?? '');
 }

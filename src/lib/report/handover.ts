@@ -1,8 +1,15 @@
 import { RHYTHM_LABELS } from '@/lib/session/labels';
-import { getInterventionTimeMs, isAirwayConfirmed, type SessionState } from '@/lib/session/state';
+import {
+  getArrestSec,
+  getInterventionTimeMs,
+  hasArrested,
+  isCompleted,
+  type SessionState,
+} from '@/lib/session/state';
 import { formatClockTime, formatElapsed } from '@/lib/time';
+import { IV_EPINEPHRINE_ID } from '@/models/clinical';
 
-import { getArrestSec, getDrugTotals } from './summary';
+import { getDrugTotals } from './summary';
 
 export interface HandoverItem {
   label: string;
@@ -18,11 +25,25 @@ function formatTotal(count: number, lastAtMs: number | undefined): string {
 function formatAirway(state: SessionState): string {
   const placedAtMs = getInterventionTimeMs(state, 'airway');
   if (placedAtMs === null) return NONE;
-  return `${formatClockTime(placedAtMs)}${isAirwayConfirmed(state) ? ', confirmed' : ''}`;
+  return `${formatClockTime(placedAtMs)}${isCompleted(state, 'airway_confirmed') ? ', confirmed' : ''}`;
+}
+
+function getFluidItems({ interventionTimesMs: { fluid } }: SessionState): HandoverItem[] {
+  return fluid ? [{ label: 'Fluid boluses', value: formatTotal(fluid.length, fluid.at(-1)) }] : [];
+}
+
+function getInfusionItems({
+  interventionTimesMs,
+  infusionStoppedAtMs,
+}: SessionState): HandoverItem[] {
+  const startedAtMs = interventionTimesMs.infusion?.[0];
+  if (startedAtMs !== undefined)
+    return [{ label: 'Infusion', value: `Since ${formatClockTime(startedAtMs)}` }];
+  if (infusionStoppedAtMs === null) return [];
+  return [{ label: 'Infusion', value: `Stopped at ${formatClockTime(infusionStoppedAtMs)}` }];
 }
 
 export function getHandoverItems(state: SessionState, nowMs: number): HandoverItem[] {
-  const hasArrested = state.protocolIds.includes('acls');
   const currentRhythm =
     state.episode.phase === 'post_arrest' ? 'Pulse present' : RHYTHM_LABELS[state.rhythm];
   const arrestItems = [
@@ -32,26 +53,19 @@ export function getHandoverItems(state: SessionState, nowMs: number): HandoverIt
     { label: 'Shocks', value: formatTotal(state.shockTimesMs.length, state.shockTimesMs.at(-1)) },
   ];
   const drugItems = getDrugTotals(state).map(({ drugId, name, count, lastAtMs }) => ({
-    label: drugId === 'epinephrine_iv' ? `${name} IV/IO` : name,
+    label: drugId === IV_EPINEPHRINE_ID ? `${name} IV/IO` : name,
     value: formatTotal(count, lastAtMs),
   }));
-  const treatmentItems = (['fluid', 'infusion'] as const).flatMap((intervention) => {
-    const timesMs = state.interventionTimesMs[intervention];
-    if (!timesMs) return [];
-    const lastAtMs = Math.max(...timesMs);
-    return intervention === 'fluid'
-      ? { label: 'Fluid boluses', value: formatTotal(timesMs.length, lastAtMs) }
-      : { label: 'Infusion', value: `Since ${formatClockTime(lastAtMs)}` };
-  });
   const roscItem = {
     label: 'ROSC',
     value: state.roscTimesMs.map(formatClockTime).join(', ') || NONE,
   };
   return [
-    ...(hasArrested ? arrestItems : []),
+    ...(hasArrested(state) ? arrestItems : []),
     ...(drugItems.length > 0 ? drugItems : [{ label: 'Drugs', value: NONE }]),
-    ...treatmentItems,
+    ...getFluidItems(state),
+    ...getInfusionItems(state),
     { label: 'Advanced airway', value: formatAirway(state) },
-    ...(hasArrested ? [roscItem] : []),
+    ...(hasArrested(state) ? [roscItem] : []),
   ];
 }

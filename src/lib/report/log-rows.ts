@@ -1,6 +1,7 @@
+import { getEffectiveAtMs } from '@/lib/session/corrections';
 import type { SessionRecord } from '@/lib/session/record';
-import { getRecordedAtMs } from '@/lib/session/state';
-import { formatClockTime } from '@/lib/time';
+import { getRecordedAtMs, isUserEntry, type SessionState } from '@/lib/session/state';
+import { formatClockTime, getElapsedSec } from '@/lib/time';
 import type { LogEntry } from '@/models/log-entry';
 
 export interface LogRow {
@@ -11,16 +12,27 @@ export interface LogRow {
   isBackdated: boolean;
 }
 
-/** Entries in time order. The start entry moves back with an entry dated before it. */
+function createRow(state: SessionState, entry: LogEntry): LogRow {
+  const atMs = getEffectiveAtMs(state, entry);
+  const isBackdated = entry.timing !== undefined || atMs !== Date.parse(entry.at);
+  return { entry, atMs, elapsedSec: getElapsedSec(state.startedAtMs, atMs), isBackdated };
+}
+
+/** Among entries with an equal time, an onset that was moved back is first and the final end last. */
+function getTieRank({ endedAtMs, phaseChanges }: SessionState, { entry, atMs }: LogRow): number {
+  if (endedAtMs !== null && entry.id === phaseChanges.at(-1)?.entryId) return 1;
+  return atMs < Date.parse(entry.at) ? -1 : 0;
+}
+
+/** Entries in time order, without what the app itself logged after the final end. */
 export function getLogRows({ log, state }: SessionRecord): LogRow[] {
+  const endedAtMs = state.endedAtMs ?? Infinity;
   return log
-    .map((entry, index) => {
-      const atMs = Date.parse(entry.at);
-      return index === 0 && atMs > state.startedAtMs
-        ? { entry, atMs: state.startedAtMs, elapsedSec: 0, isBackdated: true }
-        : { entry, atMs, elapsedSec: entry.elapsedSec, isBackdated: entry.timing !== undefined };
-    })
-    .sort((left, right) => left.atMs - right.atMs);
+    .map((entry) => createRow(state, entry))
+    .filter(({ entry, atMs }) => atMs <= endedAtMs || entry.undone || isUserEntry(entry))
+    .sort(
+      (left, right) => left.atMs - right.atMs || getTieRank(state, left) - getTieRank(state, right),
+    );
 }
 
 /** The entry's text with its detail. A note is prefixed, so that it cannot pass for an action. */

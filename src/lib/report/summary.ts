@@ -1,5 +1,6 @@
-import { getDoses, type SessionState } from '@/lib/session/state';
+import { getDoses, getDurationSec, type SessionState } from '@/lib/session/state';
 import { getElapsedSec } from '@/lib/time';
+import { IM_EPINEPHRINE_ID, IV_EPINEPHRINE_ID } from '@/models/clinical';
 
 export interface DrugTotal {
   drugId: string;
@@ -18,20 +19,6 @@ export interface Summary {
   firstEpinephrineSec: number | null;
 }
 
-export function getDurationSec(state: SessionState, nowMs: number): number {
-  return getElapsedSec(state.startedAtMs, state.endedAtMs ?? nowMs);
-}
-
-/** The time without a pulse, across every arrest of the session. */
-export function getArrestSec({ episodes }: SessionState, nowMs: number): number {
-  return episodes
-    .filter(({ phase }) => phase === 'arrest')
-    .reduce(
-      (total, { startedAtMs, endedAtMs }) => total + getElapsedSec(startedAtMs, endedAtMs ?? nowMs),
-      0,
-    );
-}
-
 export function getDrugTotals({ dosesByDrugId }: SessionState): DrugTotal[] {
   return Object.entries(dosesByDrugId).flatMap(([drugId, doses]) =>
     doses
@@ -44,7 +31,7 @@ export function getSummary(state: SessionState, nowMs: number): Summary {
   const toElapsedSec = (timeMs: number): number => getElapsedSec(state.startedAtMs, timeMs);
   // The route that belongs to the algorithm with which the session began.
   const epinephrineId =
-    state.protocolIds[0] === 'anaphylaxis' ? 'epinephrine_im' : 'epinephrine_iv';
+    state.protocolIds[0] === 'anaphylaxis' ? IM_EPINEPHRINE_ID : IV_EPINEPHRINE_ID;
   const [firstEpinephrine] = getDoses(state, epinephrineId);
   return {
     durationSec: getDurationSec(state, nowMs),

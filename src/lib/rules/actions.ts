@@ -1,121 +1,128 @@
 import { getStepActions } from '@/lib/protocols/steps';
 import type { LogEntryInput } from '@/lib/session/record';
-import { getDoses, getInterventionTimeMs, type SessionState } from '@/lib/session/state';
+import { getInterventionTimeMs, isCompleted, type SessionState } from '@/lib/session/state';
 import { capitalizeText, fillPlaceholders } from '@/lib/text';
 import { getSecondsSince } from '@/lib/time';
-import type { StepId } from '@/models/clinical';
+import type { Action, Position } from '@/models/action';
+import { FIRST_STEP_IDS, type Rhythm, type StepId } from '@/models/clinical';
 import type { Drug } from '@/models/drug';
-import type { Effects } from '@/models/log-entry';
-import type { Action } from '@/models/protocol';
 
-import type { RuleContext } from './context';
-import { isResumingCpr } from './cpr-cycle';
-import {
-  type DrugStatus,
-  getDrugStatuses,
-  hasAlternativeDose,
-  isAntiarrhythmic,
-} from './drug-status';
-import { formatDoseWithRoute } from './drug-text';
+import { type AclsContext, isAclsContext, type RuleContext } from './context';
+import { formatDoseWithRoute, getDrugStatuses } from './drugs';
+import type { DrugStatus } from './drugs/types';
+import { getShockStage, isResumingCpr } from './pacing';
+import { doPositionsOverlap } from './press-lock';
 
 export interface OfferedAction {
   action: Action;
   drugStatus: DrugStatus | undefined;
-  /** The time at which an action that is done once was logged. */
-  doneAtMs: number | null;
-  isDisabled: boolean;
 }
 
-export type DoseWarning =
-  { reason: 'early'; secondsSinceLast: number } | { reason: 'second_antiarrhythmic' };
+export type DoseWarning = 'early' | 'second_antiarrhythmic';
 
-function isResumeCprOffered({ state, protocol, nowMs }: RuleContext): boolean {
-  if (state.stepId === 'shock') return true;
-  const followsShock = state.stepChanges.at(-1)?.isShock ?? false;
-  return followsShock && protocol.id === 'acls' && isResumingCpr({ state, protocol, nowMs });
+/** The rhythm that an action reports by leading to each step. */
+const RHYTHM_BY_STEP_ID: Partial<Record<StepId, Rhythm>> = {
+  shock: 'shockable',
+  cpr_nonshockable: 'nonshockable',
+};
+
+export function getActionRhythm({ nextStepId }: Action): Rhythm | undefined {
+  return nextStepId ? RHYTHM_BY_STEP_ID[nextStepId] : undefined;
 }
 
-function isActionOffered(context: RuleContext, action: Action, statuses: DrugStatus[]): boolean {
-  if (action.drugId)
-    return statuses.some(({ drug, isOffered }) => drug.id === action.drugId && isOffered);
-  if (action.increments === 'shock') return context.state.shockRequestedAtMs !== null;
-  if (action.id === 'resume_cpr') return isResumeCprOffered(context);
-  // The access button shares its position with the antiarrhythmic buttons.
-  if (action.id === 'access')
-    return !statuses.some(({ drug, isOffered }) => isAntiarrhythmic(drug) && isOffered);
-  return true;
+function isResumeCprOffered(context: AclsContext): boolean {
+  const { cprStartedBy } = context.state;
+  if (cprStartedBy === 'shock') return isResumingCpr(context);
+  return cprStartedBy === 'rhythm' && getShockStage(context) !== 'none';
+}
+
+function isApplicable(context: RuleContext, { action, drugStatus }: OfferedAction): boolean {
+  const { state } = context;
+  if (drugStatus) return drugStatus.isOffered;
+  if (action.increments) return isAclsContext(context) && getShockStage(context) !== 'none';
+  if (action.id === 'resume_cpr') return isAclsContext(context) && isResumeCprOffered(context);
+  if (action.clearsIntervention)
+    return getInterventionTimeMs(state, action.clearsIntervention) !== null;
+  return !(action.isOnce && action.intervention && isCompleted(state, action.intervention));
+}
+
+/** Keeps each of `buttons` whose position no earlier one has taken. */
+export function removeOverlapping<Button>(
+  buttons: Button[],
+  getPosition: (button: Button) => Position,
+): Button[] {
+  const kept: Button[] = [];
+  for (const button of buttons) {
+    if (!kept.some((other) => doPositionsOverlap(getPosition(other), getPosition(button))))
+      kept.push(button);
+  }
+  return kept;
 }
 
 export function getOfferedActions(context: RuleContext): OfferedAction[] {
-  const { state, protocol } = context;
   const statuses = getDrugStatuses(context);
-  return getStepActions(protocol, state.stepId)
-    .filter((action) => isActionOffered(context, action, statuses))
-    .map((action) => {
-      const drugStatus = statuses.find(({ drug }) => drug.id === action.drugId);
-      const doneAtMs =
-        action.doneLabel && action.intervention
-          ? getInterventionTimeMs(state, action.intervention)
-          : null;
-      return {
-        action,
-        drugStatus,
-        doneAtMs,
-        isDisabled: doneAtMs !== null || (drugStatus?.isMaxReached ?? false),
-      };
-    });
+  const applicable = getStepActions(context.protocol, context.state.stepId)
+    .map((action) => ({
+      action,
+      drugStatus: statuses.find(({ drug }) => drug.id === action.drugId),
+    }))
+    .filter((offered) => isApplicable(context, offered));
+  return removeOverlapping(applicable, ({ action }) => action.position);
+}
+
+export function findOfferedAction(
+  context: RuleContext,
+  actionId: string | undefined,
+): OfferedAction | undefined {
+  if (actionId === undefined) return undefined;
+  return getOfferedActions(context).find(({ action }) => action.id === actionId);
+}
+
+/** The dose whose confirmation sheet is open. */
+export function getPendingDose(context: RuleContext): DrugStatus | undefined {
+  return findOfferedAction(context, context.metadata.pendingActionId)?.drugStatus;
 }
 
 /** Why logging the next dose needs a confirmation, or null if it needs none. */
-export function getDoseWarning(
-  { state, nowMs }: RuleContext,
-  { drug, lastDoseAtMs }: DrugStatus,
-): DoseWarning | null {
-  const secondsSinceLast = lastDoseAtMs === null ? Infinity : getSecondsSince(lastDoseAtMs, nowMs);
-  if (secondsSinceLast < drug.minIntervalSec) return { reason: 'early', secondsSinceLast };
-  return hasAlternativeDose(state, drug) ? { reason: 'second_antiarrhythmic' } : null;
+export function getDoseWarning(status: DrugStatus, nowMs: number): DoseWarning | null {
+  const { drug, lastDoseAtMs, hasAlternativeDose } = status;
+  if (lastDoseAtMs !== null && getSecondsSince(lastDoseAtMs, nowMs) < drug.minIntervalSec)
+    return 'early';
+  return hasAlternativeDose ? 'second_antiarrhythmic' : null;
 }
 
-export function createDoseInput(drug: Drug, amount: string, logText: string): LogEntryInput {
+export function createDoseInput(
+  drug: Drug,
+  amount: string | undefined,
+  logText = '{drug} given (dose {number})',
+): LogEntryInput {
+  const dose = capitalizeText(formatDoseWithRoute({ drug, amount }));
+  const amountFields = amount && { amount, isFirstDoseAmount: amount === drug.doseText[0] };
   return {
     kind: 'action',
-    text: fillPlaceholders(logText, {
-      drug: capitalizeText(formatDoseWithRoute({ drug, amount })),
-    }),
-    effects: {
-      dose: {
-        drugId: drug.id,
-        name: drug.summaryName,
-        amount,
-        isFirstDoseAmount: amount === drug.doseText[0],
-      },
-    },
+    text: fillPlaceholders(logText, { drug: dose }),
+    effects: { dose: { drugId: drug.id, name: drug.summaryName, ...amountFields } },
   };
-}
-
-function getNextStepId(state: SessionState, { nextStepId, requiredDoses }: Action): StepId | null {
-  if (!requiredDoses) return nextStepId;
-  const hasRequiredDoses = getDoses(state, requiredDoses.drugId).length >= requiredDoses.count;
-  return hasRequiredDoses && nextStepId !== state.stepId ? nextStepId : null;
 }
 
 export function createActionInput(
   state: SessionState,
-  action: Action,
-  drugStatus?: DrugStatus,
+  { action, drugStatus }: OfferedAction,
 ): LogEntryInput {
-  const draft: LogEntryInput = drugStatus
-    ? createDoseInput(drugStatus.drug, drugStatus.amount, action.logText)
-    : { kind: 'action', text: action.logText };
-  const stepId = getNextStepId(state, action);
-  const effects: Effects = {
-    ...draft.effects,
-    ...(stepId && { stepId, previousStepId: state.stepId }),
-    rhythm: action.rhythm,
-    increments: action.increments ?? undefined,
-    timerEffects: action.timerEffects,
-    intervention: action.intervention,
-    clearsIntervention: action.clearsIntervention,
+  if (drugStatus) return createDoseInput(drugStatus.drug, drugStatus.amount, action.logText);
+  const stepId = action.nextStepId ?? undefined;
+  const changesPhase = stepId && Object.values(FIRST_STEP_IDS).includes(stepId);
+  return {
+    kind: 'action',
+    text: action.logText,
+    effects: {
+      stepId,
+      previousStepId: changesPhase ? state.stepId : undefined,
+      rhythm: getActionRhythm(action),
+      increments: action.increments ?? undefined,
+      timerEffects: action.timerEffects.length > 0 ? action.timerEffects : undefined,
+      intervention: action.intervention,
+      clearsIntervention: action.clearsIntervention,
+    },
   };
-  return { ...draft, effects };
 }

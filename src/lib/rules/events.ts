@@ -1,9 +1,11 @@
 import type { Content } from '@/lib/protocols/load-content';
 import type { LogEntryInput } from '@/lib/session/record';
-import { isInArrest, type SessionState } from '@/lib/session/state';
+import { getInterventionTimeMs, isInArrest, type SessionState } from '@/lib/session/state';
+import type { Drug } from '@/models/drug';
 import type { CatalogEvent, ValueRange } from '@/models/event-catalog';
 
 import { createDoseInput } from './actions';
+import { getDrugRule } from './drugs';
 
 export interface EventOption {
   id: string;
@@ -13,37 +15,43 @@ export interface EventOption {
   valueRange: ValueRange | null;
   /** True for an arrest treatment while the patient has a pulse. */
   needsConfirmation: boolean;
-  draft: LogEntryInput;
+  input: LogEntryInput;
 }
 
-/** What "Log event" offers: the catalog's events, and every amount of every valid drug. */
-export function getEventOptions(
-  { eventCatalog, drugs }: Content,
-  state: SessionState,
-): EventOption[] {
-  if (!eventCatalog) return [];
-  const doseOptions = drugs.flatMap((drug) =>
-    drug.doseText.map((amount, index) => ({
-      id: `${drug.id}_${index + 1}`,
-      group: drug.id === 'epinephrine_im' ? ('anaphylaxis' as const) : ('arrest' as const),
-      label: drug.name,
-      caption: drug.doseText.length === 1 ? `${amount} ${drug.route}` : amount,
-      valueRange: null,
-      draft: createDoseInput(drug, amount, eventCatalog.doseLogText),
-    })),
-  );
-  const catalogOptions = eventCatalog.events.map(
-    ({ id, group, label, caption, valueRange, logText, ...effects }) => ({
-      id,
-      group,
-      label,
-      caption: caption ?? null,
-      valueRange: valueRange ?? null,
-      draft: { kind: 'action' as const, text: logText, effects },
-    }),
-  );
-  return [...doseOptions, ...catalogOptions].map((option) => ({
-    ...option,
-    needsConfirmation: option.group === 'arrest' && !isInArrest(state),
+type OptionFields = Omit<EventOption, 'needsConfirmation'>;
+
+function createDoseOptions(drug: Drug): OptionFields[] {
+  const { eventGroup, formatDose } = getDrugRule(drug);
+  const fields = { group: eventGroup, label: drug.name, valueRange: null };
+  if (drug.doseText.length === 0)
+    return [{ ...fields, id: drug.id, caption: null, input: createDoseInput(drug, undefined) }];
+  return drug.doseText.map((amount, index) => ({
+    ...fields,
+    id: `${drug.id}_${index + 1}`,
+    caption: formatDose(drug, amount),
+    input: createDoseInput(drug, amount),
   }));
+}
+
+function createCatalogOption(event: CatalogEvent): OptionFields {
+  const { id, group, label, caption = null, valueRange = null, logText, ...effects } = event;
+  return {
+    id,
+    group,
+    label,
+    caption,
+    valueRange,
+    input: { kind: 'action', text: logText, effects },
+  };
+}
+
+/** What "Log event" offers: every amount of every valid drug, and the catalog's events. */
+export function getEventOptions({ events, drugs }: Content, state: SessionState): EventOption[] {
+  const applicableEvents = events.filter(
+    ({ clearsIntervention }) =>
+      !clearsIntervention || getInterventionTimeMs(state, clearsIntervention) !== null,
+  );
+  return [...drugs.flatMap(createDoseOptions), ...applicableEvents.map(createCatalogOption)].map(
+    (option) => ({ ...option, needsConfirmation: option.group === 'arrest' && !isInArrest(state) }),
+  );
 }

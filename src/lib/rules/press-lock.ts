@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@/lib/time';
-import type { Position } from '@/models/protocol';
+import type { Position } from '@/models/action';
 
 /** How long a control ignores presses after one that was logged. */
 export const PRESS_LOCK_MS = SECOND_MS;
@@ -13,13 +13,17 @@ export interface PressLock {
   pressedAtMs: number;
 }
 
-function doTargetsOverlap(left: PressTarget, right: PressTarget): boolean {
-  if (typeof left === 'string' || typeof right === 'string') return left === right;
+export function doPositionsOverlap(left: Position, right: Position): boolean {
   return (
     left.row === right.row &&
     left.column < right.column + right.span &&
     right.column < left.column + left.span
   );
+}
+
+function doTargetsOverlap(left: PressTarget, right: PressTarget): boolean {
+  if (typeof left === 'string' || typeof right === 'string') return left === right;
+  return doPositionsOverlap(left, right);
 }
 
 export function removeExpiredLocks(locks: PressLock[], nowMs: number): PressLock[] {

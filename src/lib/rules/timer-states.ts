@@ -1,24 +1,13 @@
-import { isInArrest, type SessionState } from '@/lib/session/state';
+import { isInArrest } from '@/lib/session/state';
 import { toIsoTime } from '@/lib/time';
-import type { DrugId } from '@/models/clinical';
-import type { Protocol } from '@/models/protocol';
 import type { TimerState } from '@/models/session';
 
-import { getDrugStatuses } from './drug-status';
-
-const DRUG_TIMER_IDS: Record<DrugId, TimerState['timerId']> = {
-  epinephrine_iv: 'epi',
-  amiodarone: 'antiarrhythmic',
-  lidocaine: 'antiarrhythmic',
-  epinephrine_im: 'epi_im',
-};
+import type { RuleContext } from './context';
+import { getDrugRule, getDrugStatuses } from './drugs';
 
 /** The timers as they are stored. The app itself computes them from the log. */
-export function projectTimerStates(
-  sessionId: string,
-  state: SessionState,
-  protocol: Protocol,
-): TimerState[] {
+export function projectTimerStates(sessionId: string, context: RuleContext): TimerState[] {
+  const { state, protocol } = context;
   const timers = new Map<TimerState['timerId'], TimerState>();
   const setTimer = (
     timerId: TimerState['timerId'],
@@ -27,23 +16,18 @@ export function projectTimerStates(
     isEnabled: boolean,
   ): void => {
     const startedAt = startedAtMs === null ? null : toIsoTime(startedAtMs);
-    timers.set(timerId, {
-      sessionId,
-      timerId,
-      startedAt,
-      durationSec,
-      running: isEnabled && startedAt !== null,
-    });
+    const running = isEnabled && startedAt !== null;
+    timers.set(timerId, { sessionId, timerId, startedAt, durationSec, running });
   };
 
   if (protocol.id === 'acls')
     setTimer('cpr', state.cprStartedAtMs, protocol.timing.cycleSec, isInArrest(state));
-  for (const status of getDrugStatuses({ state, protocol, nowMs: state.lastActivityAtMs })) {
-    const timerId = DRUG_TIMER_IDS[status.drug.id];
-    const isPending = status.window !== null || status.awaitedShockNumber !== null;
-    // The antiarrhythmics share one timer, which follows the one that was given.
-    if (timers.has(timerId) && status.lastDoseAtMs === null) continue;
-    setTimer(timerId, status.lastDoseAtMs, status.drug.minIntervalSec, isPending);
+  for (const { drug, window, awaitedShockNumber, lastDoseAtMs } of getDrugStatuses(context)) {
+    const { timerId } = getDrugRule(drug);
+    // The drugs of a category share one timer, which follows the one that was given.
+    if (!timerId || (timers.has(timerId) && lastDoseAtMs === null)) continue;
+    const isPending = window !== null || awaitedShockNumber !== null;
+    setTimer(timerId, lastDoseAtMs, drug.minIntervalSec, isPending);
   }
   return [...timers.values()];
 }

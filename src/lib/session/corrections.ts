@@ -1,14 +1,16 @@
-import { MINUTE_MS, SECOND_MS, toIsoTime } from '@/lib/time';
-import { type Outcome } from '@/models/clinical';
+import { SECOND_MS, toIsoTime } from '@/lib/time';
+import { STEP_TRAITS } from '@/models/clinical';
 import type { ValueRange } from '@/models/event-catalog';
 import type { LogEntry } from '@/models/log-entry';
 
+import type { Correction } from './commands';
 import { createEndInput } from './entry-inputs';
+import { getLatestEntryAtMs, getOutcomeChoices } from './lifecycle';
 import { type SessionRecord, updateEntry } from './record';
-import { getRecordedAtMs, type SessionState } from './state';
+import { getRecordedAtMs, isUserEntry, type PhaseChange, type SessionState } from './state';
+import { isPhaseChange } from './timeline';
 
 const UNDO_WINDOW_MS = 10 * SECOND_MS;
-const REOPEN_WINDOW_MS = 30 * MINUTE_MS;
 
 export interface TimeRange {
   minMs: number;
@@ -17,12 +19,32 @@ export interface TimeRange {
 
 export type DetailInput = { type: 'choice'; choices: string[] } | ({ type: 'number' } & ValueRange);
 
-function isUserEntry(entry: LogEntry): boolean {
-  return entry.kind === 'action' || entry.kind === 'note';
+export function isCorrectable(entry: LogEntry): boolean {
+  return isUserEntry(entry) || isPhaseChange(entry);
 }
 
-function findStepChangeIndex(state: SessionState, entry: LogEntry): number {
-  return state.stepChanges.findIndex(({ entryId }) => entryId === entry.id);
+function findPhaseChange(state: SessionState, entry: LogEntry): PhaseChange | undefined {
+  return state.phaseChanges.find(({ entryId }) => entryId === entry.id);
+}
+
+/** The time at which `entry` is shown: its own, or the onset that a treatment has moved back. */
+export function getEffectiveAtMs(state: SessionState, entry: LogEntry): number {
+  const change = isPhaseChange(entry) ? findPhaseChange(state, entry) : undefined;
+  return change?.atMs ?? Date.parse(entry.at);
+}
+
+/** The phase changes that were recorded before and after `entry`. */
+function findNeighbors(
+  { log, state }: SessionRecord,
+  entry: LogEntry,
+): { previous?: PhaseChange; next?: PhaseChange } {
+  const index = log.findIndex(({ id }) => id === entry.id);
+  const listChanges = (entries: LogEntry[]): PhaseChange[] =>
+    entries.filter(isPhaseChange).flatMap((other) => findPhaseChange(state, other) ?? []);
+  return {
+    previous: listChanges(log.slice(0, index)).at(-1),
+    next: listChanges(log.slice(index + 1))[0],
+  };
 }
 
 /** The last action or note, while it is less than 10 s old. */
@@ -39,49 +61,53 @@ export function getUndoTarget(
   return null;
 }
 
-export function canStrikeEntry({ state }: SessionRecord, entry: LogEntry): boolean {
+export function canStrikeEntry(record: SessionRecord, entry: LogEntry): boolean {
   if (!isUserEntry(entry) || entry.undone) return false;
-  const index = findStepChangeIndex(state, entry);
-  return state.endedAtMs !== null || index === -1 || index === state.stepChanges.length - 1;
+  if (!isPhaseChange(entry) || record.state.endedAtMs !== null) return true;
+  const { previous, next } = findNeighbors(record, entry);
+  if (next || !previous) return false;
+  if (!record.log.find(({ id }) => id === previous.entryId)?.effects?.end) return true;
+  // Without the reopening, the earlier end is final again and no entry may follow it.
+  const otherEntries = record.log.filter(({ id }) => id !== entry.id);
+  return getLatestEntryAtMs({ ...record, log: otherEntries }) <= previous.atMs;
 }
 
-export function canRestoreEntry({ log, state }: SessionRecord, entry: LogEntry): boolean {
-  if (!isUserEntry(entry) || !entry.undone) return false;
-  if (!entry.effects?.stepId) return true;
-  const lastChangeId = state.stepChanges.at(-1)?.entryId;
-  const followsLastChange = log.indexOf(entry) > log.findIndex(({ id }) => id === lastChangeId);
-  // In an ended session the last change is the end, and a step change after it would reopen it.
-  if (state.endedAtMs !== null) return !followsLastChange;
-  return followsLastChange && entry.effects.previousStepId === state.stepId;
+export function canRestoreEntry(record: SessionRecord, entry: LogEntry): boolean {
+  const { endedAtMs, episode } = record.state;
+  const atMs = Date.parse(entry.at);
+  if (!isUserEntry(entry) || !entry.undone || atMs > (endedAtMs ?? Infinity)) return false;
+  if (!isPhaseChange(entry)) return true;
+
+  const { previous, next } = findNeighbors(record, entry);
+  if (!previous || atMs < previous.atMs) return false;
+  if (endedAtMs !== null) return next !== undefined && atMs <= next.atMs;
+  const previousStepId = entry.effects?.previousStepId;
+  return (
+    !next && previousStepId !== undefined && STEP_TRAITS[previousStepId].phase === episode.phase
+  );
 }
 
 /** The times to which `entry` can move, or null if its time is fixed. */
 export function getRetimeRange(
-  { log, state }: SessionRecord,
+  record: SessionRecord,
   entry: LogEntry,
   nowMs: number,
 ): TimeRange | null {
-  const index = findStepChangeIndex(state, entry);
-  if (entry.undone || (!isUserEntry(entry) && index === -1)) return null;
+  const { state } = record;
+  if (entry.undone || !isCorrectable(entry)) return null;
+  const change = findPhaseChange(state, entry);
+  if (!change) return { minMs: -Infinity, maxMs: state.endedAtMs ?? nowMs };
 
-  let minMs = -Infinity;
-  let maxMs = state.endedAtMs ?? nowMs;
-  if (index !== -1) {
-    // Every earlier change counts, since a late shock can be dated before the one that precedes it.
-    minMs = Math.max(...state.stepChanges.slice(0, index).map((change) => change.atMs));
-    maxMs = state.stepChanges[index + 1]?.atMs ?? nowMs;
-  }
-  // A session can have started or ended before that was recorded, and never after.
-  if (entry.kind === 'system') maxMs = Math.min(maxMs, getRecordedAtMs(entry));
-  if (entry.effects?.end) {
-    const earlierEntries = log
-      .slice(0, log.indexOf(entry))
-      .filter((other) => isUserEntry(other) && !other.undone);
-    minMs = Math.max(minMs, ...earlierEntries.map((other) => Date.parse(other.at)));
-  }
-  // The range always holds the entry's own time, which a late entry can put outside it.
-  const atMs = Date.parse(entry.at);
-  return { minMs: Math.min(minMs, atMs), maxMs: Math.max(maxMs, atMs) };
+  const { previous, next } = findNeighbors(record, entry);
+  const isFinalEnd = !next && state.endedAtMs !== null;
+  const beginsEpisode = state.episodes.some(({ entryId }) => entryId === entry.id);
+  return {
+    minMs: Math.max(
+      previous?.atMs ?? -Infinity,
+      isFinalEnd ? Math.min(change.atMs, getLatestEntryAtMs(record)) : -Infinity,
+    ),
+    maxMs: Math.min(next?.atMs ?? nowMs, beginsEpisode ? change.firstTreatmentAtMs : Infinity),
+  };
 }
 
 export function getDetailInput({ effects, kind, undone }: LogEntry): DetailInput | null {
@@ -93,26 +119,6 @@ export function getDetailInput({ effects, kind, undone }: LogEntry): DetailInput
   if (effects?.rhythm === 'nonshockable') return { type: 'choice', choices: ['PEA', 'Asystole'] };
   return null;
 }
-
-export function getOutcomeChoices(state: SessionState): Outcome[] {
-  const outcomes: Outcome[] = ['rosc', 'terminated', 'transferred'];
-  return state.protocolIds[0] === 'anaphylaxis' ? ['stabilized', ...outcomes] : outcomes;
-}
-
-export function canReopenSession(state: SessionState, nowMs: number): boolean {
-  return (
-    state.outcome === 'rosc' &&
-    state.endedAtMs !== null &&
-    nowMs - state.endedAtMs < REOPEN_WINDOW_MS
-  );
-}
-
-export type Correction =
-  | { type: 'strike'; entryId: string }
-  | { type: 'restore'; entryId: string }
-  | { type: 'retime'; entryId: string; atMs: number }
-  | { type: 'detail'; entryId: string; detail: string | undefined }
-  | { type: 'outcome'; outcome: Outcome };
 
 function getEntryChanges(
   record: SessionRecord,
@@ -128,8 +134,8 @@ function getEntryChanges(
     case 'retime': {
       const range = getRetimeRange(record, entry, nowMs);
       const { atMs } = correction;
-      if (!range || atMs < range.minMs || atMs > range.maxMs || atMs === Date.parse(entry.at))
-        return null;
+      if (!range || atMs < range.minMs || atMs > range.maxMs) return null;
+      if (atMs === getEffectiveAtMs(record.state, entry)) return null;
       return { at: toIsoTime(atMs), recordedAt: entry.recordedAt ?? entry.at, timing: 'retimed' };
     }
     case 'detail':
@@ -150,7 +156,7 @@ export function applyCorrection(
   nowMs: number,
 ): SessionRecord | null {
   const entryId =
-    correction.type === 'outcome' ? record.state.stepChanges.at(-1)?.entryId : correction.entryId;
+    correction.type === 'outcome' ? record.state.phaseChanges.at(-1)?.entryId : correction.entryId;
   const entry = record.log.find(({ id }) => id === entryId);
   const changes = entry && getEntryChanges(record, entry, correction, nowMs);
   return entry && changes ? updateEntry(record, entry.id, changes) : null;

@@ -1,34 +1,106 @@
+import { STEP_TRAITS } from '@/models/clinical';
 import type { LogEntry } from '@/models/log-entry';
 
-import { deriveProgress } from './derive-progress';
-import { deriveTotals } from './derive-totals';
-import { getRecordedAtMs, type SessionState, type TimedEntry } from './state';
+import { applyArrestEntry } from './fold-arrest';
+import { applyPhaseChange } from './fold-phases';
+import { applyReactionEntry } from './fold-reaction';
+import { applyTotals } from './fold-totals';
+import { type Episode, getRecordedAtMs, type SessionState } from './state';
+import { buildTimeline, isTreatmentOf, type TimedEntry } from './timeline';
 
-/** The one interpretation of a log. Presses, undo, corrections and recovery all go through it. */
-export function deriveSessionState(log: readonly LogEntry[]): SessionState {
-  const entries: TimedEntry[] = [];
-  const loggedReminderKeys = new Set<string>();
-  let startedAtMs = Infinity;
-  let lastActivityEntry: LogEntry | undefined;
+/** Decides whether a reminder counts, given the state just before its time. */
+type ReminderFilter = (reminder: TimedEntry, state: SessionState) => boolean;
 
-  for (const entry of log) {
-    if (entry.reminderKey) {
-      loggedReminderKeys.add(entry.reminderKey);
+export function getReminderKind({ reminderKey = '' }: LogEntry): string {
+  return reminderKey.slice(0, reminderKey.indexOf(':'));
+}
+
+/** A change of the device's clock is not the user's activity. In a practice, a shift is a skip. */
+function getLastActivityAtMs(log: readonly LogEntry[], isPractice: boolean): number {
+  const activity = log.filter(
+    ({ kind, effects }) => kind !== 'reminder' && (isPractice || !effects?.clockShiftMs),
+  );
+  return Math.max(...activity.slice(-1).map(getRecordedAtMs));
+}
+
+function createInitialState(log: readonly LogEntry[], [start]: TimedEntry[]): SessionState {
+  const stepId = start?.entry.effects?.stepId;
+  if (!start || !stepId) throw new Error('log must begin with a start entry that has a stepId');
+  const { entry, atMs } = start;
+  const { protocolId, phase } = STEP_TRAITS[stepId];
+  const isPractice = entry.effects?.isPractice ?? false;
+  const episode: Episode = {
+    phase,
+    entryId: entry.id,
+    startedAtMs: atMs,
+    recordedAtMs: getRecordedAtMs(entry),
+    endedAtMs: null,
+  };
+  return {
+    protocolId,
+    protocolIds: [protocolId],
+    stepId,
+    mode: 'guided',
+    isPractice,
+    clockOffsetMs: 0,
+    startedAtMs: atMs,
+    endedAtMs: null,
+    outcome: null,
+    lastActivityAtMs: getLastActivityAtMs(log, isPractice),
+    phaseChanges: [],
+    episode,
+    episodes: [episode],
+    roscTimesMs: [],
+    rhythm: 'unknown',
+    firstRhythm: 'unknown',
+    rhythmSinceMs: atMs,
+    nonshockableTimesMs: [],
+    cycleCount: 0,
+    cprStartedAtMs: null,
+    cprStartedBy: null,
+    lastCheck: null,
+    shockRequest: null,
+    isChargeOrdered: false,
+    lastShockAtMs: null,
+    shockTimesMs: [],
+    arrestShockTimesMs: [],
+    dosesByDrugId: {},
+    reactionDoseCount: 0,
+    interventionTimesMs: {},
+    infusionStoppedAtMs: null,
+    causeStatuses: {},
+    numberByEntryId: new Map(),
+    lastReminderAtMs: {},
+  };
+}
+
+function applyEvent(state: SessionState, event: TimedEntry): void {
+  const { phase } = state.episode;
+  if (phase === 'arrest') applyArrestEntry(state, event);
+  if (phase === 'reaction') applyReactionEntry(state, event);
+
+  const change = state.phaseChanges.at(-1);
+  if (change?.firstTreatmentAtMs === Infinity && isTreatmentOf(phase, event.entry))
+    change.firstTreatmentAtMs = event.atMs;
+}
+
+/** The one interpretation of a log: a fold over its entries in order of their times. */
+export function deriveSessionState(
+  log: readonly LogEntry[],
+  acceptReminder: ReminderFilter = ({ entry }) => !entry.undone,
+): SessionState {
+  const timeline = buildTimeline(log);
+  const state = createInitialState(log, timeline);
+  for (const current of timeline) {
+    if (current.entry.kind === 'reminder') {
+      if (acceptReminder(current, state))
+        state.lastReminderAtMs[getReminderKind(current.entry)] = current.atMs;
       continue;
     }
-    if (!entry.effects?.clockShiftMs) lastActivityEntry = entry;
-    if (entry.undone) continue;
-    const atMs = Date.parse(entry.at);
-    startedAtMs = Math.min(startedAtMs, atMs);
-    entries.push({ entry, atMs });
+    if (current.isPhaseChange) applyPhaseChange(state, current);
+    else applyEvent(state, current);
+    applyTotals(state, current);
+    state.startedAtMs = Math.min(state.startedAtMs, current.atMs);
   }
-  if (!lastActivityEntry) throw new Error('log must hold the start entry');
-
-  return {
-    ...deriveProgress(entries, startedAtMs),
-    ...deriveTotals(entries),
-    startedAtMs,
-    loggedReminderKeys,
-    lastActivityAtMs: getRecordedAtMs(lastActivityEntry),
-  };
+  return state;
 }

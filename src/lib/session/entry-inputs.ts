@@ -32,6 +32,10 @@ export function createEndInput(outcome: Outcome | null): LogEntryInput {
   };
 }
 
+export function createReopenInput(): LogEntryInput {
+  return { kind: 'action', text: 'Code reopened', effects: { reopens: true } };
+}
+
 export function createModeInput(mode: Mode): LogEntryInput {
   return { kind: 'system', text: `Switched to ${MODE_LABELS[mode]} mode`, effects: { mode } };
 }

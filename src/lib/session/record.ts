@@ -4,7 +4,7 @@ import type { LogEntry } from '@/models/log-entry';
 import type { Session, SessionMetadata } from '@/models/session';
 
 import { deriveSessionState } from './derive-state';
-import type { SessionState } from './state';
+import { getRecordedAtMs, type SessionState } from './state';
 
 /** A session in memory. `state` is always derived from `log`. */
 export interface SessionRecord {
@@ -31,8 +31,8 @@ export function createMetadata(bpm: number): SessionMetadata {
   };
 }
 
-export function createEntry(
-  { atMs, ...draft }: LogEntryInput,
+function createEntry(
+  { atMs, ...input }: LogEntryInput,
   { id, sessionId, nowMs }: { id: string; sessionId: string; nowMs: number },
 ): LogEntry {
   const entry: LogEntry = {
@@ -41,10 +41,10 @@ export function createEntry(
     at: toIsoTime(atMs ?? nowMs),
     elapsedSec: 0,
     undone: false,
-    ...draft,
+    ...input,
   };
-  if (draft.kind === 'action' && draft.text.includes('{number}')) entry.template = draft.text;
-  if (draft.kind !== 'reminder' && atMs !== undefined && atMs !== nowMs)
+  if (input.kind === 'action' && input.text.includes('{number}')) entry.template = input.text;
+  if (input.kind !== 'reminder' && atMs !== undefined && atMs !== nowMs)
     entry.recordedAt = toIsoTime(nowMs);
   return entry;
 }
@@ -68,15 +68,26 @@ export function createRecord(
   return { id, log: log.map((entry) => refreshEntry(entry, state)), state, metadata };
 }
 
-export function appendEntries(
-  record: SessionRecord,
-  drafts: LogEntryInput[],
+export function startRecord(
+  startInput: LogEntryInput,
+  bpm: number,
   nowMs: number,
   createId: () => string,
 ): SessionRecord {
-  if (drafts.length === 0) return record;
-  const entries = drafts.map((draft) =>
-    createEntry(draft, { id: createId(), sessionId: record.id, nowMs }),
+  const sessionId = createId();
+  const entry = createEntry(startInput, { id: createId(), sessionId, nowMs });
+  return createRecord(sessionId, [entry], createMetadata(bpm));
+}
+
+export function appendEntries(
+  record: SessionRecord,
+  inputs: LogEntryInput[],
+  nowMs: number,
+  createId: () => string,
+): SessionRecord {
+  if (inputs.length === 0) return record;
+  const entries = inputs.map((input) =>
+    createEntry(input, { id: createId(), sessionId: record.id, nowMs }),
   );
   return createRecord(record.id, [...record.log, ...entries], record.metadata);
 }
@@ -95,6 +106,16 @@ export function updateMetadata(
   changes: Partial<SessionMetadata>,
 ): SessionRecord {
   return { ...record, metadata: { ...record.metadata, ...changes } };
+}
+
+/** The latest session time that `record` is known to have reached. */
+export function getLastChangedAtMs({ log, state, metadata }: SessionRecord): number {
+  const lastEntry = log.at(-1);
+  return Math.max(
+    state.lastActivityAtMs,
+    metadata.changedAtMs ?? -Infinity,
+    lastEntry ? getRecordedAtMs(lastEntry) : -Infinity,
+  );
 }
 
 export function projectSession({ id, state, metadata }: SessionRecord): Session {

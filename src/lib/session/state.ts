@@ -1,12 +1,15 @@
+import { getElapsedSec } from '@/lib/time';
 import type { Intervention, Outcome, Phase, ProtocolId, Rhythm, StepId } from '@/models/clinical';
 import type { CauseStatus, LogEntry } from '@/models/log-entry';
 import type { Mode } from '@/models/settings';
 
-interface StepChange {
+export interface PhaseChange {
   entryId: string;
+  /** Earlier than the entry's own time if a treatment dated before it moved the onset back. */
   atMs: number;
   recordedAtMs: number;
-  isShock: boolean;
+  /** The first treatment of the phase, which the onset cannot follow. Infinity with none. */
+  firstTreatmentAtMs: number;
 }
 
 /** An unbroken stretch of one phase: one arrest, one period with a pulse, one reaction. */
@@ -14,90 +17,143 @@ export interface Episode {
   phase: Phase;
   entryId: string;
   startedAtMs: number;
+  /** When the user pressed the button that began it. */
+  recordedAtMs: number;
   endedAtMs: number | null;
 }
 
 export interface Dose {
   name: string;
+  amount: string | undefined;
   atMs: number;
   isFirstDoseAmount: boolean;
-  /** Shocks delivered before this dose. */
+  /** Shocks delivered in an arrest before this dose. */
   shockCount: number;
 }
 
-/** What follows the order in which entries were recorded. */
-export interface WorkflowState {
+/** A "Shockable" press that no shock has answered. */
+export interface ShockRequest {
+  atMs: number;
+  /** The time of a shock just before the press, which makes the request a question. */
+  recentShockAtMs: number | null;
+}
+
+/** The rhythm press, unordered shock or ROSC that ended a cycle or "Start CPR". */
+export interface RhythmCheck {
+  atMs: number;
+  /** The start of the cycle that it ended. */
+  previousCprStartedAtMs: number | null;
+  followsShockOrder: boolean;
+}
+
+export interface SessionState {
   protocolId: ProtocolId;
   protocolIds: ProtocolId[];
   stepId: StepId;
-  /** The entries that started the session, changed its step or ended it. */
-  stepChanges: StepChange[];
+  mode: Mode;
+  isPractice: boolean;
+  clockOffsetMs: number;
+  startedAtMs: number;
+  endedAtMs: number | null;
+  outcome: Outcome | null;
+  /** When the user last recorded an entry, even one that was undone since. */
+  lastActivityAtMs: number;
+
+  phaseChanges: PhaseChange[];
   episode: Episode;
   /** Every episode in order, including the current one. */
   episodes: Episode[];
-  /** Each "ROSC" press, and each end of an arrest with that outcome. */
   roscTimesMs: number[];
+
   rhythm: Rhythm;
   firstRhythm: Rhythm;
   /** When `rhythm` took its current value. */
   rhythmSinceMs: number;
+  nonshockableTimesMs: number[];
   cycleCount: number;
   cprStartedAtMs: number | null;
-  /** The time of the last "Shockable" press, while no shock has answered it. */
-  shockRequestedAtMs: number | null;
-  interventionTimesMs: Partial<Record<Intervention, number[]>>;
-  causeStatuses: Record<string, CauseStatus>;
-  mode: Mode;
-  isPractice: boolean;
-  clockOffsetMs: number;
-  endedAtMs: number | null;
-  outcome: Outcome | null;
-}
-
-/** What follows the times of the entries. */
-export interface Totals {
+  cprStartedBy: 'rhythm' | 'shock' | 'resume' | null;
+  lastCheck: RhythmCheck | null;
+  shockRequest: ShockRequest | null;
+  /** True from a "Shockable" press, even a slip, until a shock, another rhythm or ROSC. */
+  isChargeOrdered: boolean;
+  /** The last shock of the current arrest. */
+  lastShockAtMs: number | null;
   shockTimesMs: number[];
+  /** `shockTimesMs` without the shocks that are dated in a period with a pulse. */
+  arrestShockTimesMs: number[];
+
   dosesByDrugId: Record<string, Dose[]>;
-  firstNonshockableAtMs: number | null;
+  /** IM epinephrine doses in the current reaction. */
+  reactionDoseCount: number;
+  interventionTimesMs: Partial<Record<Intervention, number[]>>;
+  infusionStoppedAtMs: number | null;
+  causeStatuses: Record<string, CauseStatus>;
   /** The shock or dose number of each such entry. */
   numberByEntryId: Map<string, number>;
-}
-
-export interface SessionState extends WorkflowState, Totals {
-  startedAtMs: number;
-  loggedReminderKeys: Set<string>;
-  /** When the user last recorded an entry, even one that was undone since. */
-  lastActivityAtMs: number;
-}
-
-export interface TimedEntry {
-  entry: LogEntry;
-  atMs: number;
+  /** The time of the last reminder of each kind that is not struck out. */
+  lastReminderAtMs: Record<string, number>;
 }
 
 export function getRecordedAtMs(entry: LogEntry): number {
   return Date.parse(entry.recordedAt ?? entry.at);
 }
 
-export function isInArrest(state: WorkflowState): boolean {
+export function isUserEntry({ kind }: LogEntry): boolean {
+  return kind === 'action' || kind === 'note';
+}
+
+export function isInArrest(state: SessionState): boolean {
   return state.episode.phase === 'arrest' && state.endedAtMs === null;
 }
 
-export function getDoses(state: Totals, drugId: string): Dose[] {
-  return state.dosesByDrugId[drugId] ?? [];
+/** Whether reports show the lines of an arrest. A shock calls for them in any algorithm. */
+export function hasArrested({ protocolIds, shockTimesMs }: SessionState): boolean {
+  return protocolIds.includes('acls') || shockTimesMs.length > 0;
 }
 
-/** True if the latest advanced airway has been confirmed. */
-export function isAirwayConfirmed(state: WorkflowState): boolean {
-  const confirmedAtMs = getInterventionTimeMs(state, 'airway_confirmed') ?? -Infinity;
-  return confirmedAtMs >= (getInterventionTimeMs(state, 'airway') ?? Infinity);
+export function getDurationSec(state: SessionState, nowMs: number): number {
+  return getElapsedSec(state.startedAtMs, state.endedAtMs ?? nowMs);
+}
+
+export function getArrests({ episodes }: SessionState): Episode[] {
+  return episodes.filter(({ phase }) => phase === 'arrest');
+}
+
+/** The time without a pulse, across every arrest of the session. */
+export function getArrestSec(state: SessionState, nowMs: number): number {
+  return getArrests(state).reduce(
+    (total, { startedAtMs, endedAtMs }) => total + getElapsedSec(startedAtMs, endedAtMs ?? nowMs),
+    0,
+  );
+}
+
+export function getDoses(state: SessionState, drugId: string): Dose[] {
+  return state.dosesByDrugId[drugId] ?? [];
 }
 
 /** The time of the latest such intervention, or null if the log holds none. */
 export function getInterventionTimeMs(
-  state: WorkflowState,
+  state: SessionState,
   intervention: Intervention,
 ): number | null {
-  const timesMs = state.interventionTimesMs[intervention];
-  return timesMs ? Math.max(...timesMs) : null;
+  return state.interventionTimesMs[intervention]?.at(-1) ?? null;
+}
+
+/** As `getInterventionTimeMs`, and null if the intervention must be done again. */
+export function getCompletionTimeMs(
+  state: SessionState,
+  intervention: Intervention,
+): number | null {
+  const atMs = getInterventionTimeMs(state, intervention);
+  const validFromMs: Partial<Record<Intervention, number | null>> = {
+    airway_confirmed: getInterventionTimeMs(state, 'airway'),
+    fluid: state.episode.startedAtMs,
+    infusion: state.episode.startedAtMs,
+  };
+  return atMs !== null && atMs >= (validFromMs[intervention] ?? -Infinity) ? atMs : null;
+}
+
+export function isCompleted(state: SessionState, intervention: Intervention): boolean {
+  return getCompletionTimeMs(state, intervention) !== null;
 }

@@ -32,6 +32,7 @@ export const BEAT_SOURCES: Record<MetronomeSound, BeatSources> = {
 export const TONE_SOURCES: Record<ReminderTone, AudioSource> = {
   rhythm_check: require('@assets/sounds/tone-rhythm-check.wav'),
   drug_due: require('@assets/sounds/tone-drug-due.wav'),
+  cue: require('@assets/sounds/tone-cue.wav'),
   overdue: require('@assets/sounds/tone-overdue.wav'),
 };
 

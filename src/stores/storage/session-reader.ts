@@ -7,7 +7,7 @@ import {
   type SessionRecord,
 } from '@/lib/session/record';
 import { parseLog, parseSession, recoverLogEntries } from '@/lib/storage-format';
-import type { SessionMetadata } from '@/models/session';
+import { type SessionMetadata, sessionMetadataSchema } from '@/models/session';
 import { DEFAULT_SETTINGS } from '@/models/settings';
 import type { Storage, StorageArea } from '@/services/types';
 
@@ -26,8 +26,7 @@ function parseMetadata(id: string, sessionText: string | undefined): SessionMeta
   if (sessionText === undefined) return defaults;
   const session = validateRecord(`session:${id}`, sessionText, parseSession);
   if (!session) return { ...defaults, unreadableRecord: sessionText };
-  const { note, metronome, checklist, unreadableRecord } = session;
-  return { note, metronome, checklist, unreadableRecord };
+  return sessionMetadataSchema.parse(session);
 }
 
 function recoverSession(logText = '', sessionText = ''): DamagedSession | null {

@@ -1,7 +1,9 @@
 import type { Content } from '@/lib/protocols/load-content';
+import { createRuleContext } from '@/lib/rules/context';
 import { projectTimerStates } from '@/lib/rules/timer-states';
 import { projectSession, type SessionRecord } from '@/lib/session/record';
 import { serializeRecord } from '@/lib/storage-format';
+import { DEFAULT_SETTINGS } from '@/models/settings';
 import type { KeyValueStore } from '@/services/types';
 
 const SESSION_ID_PATTERN = /^(?:log|session):(.+)$/;
@@ -29,12 +31,17 @@ export function writeSessionKeys(
   content: Content,
 ): void {
   const { id, log, state } = record;
-  const protocol = content.protocols[state.protocolId];
+  // No setting changes a stored timer.
+  const context = createRuleContext(
+    record,
+    { content, settings: DEFAULT_SETTINGS },
+    state.lastActivityAtMs,
+  );
   area.set(`log:${id}`, serializeRecord({ entries: log }));
   area.set(`session:${id}`, serializeRecord(projectSession(record)));
   area.set(
     `timers:${id}`,
-    serializeRecord({ timers: protocol ? projectTimerStates(id, state, protocol) : [] }),
+    serializeRecord({ timers: context ? projectTimerStates(id, context) : [] }),
   );
 }
 

@@ -1,164 +1,177 @@
 import { getMetronomeConfig } from '@/lib/metronome';
-import { getCheckedItems } from '@/lib/prompts/checklist';
+import { formatTimer } from '@/lib/time';
 import { DEFAULT_SETTINGS } from '@/models/settings';
 
-import { startAnaphylaxis, startArrest } from '../../../../test/support/session-driver';
+import {
+  type SessionDriver,
+  startAnaphylaxis,
+  startArrest,
+} from '../../../../test/support/session-driver';
 
-type Driver = ReturnType<typeof startArrest>;
-
-const CAUSES = 'Treat reversible causes';
-const CONFIRM_AIRWAY = 'Confirm the airway';
-
-function giveDueDrugs(driver: Driver) {
-  for (const actionId of ['epinephrine_iv', 'amiodarone'])
-    if (driver.getButton(actionId)?.variant.match(/due|danger/)) driver.press(actionId);
-  return driver;
+/** The topics that start until `time`, as in '0:15 access'. */
+function listTopics(driver: SessionDriver, time: string) {
+  const topics = new Set<string>();
+  while (driver.nowMs < driver.getTimeMs(time)) {
+    const { topic } = driver.wait(1).record.metadata.narration;
+    if (topic)
+      topics.add(
+        `${formatTimer((topic.startedAtMs - driver.getTimeMs('0:00')) / 1000)} ${topic.id}`,
+      );
+  }
+  return [...topics];
 }
 
-/** Runs `cycleCount` cycles, giving each drug `delaySec` after the rhythm check that it follows. */
-function runCycles(actionIds: string[], cycleCount: number, delaySec = 0) {
-  const driver = startArrest();
-  for (let index = 0; index < cycleCount; index += 1)
-    giveDueDrugs(
-      driver
-        .waitUntil(`${index * 2}:00`)
-        .press(...actionIds)
-        .wait(delaySec),
-    );
-  return driver;
-}
-
-const runShocks = (count: number, delaySec?: number) =>
-  runCycles(['shockable', 'shock_delivered'], count, delaySec);
+const listTopicIds = (driver: SessionDriver, time: string) =>
+  listTopics(driver, time).map((text) => text.split(' ')[1]);
+const getSpokenText = ({ services }: SessionDriver) => services.audioCues.utterances.join(' ');
 
 describe('the topics', () => {
-  it('begin with the roles, and move on every 40 s', () => {
-    const driver = runShocks(1);
-
-    expect(driver.waitUntil('0:39').prompt.headline).toBe('Assign roles');
-    expect(driver.waitUntil('0:40').prompt.headline).toBe('Get IV/IO access');
-    expect(driver.waitUntil('1:20').prompt.headline).toBe('Check the surface');
+  it('start every 30 s after "Resume CPR", in priority order', () => {
+    expect(listTopics(startArrest().deliverShocks('0:00'), '2:00')).toEqual([
+      '0:15 access',
+      '0:45 roles',
+      '1:15 quality',
+    ]);
   });
 
-  it.each([
-    [2, 'Consider an airway'],
-    [3, CAUSES],
-    [4, CAUSES],
-    [9, CAUSES],
-  ])('after shock %d begin with "%s"', (shockCount, headline) => {
-    expect(runShocks(shockCount).prompt.headline).toBe(headline);
+  it('do not start within 10 s of a timed prompt', () => {
+    const driver = startArrest().press('epinephrine_iv').deliverShocks('0:50').waitUntil('2:25');
+
+    expect(listTopics(driver.press('nonshockable').waitUntil('2:50'), '2:59')).toEqual([
+      expect.stringMatching(/^2:40/),
+    ]);
   });
 
-  it.each([2, 3, 8])('begin with the causes in non-shockable cycle %d', (cycleCount) => {
-    expect(runCycles(['nonshockable'], cycleCount).prompt.headline).toBe(CAUSES);
+  it('go on beneath a drug that stays due', () => {
+    const driver = startArrest().press('nonshockable').wait(15);
+
+    expect(driver.prompt).toMatchObject({
+      headline: 'Give epinephrine 1 mg IV/IO',
+      hint: { lines: ['Meanwhile: assign roles'] },
+    });
+    expect(driver.speech).toMatch(/^You compress/);
   });
 
-  it('differ from those of the cycle before, however long the code', () => {
-    const driver = runShocks(5);
-    for (const time of ['10:00', '12:00', '14:00', '16:00']) {
-      const { dialogue } = driver.prompt;
-
-      expect(giveDueDrugs(driver.deliverShocks(time)).prompt.dialogue).not.toBe(dialogue);
-    }
-  });
-
-  it.each([
-    [2, 'Consider an airway'],
-    [3, CAUSES],
-  ])('after shock %d are not lost to a drug that takes 60 s', (shockCount, headline) => {
-    expect(runShocks(shockCount, 60).prompt.headline).toBe(headline);
-  });
-
-  it('assign the roles after a first epinephrine dose that takes 60 s', () => {
-    expect(runCycles(['nonshockable'], 1, 60).prompt.headline).toBe('Assign roles');
-  });
-
-  it('do not start again after a drug that became due later in the cycle', () => {
-    const driver = runCycles(['nonshockable'], 2).waitUntil('3:25').press('epinephrine_iv');
-
-    expect(driver.prompt.headline).not.toBe(CAUSES);
-  });
-
-  it('do not start again after a drug that was not due', () => {
-    const driver = runShocks(1).waitUntil('0:30').press('epinephrine_iv').waitUntil('0:40');
-
-    expect(driver.prompt.headline).not.toBe('Assign roles');
-  });
-
-  it.each(['access', 'epinephrine_iv'])('skip IV/IO access after %s', (actionId) => {
-    expect(runShocks(1).press(actionId).wait(40).prompt.headline).toBe('Check the surface');
-  });
-
-  it('ask for a fluid bolus in an arrest from anaphylaxis, until one is logged', () => {
-    const driver = startAnaphylaxis().press('fluid').wait(60).press('cardiac_arrest');
-
-    expect(driver.deliverShocks('1:10').wait(40).prompt.headline).toBe('Give a fluid bolus');
-    expect(driver.logEvent('fluid').prompt.headline).toBe('Get IV/IO access');
-  });
-});
-
-describe('an advanced airway', () => {
-  it('prompts its confirmation for 40 s', () => {
-    const driver = runShocks(1).wait(10).press('airway');
-
-    expect(driver.prompt.dialogue).toContain('waveform capnography');
-    expect(driver.wait(39).prompt.headline).toBe(CONFIRM_AIRWAY);
-    expect(driver.wait(1).prompt.headline).not.toBe(CONFIRM_AIRWAY);
-  });
-
-  it('stops that prompt when it is confirmed', () => {
-    const driver = runShocks(1).press('airway').wait(5).logEvent('airway_confirmed');
-
-    expect(driver.prompt.headline).not.toBe(CONFIRM_AIRWAY);
-  });
-
-  it('prompts it in the next cycle if the rhythm check came first', () => {
-    const driver = runCycles(['nonshockable'], 1).waitUntil('1:50').press('airway');
-
-    expect(driver.waitUntil('2:00').press('nonshockable').wait(35).prompt.headline).toBe(
-      CONFIRM_AIRWAY,
+  it('go on while no rhythm is ever logged', () => {
+    expect(listTopicIds(startArrest(), '3:00')).toEqual(
+      expect.arrayContaining(['access', 'roles']),
     );
   });
 
-  it('prompts it after a drug that held the card for over 40 s', () => {
-    const driver = startArrest().press('nonshockable').wait(10).press('airway').wait(60);
-
-    expect(driver.press('epinephrine_iv').prompt.headline).toBe(CONFIRM_AIRWAY);
+  it.each(['access', 'epinephrine_iv'])('leave out access after %s', (actionId) => {
+    expect(listTopicIds(startArrest().deliverShocks('0:00').press(actionId), '2:00')).not.toContain(
+      'access',
+    );
   });
 
-  it('changes the breaths from 30:2 to one every 6 s', () => {
-    const driver = startArrest();
-    const getPattern = () =>
-      getMetronomeConfig(driver.record, { ...DEFAULT_SETTINGS, breathCuesOn: true }).breathPattern;
+  it('leave out the surface after 4 minutes', () => {
+    const driver = startArrest().logEvent('shock', 240).press('shockable', 'shock_delivered');
 
-    expect(getPattern()).toBe('thirty_to_two');
-    driver.press('airway');
-    expect(getPattern()).toBe('every_six_seconds');
+    expect(listTopicIds(driver, '10:00')).not.toContain('surface');
+  });
+
+  it('assign the roles once', () => {
+    expect(listTopicIds(startArrest(), '20:00').filter((id) => id === 'roles')).toHaveLength(1);
+  });
+
+  it('assign the roles again if a press stopped that line', () => {
+    const driver = startArrest()
+      .press('access')
+      .deliverShocks('0:00')
+      .waitUntil('0:16')
+      .press('nonshockable');
+
+    expect(listTopicIds(driver, '2:00')).toContain('roles');
+  });
+
+  it('name the Ts after three shocks and then PEA', () => {
+    const driver = startArrest().deliverShocks('0:00', '1:10', '2:20').waitUntil('2:40');
+    driver.press('nonshockable').waitUntil('4:45').press('nonshockable').waitUntil('6:30');
+
+    expect(getSpokenText(driver)).toContain('tension pneumothorax, tamponade, toxins');
+  });
+
+  it('leave out a cause that is treated', () => {
+    const driver = startArrest().runCommand({
+      type: 'mark_cause',
+      causeId: 'potassium',
+      status: 'treated',
+    });
+
+    expect(getSpokenText(driver.waitUntil('8:00'))).toContain(
+      'hypovolemia, hypoxia, acidosis or hypothermia?',
+    );
+  });
+
+  it('review the code at 10 minutes, and then every 10', () => {
+    const reviews = listTopics(startArrest(), '25:00').filter((text) => text.endsWith('review'));
+
+    expect(reviews).toEqual([expect.stringMatching(/^1[01]:/), expect.stringMatching(/^2[0-2]:/)]);
+  });
+
+  it('continue after a relaunch', () => {
+    const driver = startArrest().deliverShocks('0:00').waitUntil('1:00').relaunch(1);
+
+    expect(listTopics(driver, '1:30').at(-1)).toBe('1:15 quality');
   });
 });
 
-describe('Experienced mode', () => {
-  const startExperienced = () => startArrest({ settings: { defaultMode: 'experienced' } });
+describe('an urgent topic', () => {
+  it('asks for a fluid bolus in an arrest from anaphylaxis, until one is logged', () => {
+    const driver = startAnaphylaxis().press('fluid').wait(60).press('cardiac_arrest');
 
-  it('keeps one headline for the whole cycle', () => {
-    const driver = startExperienced().deliverShocks('0:00');
-
-    expect(driver.prompt.headline).toBe('Continue CPR');
-    expect(driver.wait(80).prompt.headline).toBe('Continue CPR');
+    expect(driver.deliverShocks('1:10').wait(5).prompt.headline).toBe('Give a fluid bolus');
+    expect(driver.logEvent('fluid').prompt.headline).not.toBe('Give a fluid bolus');
   });
 
-  it('keeps its ticks through a mode switch and a relaunch', () => {
-    const driver = startExperienced().deliverShocks('0:00');
-    driver.store.toggleChecklistItem('Backboard');
-    driver.store.setMode('guided');
-
-    expect(getCheckedItems(driver.relaunch(10).record)).toEqual(['Backboard']);
+  it('asks at once to confirm an airway', () => {
+    expect(startArrest().deliverShocks('0:00').wait(30).press('airway').speech).toContain(
+      'waveform capnography',
+    );
   });
 
-  it('clears its ticks with each cycle', () => {
-    const driver = startExperienced().press('nonshockable');
-    driver.store.toggleChecklistItem('CPR quality');
+  it('leaves the card when the airway is confirmed', () => {
+    const driver = startArrest().deliverShocks('0:00').wait(30).press('airway').wait(5);
 
-    expect(getCheckedItems(driver.wait(120).press('nonshockable').record)).toEqual([]);
+    expect(driver.press('airway_confirmed').prompt.headline).not.toBe('Confirm the airway');
+  });
+
+  it('waits for the next cycle if the rhythm check comes first', () => {
+    const driver = startArrest()
+      .deliverShocks('0:00')
+      .press('epinephrine_iv')
+      .waitUntil('1:50')
+      .press('airway');
+
+    expect(driver.deliverShocks('2:05').wait(5).prompt.headline).toBe('Confirm the airway');
+  });
+});
+
+it('an advanced airway changes the breaths from 30:2 to one every 6 s', () => {
+  const driver = startArrest();
+  const getPattern = () =>
+    getMetronomeConfig(driver.record, { ...DEFAULT_SETTINGS, breathCuesOn: true }).breathPattern;
+
+  expect(getPattern()).toBe('thirty_to_two');
+  driver.press('airway');
+  expect(getPattern()).toBe('every_six_seconds');
+});
+
+describe('the recap', () => {
+  const startRecap = () =>
+    startArrest()
+      .deliverShocks('0:00', '2:00')
+      .press('epinephrine_iv')
+      .waitUntil('3:16')
+      .runCommand({ type: 'request_recap' });
+
+  it('is spoken at once, from the log', () => {
+    expect(startRecap().speech).toBe(
+      'So far: 3 minutes, 2 shocks. Given: 1 dose of epinephrine 1 mg IV/IO, last 1 minute ago.',
+    );
+  });
+
+  it('ends with the open causes', () => {
+    expect(startRecap().wait(11).speech).toContain('Causes still open: 10. What are we missing?');
   });
 });

@@ -62,11 +62,9 @@ it('names no shock in a non-shockable rhythm', () => {
 });
 
 it('names no further shock while one is unanswered', () => {
-  expect(getLines(startArrest().press('shockable').wait(40))).toEqual([]);
+  expect(getLines(startArrest().press('shockable').wait(35))).toEqual([]);
 });
 
-it('gives way to the pulse check at a rhythm check', () => {
-  expect(getLines(startArrest().deliverShocks('0:00').wait(120))).toEqual([
-    'Organized rhythm? Feel for a pulse',
-  ]);
+it('is empty during a rhythm check', () => {
+  expect(getLines(startArrest().deliverShocks('0:00').wait(120))).toEqual([]);
 });

@@ -1,81 +1,125 @@
-import { startArrest } from '../../../../test/support/session-driver';
+import { startAnaphylaxis, startArrest } from '../../../../test/support/session-driver';
 
-const BOTH_DRUGS = 'epinephrine 1 mg IV/IO, then amiodarone 300 mg or lidocaine 1–1.5 mg/kg';
+const NOT_LOGGED = 'not logged. If given, log it. If not, give it now.';
 
-/** Shock 3 at 1:00, with epinephrine due since 0:50 and an antiarrhythmic due too. */
+/** Shock 3 at 4:00, with epinephrine due since 3:59 and amiodarone due too. */
 const startWithBothDue = (options = {}) =>
-  startArrest(options).deliverShocks('0:00', '0:50', '1:00');
+  startArrest(options)
+    .deliverShocks('0:00')
+    .waitUntil('0:59')
+    .press('epinephrine_iv')
+    .deliverShocks('2:00', '4:00');
 
-it('puts a shock before a rhythm check', () => {
-  const driver = startArrest().deliverShocks('0:00').waitUntil('2:30').press('shockable');
+describe('the headline', () => {
+  it('is a shock before a rhythm check', () => {
+    const driver = startArrest().deliverShocks('0:00').waitUntil('2:05').press('shockable');
 
-  expect(driver.prompt.kind).toBe('shock');
-});
-
-it.each([
-  ['2:45', 'precharge', 'Pre-charge now'],
-  ['3:00', 'rhythm_check', 'Rhythm check'],
-])('at %s puts %s before the drugs, and names them beneath it', (time, kind, headline) => {
-  expect(startWithBothDue().waitUntil(time).prompt).toMatchObject({
-    kind,
-    headline,
-    title: 'End of cycle 3',
-    hint: { variant: 'due', lines: [`Due: ${BOTH_DRUGS}`] },
+    expect(driver.prompt.kind).toBe('shock');
   });
-});
 
-it('puts epinephrine before an antiarrhythmic, and names both', () => {
-  expect(startWithBothDue().wait(20).prompt).toMatchObject({
-    kind: 'drug',
-    title: 'After shock 3',
-    headline: 'Give epinephrine 1 mg IV/IO',
-    dialogue: 'Epinephrine 1 mg IV/IO, then amiodarone 300 mg or lidocaine 1–1.5 mg/kg.',
-    detail: null,
+  it.each([
+    ['5:45', 'Pre-charge now', 'Epinephrine 1 mg IV/IO, then amiodarone 300 mg due'],
+    ['6:00', 'Rhythm check', 'If no pulse: epinephrine 1 mg IV/IO, then amiodarone 300 mg due'],
+  ])('at %s is "%s", with the due drugs beneath it', (time, headline, line) => {
+    expect(startWithBothDue().waitUntil(time).prompt).toMatchObject({
+      headline,
+      title: 'End of cycle 3',
+      hint: { variant: 'due', lines: [line] },
+    });
   });
-});
 
-it('puts an antiarrhythmic before the text of the step', () => {
-  expect(startWithBothDue().wait(20).press('epinephrine_iv').prompt).toMatchObject({
-    headline: 'Give amiodarone 300 mg',
-    dialogue: 'Amiodarone 300 mg IV/IO or lidocaine 1–1.5 mg/kg. Tell me when it’s in.',
-  });
-});
-
-it('names every due drug in Experienced mode, which shows no dialogue', () => {
-  const { prompt } = startWithBothDue({ settings: { defaultMode: 'experienced' } });
-
-  expect(prompt.hint).toEqual({ variant: 'due', lines: [`Due: ${BOTH_DRUGS}`] });
-});
-
-it('says first that a drug is overdue', () => {
-  const driver = startArrest().press('nonshockable').wait(100).press('nonshockable').wait(20);
-
-  expect(driver.prompt.speech).toBe('Overdue. Epinephrine 1 mg IV/IO. Tell me when it’s in.');
-});
-
-it('says "Resume CPR" before a drug after a shock', () => {
-  expect(startArrest().deliverShocks('0:00', '2:00').prompt.speech).toBe(
-    'Resume CPR, no pulse check. Epinephrine 1 mg IV/IO. Tell me when it’s in.',
+  it.each(['guided', 'experienced'])(
+    'is epinephrine before amiodarone in %s mode',
+    (defaultMode) => {
+      expect(startWithBothDue({ settings: { defaultMode } }).prompt).toMatchObject({
+        title: 'After shock 3',
+        headline: 'Give epinephrine 1 mg IV/IO',
+        hint: { variant: 'due', lines: ['Amiodarone 300 mg due'] },
+      });
+    },
   );
+
+  it('is an antiarrhythmic before coaching', () => {
+    expect(startWithBothDue().wait(20).press('epinephrine_iv').prompt).toMatchObject({
+      headline: 'Give amiodarone 300 mg',
+      dialogue: 'Give amiodarone 300 mg, then flush. Tell me when it’s in.',
+    });
+  });
+
+  it('is "Start CPR" at first, with the pregnancy line', () => {
+    expect(startArrest().prompt).toMatchObject({
+      headline: 'Start CPR',
+      hint: { lines: [expect.stringMatching(/^If pregnant: .* left, .* 5 minutes$/)] },
+    });
+  });
 });
 
-it('does not repeat the drug when "Resume CPR" leaves the card', () => {
-  const driver = startArrest().deliverShocks('0:00', '2:00');
-  const { utterances } = driver.services.audioCues;
-  const utteranceCount = utterances.length;
+describe('a drug order', () => {
+  const listOrders = (driver: ReturnType<typeof startArrest>, drugName: string) =>
+    driver.services.audioCues.utterances.filter((text) => text.includes(`ive ${drugName}`));
 
-  expect(driver.wait(30).prompt.dialogue).not.toContain('Resume CPR');
-  expect(utterances).toHaveLength(utteranceCount);
+  it('follows "Resume CPR" after a shock, and names one drug', () => {
+    expect(startWithBothDue().speech).toBe(
+      'Resume CPR, no pulse check. Give epinephrine 1 mg IV/IO, then flush. Tell me when it’s in.',
+    );
+  });
+
+  it('asks for access first while none is logged', () => {
+    expect(startArrest().press('nonshockable').speech).toContain('Get IV/IO access, then give');
+  });
+
+  it('is spoken for the second drug even if the first is never logged', () => {
+    expect(listOrders(startWithBothDue().wait(45), 'amiodarone')).toHaveLength(1);
+  });
+
+  it('is spoken once, however long the dose goes unlogged', () => {
+    const driver = startWithBothDue().deliverShocks('6:05', '8:10').waitUntil('14:00');
+
+    expect(listOrders(driver, 'amiodarone')).toHaveLength(1);
+  });
+
+  it('is not spoken again after a relaunch', () => {
+    expect(listOrders(startWithBothDue().wait(20).relaunch(5).wait(20), 'epinephrine')).toEqual([]);
+  });
+
+  it('becomes a question after a later shock', () => {
+    const driver = startWithBothDue().press('epinephrine_iv').deliverShocks('6:05');
+
+    expect(driver.speech).toContain(`Amiodarone 300 mg ${NOT_LOGGED}`);
+  });
+
+  it('becomes a question when the dose is overdue', () => {
+    const driver = startAnaphylaxis();
+
+    expect(driver.waitUntil('1:59').prompt.headline).toBe('Give epinephrine 0.5 mg IM');
+    expect(driver.waitUntil('2:00').speech).toBe(`Epinephrine 0.5 mg IM ${NOT_LOGGED}`);
+  });
 });
 
-it('speaks a drug once the rhythm check is 10 s late', () => {
-  const driver = startArrest().press('nonshockable');
+describe('an unanswered rhythm check with epinephrine due', () => {
+  const startAtCheck = () =>
+    startArrest().press('epinephrine_iv').deliverShocks('0:55').waitUntil('2:55');
 
-  expect(driver.waitUntil('2:09').prompt.speech).not.toContain('Epinephrine');
-  expect(driver.waitUntil('2:10').prompt.speech).toMatch(/Epinephrine 1 mg IV\/IO is overdue\.$/);
+  it('speaks the pulse cue', () => {
+    expect(startAtCheck().speech).toContain('If the rhythm is organized, feel for a pulse.');
+  });
+
+  it('shows the pulse cue in both modes', () => {
+    expect(startAtCheck().waitUntil('3:01').prompt).toMatchObject({
+      dialogue: expect.stringContaining('feel for a pulse'),
+      cue: expect.stringContaining('feel for a pulse'),
+    });
+  });
+
+  it('orders the drug after 30 s, if there is no pulse', () => {
+    const driver = startAtCheck().waitUntil('3:25');
+
+    expect(driver.prompt.headline).toBe('If no pulse: give epinephrine 1 mg IV/IO');
+    expect(driver.speech).toContain('If no pulse: give epinephrine 1 mg IV/IO');
+  });
 });
 
-describe('a drug that becomes due while the shock leads', () => {
+describe('a drug that becomes due during a shock order', () => {
   function startAtDueTime() {
     const driver = startArrest().press('nonshockable', 'epinephrine_iv').waitUntil('2:50');
     return driver.press('shockable').waitUntil('3:00');
@@ -91,20 +135,13 @@ describe('a drug that becomes due while the shock leads', () => {
   });
 
   it('is not spoken', () => {
-    expect(startAtDueTime().services.audioCues.currentUtterance).toMatch(/^Charge, clear, shock/);
+    expect(startAtDueTime().speech).toMatch(/Everyone clear\. Shock\.$/);
   });
 
-  it('outranks the shock after 30 s', () => {
-    expect(startAtDueTime().waitUntil('3:20').prompt.speech).toBe(
-      'No shock logged. Epinephrine 1 mg IV/IO. Tell me when it’s in.',
-    );
-  });
-});
-
-it('opens with "Start CPR" and the pregnancy line', () => {
-  expect(startArrest().prompt).toMatchObject({
-    headline: 'Start CPR',
-    dialogue: 'Start compressions. Bag with oxygen. Pads on, and show me the rhythm.',
-    hint: { lines: [expect.stringMatching(/^If pregnant: .* left, .* 5 minutes$/)] },
+  it('is the headline after 30 s, above "No shock logged"', () => {
+    expect(startAtDueTime().waitUntil('3:20').prompt).toMatchObject({
+      headline: 'Give epinephrine 1 mg IV/IO',
+      hint: { lines: ['No shock logged'] },
+    });
   });
 });

@@ -1,4 +1,5 @@
 import { loadContent } from '@/lib/protocols/load-content';
+import { getEventOptions } from '@/lib/rules/events';
 import { BUNDLED_PROTOCOL_FILES } from '@/protocols';
 
 import { startArrest } from '../../../../test/support/session-driver';
@@ -20,8 +21,7 @@ const findAction = (protocol, id) => findItem(protocol.sharedActions, id);
 it('accepts the bundled files', () => {
   const content = loadContent(BUNDLED_PROTOCOL_FILES);
 
-  expect(content.errors).toEqual({ acls: [], anaphylaxis: [] });
-  expect(content.eventCatalog).not.toBeNull();
+  expect(content.errors).toEqual({ acls: [], anaphylaxis: [], drugs: [], events: [] });
 });
 
 it.each([
@@ -29,13 +29,35 @@ it.each([
   ['a zero interval', (acls) => (acls.timing.cycleSec = 0), 'cycleSec'],
   ['empty text', (acls) => (acls.steps[0].dialogue = ''), 'dialogue'],
   ['an unknown placeholder', (acls) => (acls.steps[0].dialogue = '{dose}'), 'Unknown placeholder'],
-  ['an unclosed placeholder', (acls) => (acls.phrases.giveDrug = '{drug'), 'Unknown placeholder'],
+  ['an unclosed placeholder', (acls) => (acls.phrases.nextDose = '{drug'), 'Unknown placeholder'],
   ['a duplicate step', (acls) => acls.steps.push(acls.steps[0]), 'Duplicate step id'],
-  ['a duplicate topic', (acls) => acls.topics.push(acls.topics[0]), 'Duplicate topic id'],
+  ['an unknown field', (acls) => (acls.timing.warningSec = 5), 'warningSec'],
+  ['another name', (acls) => (acls.name = 'Code blue'), 'name'],
+  ['a renamed action', (acls) => (findAction(acls, 'access').id = 'iv_access'), 'Invalid option'],
+  [
+    'timerEffects without nextStepId',
+    (acls) => (findAction(acls, 'access').timerEffects = [{ timerId: 'cpr', op: 'reset' }]),
+    'timerEffects must be []',
+  ],
+  [
+    'a rhythm that starts no cycle',
+    (acls) => (findAction(acls, 'shockable').timerEffects = []),
+    'timerEffects must be [reset]',
+  ],
+  [
+    'a pre-charge that outlasts the cycle',
+    (acls) => (acls.timing.prechargeSec = 120),
+    'within cycleSec',
+  ],
+  [
+    'a checklist on a CPR step',
+    (acls) => (findItem(acls.steps, 'cpr_shockable').checklist = [{ label: 'Pads' }]),
+    'unless it is a CPR step',
+  ],
   ['a duplicate cause', (acls) => acls.causes.push(acls.causes[0]), 'Duplicate cause id'],
   ['a duplicate action', (acls) => (findAction(acls, 'access').id = 'rosc'), 'Duplicate action id'],
   ['a missing step', (acls) => acls.steps.pop(), 'Missing step "post_arrest"'],
-  ['a foreign start step', (acls) => (acls.startStepId = 'treat'), 'another protocol'],
+  ['a foreign start step', (acls) => (acls.startStepId = 'treat'), 'startStepId'],
   ['an unknown step', (acls) => (findAction(acls, 'rosc').nextStepId = 'ward'), 'nextStepId'],
   [
     'a foreign next step',
@@ -45,7 +67,7 @@ it.each([
   [
     'a foreign drug',
     (acls) => (findAction(acls, 'epinephrine_iv').drugId = 'epinephrine_im'),
-    'is not a drug of this protocol',
+    'not a drug of this protocol',
   ],
   [
     'a drug without a button',
@@ -62,7 +84,7 @@ it.each([
     (acls) => (findAction(acls, 'rosc').logText = 'ROSC {number}'),
     'holds {number}',
   ],
-  ['an unknown topic', (acls) => acls.topics.shift(), 'Unknown topic id "access"'],
+  ['a missing topic', (acls) => delete acls.topics.access, 'topics.access'],
   [
     'an unreachable step',
     (acls) => (findAction(acls, 'rosc').nextStepId = null),
@@ -98,6 +120,21 @@ it.each([
   );
 });
 
+it.each([
+  ['epinephrine_iv', { eligibleRhythms: [] }, 'eligibleRhythms'],
+  ['amiodarone', { maxIntervalSec: 600 }, 'maxIntervalSec'],
+  ['amiodarone', { firstDoseOverdueSec: 120 }, 'firstDoseOverdueSec'],
+  ['lidocaine', { eligibleRhythms: ['shockable', 'nonshockable'] }, 'eligibleRhythms'],
+  ['calcium', { maxDoses: 2 }, 'maxDoses'],
+])('rejects %s with %j, and gives the reason', (drugId, changes, reason) => {
+  const content = loadContent(
+    editFiles(({ drugs }) => Object.assign(findItem(drugs, drugId), changes)),
+  );
+
+  expect(content.errors.drugs.join()).toContain(reason);
+  expect(findItem(content.drugs, drugId)).toBeUndefined();
+});
+
 it('rejects a drug that is overdue before it is due', () => {
   expect(listAvailableIds(({ drugs }) => (drugs[0].maxIntervalSec = 180))).toEqual(['anaphylaxis']);
 });
@@ -114,7 +151,25 @@ it('blocks no algorithm for an invalid event catalog', () => {
   expect(listAvailableIds((files) => (files.events = null))).toEqual(['acls', 'anaphylaxis']);
 });
 
+it('keeps the drugs in "Log event" if the event catalog is invalid', () => {
+  const content = loadContent(editFiles((files) => (files.events = null)));
+
+  expect(getEventOptions(content, startArrest().state).map(({ id }) => id)).toContain('calcium');
+});
+
+it('logs at launch why a file was rejected', () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation();
+
+  startArrest({ protocolFiles: editFiles(({ events }) => delete events[0].label) });
+
+  expect(warn.mock.calls).toEqual([
+    ['Validating events.json failed', expect.stringContaining('label')],
+  ]);
+});
+
 describe('with ACLS unavailable', () => {
+  beforeEach(() => jest.spyOn(console, 'warn').mockImplementation());
+
   const files = editFiles((copy) => (copy.acls = null));
 
   it('an arrest cannot be started', () => {

@@ -13,7 +13,7 @@ function copyWithNote(driver: ReturnType<typeof startArrest>, note: string) {
 
 function copyWithEntry(text: string) {
   const driver = startArrest();
-  driver.store.addNote(text);
+  driver.addNote(text);
   return driver.copiedText;
 }
 
@@ -22,7 +22,7 @@ const listLogLines = (text: string) =>
 
 it('holds the header, one line for each entry in time order, and the note', () => {
   const driver = startArrest().deliverShocks('0:30').waitUntil('3:40');
-  driver.logEvent('epinephrine_iv_1', 60).waitUntil('3:48').store.addNote('Family present');
+  driver.logEvent('epinephrine_iv_1', 60).waitUntil('3:48').addNote('Family present');
   driver.waitUntil('3:58').press('shockable').waitUntil('4:00').press('shock_delivered');
   driver.waitUntil('5:50').press('rosc').waitUntil('11:02').endSession('rosc');
 
@@ -95,6 +95,7 @@ it('keeps clock and elapsed times in agreement when the start is between two sec
 });
 
 it('copies a session whose protocol is unavailable', () => {
+  jest.spyOn(console, 'warn').mockImplementation();
   const driver = startArrest().deliverShocks('0:10');
   const expected = driver.copiedText;
   driver.relaunch(0, { acls: null, anaphylaxis: null, drugs: null, events: null });
@@ -110,7 +111,7 @@ describe.each([
 ])('a note with %s', (_name, text) => {
   it('survives as an entry, through a relaunch', () => {
     const driver = startArrest();
-    driver.store.addNote(text);
+    driver.addNote(text);
 
     expect(driver.relaunch().copiedText.split('\n').at(-1)).toBe(`13:58:10 (+00:00) Note: ${text}`);
   });

@@ -11,7 +11,7 @@ function createEndedRecord({ isPractice = false } = {}) {
   const driver = startArrest({ isPractice })
     .deliverShocks('0:20', '2:30')
     .logEvent('lidocaine_1', 60);
-  driver.store.addNote('Café 👍 }] {"id":"1","sessionId":"2"} \\');
+  driver.addNote('Café 👍 }] {"id":"1","sessionId":"2"} \\');
   return updateMetadata(driver.endSession('terminated').record, { note: 'One\nTwo' });
 }
 

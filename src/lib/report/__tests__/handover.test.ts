@@ -47,7 +47,7 @@ describe('the handover', () => {
   });
 
   it('reports anaphylaxis without the lines of an arrest', () => {
-    const driver = startAnaphylaxis().press('first_epinephrine_im', 'fluid').wait(300);
+    const driver = startAnaphylaxis().press('epinephrine_im', 'fluid').wait(300);
     driver.press('epinephrine_im', 'not_improving', 'infusion');
 
     expect(getHandover(driver).split('\n').slice(6)).toEqual([
@@ -58,8 +58,34 @@ describe('the handover', () => {
     ]);
   });
 
+  describe('an infusion', () => {
+    const startRelapse = () => {
+      const driver = startAnaphylaxis().press('epinephrine_im').wait(300);
+      return driver
+        .press('epinephrine_im', 'not_improving', 'infusion', 'improving')
+        .wait(60)
+        .press('symptoms_returned');
+    };
+
+    it('stays through "Symptoms returned"', () => {
+      expect(getHandover(startRelapse())).toContain('Infusion: Since 14:03:10');
+    });
+
+    it('ends with "Infusion stopped"', () => {
+      expect(getHandover(startRelapse().press('infusion_stopped'))).toContain(
+        'Infusion: Stopped at 14:04:10',
+      );
+    });
+  });
+
+  it('reports a shock that was logged during anaphylaxis', () => {
+    expect(getHandover(startAnaphylaxis().logEvent('shock'))).toContain(
+      'Shocks: 1, last at 13:58:10',
+    );
+  });
+
   it('keeps IM and IV epinephrine apart', () => {
-    const driver = startAnaphylaxis().press('first_epinephrine_im').wait(60);
+    const driver = startAnaphylaxis().press('epinephrine_im').wait(60);
 
     expect(getHandover(driver.press('cardiac_arrest', 'epinephrine_iv'))).toContain(
       'Epinephrine IM: 1, last at 13:58:10\nEpinephrine IV/IO: 1, last at 13:59:10',
@@ -73,7 +99,11 @@ describe('the handover', () => {
   });
 
   it('reports the ROSC with which a reopened session had ended', () => {
-    const driver = startArrest().wait(50).endSession('rosc').wait(60).reopenSession();
+    const driver = startArrest()
+      .wait(50)
+      .endSession('rosc')
+      .wait(60)
+      .reopenSession({ isPulseLost: true });
 
     expect(getHandover(driver)).toContain('ROSC: 13:59:00');
   });

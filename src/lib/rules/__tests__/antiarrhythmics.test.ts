@@ -1,14 +1,17 @@
+import { getDoseWarning, getPendingDose } from '@/lib/rules/actions';
+
 import { startArrest } from '../../../../test/support/session-driver';
 
 type Driver = ReturnType<typeof startArrest>;
 
-const FIRST_DOSES = ['amiodarone 300 mg due', 'lidocaine 1–1.5 mg/kg due'];
+const FIRST_DOSES = ['amiodarone 300 mg due'];
 
 const startAtThirdShock = () => startArrest().deliverShocks('0:00', '2:00', '4:00');
 const listDueDoses = (driver: Driver) =>
   driver.dueDoses.filter((dose) => !dose.startsWith('epinephrine'));
+const getWarning = ({ context, nowMs }: Driver) => getDoseWarning(getPendingDose(context), nowMs);
 const listButtonIds = (driver: Driver) =>
-  driver.buttons.filter(({ position }) => position.row === 1).map(({ actionId }) => actionId);
+  driver.buttons.filter(({ position }) => position.row === 1).map(({ id }) => id);
 
 describe('the first dose', () => {
   it('waits for a rhythm', () => {
@@ -27,7 +30,7 @@ describe('the first dose', () => {
     expect(driver.tiles[1]).toMatchObject({ urgency: 'none', status: 'afterShock', count: 3 });
   });
 
-  it('is due after the third shock, as a choice of two drugs', () => {
+  it('is due after the third shock, with the buttons of both drugs', () => {
     const driver = startAtThirdShock();
 
     expect(listDueDoses(driver)).toEqual(FIRST_DOSES);
@@ -40,9 +43,17 @@ describe('the first dose', () => {
 
     expect(driver.store.alert).toEqual({
       tone: 'drug_due',
-      text: 'Amiodarone 300 mg IV/IO or lidocaine 1–1.5 mg/kg due',
+      text: 'Amiodarone 300 mg IV/IO due',
     });
     expect(driver.getReminders(/Amiodarone|Lidocaine/)).toEqual([]);
+  });
+
+  it('is the drug that is chosen in Settings', () => {
+    const driver = startArrest({ settings: { preferredAntiarrhythmic: 'lidocaine' } });
+
+    expect(listDueDoses(driver.deliverShocks('0:00', '2:00', '4:00'))).toEqual([
+      'lidocaine 1–1.5 mg/kg due',
+    ]);
   });
 
   it('is never overdue', () => {
@@ -126,16 +137,16 @@ describe.each([
 
   it('a press inside the interval asks for confirmation', () => {
     const driver = startWithDose().wait(intervalSec - 1);
-    driver.store.pressAction(drugId);
+    driver.tryPress(drugId);
 
-    expect(driver.store.pendingDose.warning.reason).toBe('early');
+    expect(getWarning(driver)).toBe('early');
   });
 
   it('the other drug asks for confirmation', () => {
     const driver = startWithDose();
-    driver.store.pressAction(otherId);
+    driver.tryPress(otherId);
 
-    expect(driver.store.pendingDose.warning).toEqual({ reason: 'second_antiarrhythmic' });
+    expect(getWarning(driver)).toBe('second_antiarrhythmic');
   });
 
   it('neither drug is prompted once both are logged', () => {
@@ -160,7 +171,7 @@ describe('the maximum', () => {
       isMaxReached: true,
       variant: 'disabled',
     });
-    expect(driver.store.pressAction('amiodarone')).toBe('ignored');
+    expect(driver.tryPress('amiodarone')).toBe('ignored');
     expect(driver.tiles[1].status).toBe('maxReached');
   });
 

@@ -3,16 +3,16 @@ import { startArrest } from '../../../../test/support/session-driver';
 it('ignores the same button for 1 s', () => {
   const driver = startArrest().press('nonshockable');
 
-  expect(driver.advanceTime(999).store.pressAction('nonshockable')).toBe('ignored');
-  expect(driver.advanceTime(1).store.pressAction('nonshockable')).toBe('logged');
+  expect(driver.advanceTime(999).tryPress('nonshockable')).toBe('ignored');
+  expect(driver.advanceTime(1).tryPress('nonshockable')).toBe('applied');
 });
 
 it('ignores a button that appears in the same position', () => {
-  expect(startArrest().press('rosc').store.pressAction('pulse_lost')).toBe('ignored');
+  expect(startArrest().press('rosc').tryPress('pulse_lost')).toBe('ignored');
 });
 
 it('asks for no confirmation after a double tap on a drug', () => {
-  expect(startArrest().press('epinephrine_iv').store.pressAction('epinephrine_iv')).toBe('ignored');
+  expect(startArrest().press('epinephrine_iv').tryPress('epinephrine_iv')).toBe('ignored');
 });
 
 it.each([
@@ -20,16 +20,18 @@ it.each([
   ['to the left', 'nonshockable', 'shockable'],
   ['in another row', 'shockable', 'epinephrine_iv'],
 ])('accepts a button %s at once', (_name, firstId, secondId) => {
-  expect(startArrest().press(firstId).store.pressAction(secondId)).toBe('logged');
+  expect(startArrest().press(firstId).tryPress(secondId)).toBe('applied');
 });
 
 it('undoes one entry on a double tap', () => {
   const driver = startArrest().press('access', 'airway').undoLast();
-  driver.store.undoLast();
+  driver.tryCommand({ type: 'undo' });
 
   expect(driver.actionTexts).toEqual(['IV/IO access placed']);
 });
 
 it('logs one event on a double tap', () => {
-  expect(startArrest().logEvent('shock').store.logEvent('shock', 0)).toBe('ignored');
+  expect(
+    startArrest().logEvent('shock').tryCommand({ type: 'log_event', optionId: 'shock', agoSec: 0 }),
+  ).toBe('ignored');
 });

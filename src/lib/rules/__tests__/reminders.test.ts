@@ -1,5 +1,4 @@
-import { getReminderSchedule, isSessionIdle } from '@/lib/rules/reminders';
-import { selectAlert } from '@/lib/rules/transition';
+import { getUpcomingAlerts } from '@/lib/rules/alerts';
 import { formatTimer } from '@/lib/time';
 
 import { startAnaphylaxis, startArrest } from '../../../../test/support/session-driver';
@@ -8,40 +7,66 @@ const HOUR_MS = 3_600_000;
 
 const startWithDose = () => startArrest().press('nonshockable', 'epinephrine_iv');
 
-function listNotifications(driver: ReturnType<typeof startArrest>) {
-  return driver.services.notifications.scheduled.map(
-    ({ dueAtMs, title }) => `${formatTimer((dueAtMs - driver.getTimeMs('0:00')) / 1000)} ${title}`,
-  );
+function listNotifications(driver: ReturnType<typeof startArrest>, count = 8) {
+  return driver.services.notifications.scheduled
+    .slice(0, count)
+    .map(
+      ({ dueAtMs, title }) =>
+        `${formatTimer((dueAtMs - driver.getTimeMs('0:00')) / 1000)} ${title}`,
+    );
 }
 
 describe('the schedule', () => {
-  it('holds every pending reminder in time order', () => {
+  it('holds every reminder, repeat and cue in time order', () => {
     expect(listNotifications(startWithDose().waitUntil('1:30').press('shockable'))).toEqual([
-      '2:00 No shock logged',
+      '2:00 No shock logged. If given, log it. If not, shock now.',
       '3:00 Epinephrine 1 mg IV/IO due',
+      '3:15 Pre-charge now.',
       '3:30 Rhythm check / switch compressor',
-      '5:00 Epinephrine 1 mg IV/IO overdue',
+      '3:40 If no pulse: resume compressions.',
+      '5:00 If no pulse: epinephrine 1 mg IV/IO not logged. If given, log it. If not, give it now.',
+      '5:30 Rhythm check / switch compressor',
+      '5:40 If no pulse: resume compressions.',
     ]);
   });
 
-  it('holds the next five "Check rhythm" reminders', () => {
-    expect(listNotifications(startArrest().waitUntil('2:30'))).toEqual(
+  it.each([
+    ['"Start CPR" with a dose', () => startArrest().press('epinephrine_iv')],
+    ['an unanswered shock with a dose', () => startWithDose().wait(20).press('shockable')],
+    ['anaphylaxis', startAnaphylaxis],
+  ])('reaches 30 minutes ahead with at most 64 notifications in %s', (_name, startSession) => {
+    const driver = startSession().wait(600);
+    const { scheduled } = driver.services.notifications;
+
+    expect(scheduled.length).toBeLessThanOrEqual(64);
+    expect(scheduled.at(-1).dueAtMs - driver.nowMs).toBeGreaterThanOrEqual(HOUR_MS / 2);
+  });
+
+  it('repeats overdue IV epinephrine every 2 minutes', () => {
+    const times = listNotifications(startWithDose(), 60).filter((text) => /not logged/.test(text));
+
+    expect(times.slice(0, 3).map((text) => text.slice(0, 4))).toEqual(['5:00', '7:00', '9:00']);
+  });
+
+  it('repeats IM epinephrine every 5 minutes', () => {
+    const times = listNotifications(startAnaphylaxis().press('epinephrine_im'), 4);
+
+    expect(times.map((text) => text.split(' ')[0])).toEqual(['5:00', '10:00', '15:00', '20:00']);
+  });
+
+  it('repeats "Check rhythm" every minute', () => {
+    expect(listNotifications(startArrest().waitUntil('2:30'), 5)).toEqual(
       [3, 4, 5, 6, 7].map((minute) => `${minute}:00 Check rhythm`),
     );
   });
 
-  it('keys each reminder by its kind and due time', () => {
+  it('keys each alert by its kind and due time', () => {
     const driver = startWithDose().press('shockable');
 
-    expect(getReminderSchedule(driver.context).map(({ key }) => key)).toEqual([
+    expect(getUpcomingAlerts(driver.context, 2).map(({ key }) => key)).toEqual([
       `shock_unanswered:${driver.getTimeMs('0:30')}`,
-      `rhythm_check:${driver.getTimeMs('2:00')}`,
-      `epinephrine_iv_due:${driver.getTimeMs('3:00')}`,
-      `epinephrine_iv_overdue:${driver.getTimeMs('5:00')}`,
+      `precharge:${driver.getTimeMs('1:45')}`,
     ]);
-    expect(getReminderSchedule(startArrest().context)[0].key).toBe(
-      `first_rhythm:${driver.getTimeMs('1:00')}`,
-    );
   });
 
   it('logs two reminders that are due at the same time', () => {
@@ -57,7 +82,7 @@ describe('the schedule', () => {
   ])('is empty after the end of %s', (_name, startSession) => {
     const driver = startSession().endSession('transferred').advanceTime(HOUR_MS);
 
-    expect(getReminderSchedule(driver.context)).toEqual([]);
+    expect(getUpcomingAlerts(driver.context, 1)).toEqual([]);
     expect(driver.getReminders()).toEqual([]);
     expect(listNotifications(driver)).toEqual([]);
   });
@@ -73,17 +98,14 @@ describe('after an absence', () => {
   });
 
   it('one tone sounds, for the most urgent', () => {
-    expect(startWithDose().relaunch(400).services.audioCues.tones).toEqual(['overdue']);
+    expect(startWithDose().relaunch(400).services.audioCues.tones).toEqual(['rhythm_check']);
   });
 });
 
-it('ranks a rhythm check above a due drug', () => {
-  const alerts = [
-    { tone: 'drug_due', text: 'Drug' },
-    { tone: 'rhythm_check', text: 'Rhythm' },
-  ];
-
-  expect(selectAlert(alerts).text).toBe('Rhythm');
+it('sounds the rhythm check when a drug becomes overdue at the same time', () => {
+  expect(startArrest().press('nonshockable').wait(120).services.audioCues.tones.at(-1)).toBe(
+    'rhythm_check',
+  );
 });
 
 it('sounds a reminder that is reached at the instant of a press', () => {
@@ -93,8 +115,8 @@ it('sounds a reminder that is reached at the instant of a press', () => {
   expect(driver.press('access').services.audioCues.tones).toEqual(['rhythm_check']);
 });
 
-it('writes nothing on a tick with no reminder', () => {
-  const driver = startWithDose();
+it('writes nothing on a tick with nothing to log or to say', () => {
+  const driver = startWithDose().setMode('experienced');
   const { writeCount } = driver.services.storage;
 
   expect(driver.wait(100).services.storage.writeCount).toBe(writeCount);
@@ -118,7 +140,16 @@ describe('a reminder that an undo or a correction puts in the past', () => {
   it('sounds its own tone', () => {
     const driver = startArrest().deliverShocks('0:00').waitUntil('1:55').press('rosc').wait(8);
 
-    expect(driver.undoLast().services.audioCues.tones).toEqual(['rhythm_check']);
+    expect(driver.undoLast().services.audioCues.tones).toEqual(['cue', 'rhythm_check']);
+  });
+
+  it('sounds a rhythm check again that was logged and answered by mistake', () => {
+    const driver = startArrest().deliverShocks('0:00').waitUntil('2:02').press('rosc').wait(3);
+
+    expect(driver.undoLast().services.audioCues.tones.slice(-2)).toEqual([
+      'rhythm_check',
+      'rhythm_check',
+    ]);
   });
 
   it('does not fire again if it was logged', () => {
@@ -133,50 +164,17 @@ describe('a reminder that an undo or a correction puts in the past', () => {
     expect(driver.getReminders(/Epinephrine/)).toEqual(['6:00 Epinephrine 1 mg IV/IO overdue']);
   });
 
-  it('fires only the latest "Check rhythm"', () => {
+  it('logs one "Check rhythm"', () => {
     const driver = startArrest().press('rosc').waitUntil('3:30').strikeEntry('ROSC').wait(30);
 
-    expect(driver.getReminders()).toEqual(['3:30 Check rhythm', '4:00 Check rhythm']);
-  });
-});
-
-describe('a session with no entry for 2 hours', () => {
-  it('is idle from that instant', () => {
-    const { state, nowMs } = startArrest().wait(10).press('nonshockable');
-
-    expect(isSessionIdle(state, nowMs + 2 * HOUR_MS - 1)).toBe(false);
-    expect(isSessionIdle(state, nowMs + 2 * HOUR_MS)).toBe(true);
-  });
-
-  it('logs no reminder and plays nothing from then on', () => {
-    const driver = startArrest().relaunch(30 * 3600);
-
-    expect(driver.getReminders().at(-1)).toBe('119:00 Check rhythm');
-    expect(driver.services.audioCues).toMatchObject({ metronome: null, tones: [], utterances: [] });
-  });
-
-  it('prompts again when it is resumed', () => {
-    const driver = startArrest().relaunch(3 * 3600);
-    driver.store.resumeIdleSession();
-
-    expect(driver.getReminders().slice(-2)).toEqual(['119:00 Check rhythm', '180:00 Check rhythm']);
-    expect(driver.services.audioCues.metronome).not.toBeNull();
-  });
-
-  it('ends at its last entry', () => {
-    const driver = startArrest()
-      .wait(50)
-      .press('rosc')
-      .advanceTime(3 * HOUR_MS);
-
-    expect(driver.endSession('rosc').copiedText).toContain('Duration: 00:50');
+    expect(driver.getReminders()).toEqual(['3:30 Check rhythm']);
   });
 });
 
 describe('"Skip ahead"', () => {
   it('moves a practice session to its next reminder', () => {
     const driver = startArrest({ isPractice: true }).deliverShocks('0:10');
-    driver.store.skipAhead();
+    driver.tryCommand({ type: 'skip_ahead' });
 
     expect(driver.getReminders()).toEqual(['2:10 Rhythm check / switch compressor']);
     expect(driver.prompt.kind).toBe('rhythm_check');
@@ -184,7 +182,7 @@ describe('"Skip ahead"', () => {
 
   it('does nothing in a real session', () => {
     const driver = startArrest().deliverShocks('0:10');
-    driver.store.skipAhead();
+    driver.tryCommand({ type: 'skip_ahead' });
 
     expect(driver.mainTimer.seconds).toBe(120);
   });

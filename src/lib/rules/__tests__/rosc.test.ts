@@ -11,7 +11,7 @@ describe('"ROSC"', () => {
     const driver = startAfterRosc();
 
     expect(driver.store.active).not.toBeNull();
-    expect(driver.buttons.map(({ actionId }) => actionId)).toEqual(['pulse_lost']);
+    expect(driver.buttons.map(({ id }) => id)).toEqual(['pulse_lost']);
   });
 
   it('stops the metronome', () => {
@@ -26,7 +26,7 @@ describe('"ROSC"', () => {
   });
 
   it('cancels an unanswered shock', () => {
-    expect(startArrest().press('shockable', 'rosc').wait(60).state.shockRequestedAtMs).toBeNull();
+    expect(startArrest().press('shockable', 'rosc').wait(60).state.shockRequest).toBeNull();
   });
 
   it('starts its own clock', () => {
@@ -125,12 +125,50 @@ describe('"Pulse lost"', () => {
     expect(driver.waitUntil('11:59').dueDoses).toEqual(['epinephrine_iv 1 mg due']);
   });
 
-  it('keeps "Start CPR" as the headline, and names a due drug after it', () => {
-    const { prompt } = startReArrest('10:00');
+  it('keeps "Start CPR" as the headline, and names a due drug beneath it', () => {
+    expect(startReArrest('10:00').prompt).toMatchObject({
+      headline: 'Start CPR',
+      hint: { variant: 'due', lines: ['Epinephrine 1 mg IV/IO due'] },
+    });
+  });
 
-    expect(prompt.headline).toBe('Start CPR');
-    expect(prompt.hint).toEqual({ variant: 'due', lines: ['Due: epinephrine 1 mg IV/IO'] });
-    expect(prompt.speech).toMatch(/^Start CPR\..* Epinephrine 1 mg IV\/IO is due\.$/);
+  it('speaks a due drug after the step', () => {
+    const driver = startReArrest('10:00');
+
+    expect(driver.speech).toMatch(/^Start CPR\./);
+    expect(driver.wait(10).speech).toMatch(/^Give epinephrine 1 mg IV\/IO/);
+  });
+
+  it('does not call for help again', () => {
+    expect(startReArrest('2:00').speech).not.toContain('Call for help');
+  });
+
+  it('starts a metronome that was paused', () => {
+    const driver = startArrest().runCommand({ type: 'toggle_metronome' }).press('rosc').wait(5);
+
+    expect(driver.press('pulse_lost').services.audioCues.metronome).not.toBeNull();
+  });
+
+  it.each([
+    ['21:29', ['epinephrine_iv 1 mg due']],
+    ['21:30', []],
+  ])('at %s, with ROSC at 1:30, has the due doses %j', (time, dueDoses) => {
+    expect(startReArrest(time).dueDoses).toEqual(dueDoses);
+  });
+
+  it("after a sustained ROSC makes epinephrine due on the new arrest's second shock", () => {
+    const driver = startReArrest('30:00').deliverShocks('30:10');
+
+    expect(driver.tiles[0]).toMatchObject({ status: 'afterShock', count: 3 });
+    expect(driver.deliverShocks('32:10').dueDoses).toContain('epinephrine_iv 1 mg due');
+  });
+
+  it('after a sustained ROSC waits 180 s after an IV dose that was given with a pulse', () => {
+    const driver = startAfterRosc().waitUntil('27:30').logEvent('epinephrine_iv_1');
+    driver.waitUntil('30:00').press('pulse_lost', 'nonshockable');
+
+    expect(driver.waitUntil('30:29').dueDoses).toEqual([]);
+    expect(driver.waitUntil('30:30').dueDoses).toEqual(['epinephrine_iv 1 mg due']);
   });
 
   it('adds the second arrest to the time in arrest', () => {

@@ -3,7 +3,7 @@ import { projectTimerStates } from '@/lib/rules/timer-states';
 import { startAnaphylaxis, startArrest } from '../../../../test/support/session-driver';
 
 function getTimers({ sessionId, context }: ReturnType<typeof startArrest>) {
-  return projectTimerStates(sessionId, context.state, context.protocol);
+  return projectTimerStates(sessionId, context);
 }
 
 it('stores the start and the duration of each timer', () => {
@@ -33,7 +33,7 @@ it('stops every timer at ROSC', () => {
 });
 
 it('stores only the IM timer in anaphylaxis', () => {
-  expect(getTimers(startAnaphylaxis().press('first_epinephrine_im'))).toMatchObject([
+  expect(getTimers(startAnaphylaxis().press('epinephrine_im'))).toMatchObject([
     { timerId: 'epi_im', durationSec: 300, running: true },
   ]);
 });

@@ -1,10 +1,5 @@
-import {
-  canReopenSession,
-  getDetailInput,
-  getOutcomeChoices,
-  getRetimeRange,
-  getUndoTarget,
-} from '@/lib/session/corrections';
+import { getDetailInput, getRetimeRange, getUndoTarget } from '@/lib/session/corrections';
+import { getOutcomeChoices } from '@/lib/session/lifecycle';
 import { formatTimer } from '@/lib/time';
 
 import { startAnaphylaxis, startArrest } from '../../../../test/support/session-driver';
@@ -70,15 +65,22 @@ describe('striking out', () => {
     expect(driver.strikeEntry('Epinephrine').dueDoses).toEqual(['epinephrine_iv 1 mg due']);
   });
 
-  it('is allowed for the last step change', () => {
+  it('is allowed for the last phase change', () => {
     expect(startAfterRosc().strikeEntry('ROSC').state.stepId).toBe('cpr_nonshockable');
   });
 
-  it('is refused for an earlier step change during the session', () => {
-    expect(() => startAfterRosc().strikeEntry('Non-shockable')).toThrow('Refused');
+  it('is refused for an earlier phase change during the session', () => {
+    expect(() => startAfterRosc().press('pulse_lost').strikeEntry('ROSC')).toThrow('Refused');
   });
 
-  it('is allowed for an earlier step change after the end', () => {
+  it('is allowed for a shock that a rhythm follows, and withdraws the drug that it made due', () => {
+    const driver = startArrest().deliverShocks('0:00', '2:00', '4:00').press('epinephrine_iv');
+    driver.waitUntil('6:00').press('shockable');
+
+    expect(driver.strikeEntry('Shock 2').dueDoses).toEqual([]);
+  });
+
+  it('is allowed for a rhythm after the end', () => {
     const driver = startAfterRosc().endSession('rosc').strikeEntry('Non-shockable');
 
     expect(driver.state).toMatchObject({ firstRhythm: 'unknown', outcome: 'rosc' });
@@ -101,40 +103,66 @@ describe('restoring', () => {
     expect(driver.tiles[1].seconds).toBe(120);
   });
 
-  it('brings back the last step change', () => {
+  it('brings back the last phase change', () => {
     const driver = startAfterRosc().strikeEntry('ROSC').restoreEntry('ROSC');
 
     expect(driver.state.stepId).toBe('post_arrest');
   });
 
-  it('is refused for a step change that another has followed', () => {
-    const driver = startAfterRosc().strikeEntry('ROSC').press('nonshockable');
+  it('is refused for a phase change that another has followed', () => {
+    const driver = startAfterRosc();
+    const entryId = driver.getEntry('ROSC').id;
+    driver.strikeEntry('ROSC').press('rosc');
 
-    expect(() => driver.restoreEntry('ROSC')).toThrow('Refused');
+    expect(driver.tryCommand({ type: 'restore', entryId })).toBe('ignored');
   });
 
-  it('is refused for a step change whose own step is struck out', () => {
+  it('is refused for a phase change whose preceding phase is struck out', () => {
+    const driver = startAfterRosc()
+      .press('pulse_lost')
+      .strikeEntry('Pulse lost')
+      .strikeEntry('ROSC');
+
+    expect(() => driver.restoreEntry('Pulse lost')).toThrow('Refused');
+  });
+
+  it('brings back a shock whose "Shockable" is struck out', () => {
     const driver = startArrest()
       .deliverShocks('0:10')
       .strikeEntry('Shock 1')
       .strikeEntry('Shockable');
 
-    expect(() => driver.restoreEntry('Shock 1')).toThrow('Refused');
+    expect(driver.restoreEntry('Shock 1').state.stepId).toBe('cpr_shockable');
+  });
+
+  it('brings back a first IM dose after a later one', () => {
+    const driver = startAnaphylaxis().press('epinephrine_im').wait(20);
+    const entryId = driver.getEntry('Epinephrine').id;
+    driver
+      .strikeEntry('Epinephrine')
+      .press('epinephrine_im')
+      .runCommand({ type: 'restore', entryId });
+
+    expect(driver.state.dosesByDrugId.epinephrine_im).toHaveLength(2);
   });
 
   describe('in an ended session', () => {
     /** Reopened by mistake, with both later entries struck out again. */
     function startEnded() {
-      const driver = startArrest().endSession('rosc').wait(60).reopenSession().logEvent('shock');
+      const driver = startArrest()
+        .endSession('rosc')
+        .wait(60)
+        .reopenSession({ isPulseLost: true })
+        .logEvent('shock');
       return driver.strikeEntry('Shock 1').strikeEntry('Pulse lost');
     }
 
-    it('is refused for a step change after the end', () => {
+    it('is refused for a phase change after the end', () => {
       expect(() => startEnded().restoreEntry('Pulse lost')).toThrow('Refused');
     });
 
-    it('a late shock does not reopen it', () => {
-      expect(startEnded().restoreEntry('Shock 1').state.outcome).toBe('rosc');
+    it('is refused for an entry that is dated after the end', () => {
+      expect(() => startEnded().restoreEntry('Shock 1')).toThrow('Refused');
     });
   });
 });
@@ -167,27 +195,45 @@ describe('retiming', () => {
 
   it.each([
     ['Epinephrine', ['any', '3:00']],
-    ['Non-shockable', ['0:00', '2:00']],
-    ['ROSC', ['0:30', '3:00']],
-    ['Cardiac arrest started', ['any', '0:00']],
+    ['Non-shockable', ['any', '3:00']],
+    ['ROSC', ['0:00', '3:00']],
+    ['Cardiac arrest started', ['any', '0:30']],
   ])('limits "%s" to %j', (textStart, range) => {
     expect(getRange(startAfterRosc(), textStart)).toEqual(range);
   });
 
   it.each([
     ['Epinephrine', ['any', '3:00']],
-    ['Code ended', ['2:00', '3:00']],
+    ['Code ended', ['2:00', '4:00']],
   ])('limits "%s" to %j after the end', (textStart, range) => {
     expect(getRange(startAfterRosc().endSession('rosc').wait(60), textStart)).toEqual(range);
   });
 
-  it('keeps ROSC after a "Shockable" press that a late shock predates', () => {
-    const driver = startArrest().waitUntil('2:00').press('shockable').logEvent('shock', 30);
+  it('moves a late shock earlier', () => {
+    const driver = startArrest().wait(10).logEvent('shock').retimeEntry('Shock 1', '-0:20');
 
-    expect(getRange(driver.wait(60).press('rosc'), 'ROSC')).toEqual(['2:00', '3:00']);
+    expect(driver.mainTimer.seconds).toBe(90);
   });
 
-  it.each(['0:29', '3:01'])('refuses %s, outside the range', (time) => {
+  it('moves a late autoinjector earlier', () => {
+    const driver = startAnaphylaxis().logEvent('autoinjector').retimeEntry('Epinephrine', '-2:00');
+
+    expect(driver.mainTimer.seconds).toBe(180);
+  });
+
+  it('moves ROSC to before the session was started, if a treatment has moved the onset back', () => {
+    const driver = startArrest().logEvent('shock', 300).press('rosc').retimeEntry('ROSC', '-2:00');
+
+    expect(driver.tiles[0]).toMatchObject({ label: 'timeInArrest', seconds: 180 });
+  });
+
+  it.each(['-2:00', '-1:00'])('refuses to move a start that is shown at -2:00 to %s', (time) => {
+    const driver = startArrest().logEvent('epinephrine_iv_1', 120);
+
+    expect(() => driver.retimeEntry('Cardiac arrest', time)).toThrow('Refused');
+  });
+
+  it.each(['-0:01', '3:01'])('refuses %s, outside the range', (time) => {
     expect(() => startAfterRosc().retimeEntry('ROSC', time)).toThrow('Refused');
   });
 
@@ -212,7 +258,7 @@ describe('a detail', () => {
 
   it('stays with its shock when the shock is renumbered', () => {
     const driver = startArrest().deliverShocks('0:50');
-    driver.correctLog({ type: 'detail', entryId: driver.getEntry('Shock 1').id, detail: '200 J' });
+    driver.runCommand({ type: 'detail', entryId: driver.getEntry('Shock 1').id, detail: '200 J' });
 
     expect(driver.logEvent('shock', 30).copiedText).toContain('(+00:50) Shock 2 delivered: 200 J');
   });
@@ -229,9 +275,13 @@ describe('the outcome', () => {
     ]);
   });
 
+  it('cannot be ROSC without an arrest', () => {
+    expect(getOutcomeChoices(startAnaphylaxis().state)).not.toContain('rosc');
+  });
+
   it('can be corrected, and the log says so', () => {
     const driver = startArrest().endSession('terminated');
-    driver.correctLog({ type: 'outcome', outcome: 'transferred' });
+    driver.runCommand({ type: 'outcome', outcome: 'transferred' });
 
     expect(driver.copiedText).toContain('Outcome: Transferred');
     expect(driver.copiedText).toContain('Code ended: Transferred [outcome corrected]');
@@ -240,54 +290,10 @@ describe('the outcome', () => {
   it('cannot be corrected to one that the session does not offer', () => {
     const driver = startArrest().endSession('terminated');
 
-    expect(driver.tryCorrection({ type: 'outcome', outcome: 'stabilized' })).toBe(false);
+    expect(driver.tryCommand({ type: 'outcome', outcome: 'stabilized' })).toBe('ignored');
   });
 
   it('cannot be corrected before the end', () => {
-    expect(startArrest().tryCorrection({ type: 'outcome', outcome: 'rosc' })).toBe(false);
-  });
-});
-
-describe('reopening', () => {
-  it('is offered for 30 minutes after an end with ROSC', () => {
-    const { state, nowMs } = startAfterRosc().endSession('rosc');
-
-    expect(canReopenSession(state, nowMs + 1_799_999)).toBe(true);
-    expect(canReopenSession(state, nowMs + 1_800_000)).toBe(false);
-  });
-
-  it('is not offered after another outcome', () => {
-    const { state, nowMs } = startAfterRosc().endSession('transferred');
-
-    expect(canReopenSession(state, nowMs)).toBe(false);
-  });
-
-  it('is refused while another session is active', () => {
-    const driver = startAfterRosc().endSession('rosc');
-    const endedRecord = driver.record;
-    driver.store.startSession({ protocolId: 'acls', isPractice: false });
-
-    expect(driver.store.reopenSession(endedRecord)).toBe('ignored');
-  });
-
-  it('starts CPR and continues the drug totals', () => {
-    const driver = startAfterRosc().endSession('rosc').wait(600).reopenSession();
-
-    expect(driver.state).toMatchObject({ stepId: 'start_cpr', endedAtMs: null, outcome: null });
-    expect(driver.press('epinephrine_iv').actionTexts.at(-1)).toContain('(dose 2)');
-  });
-
-  it('starts a new arrest even if "ROSC" was never pressed', () => {
-    const driver = startArrest().press('nonshockable').wait(60).endSession('rosc').wait(600);
-
-    expect(driver.reopenSession().dueDoses).toEqual(['epinephrine_iv 1 mg due']);
-    expect(driver.wait(30).press('rosc').tiles[0].seconds).toBe(90);
-  });
-
-  it('can be undone', () => {
-    const driver = startAfterRosc().endSession('rosc').wait(60).reopenSession().undoLast();
-
-    expect(driver.store.active).toBeNull();
-    expect(driver.state.outcome).toBe('rosc');
+    expect(startArrest().tryCommand({ type: 'outcome', outcome: 'rosc' })).toBe('ignored');
   });
 });

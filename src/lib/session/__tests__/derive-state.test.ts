@@ -4,9 +4,8 @@ import { startArrest } from '../../../../test/support/session-driver';
 
 it('keeps the last status of a reversible cause', () => {
   const driver = startArrest();
-  const [cause] = driver.app.content.protocols.acls.causes;
-  driver.store.markCause(cause, 'considered');
-  driver.store.markCause(cause, 'treated');
+  for (const status of ['considered', 'treated'])
+    driver.runCommand({ type: 'mark_cause', causeId: 'hypovolemia', status });
 
   expect(driver.state.causeStatuses).toEqual({ hypovolemia: 'treated' });
 });
@@ -21,14 +20,13 @@ it('reads a start entry that holds only its step as a real, guided session', () 
 });
 
 it('rejects an empty log', () => {
-  expect(() => deriveSessionState([])).toThrow('log must hold the start entry');
+  expect(() => deriveSessionState([])).toThrow('log must begin with a start entry');
 });
 
-it.each([
-  [{ undone: true }, 'entries must hold the start entry'],
-  [{ effects: undefined }, 'The first log entry has no effects.stepId'],
-])('rejects a start entry with %j', (changes, message) => {
+it.each([{ undone: true }, { effects: undefined }])('rejects a start entry with %j', (changes) => {
   const [startEntry] = startArrest().record.log;
 
-  expect(() => deriveSessionState([{ ...startEntry, ...changes }])).toThrow(message);
+  expect(() => deriveSessionState([{ ...startEntry, ...changes }])).toThrow(
+    'log must begin with a start entry',
+  );
 });

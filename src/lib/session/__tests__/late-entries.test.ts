@@ -11,28 +11,49 @@ describe('a late shock', () => {
     expect(driver.getButton('shock_delivered')).toBeUndefined();
   });
 
-  it('answers a "Shockable" press made up to 60 s after it', () => {
+  it('turns a "Shockable" press made up to 60 s after it into a question', () => {
     const driver = startArrest().waitUntil('3:00').press('shockable').logEvent('shock', 60);
 
-    expect(driver.getButton('shock_delivered')).toBeUndefined();
-    expect(driver.mainTimer).toMatchObject({ seconds: 60, cycleNumber: 1 });
+    expect(driver.prompt.kind).toBe('shock_question');
+    expect(driver.mainTimer).toMatchObject({ seconds: 120, cycleNumber: 1 });
   });
 
-  it('only counts if the press was 61 s after it', () => {
+  it('leaves the order of a press that was 61 s after it', () => {
     const driver = startArrest().waitUntil('3:00').press('shockable').logEvent('shock', 61);
 
     expect(driver.prompt).toMatchObject({ kind: 'shock', title: 'Shock 2' });
     expect(driver.mainTimer.seconds).toBe(120);
   });
 
-  it('only counts in a non-shockable rhythm', () => {
+  it('in a non-shockable rhythm makes the rhythm shockable, and starts a cycle', () => {
     const driver = startArrest().press('nonshockable').wait(30).logEvent('shock');
 
-    expect(driver.state).toMatchObject({
-      stepId: 'cpr_nonshockable',
-      shockTimesMs: [driver.nowMs],
-    });
-    expect(driver.mainTimer.seconds).toBe(90);
+    expect(driver.state).toMatchObject({ stepId: 'cpr_shockable', rhythm: 'shockable' });
+    expect(driver.mainTimer.seconds).toBe(120);
+  });
+
+  it.each([[[300, 180, 30]], [[30, 180, 300]], [[180, 30, 300]]])(
+    'times the cycle from the latest of the shocks entered %j s ago',
+    (agoTimesSec) => {
+      const driver = startArrest();
+      agoTimesSec.forEach((agoSec, index) => driver.wait(1).logEvent('shock', agoSec + index - 2));
+
+      expect(driver.mainTimer).toMatchObject({ label: 'cprCycle', seconds: 90, cycleNumber: 3 });
+    },
+  );
+
+  it('before a non-shockable rhythm becomes the first rhythm, and leaves the current one', () => {
+    const { state } = startArrest().press('nonshockable').logEvent('shock', 240);
+
+    expect(state).toMatchObject({ firstRhythm: 'shockable', rhythm: 'nonshockable' });
+  });
+
+  it('with a pulse counts in the total, and toward no drug', () => {
+    const driver = startArrest().deliverShocks('0:00').waitUntil('1:00').press('rosc');
+    driver.wait(60).logEvent('shock').wait(121).press('pulse_lost');
+
+    expect(driver.state.shockTimesMs).toHaveLength(2);
+    expect(driver.dueDoses).toEqual([]);
   });
 
   it('does not change the pulse state', () => {
@@ -53,8 +74,8 @@ describe('a late shock', () => {
     const startReArrest = () =>
       startArrest().waitUntil('2:00').press('rosc').waitUntil('2:20').press('pulse_lost');
 
-    it('only counts if it is dated no later than ROSC', () => {
-      expect(startReArrest().logEvent('shock', 20).state.stepId).toBe('start_cpr');
+    it('leaves the new arrest alone if it is dated before ROSC', () => {
+      expect(startReArrest().logEvent('shock', 21).state.stepId).toBe('start_cpr');
     });
 
     it('does not answer a "Shockable" press if it is dated before ROSC', () => {
@@ -121,7 +142,7 @@ describe('the start', () => {
 
   it('can be moved earlier without moving the "Check rhythm" reminder', () => {
     const driver = startArrest().wait(10);
-    driver.store.moveEpisodeStart(180);
+    driver.tryCommand({ type: 'move_onset', agoSec: 180 });
 
     expect(driver.state.startedAtMs).toBe(driver.getTimeMs('-2:50'));
     expect(driver.waitUntil('1:00').getReminders()).toEqual(['1:00 Check rhythm']);
@@ -130,8 +151,42 @@ describe('the start', () => {
   it('of a re-arrest cannot be moved before ROSC', () => {
     const driver = startArrest().wait(300).press('rosc').wait(60).press('pulse_lost');
 
-    expect(driver.store.moveEpisodeStart(120)).toBe('ignored');
-    expect(driver.store.moveEpisodeStart(30)).toBe('logged');
+    expect(driver.tryCommand({ type: 'move_onset', agoSec: 120 })).toBe('ignored');
+    expect(driver.tryCommand({ type: 'move_onset', agoSec: 30 })).toBe('applied');
+  });
+});
+
+describe('the onset', () => {
+  const getArrestTime = (driver: ReturnType<typeof startArrest>) =>
+    driver.press('rosc').tiles[0].seconds;
+
+  it('does not move back to naloxone', () => {
+    expect(getArrestTime(startArrest().wait(105).logEvent('naloxone', 600))).toBe(105);
+  });
+
+  it('keeps its own time in the log when the start moves back', () => {
+    expect(startArrest().logEvent('naloxone', 600).copiedText).toMatch(
+      /\(\+00:00\) Naloxone.*\n13:58:10 \(\+10:00\) Cardiac arrest started$/,
+    );
+  });
+
+  it.each(['shock', 'epinephrine_iv_1'])('moves back to %s', (optionId) => {
+    expect(getArrestTime(startArrest().logEvent(optionId, 600))).toBe(600);
+  });
+
+  it.each([
+    [120, 180],
+    [121, 60],
+  ])('of a re-arrest, with a shock %d s before it, gives %d s in arrest', (agoSec, arrestSec) => {
+    const driver = startArrest().wait(60).press('rosc').wait(600).press('pulse_lost');
+
+    expect(getArrestTime(driver.logEvent('shock', agoSec).advanceTime(1000))).toBe(arrestSec + 1);
+  });
+
+  it('of a reaction moves back to an IM dose', () => {
+    const driver = startAnaphylaxis().logEvent('autoinjector', 240);
+
+    expect(driver.state.episode.startedAtMs).toBe(driver.getTimeMs('-4:00'));
   });
 });
 
@@ -162,7 +217,9 @@ describe('"Log event"', () => {
   it('logs an early dose without a confirmation', () => {
     const driver = startArrest().press('epinephrine_iv').wait(30);
 
-    expect(driver.store.logEvent('epinephrine_iv_1', 0)).toBe('logged');
+    expect(driver.tryCommand({ type: 'log_event', optionId: 'epinephrine_iv_1', agoSec: 0 })).toBe(
+      'applied',
+    );
   });
 
   it('logs a measurement with its value, including 0', () => {
@@ -170,6 +227,8 @@ describe('"Log event"', () => {
   });
 
   it('ignores a measurement without a value', () => {
-    expect(startArrest().store.logEvent('etco2', 0)).toBe('ignored');
+    expect(startArrest().tryCommand({ type: 'log_event', optionId: 'etco2', agoSec: 0 })).toBe(
+      'ignored',
+    );
   });
 });

@@ -1,0 +1,63 @@
+import type { RuleContext } from '@/lib/rules/context';
+import { getArrests, getDoses, isInArrest, type SessionState } from '@/lib/session/state';
+import { addSeconds } from '@/lib/time';
+import type { DrugOf } from '@/models/drug';
+
+import { getFutureShockNumber, NOT_OFFERED, OFFERED } from './dose-plans';
+import { formatEpinephrineDose, getEpinephrineTile, getEpinephrineWindow } from './epinephrine';
+import type { DosePlan, DrugRule } from './types';
+
+type IvEpinephrine = DrugOf<'iv_epinephrine'>;
+
+/** The onset of the first arrest, or of the last one that followed a sustained ROSC. */
+function getSeriesStartMs(state: SessionState, drug: IvEpinephrine): number {
+  let seriesStartMs = -Infinity;
+  let pulseSinceMs = -Infinity;
+  for (const { startedAtMs, endedAtMs } of getArrests(state)) {
+    if (startedAtMs >= addSeconds(pulseSinceMs, drug.sustainedRoscSec)) seriesStartMs = startedAtMs;
+    pulseSinceMs = endedAtMs ?? Infinity;
+  }
+  return seriesStartMs;
+}
+
+function planDose({ state }: RuleContext, drug: IvEpinephrine): DosePlan {
+  if (!isInArrest(state)) return NOT_OFFERED;
+  const seriesStartMs = getSeriesStartMs(state, drug);
+  const isInSeries = (timeMs: number): boolean => timeMs >= seriesStartMs;
+  const lastDoseAtMs = getDoses(state, drug.id).at(-1)?.atMs ?? -Infinity;
+  const onsetMs = state.episode.startedAtMs;
+  if (isInSeries(lastDoseAtMs))
+    return { ...OFFERED, window: getEpinephrineWindow(drug, onsetMs, lastDoseAtMs) };
+
+  const shockTimesMs = state.arrestShockTimesMs.filter(isInSeries);
+  const indicatedAtMs = Math.min(
+    state.nonshockableTimesMs.find(isInSeries) ?? Infinity,
+    shockTimesMs[drug.minShockCount - 1] ?? Infinity,
+  );
+  if (indicatedAtMs === Infinity) {
+    const remainingCount = drug.minShockCount - shockTimesMs.length;
+    return { ...OFFERED, awaitedShockNumber: getFutureShockNumber(state, remainingCount) };
+  }
+  const window = getEpinephrineWindow(drug, Math.max(indicatedAtMs, onsetMs), lastDoseAtMs);
+  return { ...OFFERED, window };
+}
+
+export const IV_EPINEPHRINE_RULE: DrugRule<IvEpinephrine> = {
+  eventGroup: 'arrest',
+  timerId: 'epi',
+  planDose,
+  getTile({ state, nowMs }, [status]) {
+    if (!status) return null;
+    if (status.awaitedShockNumber !== null) {
+      const tile = { label: 'epinephrine', urgency: 'none' } as const;
+      return state.rhythm === 'unknown'
+        ? { ...tile, status: 'awaitingRhythm' }
+        : { ...tile, status: 'afterShock', count: status.awaitedShockNumber };
+    }
+    if (state.episode.phase === 'arrest') return getEpinephrineTile('epinephrine', status, nowMs);
+    const tile = getEpinephrineTile('lastEpinephrine', status, nowMs);
+    return status.lastDoseAtMs === null ? tile : { ...tile, status: 'ago' };
+  },
+  formatDose: formatEpinephrineDose,
+  formatReminder: ({ drug }, urgency) => (urgency === 'due' ? drug.dueText : drug.overdueText),
+};

@@ -1,0 +1,80 @@
+import type { RuleContext } from '@/lib/rules/context';
+import type { Drug, PromptedDrug } from '@/models/drug';
+import type { CatalogEvent } from '@/models/event-catalog';
+import type { TimerState } from '@/models/session';
+
+export type Urgency = 'none' | 'due' | 'overdue';
+
+export interface DoseWindow {
+  dueAtMs: number;
+  /** When the same dose was first due. Earlier than `dueAtMs` if its indication lapsed since. */
+  firstDueAtMs: number;
+  overdueAtMs: number | null;
+  /** True if the dose becomes due because its interval ends, false if a press makes it due. */
+  isDueByInterval: boolean;
+  /** Seconds between the repetitions of each unanswered alert. Null for none. */
+  dueRepeatSec: number | null;
+  overdueRepeatSec: number | null;
+}
+
+export interface DosePlan {
+  /** Whether the drug's button is shown. */
+  isOffered: boolean;
+  /** Null while nothing in the log makes another dose due. */
+  window: DoseWindow | null;
+  /** The shock that must be delivered before the next dose can be due. */
+  awaitedShockNumber: number | null;
+  /** True if the log holds another drug that takes the place of this one. */
+  hasAlternativeDose: boolean;
+}
+
+export interface DrugStatus<CurrentDrug extends Drug = PromptedDrug> extends DosePlan {
+  drug: CurrentDrug;
+  urgency: Urgency;
+  /** The amount of the next dose. */
+  amount: string;
+  doseCount: number;
+  lastDoseAtMs: number | null;
+  isMaxReached: boolean;
+}
+
+/** A secondary timer. `label` and `status` are translation keys. */
+export interface Tile {
+  label:
+    | 'epinephrine'
+    | 'antiarrhythmic'
+    | 'timeInArrest'
+    | 'lastEpinephrine'
+    | 'epinephrineIm'
+    | 'fluidBoluses';
+  status?:
+    | 'sinceLast'
+    | 'ago'
+    | 'due'
+    | 'dueNow'
+    | 'dueIn'
+    | 'overdue'
+    | 'afterShock'
+    | 'awaitingRhythm'
+    | 'notIndicated'
+    | 'maxReached'
+    | 'noMoreDue'
+    | 'noneGiven'
+    | 'given';
+  urgency: Urgency;
+  seconds?: number;
+  count?: number;
+}
+
+/** Everything that differs between the categories of drug. */
+export interface DrugRule<CurrentDrug extends Drug = Drug> {
+  eventGroup: CatalogEvent['group'];
+  timerId: TimerState['timerId'] | null;
+  planDose(context: RuleContext, drug: CurrentDrug): DosePlan;
+  /** The one tile of the category, from the statuses of its drugs. Null for none. */
+  getTile(context: RuleContext, statuses: DrugStatus<CurrentDrug>[]): Tile | null;
+  /** `amount` as a button or a headline shows it. */
+  formatDose(drug: CurrentDrug, amount: string): string;
+  /** The log line of a reminder. It holds `{drug}`. */
+  formatReminder(status: DrugStatus<CurrentDrug>, urgency: 'due' | 'overdue'): string;
+}

@@ -1,0 +1,9 @@
+import type { ActionId } from '@/models/action';
+import type { CauseStatus } from '@/models/log-entry';
+
+/** The commands that follow the protocol file. */
+export type TreatmentCommand =
+  | { type: 'press'; actionId: ActionId }
+  | { type: 'confirm_dose' }
+  | { type: 'cancel_dose' }
+  | { type: 'mark_cause'; causeId: string; status: CauseStatus };

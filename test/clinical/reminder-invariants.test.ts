@@ -1,0 +1,92 @@
+import { getLogRows } from '@/lib/report/log-rows';
+
+import type { SessionDriver } from '../support/session-driver';
+import { checkEveryCode, checkEveryState, readReferenceLog } from './check-codes';
+import { runCode } from './code-runner';
+
+/** The lines of the copied log. */
+function listLines({ record }: SessionDriver) {
+  return getLogRows(record)
+    .filter(({ entry }) => !entry.undone)
+    .map(({ entry, atMs }) => ({ text: entry.text, atMs, isReminder: entry.kind === 'reminder' }));
+}
+
+/** Runs `check` after each command, whether the session is active or has ended. */
+const checkEveryLog = (check: (driver: SessionDriver) => void) =>
+  checkEveryCode((code) => runCode(code, check));
+
+describe('8. a reminder', () => {
+  test('is not logged twice without an entry between that answers it', () => {
+    checkEveryLog((driver) => {
+      const lines = listLines(driver);
+      const repeats = lines.filter(({ text, isReminder }, index) => {
+        if (!isReminder) return false;
+        const previousIndex = lines
+          .slice(0, index)
+          .map((line) => line.text)
+          .lastIndexOf(text);
+        return (
+          previousIndex >= 0 && lines.slice(previousIndex, index).every((line) => line.isReminder)
+        );
+      });
+
+      expect(repeats).toEqual([]);
+    });
+  });
+
+  test('for an overdue dose is not lost', () => {
+    checkEveryState((driver, log) => {
+      for (const { dose, overdueAtMs } of log.dueDoses.filter(
+        (due) => due.overdueAtMs <= driver.nowMs,
+      )) {
+        const texts = listLines(driver)
+          .filter(({ atMs }) => atMs >= overdueAtMs)
+          .map(({ text }) => text.toLowerCase());
+
+        expect(texts).toContainEqual(expect.stringMatching(`^${dose}.* overdue$`));
+      }
+    });
+  });
+
+  test('for a rhythm check is not lost', () => {
+    checkEveryState((driver) => {
+      const { label, seconds } = driver.mainTimer;
+      if (label !== 'checkDue') return;
+      const lines = listLines(driver).filter(
+        ({ atMs }) => driver.nowMs - atMs < (seconds + 1) * 1000,
+      );
+
+      expect(lines.map(({ text }) => text)).toContain('Rhythm check / switch compressor');
+    });
+  });
+
+  test('stands only in its own phase', () => {
+    checkEveryLog((driver) => {
+      const { lines } = readReferenceLog(driver);
+      for (const { text, atMs } of listLines(driver).filter(({ isReminder }) => isReminder)) {
+        const phases = [atMs - 1, atMs].map(
+          (timeMs) => lines.filter((line) => line.atMs <= timeMs).at(-1)?.phase,
+        );
+
+        expect(phases).toContain(text.includes(' IM ') ? 'reaction' : 'arrest');
+      }
+    });
+  });
+
+  test('for IV epinephrine does not stand within 180 s after a dose', () => {
+    checkEveryLog((driver) => {
+      let lastDoseMs = -Infinity;
+      for (const { text, atMs } of listLines(driver)) {
+        if (text.startsWith('Epinephrine 1 mg IV/IO given')) lastDoseMs = atMs;
+        else if (text.startsWith('Epinephrine 1 mg'))
+          expect(atMs - lastDoseMs).toBeGreaterThanOrEqual(180_000);
+      }
+    });
+  });
+});
+
+test('8. the copied log holds no entry after the final end', () => {
+  checkEveryLog((driver) => {
+    if (!driver.store.active) expect(listLines(driver).at(-1).text).toMatch(/^Code ended/);
+  });
+});
