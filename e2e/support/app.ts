@@ -1,7 +1,5 @@
 import { expect, type Page } from '@playwright/test';
 
-import { createModeInput } from '@/lib/session/entry-inputs';
-import { appendEntries } from '@/lib/session/record';
 import { serializeRecord } from '@/lib/storage-format';
 import { DEFAULT_SETTINGS, type Mode, type Settings } from '@/models/settings';
 import type { KeyValueStore, StorageArea } from '@/services/types';
@@ -41,14 +39,8 @@ export function createStoredValues(
     values['notification-permission'] = 'granted';
   }
   if (session) {
-    let record = runScript(session, 'open', nowMs - session.elapsedSec * 1000, content);
-    if (mode !== 'guided')
-      record = appendEntries(
-        record,
-        [createModeInput(mode)],
-        record.state.lastActivityAtMs,
-        () => 'mode',
-      );
+    const startedAtMs = nowMs - session.elapsedSec * 1000;
+    const record = runScript({ ...session, mode }, 'open', startedAtMs, content);
     writeSessionKeys(createValueWriter(values, 'active'), record, content);
   }
   return values;

@@ -1,6 +1,7 @@
+import type { ScriptStep } from '../../dev/run-script';
 import type { OpenOptions } from './app';
 
-type Presses = [number, string][];
+type Presses = ScriptStep[];
 type StoredSession = NonNullable<OpenOptions['session']>;
 
 const createArrest = (elapsedSec: number, ...presses: Presses[]): StoredSession => ({
@@ -53,6 +54,7 @@ export const SESSION_STATES = {
   ]),
   'shock-unanswered': createArrest(45, [[10, 'shockable']]),
   'shock-unanswered-drugs-due': createArrest(425, THREE_SHOCKS, [[388, 'shockable']]),
+  'shock-question': createArrest(20, createShock(14), [[19, 'shockable']]),
   'after-first-shock': createArrest(16, createShock(14)),
   'after-second-shock': createArrest(142, TWO_SHOCKS),
   'look-ahead': createArrest(170, TWO_SHOCKS, [[160, 'epinephrine_iv']]),
@@ -62,6 +64,9 @@ export const SESSION_STATES = {
   'precharge-drugs-due': createArrest(374, THREE_SHOCKS),
   'confirm-airway': createArrest(314, TREATED_VF.slice(0, -1)),
   'rhythm-check': createArrest(389, TREATED_VF),
+  'resume-compressions': createArrest(399, TREATED_VF),
+  'no-rhythm-logged': createArrest(175, [[12, 'nonshockable']]),
+  'airway-confirmed': createArrest(360, TREATED_VF, [[330, 'airway_confirmed']]),
   'max-reached': createArrest(560, TREATED_VF, createShock(392), createShock(518), [
     [535, 'epinephrine_iv'],
     [545, 'amiodarone'],

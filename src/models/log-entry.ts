@@ -68,5 +68,4 @@ export const logSchema = z
   );
 
 export type CauseStatus = z.infer<typeof causeStatusSchema>;
-export type Effects = z.infer<typeof effectsSchema>;
 export type LogEntry = z.infer<typeof logEntrySchema>;

@@ -29,7 +29,6 @@ export const settingsSchema = z.object({
 
 export type Mode = z.infer<typeof modeSchema>;
 export type MetronomeSound = z.infer<typeof metronomeSoundSchema>;
-export type WeightUnit = z.infer<typeof weightUnitSchema>;
 export type Settings = z.infer<typeof settingsSchema>;
 
 export const DEFAULT_SETTINGS: Settings = {

@@ -56,12 +56,12 @@ test('3. at 0:00 the rhythm check sounds, is prompted and is logged', async () =
   const { audioCues, storage } = await launchApp();
   await pressEach('Cardiac arrest', 'Shockable', 'Shock delivered');
   await advanceTime(119);
-  expect(audioCues.tones).toEqual([]);
+  expect(audioCues.tones).toEqual(['cue']);
 
   await advanceTime(1);
 
-  expect(getText('cpr-timer')).toBe('0:00');
-  expect(audioCues.tones).toEqual(['rhythm_check']);
+  expect(getText('cpr-timer')).toBe('+0:00');
+  expect(audioCues.tones).toEqual(['cue', 'rhythm_check']);
   expect(getText('prompt-headline')).toBe('Rhythm check');
   expect(getStoredTexts(storage).at(-1)).toBe('Rhythm check / switch compressor');
 });
@@ -111,7 +111,7 @@ test('7. Experienced mode replaces the dialogue with a silent checklist, and is 
 
   await press('Experienced', 'radio');
 
-  expectNoText(/Start compressions/);
+  expectNoText(/Call for help and the defibrillator/);
   expect(getButton('Compressions', 'checkbox')).toBeVisible();
   expect(getText('mini-log')).toContain('Switched to Experienced mode');
   await press('Shockable');

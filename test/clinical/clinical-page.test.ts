@@ -22,15 +22,17 @@ const findDrug = (id: string) => drugs.find((drug) => drug.id === id);
 
 it('lists the doses and intervals of the drug table', () => {
   expect(readTable('Drugs').map((cells) => cells.slice(0, -1))).toEqual(
-    drugs.map((drug) => [
-      drug.name,
-      drug.route,
-      drug.doseText.join(', then '),
-      drug.guidance ?? 'none',
-      formatSeconds(drug.minIntervalSec),
-      formatSeconds(drug.maxIntervalSec),
-      String(drug.maxDoses ?? 'none'),
-    ]),
+    drugs
+      .filter(({ category }) => category !== 'unprompted')
+      .map((drug) => [
+        drug.name,
+        drug.route,
+        drug.doseText.join(', then '),
+        drug.guidance ?? 'none',
+        formatSeconds(drug.minIntervalSec),
+        formatSeconds(drug.maxIntervalSec),
+        String(drug.maxDoses ?? 'none'),
+      ]),
   );
 });
 

@@ -28,7 +28,7 @@ export function findFaultsOnDevices({ sessionStore, deviceStore }: App) {
     for (const { fontScale, mode, hasBanner } of CONDITIONS) {
       act(() => {
         setDevice(device, fontScale);
-        sessionStore.getState().setMode(mode);
+        sessionStore.getState().dispatch({ type: 'set_mode', mode });
         deviceStore.setState({ isPlaybackStalled: hasBanner });
       });
       for (const platform of ['android', 'ios'] as const) {

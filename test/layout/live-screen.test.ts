@@ -21,13 +21,13 @@ describe('the longest wording', () => {
       'Hold compressions and switch the compressor. What is the rhythm? If it is organized, feel for a pulse for no longer than ten seconds, please.',
     detail: '10 mL of 0.1 mg/mL, then flush 20 mL',
     hint: { variant: 'due', lines: ['If no pulse: epinephrine 1 mg IV/IO is not logged yet'] },
-    checklist: [
-      'Switch the compressor',
-      'Causes: 6 of 10 open',
-      'Confirm with capnography',
-      'IV/IO access',
-    ],
   };
+  const LONGEST_CHECKLIST = [
+    'Switch the compressor',
+    'Causes: 6 of 10 open',
+    'Confirm with capnography',
+    'IV/IO access',
+  ].map((label) => ({ id: label, label, isChecked: false }));
 
   function overridePrompt(fields: Partial<Prompt>) {
     const prompts = jest.requireActual('@/lib/prompts/get-prompt');
@@ -35,9 +35,15 @@ describe('the longest wording', () => {
     jest
       .spyOn(prompts, 'getPrompt')
       .mockImplementation((...args) => ({ ...getPrompt(...args), ...fields }));
+    jest
+      .spyOn(jest.requireActual('@/lib/prompts/checklist'), 'getChecklist')
+      .mockReturnValue(LONGEST_CHECKLIST);
   }
 
-  afterEach(() => jest.requireActual('@/lib/prompts/get-prompt').getPrompt.mockRestore());
+  afterEach(() => {
+    jest.requireActual('@/lib/prompts/get-prompt').getPrompt.mockRestore();
+    jest.requireActual('@/lib/prompts/checklist').getChecklist.mockRestore();
+  });
 
   test('fits every device', async () => {
     overridePrompt(LONGEST_PROMPT);
@@ -72,7 +78,7 @@ test.each(Object.entries(SESSION_STATES))(
 );
 
 test('a main timer of six characters fits every device', async () => {
-  const panel = jest.requireActual('@/lib/display/panel');
+  const panel = jest.requireActual('@/lib/display/main-timer');
   const getMainTimer = jest
     .spyOn(panel, 'getMainTimer')
     .mockReturnValue({ label: 'sinceRosc', variant: 'pulse', seconds: 125 * 60 });

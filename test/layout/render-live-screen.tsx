@@ -12,7 +12,7 @@ import { ActiveSession } from '@/components/session/active-session';
 import { createApp } from '@/stores/create-app';
 import { writeSessionKeys } from '@/stores/storage/session-records';
 
-import { loadBundledContent, runScript, type SessionScript } from '../../dev/sample-sessions';
+import { loadBundledContent, runScript, type SessionScript } from '../../dev/run-script';
 import { type Device, DEVICES } from '../support/devices';
 import { createFakeServices, START_TIME_MS } from '../support/fake-services';
 import { type Box, computeLayout, type HostElement } from './compute-layout';

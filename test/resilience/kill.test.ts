@@ -149,7 +149,7 @@ test('a kill during a delete leaves the whole log or no key', () => {
 
 test('a press is in storage, under its three keys, when it returns', () => {
   const driver = startArrest().deliverShocks('0:20');
-  const { id, log, state } = driver.record;
+  const { id, log } = driver.record;
   const { active } = driver.services.storage.areas;
 
   expect(parseLog(active.get(`log:${id}`)!).value?.entries).toEqual(log);

@@ -45,7 +45,7 @@ describe.each(['guided', 'experienced'] as const)('in %s mode', (defaultMode) =>
     expect(queryButton(/Call for help\. Remove the trigger/) !== null).toBe(
       defaultMode === 'guided',
     );
-    expect(queryButton('Lie flat', 'checkbox') !== null).toBe(defaultMode === 'experienced');
+    expect(queryButton('Remove trigger', 'checkbox') !== null).toBe(defaultMode === 'experienced');
   });
 });
 
@@ -99,4 +99,12 @@ describe('"Cardiac arrest"', () => {
     await openTab('History');
     expect(getButton('Anaphylaxis, then Cardiac arrest')).toBeVisible();
   });
+});
+
+test('Experienced mode says how to position the patient', async () => {
+  await launchApp({ services: createServices({ defaultMode: 'experienced' }) });
+
+  await press('Anaphylaxis');
+
+  expect(getText('prompt-cue')).toContain('Lie flat, or sit up if breathing is hard');
 });

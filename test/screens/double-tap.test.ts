@@ -145,7 +145,15 @@ describe('a double tap logs one entry', () => {
 
     await doubleTap('Pulse lost');
 
-    expect(getNewTexts()).toEqual(['Pulse lost']);
+    expect(getNewTexts()).toEqual(['Pulse lost: code reopened']);
+  });
+
+  test('on "Reopen"', async () => {
+    const getNewTexts = await launchAndTrackEntries(startArrest().endSession('terminated'));
+
+    await doubleTap('Reopen');
+
+    expect(getNewTexts()).toEqual(['Code reopened']);
   });
 });
 

@@ -12,38 +12,76 @@ import {
 import { advanceTime, launchInto } from '../support/launch-app';
 import { startArrest } from '../support/session-driver';
 
-const IDLE_QUESTION = 'Is this code still running?';
+const IDLE_NOTICE = 'Silent after 2 hours with no entry';
 const HOUR_SEC = 3600;
 
 /** The last entry is at 0:20, five hours before the launch. */
-function launchHoursLater(initialUrl = '/') {
-  const driver = startArrest().deliverShocks('0:20').press('epinephrine_iv');
+function launchHoursLater(initialUrl = '/', isPractice = false) {
+  const driver = startArrest({ isPractice }).deliverShocks('0:20').press('epinephrine_iv');
   driver.services.clock.advanceTime(5 * HOUR_SEC * 1000);
   return launchInto(driver, { initialUrl });
 }
 
-test('a session left open for hours asks before it prompts anything', async () => {
-  const { audioCues, haptics, notifications, keepAwake } = await launchHoursLater();
+describe('a session left open for hours', () => {
+  async function openIdleSession() {
+    const services = await launchHoursLater();
+    await press('Resume session');
+    await advanceTime(5);
+    return services;
+  }
 
-  await press('Resume session');
-  await advanceTime(5);
+  test('makes no sound', async () => {
+    const { audioCues } = await openIdleSession();
 
-  expectText(IDLE_QUESTION);
-  expect(queryButton('Shockable')).toBeNull();
-  expect(audioCues).toMatchObject({ metronome: null, tones: [], utterances: [] });
-  expect(haptics.signalCount).toBe(0);
-  expect(notifications.scheduled).toEqual([]);
-  expect(keepAwake.requests).toEqual([]);
+    expect(audioCues).toMatchObject({ metronome: null, tones: [], utterances: [] });
+  });
+
+  test('schedules no notification', async () => {
+    expect((await openIdleSession()).notifications.scheduled).toEqual([]);
+  });
+
+  test('lets the screen lock', async () => {
+    expect((await openIdleSession()).keepAwake.requests).toEqual([]);
+  });
+
+  test('keeps its buttons', async () => {
+    await openIdleSession();
+
+    expect(getButton('Shockable')).toBeVisible();
+  });
+
+  test('keeps the mark of a practice', async () => {
+    await launchHoursLater('/session', true);
+
+    expectText('Practice');
+  });
+
+  test.each([IDLE_NOTICE, 'Non-shockable', 'Play metronome'])('wakes on "%s"', async (name) => {
+    const { audioCues } = await openIdleSession();
+
+    await press(name);
+
+    expect(queryButton(IDLE_NOTICE)).toBeNull();
+    expect(audioCues.metronome).not.toBeNull();
+  });
 });
 
-test('resuming restarts the prompts and the beat, and is logged', async () => {
-  const { audioCues } = await launchHoursLater('/session');
+test('a wake that logs nothing else is logged', async () => {
+  await launchHoursLater('/session');
 
-  await press('Resume session');
+  await press(IDLE_NOTICE);
 
-  expect(getText('prompt-headline')).toBe('Rhythm check');
   expect(getText('mini-log')).toContain('Session resumed');
-  expect(audioCues.metronome).not.toBeNull();
+});
+
+test('"It ends now" dates the end at the press', async () => {
+  await launchHoursLater('/session');
+
+  await press('End code');
+  await press('It ends now', 'radio');
+  await press('Terminated');
+
+  expect(await copyLog()).toContain('(+300:20) Code ended: Terminated');
 });
 
 test('ending dates the end at the last entry', async () => {
@@ -80,7 +118,7 @@ test('the mode switch on the Run tab does not resume it', async () => {
   expect(getButton('Experienced', 'radio')).toBeChecked();
   expect(audioCues.metronome).toBeNull();
   await press('Resume session');
-  expectText(IDLE_QUESTION);
+  expect(getButton(IDLE_NOTICE)).toBeVisible();
 });
 
 test('a session that stays on screen falls silent after two hours', async () => {
@@ -88,6 +126,6 @@ test('a session that stays on screen falls silent after two hours', async () => 
 
   await advanceTime(2 * HOUR_SEC);
 
-  expectText(IDLE_QUESTION);
+  expect(getButton(IDLE_NOTICE)).toBeVisible();
   expect(audioCues).toMatchObject({ metronome: null, isBackgroundPlaying: false });
 });

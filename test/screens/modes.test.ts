@@ -16,7 +16,7 @@ import { startArrest } from '../support/session-driver';
 test('tapping the dialogue says it again', async () => {
   const { audioCues } = await launchInto(startArrest());
 
-  await press(/Start compressions/);
+  await press(/Call for help and the defibrillator/);
 
   expect(audioCues.utterances).toEqual([audioCues.utterances[0], audioCues.utterances[0]]);
 });
@@ -42,6 +42,20 @@ describe('Experienced mode', () => {
     await launchInto(startExperienced());
 
     expect(getText('prompt-headline')).toBe('Give epinephrine 1 mg IV/IO');
+  });
+
+  test('logs what a tick says was done to the patient', async () => {
+    await launchInto(startExperienced());
+
+    await press('IV/IO access', 'checkbox');
+
+    expect(getText('mini-log')).toContain('IV/IO access placed');
+  });
+
+  test('shows the safety cue of a rhythm check', async () => {
+    await launchInto(startExperienced().wait(120));
+
+    expect(getText('prompt-cue')).toContain('feel for a pulse');
   });
 
   test('removes a tick on a second tap', async () => {

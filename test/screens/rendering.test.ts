@@ -51,8 +51,9 @@ describe('a clock tick', () => {
     expect(await getRerenderedTexts(0.25)).toEqual([]);
   });
 
-  test('writes nothing', async () => {
-    const { storage } = await launchMidCycle();
+  test('writes nothing while there is nothing to log or to say', async () => {
+    const driver = startArrest({ settings: { defaultMode: 'experienced' } });
+    const { storage } = await launchInto(driver.press('nonshockable', 'epinephrine_iv').wait(20));
 
     for (let index = 0; index < 20; index += 1) await advanceTime(1);
 

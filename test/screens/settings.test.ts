@@ -119,7 +119,7 @@ test('"Spoken prompts" off leaves the dialogue unspoken, even when it is tapped'
 
   await press('Spoken prompts', 'switch');
   const { audioCues } = await startAfterRelaunch();
-  await press(/Start compressions/);
+  await press(/Call for help and the defibrillator/);
 
   expect(audioCues.utterances).toEqual([]);
 });
@@ -169,4 +169,66 @@ test('"Disclaimer" shows the statement', async () => {
   await press('Disclaimer');
 
   expectText(/cognitive aid, not a substitute for clinical judgment/);
+});
+
+test('"Preferred antiarrhythmic" chooses the drug that is ordered', async () => {
+  await launchInto(
+    startArrest().deliverShocks('0:20', '2:20', '4:20').press('epinephrine_iv').wait(20),
+    {
+      initialUrl: '/settings',
+    },
+  );
+
+  await press('Preferred antiarrhythmic');
+  await press('Lidocaine', 'radio');
+  await relaunchApp(0, '/session');
+
+  expect(getText('prompt-headline')).toMatch(/^Give lidocaine/);
+});
+
+describe('"Defibrillator energies"', () => {
+  const enterEnergy = (row: string, joules: string) => pressEach(row, ...joules, 'Save');
+
+  async function openEnergies() {
+    await launchSettings();
+    await press('Defibrillator energies');
+  }
+
+  test('are named in the shock prompt', async () => {
+    await openEnergies();
+    await enterEnergy('First shock', '150');
+
+    await startAfterRelaunch();
+    await press('Shockable');
+
+    expect(getText('prompt-detail')).toBe('Set 150 J');
+  });
+
+  test('raise the later shocks with an earlier one', async () => {
+    await openEnergies();
+    await enterEnergy('First shock', '120');
+
+    await enterEnergy('Second shock', '150');
+
+    expect(getButton('Later shocks')).toHaveTextContent(/150 J/);
+  });
+
+  test('refuse a shock that is weaker than the one before it', async () => {
+    await openEnergies();
+    await enterEnergy('First shock', '200');
+
+    await pressEach('Second shock', ...'150');
+
+    expectText('Enter 200 to 360');
+    expect(getButton('Save')).toBeDisabled();
+  });
+
+  test('can be cleared', async () => {
+    await openEnergies();
+    await enterEnergy('First shock', '200');
+
+    await press('Clear energies');
+
+    expect(getButton('First shock')).toHaveTextContent(/Not set/);
+  });
 });

@@ -15,7 +15,14 @@ import {
   pressEach,
   queryButton,
 } from '../support/interactions';
-import { advanceTime, launchApp, launchInto, relaunchApp } from '../support/launch-app';
+import {
+  advanceTime,
+  captureWarnings,
+  getServices,
+  launchApp,
+  launchInto,
+  relaunchApp,
+} from '../support/launch-app';
 import { startAnaphylaxis, startArrest } from '../support/session-driver';
 import { getSessionKeys, getStoredLogs, getStoredTexts } from '../support/stored-records';
 
@@ -90,6 +97,15 @@ describe('a start while a session is open', () => {
     expect(getStoredTexts(storage)).toEqual(['Cardiac arrest started']);
   });
 
+  test('refuses to end a real code for a practice', async () => {
+    await launchInto(startArrest(), { initialUrl: '/' });
+
+    await press('Practice a code');
+
+    expectText(/a practice can’t replace it/);
+    expect(queryButton('End it and start new')).toBeNull();
+  });
+
   test('ends a practice without asking for its outcome', async () => {
     await launchInto(startArrest({ isPractice: true }), { initialUrl: '/' });
 
@@ -134,7 +150,7 @@ describe('an invalid protocol', () => {
     ['acls', 'Cardiac arrest', 'Anaphylaxis'],
     ['anaphylaxis', 'Anaphylaxis', 'Cardiac arrest'],
   ])('%s blocks %s and leaves %s available', async (protocolId, blocked, available) => {
-    await launchApp({ protocolFiles: createFiles(protocolId) });
+    await captureWarnings(() => launchApp({ protocolFiles: createFiles(protocolId) }));
 
     expect(getButton(`${blocked}. Protocol unavailable`)).toBeDisabled();
     await press(available);
@@ -146,7 +162,7 @@ describe('an invalid protocol', () => {
     ['acls', () => startArrest().press('epinephrine_iv')],
     ['anaphylaxis', () => startAnaphylaxis().press('epinephrine_im')],
   ])('%s leaves its open session to be ended, copied and listed', async (protocolId, start) => {
-    await launchInto(start(), { protocolFiles: createFiles(protocolId) });
+    await captureWarnings(() => launchInto(start(), { protocolFiles: createFiles(protocolId) }));
     expect(getText('prompt-card')).toContain('Protocol unavailable');
 
     await endCode('Transferred');
@@ -158,11 +174,31 @@ describe('an invalid protocol', () => {
   });
 
   test('acls still lets an anaphylaxis session record the arrest', async () => {
-    const { storage } = await launchApp({ protocolFiles: createFiles('acls') });
+    await captureWarnings(() => launchApp({ protocolFiles: createFiles('acls') }));
 
     await pressEach('Anaphylaxis', 'Cardiac arrest', 'Log event', 'Shock');
 
     expect(getText('prompt-card')).toContain('Protocol unavailable');
-    expect(getStoredTexts(storage).at(-1)).toBe('Shock 1 delivered');
+    expect(getStoredTexts(getServices().storage).at(-1)).toBe('Shock 1 delivered');
+  });
+
+  test('has the reason logged', async () => {
+    const warnings = await captureWarnings(() => launchApp({ protocolFiles: createFiles('acls') }));
+
+    expect(warnings).toEqual([expect.stringMatching(/acls\.json.*at guidelineVersion/s)]);
+  });
+
+  test('an invalid event catalog is reported at launch', async () => {
+    await captureWarnings(() => launchApp({ protocolFiles: createFiles('events') }));
+
+    expectText(/Some choices under “Log event” failed their check/);
+  });
+
+  test('an invalid event catalog leaves the drugs under "Log event"', async () => {
+    await captureWarnings(() => launchApp({ protocolFiles: createFiles('events') }));
+
+    await pressEach('Cardiac arrest', 'Log event', 'Amiodarone, 300');
+
+    expect(getText('mini-log')).toContain('Amiodarone 300 mg');
   });
 });

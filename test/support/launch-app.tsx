@@ -62,6 +62,15 @@ afterEach(() => {
   expect(calls).toEqual([]);
 });
 
+/** Runs `launch`, and returns the warnings that it logs, which then do not fail the test. */
+export async function captureWarnings(launch: () => Promise<unknown>) {
+  const warn = jest.mocked(console.warn).mockImplementation(() => {});
+  await launch();
+  const warnings = warn.mock.calls.map((call) => call.join(': '));
+  warn.mockClear();
+  return warnings;
+}
+
 /** A device on which the disclaimer has been accepted. */
 export function createServices(settings: Partial<Settings> = {}) {
   const storage = new FakeStorage();

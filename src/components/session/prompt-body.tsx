@@ -19,6 +19,8 @@ interface PromptBodyProps {
   prompt: Omit<Prompt, 'hint'>;
   /** Null in Guided mode. */
   checklist: ChecklistRow[] | null;
+  /** Experienced mode's safety cue. The checklist gives way to it if both do not fit. */
+  cue: ReactNode;
   detail: ReactNode;
   hint: ReactNode;
 }
@@ -27,24 +29,24 @@ interface PromptBodyProps {
  * The instruction, which is the only part of the screen that scrolls. `detail` and `hint` are fixed
  * below it, unless that would leave it under `MIN_INSTRUCTION_HEIGHT`; then they scroll with it.
  */
-export function PromptBody({ prompt, checklist, detail, hint }: PromptBodyProps): ReactNode {
+export function PromptBody({ prompt, checklist, cue, detail, hint }: PromptBodyProps): ReactNode {
   const { size } = useLayout();
   const textScale = useTextScale();
   const scrollView = useRef<ScrollView>(null);
   const [area, setArea] = useState(INITIAL_AREA);
   const [detailHeight, setDetailHeight] = useState(0);
+  const [cueHeight, setCueHeight] = useState(0);
   const [hintHeight, setHintHeight] = useState(0);
   const heightAboveNotes = area.height - (detail ? detailHeight : 0) - (hint ? hintHeight : 0);
   const areNotesFixed = heightAboveNotes >= MIN_INSTRUCTION_HEIGHT;
   const viewport = { width: area.width, height: areNotesFixed ? heightAboveNotes : area.height };
+  const checklistViewport = { ...viewport, height: viewport.height - (cue ? cueHeight : 0) };
+  const hasChecklistRoom = !cue || checklistViewport.height >= MIN_INSTRUCTION_HEIGHT;
+  const labels = checklist?.map(({ label }) => label);
   const grid =
-    checklist &&
-    getChecklistGrid(
-      checklist.map(({ label }) => label),
-      viewport,
-      size,
-      textScale,
-    );
+    labels && hasChecklistRoom
+      ? getChecklistGrid(labels, checklistViewport, size, textScale)
+      : null;
 
   const notes = (
     <>
@@ -86,11 +88,15 @@ export function PromptBody({ prompt, checklist, detail, hint }: PromptBodyProps)
           // These show that the text overflows: the first on Android, the second on iOS.
           persistentScrollbar
           onContentSizeChange={() => scrollView.current?.flashScrollIndicators()}
-          snapToInterval={grid?.hiddenCount ? grid.rowHeight : undefined}
+          snapToInterval={grid?.hiddenCount && !cue ? grid.rowHeight : undefined}
         >
-          {checklist && grid ? (
-            <Checklist rows={checklist} grid={grid} />
-          ) : (
+          {cue && (
+            <View onLayout={({ nativeEvent }) => setCueHeight(nativeEvent.layout.height)}>
+              {cue}
+            </View>
+          )}
+          {checklist && grid && <Checklist rows={checklist} grid={grid} />}
+          {!checklist && (
             <TextScale limit="reading">
               <Dialogue dialogue={prompt.dialogue} targets={prompt.targets} viewport={viewport} />
             </TextScale>

@@ -147,6 +147,14 @@ export const PromptCard = memo(function PromptCard({ onOpenSheet }: PromptCardPr
     </Text>
   );
 
+  const cue = checklist && prompt.cue && (
+    <TextScale limit={size === 'large' ? 'fixed' : 'none'}>
+      <Text testID="prompt-cue" className={styles.cue()}>
+        {preventDoseWrapping(prompt.cue)}
+      </Text>
+    </TextScale>
+  );
+
   return (
     <Card testID="prompt-card" className={styles.card()}>
       <View className={styles.header()}>
@@ -163,15 +171,11 @@ export const PromptCard = memo(function PromptCard({ onOpenSheet }: PromptCardPr
         <Text role="heading" testID="prompt-headline" className={styles.headline()}>
           {preventDoseWrapping(prompt.headline)}
         </Text>
-        {checklist && prompt.cue && (
-          <Text testID="prompt-cue" className={styles.cue()}>
-            {preventDoseWrapping(prompt.cue)}
-          </Text>
-        )}
       </TextScale>
       <PromptBody
         prompt={prompt}
         checklist={checklist}
+        cue={cue}
         detail={detail}
         hint={hintPosition === 'body' && <HintLine />}
       />

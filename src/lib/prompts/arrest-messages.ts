@@ -26,7 +26,7 @@ export function getSetEnergy({ state, protocol, settings }: AclsContext): string
   return joules === undefined ? null : fillPlaceholders(protocol.phrases.setEnergy, { joules });
 }
 
-export function prependSentence(sentence: string | false | null, message: Message): Message {
+function prependSentence(sentence: string | false | null, message: Message): Message {
   return {
     headline: message.headline,
     dialogue: joinSentences(sentence, message.dialogue),

@@ -1,9 +1,13 @@
 import type { RuleContext } from '@/lib/rules/context';
+import { countSpokenWords } from '@/lib/speech';
 
 import { getAclsLines } from './acls-lines';
 import { getAclsPrompt } from './acls-prompt';
 import { getAnaphylaxisLines, getAnaphylaxisPrompt } from './anaphylaxis-prompt';
 import type { Prompt, SpokenLine } from './types';
+
+/** The limit of one utterance. */
+export const MAX_WORD_COUNT = 25;
 
 export function getPrompt({ protocol, ...context }: RuleContext): Prompt {
   return protocol.id === 'acls'
@@ -11,8 +15,20 @@ export function getPrompt({ protocol, ...context }: RuleContext): Prompt {
     : getAnaphylaxisPrompt({ ...context, protocol });
 }
 
+/** A line that one utterance cannot hold is split after its first sentence. */
+function splitLongLine(line: SpokenLine): SpokenLine[] {
+  const index = line.text.indexOf('. ') + 1;
+  if (index === 0 || countSpokenWords(line.text) <= MAX_WORD_COUNT) return [line];
+  return [
+    { ...line, text: line.text.slice(0, index) },
+    { ...line, key: `${line.key}:rest`, text: line.text.slice(index + 1), interrupts: false },
+  ];
+}
+
 export function getPromptLines({ protocol, ...context }: RuleContext): SpokenLine[] {
-  return protocol.id === 'acls'
-    ? getAclsLines({ ...context, protocol })
-    : getAnaphylaxisLines({ ...context, protocol });
+  const lines =
+    protocol.id === 'acls'
+      ? getAclsLines({ ...context, protocol })
+      : getAnaphylaxisLines({ ...context, protocol });
+  return lines.flatMap(splitLongLine);
 }

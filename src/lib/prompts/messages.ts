@@ -1,7 +1,7 @@
 import { capitalizeText, fillPlaceholders } from '@/lib/text';
 import type { Message } from '@/models/protocol';
 
-export function mapMessage(
+function mapMessage(
   { headline, dialogue, cue }: Message,
   transform: (text: string) => string,
 ): Message {

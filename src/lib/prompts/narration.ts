@@ -9,7 +9,7 @@ import type { Narration } from '@/models/session';
 
 import { getArrestDrugMessage } from './arrest-messages';
 import { createTopic, getCurrentTopic, isCoachingAllowed, selectNextTopic } from './coaching';
-import { getPromptLines } from './get-prompt';
+import { getPromptLines, MAX_WORD_COUNT } from './get-prompt';
 import { getRecapLines } from './recap';
 import type { SpokenLine } from './types';
 
@@ -17,7 +17,6 @@ import type { SpokenLine } from './types';
 const WORD_MS = MINUTE_MS / 150;
 /** Allows for a tone, which plays before the words. */
 const START_DELAY_MS = SECOND_MS;
-const MAX_WORD_COUNT = 25;
 /** No topic starts this close to the next alert. */
 const ALERT_MARGIN_MS = 10 * SECOND_MS;
 /** Silence before a topic that is not urgent, in which the team can answer the last line. */

@@ -32,14 +32,14 @@ export interface Dose {
 }
 
 /** A "Shockable" press that no shock has answered. */
-export interface ShockRequest {
+interface ShockRequest {
   atMs: number;
   /** The time of a shock just before the press, which makes the request a question. */
   recentShockAtMs: number | null;
 }
 
 /** The rhythm press, unordered shock or ROSC that ended a cycle or "Start CPR". */
-export interface RhythmCheck {
+interface RhythmCheck {
   atMs: number;
   /** The start of the cycle that it ended. */
   previousCprStartedAtMs: number | null;

@@ -31,7 +31,7 @@ function getUrgency(window: DoseWindow | null, nowMs: number): Urgency {
 }
 
 /** The one decision about a drug. Tiles, buttons, prompts, speech and reminders all read it. */
-export function getDrugStatus(context: RuleContext, drug: PromptedDrug): DrugStatus {
+function getDrugStatus(context: RuleContext, drug: PromptedDrug): DrugStatus {
   const doses = getDoses(context.state, drug.id);
   const plan = getDrugRule(drug).planDose(context, drug);
   const [firstAmount, laterAmount = firstAmount] = drug.doseText;
