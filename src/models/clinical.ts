@@ -27,6 +27,7 @@ export const interventionSchema = z.enum([
   'infusion',
   'pads',
   'backboard',
+  'delivered',
 ]);
 
 /** Actions drive the CPR timer only. Drug timers follow the times of the logged doses. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { interventionSchema } from './clinical';
+import { measurementsSchema } from './measurements';
 import { createTextSchema, plainTextSchema } from './text';
 
 const catalogEventSchema = z.strictObject({
@@ -13,6 +14,8 @@ const catalogEventSchema = z.strictObject({
   intervention: interventionSchema.optional(),
   clearsIntervention: z.literal('infusion').optional(),
   dose: z.strictObject({ drugId: z.string().min(1), name: plainTextSchema }).optional(),
+  /** The measurement that the value is, if a rule reads it. */
+  measurement: measurementsSchema.keyof().optional(),
   /** Present on a measurement, whose value fills `{value}` in `logText`. */
   valueRange: z.strictObject({ unit: plainTextSchema, min: z.int(), max: z.int() }).optional(),
 });

@@ -25,6 +25,8 @@ const narrationSchema = z.object({
 /** The fields of a session that its log does not hold. */
 export const sessionMetadataSchema = z.object({
   note: z.string(),
+  /** The practice case that the session plays. */
+  caseId: z.string().optional(),
   metronome: z.object({ bpm: bpmSchema, isPaused: z.boolean() }),
   /** The ticks of the cycle in which an item was last ticked. */
   checklist: checklistTicksSchema,

@@ -18,6 +18,7 @@ import { preventDoseWrapping } from '@/lib/text';
 import { CARD_ROW } from '@/models/action';
 
 import { ActionButton } from './action-button';
+import { CardTitle } from './card-title';
 import { HintLine } from './hint-line';
 import { PromptBody } from './prompt-body';
 import type { SessionSheetName } from './session-sheets';
@@ -150,9 +151,10 @@ export const PromptCard = memo(function PromptCard({ onOpenSheet }: PromptCardPr
   return (
     <Card testID="prompt-card" className={styles.card()}>
       <View className={styles.header()}>
-        <Text numberOfLines={1} className={styles.title()}>
-          {isOverdue ? t('tile.status.overdue') : prompt.title}
-        </Text>
+        <CardTitle
+          title={isOverdue ? t('tile.status.overdue') : prompt.title}
+          className={styles.title()}
+        />
         <ModeSwitch
           mode={mode}
           size="small"

@@ -17,6 +17,7 @@ import type { Change, CommandHandler, TransitionDependencies } from './types';
 const HANDLERS: { [Type in Command['type']]: CommandHandler<Type> } = {
   ...TREATMENT_HANDLERS,
   log_event: entries.logEvent,
+  log_vitals: entries.logVitals,
   add_note: entries.addNote,
   undo: entries.undoLast,
   move_onset: entries.moveOnset,

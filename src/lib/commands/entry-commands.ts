@@ -16,6 +16,23 @@ export const logEvent: CommandHandler<'log_event'> = (
   if (!option || (option.valueRange && value === undefined)) return null;
   const input: LogEntryInput = { ...option.input };
   if (value !== undefined) input.text = fillPlaceholders(input.text, { value });
+  if (option.measurement)
+    input.effects = { ...input.effects, measurements: { [option.measurement]: value } };
+  return {
+    entries: [
+      agoSec === 0 ? input : { ...input, atMs: addSeconds(nowMs, -agoSec), timing: 'late' },
+    ],
+  };
+};
+
+export const logVitals: CommandHandler<'log_vitals'> = ({ nowMs }, { measurements, agoSec }) => {
+  const { systolic, diastolic, spo2 } = measurements;
+  const parts = [systolic && `BP ${systolic}/${diastolic} mm Hg`, spo2 && `SpO2 ${spo2}%`];
+  const input: LogEntryInput = {
+    kind: 'action',
+    text: parts.filter(Boolean).join(', '),
+    effects: { measurements },
+  };
   return {
     entries: [
       agoSec === 0 ? input : { ...input, atMs: addSeconds(nowMs, -agoSec), timing: 'late' },

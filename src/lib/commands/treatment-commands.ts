@@ -42,9 +42,20 @@ const markCause: CommandHandler<'mark_cause'> = ({ record, content }, { causeId,
   return { entries: [createCauseInput(cause, status)] };
 };
 
+const markSituation: CommandHandler<'mark_situation'> = (_input, { situationId, isPresent }) => ({
+  entries: [
+    {
+      kind: 'action',
+      text: `Situation ${isPresent ? 'present' : 'cleared'}: ${situationId}`,
+      effects: { situation: { id: situationId, isPresent } },
+    },
+  ],
+});
+
 export const TREATMENT_HANDLERS = {
   press: pressAction,
   confirm_dose: confirmDose,
   cancel_dose: cancelDose,
   mark_cause: markCause,
+  mark_situation: markSituation,
 };

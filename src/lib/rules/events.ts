@@ -13,6 +13,7 @@ export interface EventOption {
   label: string;
   caption: string | null;
   valueRange: ValueRange | null;
+  measurement?: CatalogEvent['measurement'];
   /** True for an arrest treatment while the patient has a pulse. */
   needsConfirmation: boolean;
   input: LogEntryInput;
@@ -34,13 +35,23 @@ function createDoseOptions(drug: Drug): OptionFields[] {
 }
 
 function createCatalogOption(event: CatalogEvent): OptionFields {
-  const { id, group, label, caption = null, valueRange = null, logText, ...effects } = event;
+  const {
+    id,
+    group,
+    label,
+    caption = null,
+    valueRange = null,
+    measurement,
+    logText,
+    ...effects
+  } = event;
   return {
     id,
     group,
     label,
     caption,
     valueRange,
+    measurement,
     input: { kind: 'action', text: logText, effects },
   };
 }

@@ -1,4 +1,5 @@
 import type { Outcome } from '@/models/clinical';
+import type { Measurements } from '@/models/measurements';
 import type { Mode } from '@/models/settings';
 
 import type { TreatmentCommand } from './treatment-command';
@@ -16,6 +17,7 @@ export type Command =
   | TreatmentCommand
   /** Logs an option of `getEventOptions`, dated `agoSec` before now. */
   | { type: 'log_event'; optionId: string; agoSec: number; value?: number }
+  | { type: 'log_vitals'; measurements: Measurements; agoSec: number }
   /** Moves the onset of the current arrest or reaction back to `agoSec` before now. */
   | { type: 'move_onset'; agoSec: number }
   | { type: 'add_note'; text: string }

@@ -68,6 +68,7 @@ function createInitialState(log: readonly LogEntry[], [start]: TimedEntry[]): Se
     reactionDoseCount: 0,
     interventionTimesMs: {},
     infusionStoppedAtMs: null,
+    measurements: [],
     causeStatuses: {},
     numberByEntryId: new Map(),
     lastReminderAtMs: {},

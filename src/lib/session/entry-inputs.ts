@@ -1,7 +1,7 @@
 import { toSingleLine } from '@/lib/text';
 import { formatElapsed, SECOND_MS } from '@/lib/time';
 import type { Outcome } from '@/models/clinical';
-import type { CauseStatus } from '@/models/log-entry';
+import type { CauseStatus } from '@/models/findings';
 import type { Cause, Protocol } from '@/models/protocol';
 import type { Mode } from '@/models/settings';
 

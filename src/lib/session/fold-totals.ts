@@ -27,6 +27,7 @@ export function applyTotals(state: SessionState, { entry, atMs }: TimedEntry): v
     delete state.interventionTimesMs.infusion;
     state.infusionStoppedAtMs = atMs;
   }
+  if (entry.effects.measurements) state.measurements.push({ ...entry.effects.measurements, atMs });
   if (cause) state.causeStatuses[cause.id] = cause.status;
   if (mode) state.mode = mode;
   if (clockShiftMs) state.clockOffsetMs += clockShiftMs;

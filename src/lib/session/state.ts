@@ -1,6 +1,8 @@
 import { getElapsedSec } from '@/lib/time';
 import type { Intervention, Outcome, Phase, ProtocolId, Rhythm, StepId } from '@/models/clinical';
-import type { CauseStatus, LogEntry } from '@/models/log-entry';
+import type { CauseStatus } from '@/models/findings';
+import type { LogEntry } from '@/models/log-entry';
+import type { Measurements } from '@/models/measurements';
 import type { Mode } from '@/models/settings';
 
 export interface PhaseChange {
@@ -88,6 +90,7 @@ export interface SessionState {
   reactionDoseCount: number;
   interventionTimesMs: Partial<Record<Intervention, number[]>>;
   infusionStoppedAtMs: number | null;
+  measurements: (Measurements & { atMs: number })[];
   causeStatuses: Record<string, CauseStatus>;
   /** The shock or dose number of each such entry. */
   numberByEntryId: Map<string, number>;

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createStartInput } from '@/lib/session/entry-inputs';
-import { type SessionRecord, startRecord } from '@/lib/session/record';
+import { type SessionRecord, startRecord, updateMetadata } from '@/lib/session/record';
 
 import { createSessionDispatcher } from './dispatcher';
 import type { SessionDependencies, SessionStoreState } from './types';
@@ -40,7 +40,7 @@ export function createSessionStore(dependencies: SessionDependencies): StoreApi<
             .forEach(restoreRecord);
         }),
 
-      startSession({ protocolId, isPractice }) {
+      startSession({ protocolId, isPractice, caseId }) {
         const protocol = content.protocols[protocolId];
         const { disclaimerAcceptedAt, defaultMode, metronomeBpm } = getSettings();
         if (!protocol) return 'unavailable';
@@ -49,9 +49,8 @@ export function createSessionStore(dependencies: SessionDependencies): StoreApi<
 
         const input = createStartInput(protocol, defaultMode, isPractice);
         dispatcher.lockTarget('start');
-        dispatcher.activateRecord(
-          startRecord(input, metronomeBpm, clock.getWallTimeMs(), createId),
-        );
+        const record = startRecord(input, metronomeBpm, clock.getWallTimeMs(), createId);
+        dispatcher.activateRecord(caseId ? updateMetadata(record, { caseId }) : record);
         return 'started';
       },
 

@@ -12,6 +12,8 @@ import type { StorageState } from '@/stores/storage/store';
 export interface StartRequest {
   protocolId: ProtocolId;
   isPractice: boolean;
+  /** The practice case to play. */
+  caseId?: string;
 }
 
 type StartResult = 'started' | 'ignored' | 'needs_disclaimer' | 'session_open' | 'unavailable';

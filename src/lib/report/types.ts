@@ -1,0 +1,4 @@
+export interface ReportItem {
+  label: string;
+  value: string;
+}

@@ -1,0 +1,22 @@
+import { z } from 'zod';
+
+/** `considered` is the stored name of a suspected cause. */
+const causeStatusSchema = z.enum(['open', 'considered', 'ruled_out', 'treated']);
+
+const situationIdSchema = z.enum([
+  'pregnancy',
+  'hypothermia',
+  'heart_surgery',
+  'torsades',
+  'opioid',
+  'local_anesthetic',
+]);
+
+/** The effects of an entry that records what the leader has found. */
+export const findingEffectsSchema = z.object({
+  cause: z.object({ id: z.string(), status: causeStatusSchema }).optional(),
+  situation: z.object({ id: situationIdSchema, isPresent: z.boolean() }).optional(),
+});
+
+export type CauseStatus = z.infer<typeof causeStatusSchema>;
+export type SituationId = z.infer<typeof situationIdSchema>;
