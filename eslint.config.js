@@ -23,6 +23,8 @@ const LIB_DIRECTORIES = [
   'prompts',
   'display',
   'report',
+  'reference',
+  'practice',
   'commands',
 ];
 const TEST_FILES = ['**/__tests__/**', 'test/**', 'e2e/**', 'benchmark/**'];

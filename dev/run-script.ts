@@ -2,7 +2,7 @@ import { advanceTime, applyCommand } from '@/lib/commands/apply-command';
 import { type Content, loadContent } from '@/lib/protocols/load-content';
 import type { Command } from '@/lib/session/commands';
 import { createStartInput } from '@/lib/session/entry-inputs';
-import { type SessionRecord, startRecord } from '@/lib/session/record';
+import { type SessionRecord, startRecord, updateMetadata } from '@/lib/session/record';
 import { addSeconds } from '@/lib/time';
 import type { ActionId } from '@/models/action';
 import type { Outcome, ProtocolId } from '@/models/clinical';
@@ -21,6 +21,8 @@ export interface SessionScript {
   elapsedSec?: number;
   mode?: Mode;
   isPractice?: boolean;
+  /** The practice case that the session plays. */
+  caseId?: string;
   note?: string;
 }
 
@@ -53,6 +55,7 @@ export function runScript(
   const dependencies = { content, createId, settings: DEFAULT_SETTINGS };
   const input = createStartInput(protocol, mode, isPractice);
   let record = startRecord(input, DEFAULT_SETTINGS.metronomeBpm, startedAtMs, createId);
+  if (script.caseId) record = updateMetadata(record, { caseId: script.caseId });
   let tickSec = Math.max(0, elapsedSec - NARRATED_SEC);
 
   function tickUntil(untilSec: number): void {

@@ -6,6 +6,7 @@ import { ScrollView, View } from 'react-native';
 
 import { DisclaimerPoints } from '@/components/common/disclaimer-points';
 import { Screen, ScreenHeader } from '@/components/common/screen';
+import { showStartedSession } from '@/components/run/use-session-start';
 import { Button } from '@/components/ui/button';
 import { IconTile } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -18,16 +19,21 @@ export default function DisclaimerScreen(): ReactNode {
   const { t } = useTranslation();
   const { settingsStore, services } = useApp();
   const { startSession } = useSessionActions();
-  const params = useLocalSearchParams<{ protocolId?: string; isPractice?: string }>();
+  const params = useLocalSearchParams<{
+    protocolId?: string;
+    isPractice?: string;
+    caseId?: string;
+  }>();
 
   function handleAccept(): void {
     settingsStore
       .getState()
       .updateSettings({ disclaimerAcceptedAt: toIsoTime(services.clock.getWallTimeMs()) });
     const protocolId = protocolIdSchema.safeParse(params.protocolId).data;
-    const result =
-      protocolId && startSession({ protocolId, isPractice: params.isPractice === 'true' });
-    if (result === 'started') router.replace('/session');
+    const isPractice = params.isPractice === 'true';
+    const caseId = isPractice ? params.caseId : undefined;
+    const result = protocolId && startSession({ protocolId, isPractice, caseId });
+    if (result === 'started') showStartedSession();
     else if (result !== 'ignored') router.dismissTo('/');
   }
 

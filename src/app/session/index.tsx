@@ -1,19 +1,26 @@
 import { router, useFocusEffect } from 'expo-router';
-import { type ReactNode, useCallback } from 'react';
+import { type ReactNode, useCallback, useEffect, useRef } from 'react';
 
 import { ActiveSession } from '@/components/session/active-session';
 import { useApp } from '@/hooks/use-app';
-import { useHasActiveSession } from '@/hooks/use-session';
+import { useSessionValue } from '@/hooks/use-session';
 
 export default function SessionScreen(): ReactNode {
   const { sessionStore } = useApp();
-  const hasActiveSession = useHasActiveSession();
+  const isCase = useSessionValue(({ metadata }) => metadata.caseId !== undefined);
+  const hasActiveSession = isCase !== null;
+  const wasCase = useRef(false);
+
+  useEffect(() => {
+    if (isCase !== null) wasCase.current = isCase;
+  }, [isCase]);
 
   useFocusEffect(
     useCallback(() => {
       if (hasActiveSession) return;
       const id = sessionStore.getState().lastEndedId;
-      if (id) router.replace({ pathname: '/log/[id]', params: { id } });
+      const pathname = wasCase.current ? '/debrief/[id]' : '/log/[id]';
+      if (id) router.replace({ pathname, params: { id } });
       else router.dismissTo('/');
     }, [sessionStore, hasActiveSession]),
   );

@@ -9,13 +9,12 @@ import { formatAlgorithms } from '@/lib/session/labels';
 
 export function ResumeBanner(): ReactNode {
   const { t } = useTranslation();
-  const session = useSessionValue(({ state: { protocolId, isPractice, startedAtMs } }) => ({
+  const session = useSessionValue(({ state: { protocolId, startedAtMs } }) => ({
     protocolId,
-    isPractice,
     startedAtMs,
   }));
   if (!session) return null;
-  const name = session.isPractice ? t('common.practice') : formatAlgorithms([session.protocolId]);
+  const name = formatAlgorithms([session.protocolId]);
   return (
     <TimerStrip
       title={t('common.resumeSession')}

@@ -14,12 +14,14 @@ import { useApp } from '@/hooks/use-app';
 import { formatAlgorithms } from '@/lib/session/labels';
 import type { ProtocolId } from '@/models/clinical';
 
+import { HeartbeatLine } from './heartbeat-line';
+
 const cardStyle = tva({
   slots: {
-    card: 'min-h-[132px] basis-0 justify-between rounded-3xl border px-5 py-3.5',
-    tile: 'h-11 w-11 items-center justify-center rounded-xl bg-amber-tint',
+    card: 'grow overflow-hidden rounded-3xl border',
+    tile: 'h-12 w-12 items-center justify-center rounded-xl bg-amber-tint',
     title: 'font-extrabold tracking-tight',
-    caption: 'font-semibold text-md',
+    caption: 'font-semibold',
   },
   variants: {
     variant: {
@@ -33,8 +35,12 @@ const cardStyle = tva({
       unavailable: { card: 'border-line bg-well', title: 'text-muted', caption: 'text-amber' },
     },
     isPrimary: {
-      true: { card: 'grow-[4]', title: 'text-4xl' },
-      false: { card: 'grow-[3]', title: 'text-3xl' },
+      true: { card: 'px-5 py-4', title: 'text-4xl', caption: 'text-md' },
+      false: {
+        card: 'flex-row items-center gap-3 px-4 py-3',
+        title: 'text-2xl',
+        caption: 'text-sm',
+      },
     },
   },
 });
@@ -54,10 +60,24 @@ export function StartCard({ protocolId, onPress }: StartCardProps): ReactNode {
   const { t } = useTranslation();
   const isAvailable = useApp().content.protocols[protocolId] !== null;
   const variant = isAvailable ? protocolId : 'unavailable';
-  const styles = cardStyle({ variant, isPrimary: protocolId === 'acls' });
+  const isPrimary = protocolId === 'acls';
+  const styles = cardStyle({ variant, isPrimary });
   const { icon, iconColor, arrowColor } = ICONS[variant];
   const title = formatAlgorithms([protocolId]);
   const caption = t(isAvailable ? `run.caption.${protocolId}` : 'common.protocolUnavailable');
+
+  const tile = (
+    <View className={styles.tile()}>
+      <Icon icon={icon} color={iconColor} size={26} />
+    </View>
+  );
+  const arrow = arrowColor && <Icon icon={ArrowRight} color={arrowColor} size={26} />;
+  const labels = (
+    <>
+      <Text className={styles.title()}>{title}</Text>
+      <Text className={styles.caption()}>{caption}</Text>
+    </>
+  );
 
   return (
     <TextScale limit="fixed">
@@ -67,16 +87,22 @@ export function StartCard({ protocolId, onPress }: StartCardProps): ReactNode {
         className={styles.card()}
         onPress={onPress}
       >
-        <View className="flex-row items-center justify-between">
-          <View className={styles.tile()}>
-            <Icon icon={icon} color={iconColor} size={26} />
-          </View>
-          {arrowColor && <Icon icon={ArrowRight} color={arrowColor} size={26} />}
-        </View>
-        <View>
-          <Text className={styles.title()}>{title}</Text>
-          <Text className={styles.caption()}>{caption}</Text>
-        </View>
+        {isPrimary ? (
+          <>
+            <View className="flex-row items-center justify-between">
+              {tile}
+              {arrow}
+            </View>
+            <View className="-mx-5 min-h-2 grow">{isAvailable && <HeartbeatLine />}</View>
+            {labels}
+          </>
+        ) : (
+          <>
+            {tile}
+            <View className="flex-1">{labels}</View>
+            {arrow}
+          </>
+        )}
       </Pressable>
     </TextScale>
   );

@@ -1,5 +1,10 @@
+import { router } from 'expo-router';
+import Route from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { Icon } from '@/components/ui/icon';
+import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 
 interface CardTitleProps {
@@ -7,10 +12,20 @@ interface CardTitleProps {
   className: string;
 }
 
+/** Opens the algorithm at the current step. */
 export function CardTitle({ title, className }: CardTitleProps): ReactNode {
+  const { t } = useTranslation();
   return (
-    <Text numberOfLines={1} className={className}>
-      {title}
-    </Text>
+    <Pressable
+      testID="card-title"
+      aria-label={t('algorithms.open', { title })}
+      className="h-11 flex-1 flex-row items-center gap-1"
+      onPress={() => router.navigate('/algorithms')}
+    >
+      <Icon icon={Route} color="blue" size={14} />
+      <Text scale={1} numberOfLines={1} className={className}>
+        {title}
+      </Text>
+    </Pressable>
   );
 }

@@ -2,6 +2,7 @@ import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import FastForward from 'lucide-react-native/icons/fast-forward';
 import List from 'lucide-react-native/icons/list';
 import PenLine from 'lucide-react-native/icons/pen-line';
@@ -14,9 +15,12 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
+import { useApp } from '@/hooks/use-app';
+import { useCase } from '@/hooks/use-case';
 import { useLayout } from '@/hooks/use-layout';
-import { useRule, useSessionActions, useSessionValue } from '@/hooks/use-session';
-import { getSkipTarget } from '@/lib/rules/alerts';
+import { useSessionActions, useSessionValue } from '@/hooks/use-session';
+import { getCaseOutcome } from '@/lib/practice/case-view';
+import { getSkipTargetMs } from '@/lib/practice/skip-target';
 import { getUndoTarget } from '@/lib/session/corrections';
 import { getSecondsUntil } from '@/lib/time';
 
@@ -106,14 +110,34 @@ function UndoButton(): ReactNode {
 function SkipButton(): ReactNode {
   const { t } = useTranslation();
   const { dispatch } = useSessionActions();
-  const hasReminder = useRule((context) => getSkipTarget(context) !== undefined);
+  const { content, settingsStore } = useApp();
+  const canSkip = useSessionValue((record, nowMs) => {
+    const { settings } = settingsStore.getState();
+    return getSkipTargetMs(record, { content, settings }, nowMs) !== null;
+  });
   return (
     <ToolbarButton
       icon={FastForward}
       label={t('session.skipAhead')}
       color="blue"
-      isDisabled={!hasReminder}
+      isDisabled={!canSkip}
       onPress={() => dispatch({ type: 'skip_ahead' })}
+    />
+  );
+}
+
+/** "Skip ahead", until a case is complete and "Debrief" ends it. */
+function PracticeButton(): ReactNode {
+  const { t } = useTranslation();
+  const { dispatch } = useSessionActions();
+  const outcome = useCase(getCaseOutcome);
+  if (!outcome) return <SkipButton />;
+  return (
+    <ToolbarButton
+      icon={ClipboardCheck}
+      label={t('practice.debrief')}
+      color="blue"
+      onPress={() => dispatch({ type: 'end', outcome })}
     />
   );
 }
@@ -150,7 +174,7 @@ export const SessionToolbar = memo(function SessionToolbar({
           onPress={() => router.navigate('/session/log')}
         />
       )}
-      {isPractice && <SkipButton />}
+      {isPractice && <PracticeButton />}
       <ToolbarButton
         icon={Square}
         label={t('session.endCode')}

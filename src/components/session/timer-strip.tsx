@@ -3,10 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { PracticeBadge } from '@/components/practice/practice-badge';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text, TextScale } from '@/components/ui/text';
-import { useRule } from '@/hooks/use-session';
+import { useRule, useSessionValue } from '@/hooks/use-session';
 import { formatMainTimer, getMainTimer } from '@/lib/display/main-timer';
 import { isSessionIdle } from '@/lib/session/lifecycle';
 
@@ -24,6 +25,7 @@ export function TimerStrip({ title, subtitle, onPress }: TimerStripProps): React
   const timer = useRule((context) =>
     isSessionIdle(context.state, context.nowMs) ? null : getMainTimer(context),
   );
+  const isPractice = useSessionValue(({ state }) => state.isPractice);
   return (
     <TextScale limit="fixed">
       <Pressable
@@ -36,7 +38,10 @@ export function TimerStrip({ title, subtitle, onPress }: TimerStripProps): React
         <View className="h-2.5 w-2.5 rounded-full bg-pulse" />
         <View className="flex-1">
           <Text className="font-bold text-on-panel">{title}</Text>
-          <Text className="text-xs text-on-panel-muted">{subtitle}</Text>
+          <View className="flex-row flex-wrap items-center gap-x-1.5">
+            {isPractice && <PracticeBadge />}
+            <Text className="shrink text-xs text-on-panel-muted">{subtitle}</Text>
+          </View>
         </View>
         {timer && (
           <View className="items-end">

@@ -1,6 +1,6 @@
+import { getSkipTargetMs } from '@/lib/practice/skip-target';
 import type { Content } from '@/lib/protocols/load-content';
 import { getStepActions } from '@/lib/protocols/steps';
-import { getSkipTarget } from '@/lib/rules/alerts';
 import { createEndInput, createReopenInput, createSkipInput } from '@/lib/session/entry-inputs';
 import { canReopenSession, getLastEntryEndMs, isSessionIdle } from '@/lib/session/lifecycle';
 import type { SessionState } from '@/lib/session/state';
@@ -39,9 +39,8 @@ export const reopenSession: CommandHandler<'reopen'> = (
 export const wakeSession: CommandHandler<'wake'> = ({ record, nowMs }) =>
   isSessionIdle(record.state, nowMs) ? {} : null;
 
-/** Moves a practice to its next reminder. The shift applies from the next reading of the clock. */
-export const skipAhead: CommandHandler<'skip_ahead'> = ({ context, nowMs }) => {
-  if (!context?.state.isPractice) return null;
-  const next = getSkipTarget(context);
-  return next ? { entries: [createSkipInput(next.dueAtMs - nowMs)] } : null;
+/** The shift applies from the next reading of the clock. */
+export const skipAhead: CommandHandler<'skip_ahead'> = (input) => {
+  const targetMs = getSkipTargetMs(input.record, input, input.nowMs);
+  return targetMs === null ? null : { entries: [createSkipInput(targetMs - input.nowMs)] };
 };
