@@ -38,7 +38,7 @@ describe('disclaimer', () => {
   test('keeps a practice a practice', async () => {
     await launchApp({ services: createFakeServices() });
 
-    await pressEach('Practice a code', 'I understand');
+    await pressEach('Practice a code', 'Free practice: cardiac arrest', 'I understand');
 
     expect(getButton('Skip ahead')).toBeVisible();
   });

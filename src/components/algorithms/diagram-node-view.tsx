@@ -15,7 +15,7 @@ import type { ColorToken } from '@/theme';
 
 const nodeStyle = tva({
   slots: {
-    node: 'items-center justify-center gap-0.5 rounded-xl border px-2 py-2',
+    node: 'items-center justify-center gap-1 rounded-xl border px-2 py-2',
     title: 'shrink text-center font-bold text-md',
     line: 'text-center text-sm text-body',
   },
@@ -57,7 +57,7 @@ export function DiagramNodeView({ node, isCurrent, ref }: DiagramNodeViewProps):
       className={styles.node()}
     >
       {isCurrent && (
-        <View className="mb-0.5 rounded-full bg-blue px-2 py-px">
+        <View className="rounded-full bg-blue px-2 py-px">
           <Text className="font-bold text-xs text-card">{t('algorithms.current')}</Text>
         </View>
       )}

@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { PracticeBadge } from '@/components/practice/practice-badge';
 import { IconButton } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
@@ -102,11 +103,7 @@ export function SessionHeader({ size, onOpenRecap }: SessionHeaderProps): ReactN
       >
         <ElapsedTime />
         {header.isPractice ? (
-          <View className="self-start rounded-full bg-pulse px-1.5">
-            <Text scale={1} className="font-extrabold text-xs text-panel">
-              {t('common.practice')}
-            </Text>
-          </View>
+          <PracticeBadge />
         ) : (
           <Text scale={1} numberOfLines={1} className="text-xs text-on-panel-muted">
             {t(`session.subtitle.${header.protocolId}`)}

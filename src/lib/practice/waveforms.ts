@@ -7,8 +7,8 @@ export type RhythmName = 'vf' | 'pvt' | 'organized' | 'asystole';
 
 /** A Gaussian deflection: its center and standard deviation in seconds, and its height in mV. */
 type Deflection = [centerSec: number, widthSec: number, heightMv: number];
-/** A sine wave: its cycles in one period, its height in mV, and its phase in radians. */
-type Harmonic = [cycleCount: number, heightMv: number, phase: number];
+/** A sine wave: its cycles in one period, its amplitude, and its phase in radians. */
+type Harmonic = [cycleCount: number, amplitude: number, phase: number];
 
 /** P, Q, R, S and T. */
 const NARROW_BEAT: Deflection[] = [
@@ -33,9 +33,9 @@ const WIDE_BEAT: Deflection[] = [
 ];
 /** One broad complex that runs into its opposite T wave. */
 const VT_BEAT: Deflection[] = [
-  [0, 0.04, 1.05],
-  [0.055, 0.028, 0.22],
-  [0.17, 0.055, -0.8],
+  [0, 0.03, 1.05],
+  [0.065, 0.026, 0.6],
+  [0.18, 0.06, -0.75],
 ];
 
 const VF_HARMONICS: Harmonic[] = [
@@ -44,8 +44,15 @@ const VF_HARMONICS: Harmonic[] = [
   [39, 0.4, 1.3],
   [45, 0.24, 4.2],
   [52, 0.15, 5.5],
-  [67, 0.09, 3],
-  [83, 0.05, 0.9],
+  [67, 0.13, 3],
+  [83, 0.1, 0.9],
+  [101, 0.06, 2.4],
+];
+/** Shifts the time of VF, in seconds, so that no two of its waves are equally long. */
+const VF_JITTER: Harmonic[] = [
+  [3, 0.07, 1],
+  [7, 0.035, 4],
+  [13, 0.018, 2.5],
 ];
 const BASELINE_WANDER: Harmonic[] = [
   [2, 0.025, 0.5],
@@ -56,10 +63,14 @@ const BASELINE_WANDER: Harmonic[] = [
 function sumHarmonics(harmonics: Harmonic[], timeSec: number, addedCycleCount = 0): number {
   const angle = (2 * Math.PI * timeSec) / WAVEFORM_PERIOD_SEC;
   return harmonics.reduce(
-    (sum, [cycleCount, heightMv, phase]) =>
-      sum + heightMv * Math.sin((cycleCount + addedCycleCount) * angle + phase),
+    (sum, [cycleCount, amplitude, phase]) =>
+      sum + amplitude * Math.sin((cycleCount + addedCycleCount) * angle + phase),
     0,
   );
+}
+
+function getFibrillationMv(timeSec: number, addedCycleCount = 0): number {
+  return sumHarmonics(VF_HARMONICS, timeSec + sumHarmonics(VF_JITTER, timeSec), addedCycleCount);
 }
 
 /** `beatCount` equal beats in one period. */
@@ -73,8 +84,8 @@ function sumBeats(beat: Deflection[], beatCount: number, timeSec: number): numbe
 }
 
 const WAVEFORMS: Record<WaveformId, { name: RhythmName; getMv: (timeSec: number) => number }> = {
-  coarse_vf: { name: 'vf', getMv: (timeSec) => sumHarmonics(VF_HARMONICS, timeSec) },
-  fine_vf: { name: 'vf', getMv: (timeSec) => 0.45 * sumHarmonics(VF_HARMONICS, timeSec, 7) },
+  coarse_vf: { name: 'vf', getMv: (timeSec) => getFibrillationMv(timeSec) },
+  fine_vf: { name: 'vf', getMv: (timeSec) => 0.45 * getFibrillationMv(timeSec, 5) },
   pvt: { name: 'pvt', getMv: (timeSec) => sumBeats(VT_BEAT, 25, timeSec) },
   narrow: { name: 'organized', getMv: (timeSec) => sumBeats(NARROW_BEAT, 11, timeSec) },
   narrow_fast: { name: 'organized', getMv: (timeSec) => sumBeats(NARROW_FAST_BEAT, 16, timeSec) },

@@ -55,7 +55,7 @@ export function getAnaphylaxisPage(
         ],
         [
           { id: 'improving', variant: 'path', title: text.improvingTitle },
-          { id: 'observe', variant: 'pulse', title: observe.headline, lines: [text.observe] },
+          { id: 'observe', variant: 'step', title: observe.headline, lines: [text.observe] },
         ],
       ],
       exit: { id: 'arrest', variant: 'no_pulse', title: text.arrestTitle, lines: [text.arrest] },

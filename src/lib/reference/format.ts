@@ -7,10 +7,10 @@ export function formatMinutes(seconds: number): string {
   return formatCount(seconds / 60, 'minute');
 }
 
-/** "3–5 minutes", or "5 minutes" for a drug with no longest interval. */
+/** "3 to 5 minutes", or "5 minutes" for a drug with no longest interval. */
 export function formatInterval({ minIntervalSec, maxIntervalSec }: PromptedDrug): string {
   if (maxIntervalSec === null) return formatMinutes(minIntervalSec);
-  return `${minIntervalSec / 60}–${formatMinutes(maxIntervalSec)}`;
+  return `${minIntervalSec / 60} to ${formatMinutes(maxIntervalSec)}`;
 }
 
 /** "Epinephrine 1 mg IV/IO" */
