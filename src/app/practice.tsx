@@ -38,13 +38,13 @@ export default function PracticeScreen(): ReactNode {
 
   return (
     <Screen>
-      <ScreenHeader title={t('run.practice')} subtitle={t('log.practice')} />
+      <ScreenHeader title={t('run.practice')} subtitle={t('practice.subtitle')} />
       {hasActiveSession && (
         <View className="w-full max-w-[1000px] self-center px-4 pb-2.5">
           <ResumeBanner />
         </View>
       )}
-      <ScrollView contentContainerClassName="w-full max-w-[1000px] gap-4 self-center px-4">
+      <ScrollView contentContainerClassName="w-full max-w-[1000px] gap-4 self-center px-4 pt-1">
         <Text className="px-1 text-md text-body">{t('practice.introduction')}</Text>
         <View className="gap-2">
           <SectionTitle title={t('practice.cases')} className="px-1" />

@@ -44,9 +44,9 @@ describe('the practice list', () => {
   });
 
   test('never ends a real code', async () => {
-    await launchInto(startArrest(), { initialUrl: '/' });
+    await launchInto(startArrest(), { initialUrl: '/practice' });
 
-    await pressEach('Practice a code', 'Collapse in the waiting room');
+    await press('Collapse in the waiting room');
 
     expectText(/a practice can’t replace it/);
     expect(queryButton('End it and start new')).toBeNull();

@@ -7,7 +7,7 @@ export const CARD_LINE_HEIGHTS: Record<LayoutSize, number> = {
   tight: 32,
   compact: 34,
   regular: 40,
-  large: 84,
+  large: 72,
 };
 /** Three lines of a message in the position of the mini-log. */
 export const LOG_LINE_HEIGHTS: Record<LayoutSize, number> = {
@@ -23,6 +23,14 @@ const MAX_STRIP_HEIGHTS: Record<LayoutSize, number> = {
   compact: 80,
   regular: 92,
   large: 180,
+};
+
+/** Three lines of dialogue and a hint. A strip grows only into the room beyond this. */
+const FULL_INSTRUCTION_HEIGHTS: Record<LayoutSize, number> = {
+  tight: 104,
+  compact: 72,
+  regular: 116,
+  large: 140,
 };
 
 export interface CaseFit {
@@ -51,7 +59,10 @@ export function getCaseFit(
   const hasLine = line !== null && remainder >= MIN_STRIP_HEIGHT / 2;
   const stripRoom = (hasLine ? remainder : height) - CASE_GAP;
   const hasInstruction = stripRoom >= MIN_STRIP_HEIGHT + MIN_INSTRUCTION_HEIGHT;
-  const sharedHeight = Math.min(MAX_STRIP_HEIGHTS[size], Math.max(MIN_STRIP_HEIGHT, stripRoom / 2));
+  const sharedHeight = Math.min(
+    MAX_STRIP_HEIGHTS[size],
+    Math.max(MIN_STRIP_HEIGHT, stripRoom - FULL_INSTRUCTION_HEIGHTS[size]),
+  );
   return {
     stripHeight: Math.floor(hasInstruction ? sharedHeight : stripRoom),
     hasLine,

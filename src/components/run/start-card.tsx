@@ -11,6 +11,7 @@ import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text, TextScale } from '@/components/ui/text';
 import { useApp } from '@/hooks/use-app';
+import { useLayout } from '@/hooks/use-layout';
 import { formatAlgorithms } from '@/lib/session/labels';
 import type { ProtocolId } from '@/models/clinical';
 
@@ -18,7 +19,7 @@ import { HeartbeatLine } from './heartbeat-line';
 
 const cardStyle = tva({
   slots: {
-    card: 'grow overflow-hidden rounded-3xl border',
+    card: 'overflow-hidden rounded-3xl border',
     tile: 'h-12 w-12 items-center justify-center rounded-xl bg-amber-tint',
     title: 'font-extrabold tracking-tight',
     caption: 'font-semibold',
@@ -35,14 +36,23 @@ const cardStyle = tva({
       unavailable: { card: 'border-line bg-well', title: 'text-muted', caption: 'text-amber' },
     },
     isPrimary: {
-      true: { card: 'px-5 py-4', title: 'text-4xl', caption: 'text-md' },
+      true: { card: 'grow-[5] px-5 py-4', title: 'text-4xl', caption: 'text-md' },
       false: {
-        card: 'flex-row items-center gap-3 px-4 py-3',
+        card: 'grow flex-row items-center gap-3 px-4 py-3',
         title: 'text-2xl',
         caption: 'text-sm',
       },
     },
+    isNarrow: { true: {} },
   },
+  compoundVariants: [
+    {
+      isPrimary: true,
+      isNarrow: true,
+      class: { card: 'py-3', title: 'text-3xl', caption: 'text-sm' },
+    },
+    { isPrimary: false, isNarrow: true, class: { card: 'gap-2 px-3 py-2' } },
+  ],
 });
 
 const ICONS = {
@@ -61,7 +71,8 @@ export function StartCard({ protocolId, onPress }: StartCardProps): ReactNode {
   const isAvailable = useApp().content.protocols[protocolId] !== null;
   const variant = isAvailable ? protocolId : 'unavailable';
   const isPrimary = protocolId === 'acls';
-  const styles = cardStyle({ variant, isPrimary });
+  const { size, hasTwoColumns } = useLayout();
+  const styles = cardStyle({ variant, isPrimary, isNarrow: hasTwoColumns && size === 'tight' });
   const { icon, iconColor, arrowColor } = ICONS[variant];
   const title = formatAlgorithms([protocolId]);
   const caption = t(isAvailable ? `run.caption.${protocolId}` : 'common.protocolUnavailable');

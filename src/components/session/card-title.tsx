@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
+import { useLayout } from '@/hooks/use-layout';
 
 interface CardTitleProps {
   title: string;
@@ -15,6 +16,9 @@ interface CardTitleProps {
 /** Opens the algorithm at the current step. */
 export function CardTitle({ title, className }: CardTitleProps): ReactNode {
   const { t } = useTranslation();
+  const { size, hasTwoColumns } = useLayout();
+  // On a phone in landscape the longest title needs the icon's width.
+  const hasIcon = !(hasTwoColumns && size === 'tight');
   return (
     <Pressable
       testID="card-title"
@@ -22,7 +26,7 @@ export function CardTitle({ title, className }: CardTitleProps): ReactNode {
       className="h-11 flex-1 flex-row items-center gap-1"
       onPress={() => router.navigate('/algorithms')}
     >
-      <Icon icon={Route} color="blue" size={14} />
+      {hasIcon && <Icon icon={Route} color="blue" size={14} />}
       <Text scale={1} numberOfLines={1} className={className}>
         {title}
       </Text>
