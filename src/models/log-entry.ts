@@ -68,5 +68,4 @@ export const logSchema = z
     'The first entry must start the session',
   );
 
-export type Effects = z.infer<typeof effectsSchema>;
 export type LogEntry = z.infer<typeof logEntrySchema>;

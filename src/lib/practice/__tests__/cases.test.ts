@@ -72,7 +72,7 @@ describe('played badly', () => {
     expect(driver.statuses).toEqual({
       'Give the first shock': 'late',
       'Read each rhythm correctly': 'missed',
-      'Shock at each shockable check': 'done',
+      'Shock at each shockable check': 'missed',
       'Get IV/IO access': 'done',
       'Epinephrine after the second shock': 'missed',
       'Recognize ROSC': 'missed',
