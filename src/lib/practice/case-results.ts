@@ -8,7 +8,7 @@ import { findMistake, type Mistake } from './mistakes';
 import type { CaseEvent, Check } from './patient';
 import { isShockable } from './waveforms';
 
-export type ActionStatus = 'done' | 'late' | 'missed';
+type ActionStatus = 'done' | 'late' | 'missed';
 
 /** `reason` is a translation key. */
 type Grade = { status: ActionStatus } & (

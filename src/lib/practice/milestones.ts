@@ -1,9 +1,9 @@
 import { getEnteredPhase, type TimedEntry } from '@/lib/session/timeline';
 import { antiarrhythmicIdSchema, IM_EPINEPHRINE_ID, IV_EPINEPHRINE_ID } from '@/models/clinical';
-import type { LogEntry } from '@/models/log-entry';
+import type { Effects } from '@/models/log-entry';
 import type { MilestoneId } from '@/models/practice-case';
 
-type Matcher = (effects: NonNullable<LogEntry['effects']>, event: TimedEntry) => boolean;
+type Matcher = (effects: Effects, event: TimedEntry) => boolean;
 
 const isAntiarrhythmic: Matcher = ({ dose }) =>
   antiarrhythmicIdSchema.options.some((id) => id === dose?.drugId);

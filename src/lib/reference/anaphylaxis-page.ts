@@ -2,7 +2,7 @@ import { getStep } from '@/lib/protocols/steps';
 import { decapitalizeText, fillPlaceholders } from '@/lib/text';
 import type { StepId } from '@/models/clinical';
 import type { AnaphylaxisProtocol } from '@/models/protocol';
-import type { WeightUnit } from '@/models/settings';
+import type { Settings } from '@/models/settings';
 import reference from '@/protocols/reference.json';
 
 import { formatFirstDose, formatMinutes } from './format';
@@ -24,7 +24,7 @@ function createStepNode(protocol: AnaphylaxisProtocol, stepId: StepId): DiagramN
 /** Null if the protocol has no drug, which its validation rules out. */
 export function getAnaphylaxisPage(
   protocol: AnaphylaxisProtocol,
-  weightUnit: WeightUnit,
+  weightUnit: Settings['weightUnit'],
 ): ReferencePage | null {
   const [drug] = protocol.drugs;
   if (!drug) return null;

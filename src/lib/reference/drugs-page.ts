@@ -1,7 +1,7 @@
 import type { Content } from '@/lib/protocols/load-content';
 import { fillPlaceholders, formatCount } from '@/lib/text';
 import type { PromptedDrug } from '@/models/drug';
-import type { WeightUnit } from '@/models/settings';
+import type { Settings } from '@/models/settings';
 import reference from '@/protocols/reference.json';
 
 import { formatInterval } from './format';
@@ -63,7 +63,10 @@ function createDrugTable(drug: PromptedDrug, title: string, caution?: string): R
 }
 
 /** The drugs that a valid protocol prompts. Null if neither protocol is valid. */
-export function getDrugsPage({ protocols }: Content, weightUnit: WeightUnit): ReferencePage | null {
+export function getDrugsPage(
+  { protocols }: Content,
+  weightUnit: Settings['weightUnit'],
+): ReferencePage | null {
   const { acls, anaphylaxis } = protocols;
   const page: ReferencePage = { diagram: null, tables: [], sources: [] };
   if (acls) {

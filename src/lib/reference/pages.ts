@@ -1,7 +1,7 @@
 import type { Content } from '@/lib/protocols/load-content';
 import { isAclsContext, type RuleContext } from '@/lib/rules/context';
 import { getDueDrugs } from '@/lib/rules/drugs';
-import type { WeightUnit } from '@/models/settings';
+import type { Settings } from '@/models/settings';
 
 import { getAfterRoscPage } from './after-rosc-page';
 import { getAnaphylaxisPage } from './anaphylaxis-page';
@@ -13,7 +13,7 @@ import type { PageId, ReferencePage } from './types';
 export function getReferencePage(
   pageId: PageId,
   content: Content,
-  weightUnit: WeightUnit,
+  weightUnit: Settings['weightUnit'],
 ): ReferencePage | null {
   const { acls, anaphylaxis } = content.protocols;
   switch (pageId) {
