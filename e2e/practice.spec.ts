@@ -57,5 +57,5 @@ test('the algorithm opens with a late step in view', async ({ page }) => {
   await page.getByTestId('card-title').click();
 
   await expect(page.getByTestId('current-step')).toBeInViewport({ ratio: 1 });
-  await expect(page.getByTestId('strip-timer')).toBeInViewport();
+  await expect(page.getByTestId('strip-timer').last()).toBeInViewport();
 });

@@ -68,8 +68,14 @@ function getShockablePath(protocol: AclsProtocol): DiagramNode[] {
   const nodes: DiagramNode[] = [{ id: 'shockable', variant: 'path', title: text.shockableTitle }];
   for (let number = 1; number <= loopNumber; number += 1) {
     const title = number === loopNumber ? text.laterShocksTitle : text.shockTitle;
+    const lines = number > 1 ? [text.laterShock] : [];
     nodes.push(
-      { id: `shock_${number}`, variant: 'shock', title: fillPlaceholders(title, { number }) },
+      {
+        id: `shock_${number}`,
+        variant: 'shock',
+        title: fillPlaceholders(title, { number }),
+        lines,
+      },
       createCprNode(protocol, `cpr_${number}`, getLinesAfterShock(protocol, number)),
     );
   }
