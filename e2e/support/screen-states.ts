@@ -8,6 +8,7 @@ import {
   pressButtons,
   swipeRowLeft,
 } from './app';
+import { PRACTICE_SCREEN_STATES } from './practice-states';
 import { SESSION_STATES } from './session-states';
 
 export interface ScreenState extends OpenOptions {
@@ -146,6 +147,7 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
   },
   'sound-check-denied': { path: '/sound-check?notifications-denied&muted' },
   'sound-check-earbuds': { path: '/sound-check?earbuds&exact-alarms-denied' },
+  ...PRACTICE_SCREEN_STATES,
   'unknown-route': { path: '/no-such-screen' },
   'render-error': { path: '/settings?render-error', session, presses: ['Check sound and alerts'] },
 };

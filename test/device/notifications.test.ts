@@ -122,7 +122,7 @@ test('a practice marks them, and "Skip ahead" brings them forward', () => {
 
   driver.tryCommand({ type: 'skip_ahead' });
 
-  expect(getSchedule(driver)[0]).toBe('1:20 Practice: If no pulse: epinephrine 1 mg IV/IO due');
+  expect(getSchedule(driver)[0]).toBe('0:35 Practice: Rhythm check / switch compressor');
 });
 
 test('"Reminder sound" off makes them silent at once', () => {

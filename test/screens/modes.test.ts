@@ -104,14 +104,14 @@ describe('Experienced mode', () => {
 describe('practice', () => {
   const launchPractice = () => launchInto(startArrest({ isPractice: true }).deliverShocks('0:20'));
 
-  test('"Skip ahead" moves to the next reminder and raises it', async () => {
+  test('"Skip ahead" moves to the next cue and raises it', async () => {
     const { audioCues } = await launchPractice();
 
     await press('Skip ahead');
 
-    expect(getText('elapsed-time')).toBe('02:20');
-    expect(getText('prompt-headline')).toBe('Rhythm check');
-    expect(audioCues.tones).toEqual(['rhythm_check']);
+    expect(getText('elapsed-time')).toBe('02:05');
+    expect(getText('prompt-headline')).toBe('Pre-charge now');
+    expect(audioCues.tones).toEqual(['cue']);
   });
 
   test('"Skip ahead" is disabled with no reminder ahead', async () => {
@@ -133,6 +133,7 @@ describe('practice', () => {
     await launchApp();
 
     await press('Practice a code');
+    await press('Free practice: cardiac arrest');
     expectText('Practice');
     await press('Live log');
     expectText('Practice, not a patient record');

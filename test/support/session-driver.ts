@@ -19,6 +19,7 @@ import { createFakeServices, type FakeServices, START_TIME_MS } from './fake-ser
 
 interface DriverOptions {
   isPractice?: boolean;
+  caseId?: string;
   settings?: Partial<Settings>;
   protocolFiles?: ProtocolFiles;
   /** The device's clock at the start. */
@@ -55,7 +56,8 @@ export class SessionDriver {
     this.app.settingsStore
       .getState()
       .updateSettings({ disclaimerAcceptedAt: new Date(wallMs).toISOString(), ...settings });
-    requireResult(this.store.startSession({ protocolId, isPractice }), 'started', 'startSession');
+    const request = { protocolId, isPractice, caseId: options.caseId };
+    requireResult(this.store.startSession(request), 'started', 'startSession');
     this.sessionId = this.store.active!.id;
   }
 

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { MessageState } from '@/components/common/message-state';
 import { ModeSwitch } from '@/components/common/mode-switch';
+import { CaseBody } from '@/components/practice/case-body';
 import { Card } from '@/components/ui/card';
 import { Text, TextScale } from '@/components/ui/text';
 import { useLayout } from '@/hooks/use-layout';
@@ -174,13 +175,15 @@ export const PromptCard = memo(function PromptCard({ onOpenSheet }: PromptCardPr
           {preventDoseWrapping(prompt.headline)}
         </Text>
       </TextScale>
-      <PromptBody
-        prompt={prompt}
-        checklist={checklist}
-        cue={cue}
-        detail={detail}
-        hint={hintPosition === 'body' && <HintLine />}
-      />
+      <CaseBody>
+        <PromptBody
+          prompt={prompt}
+          checklist={checklist}
+          cue={cue}
+          detail={detail}
+          hint={hintPosition === 'body' && <HintLine />}
+        />
+      </CaseBody>
       <TextScale limit={size === 'large' ? 'fixed' : 'none'}>
         <View className={styles.footer()}>
           {hintPosition === 'footer' && <HintLine />}

@@ -17,6 +17,7 @@ const controlStyle = tva({
       small: { track: 'inset-y-2', thumb: 'h-6 px-1.5', label: 'text-xs' },
       medium: { track: 'inset-y-1', thumb: 'h-8 min-w-10 px-1', label: 'text-sm' },
       large: { track: 'inset-y-0', segment: 'flex-1', thumb: 'h-10', label: 'text-md' },
+      wide: { track: 'inset-y-0', segment: 'grow', thumb: 'h-10 px-1', label: 'text-sm' },
     },
     isSelected: { true: { thumb: 'border-line bg-raised', label: 'text-ink' } },
   },
@@ -26,7 +27,7 @@ interface SegmentedControlProps<Value extends string> {
   label: string;
   options: { value: Value; label: string }[];
   value: Value;
-  size: 'small' | 'medium' | 'large';
+  size: 'small' | 'medium' | 'large' | 'wide';
   onChange: (value: Value) => void;
 }
 

@@ -38,7 +38,8 @@ function getVariant(context: RuleContext, { action, drugStatus }: OfferedAction)
   const needsRhythm =
     context.state.stepId === 'start_cpr' || getUnansweredCheckMs(context) !== null;
   if (!rhythm || !needsRhythm) return 'neutral';
-  return rhythm === 'shockable' ? 'danger' : 'primary';
+  // In a practice case the two look alike, so that neither suggests the answer.
+  return rhythm === 'shockable' && !context.metadata.caseId ? 'danger' : 'primary';
 }
 
 function getIcon({ action }: OfferedAction): ButtonModel['icon'] {
