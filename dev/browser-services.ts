@@ -71,6 +71,7 @@ export function createBrowserServices(): Services {
       getWallTimeMs: () => Date.now(),
       getMonotonicTimeMs: () => performance.now(),
       getBootId: () => null,
+      getUtcOffsetMin: (timeMs) => -new Date(timeMs).getTimezoneOffset(),
     },
     appLifecycle: createAppLifecycle(),
     audioCues: createBrowserAudioCues(),

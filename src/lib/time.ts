@@ -1,4 +1,4 @@
-import { format } from 'date-fns/format';
+import type { TimeZone } from '@/models/time-zone';
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
@@ -36,7 +36,30 @@ export function formatElapsed(totalSec: number): string {
   return formatTimer(totalSec).padStart(5, '0');
 }
 
-/** Local `HH:mm:ss`. */
-export function formatClockTime(timeMs: number): string {
-  return format(timeMs, 'HH:mm:ss');
+/** A date whose UTC fields are the clock's reading in `zone`, or in the device's zone without one. */
+function toWallDate(timeMs: number, zone: TimeZone | undefined): Date {
+  const current = zone?.transition && timeMs >= zone.transition.atMs ? zone.transition : zone;
+  const offsetMin = current?.offsetMin ?? -new Date(timeMs).getTimezoneOffset();
+  return new Date(timeMs + offsetMin * MINUTE_MS);
+}
+
+/** `HH:mm:ss` in `zone`, or in the device's zone without one. */
+export function formatClockTime(timeMs: number, zone: TimeZone | undefined): string {
+  return toWallDate(timeMs, zone).toISOString().slice(11, 19);
+}
+
+/** `HH:mm` in `zone`, or in the device's zone without one. */
+export function formatClockMinute(timeMs: number, zone: TimeZone | undefined): string {
+  return formatClockTime(timeMs, zone).slice(0, 5);
+}
+
+/** Local noon of the date that `timeMs` has in `zone`, for the date-fns functions of a date. */
+export function getCalendarDay(timeMs: number, zone: TimeZone | undefined): Date {
+  const date = toWallDate(timeMs, zone);
+  return new Date(date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate(), 12);
+}
+
+/** `yyyy-MM-dd HH:mm:ss` in `zone`, or in the device's zone without one. */
+export function formatDateTime(timeMs: number, zone: TimeZone | undefined): string {
+  return toWallDate(timeMs, zone).toISOString().slice(0, 19).replace('T', ' ');
 }

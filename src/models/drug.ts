@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { antiarrhythmicIdSchema, IM_EPINEPHRINE_ID, IV_EPINEPHRINE_ID } from './clinical';
+import { dosingSchema } from './quantity';
 import { drugTextSchema, plainTextSchema } from './text';
 
 const secondsSchema = z.int().positive();
@@ -67,8 +68,10 @@ const unpromptedSchema = baseSchema.extend({
   category: z.literal('unprompted'),
   id: z.string().regex(/^[a-z][a-z0-9_]*$/),
   route: plainTextSchema.nullable(),
-  /** The amounts that "Log event" offers. With none, a dose is logged without an amount. */
+  /** The amounts that "Log event" offers. With none, it asks for an optional amount. */
   doseText: z.array(plainTextSchema),
+  /** Without it, the form accepts what it does for a drug that is logged by name. */
+  dosing: dosingSchema.optional(),
   minIntervalSec: z.literal(0),
   maxIntervalSec: z.null(),
   maxDoses: z.null(),

@@ -9,6 +9,7 @@ import {
 } from './clinical';
 import { findingEffectsSchema } from './findings';
 import { measurementsSchema } from './measurements';
+import { quantitySchema } from './quantity';
 import { modeSchema } from './settings';
 
 /** Everything that an entry does to the session, so that a log needs no protocol file. */
@@ -23,12 +24,16 @@ const effectsSchema = findingEffectsSchema.extend({
     .object({
       drugId: z.string(),
       name: z.string(),
-      /** The amount as logged. Present for a dose from the drug table. */
+      /** The amount as logged. Absent if none was given. */
       amount: z.string().optional(),
       route: z.string().optional(),
       isFirstDoseAmount: z.boolean().optional(),
     })
     .optional(),
+  /** Starts, changes or stops an infusion, which is never a dose. */
+  infusion: z.object({ drugId: z.string(), name: z.string(), isRunning: z.boolean() }).optional(),
+  /** A catalog event that the reports list and no rule reads. */
+  procedureId: z.string().optional(),
   intervention: interventionSchema.optional(),
   clearsIntervention: interventionSchema.optional(),
   measurements: measurementsSchema.optional(),
@@ -51,8 +56,10 @@ const logEntrySchema = z.object({
   effects: effectsSchema.optional(),
   /** `text` with `{number}` in place of the shock or dose number, which corrections can change. */
   template: z.string().optional(),
-  /** Added by a correction: joules, the exact rhythm, or lidocaine in mg. */
+  /** Shown after `text`: for example the joules, the exact rhythm or the rate of an infusion. */
   detail: z.string().optional(),
+  /** The amount, rate or energy that the user gave, which `text` or `detail` spells out. */
+  quantity: quantitySchema.optional(),
   /** Present when the entry was recorded at another time than `at`. */
   recordedAt: z.iso.datetime().optional(),
   timing: z.enum(['late', 'retimed']).optional(),

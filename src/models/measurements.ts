@@ -6,6 +6,9 @@ export const measurementsSchema = z.object({
   systolic: z.number().optional(),
   diastolic: z.number().optional(),
   spo2: z.number().optional(),
+  temperatureC: z.number().optional(),
+  glucoseMgDl: z.number().optional(),
+  glucoseMmolL: z.number().optional(),
 });
 
 export type Measurements = z.infer<typeof measurementsSchema>;

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
 import { outcomeSchema, protocolIdSchema, rhythmSchema, stepIdSchema } from './clinical';
+import { sessionDetailsSchema } from './session-details';
 import { bpmSchema, modeSchema } from './settings';
+import { timeZoneSchema } from './time-zone';
 
 export const MAX_NOTE_LENGTH = 2000;
 
@@ -25,6 +27,9 @@ const narrationSchema = z.object({
 /** The fields of a session that its log does not hold. */
 export const sessionMetadataSchema = z.object({
   note: z.string(),
+  details: sessionDetailsSchema.optional(),
+  /** The zone in which the session ran. Without it, times are shown in the device's zone. */
+  timeZone: timeZoneSchema.optional(),
   /** The practice case that the session plays. */
   caseId: z.string().optional(),
   metronome: z.object({ bpm: bpmSchema, isPaused: z.boolean() }),
@@ -55,6 +60,8 @@ export const sessionSchema = sessionMetadataSchema.extend({
   clockOffsetMs: z.int(),
   currentStepId: stepIdSchema,
   rhythm: rhythmSchema,
+  /** The label that History shows, or null if no rhythm is logged. Set once the session has ended. */
+  firstRhythm: z.string().nullable().optional(),
   shockCount: z.int(),
   drugCounts: z.record(z.string(), z.int()),
   lastDrugAt: z.record(z.string(), z.iso.datetime()),

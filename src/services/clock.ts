@@ -8,5 +8,6 @@ export function createClock(): Clock {
     // performance.now() stops while the device sleeps.
     getMonotonicTimeMs: () => deviceSupport.getTimeSinceBootMs(),
     getBootId: () => deviceSupport.getBootId(),
+    getUtcOffsetMin: (timeMs) => -new Date(timeMs).getTimezoneOffset(),
   };
 }

@@ -10,6 +10,8 @@ export interface Clock {
   getMonotonicTimeMs(): number;
   /** Monotonic times are comparable across launches with the same id. Null if there is none. */
   getBootId(): string | null;
+  /** The offset of the device's time zone at `timeMs`, in minutes east of UTC. */
+  getUtcOffsetMin(timeMs: number): number;
 }
 
 export interface AppLifecycle {

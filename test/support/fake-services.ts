@@ -18,6 +18,7 @@ function createFakeClock(wallMs: number) {
     getWallTimeMs: () => clock.wallMs,
     getMonotonicTimeMs: () => clock.monotonicMs,
     getBootId: () => clock.bootId,
+    getUtcOffsetMin: (timeMs: number) => -new Date(timeMs).getTimezoneOffset(),
     advanceTime(durationMs: number) {
       clock.wallMs += durationMs;
       clock.monotonicMs += durationMs;

@@ -21,6 +21,8 @@ export function CopyLogButton({ record }: CopyLogButtonProps): ReactNode {
     <Button
       label={t('log.copy')}
       icon={Copy}
+      sizeClassName="min-h-[52px] grow px-2 py-1.5"
+      labelClassName="text-base"
       variant={endedAtMs === null ? 'neutral' : 'primary'}
       onPress={() => copyText(formatSessionLog(record, endedAtMs ?? sessionStore.getState().nowMs))}
     />

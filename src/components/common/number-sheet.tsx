@@ -1,41 +1,24 @@
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
-import Delete from 'lucide-react-native/icons/delete';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
-import { Icon } from '@/components/ui/icon';
-import { Pressable } from '@/components/ui/pressable';
 import { Sheet, SheetHeader } from '@/components/ui/sheet';
 import { Text, TextScale } from '@/components/ui/text';
 import { useLayout } from '@/hooks/use-layout';
+import { applyKey } from '@/lib/keypad';
 import type { ValueRange } from '@/models/event-catalog';
 
-const DIGIT_ROWS = [
-  ['1', '2', '3'],
-  ['4', '5', '6'],
-  ['7', '8', '9'],
-];
+import { Keypad } from './keypad';
 
-const keypadStyle = tva({
+const displayStyle = tva({
   slots: {
     display: 'flex-row items-center gap-2 rounded-xl bg-well px-4 py-2',
     value: 'font-extrabold text-3xl',
     range: 'flex-1 text-right text-sm text-muted',
-    keys: 'gap-2',
-    row: 'h-[52px] flex-row gap-2',
   },
   variants: {
-    isTight: {
-      true: {
-        display: 'h-9 px-3 py-0',
-        value: 'text-2xl',
-        range: 'text-xs',
-        keys: 'gap-1',
-        row: 'h-11 gap-1',
-      },
-    },
+    isTight: { true: { display: 'h-9 px-3 py-0', value: 'text-2xl', range: 'text-xs' } },
     isOutOfRange: { true: { range: 'font-semibold text-red' } },
   },
 });
@@ -48,7 +31,6 @@ interface NumberSheetProps {
   onClose: () => void;
 }
 
-/** An integer keypad with keys large enough for gloves, which leaves the timer visible. */
 export function NumberSheet({
   title,
   range,
@@ -60,21 +42,8 @@ export function NumberSheet({
   const [digits, setDigits] = useState('');
   const value = Number(digits);
   const isOutOfRange = digits !== '' && (value < range.min || value > range.max);
-  const maxDigitCount = String(range.max).length;
   const isTight = useLayout().size === 'tight';
-  const styles = keypadStyle({ isTight, isOutOfRange });
-
-  const renderKey = (digit: string): ReactNode => (
-    <Button
-      key={digit}
-      label={digit}
-      sizeClassName="flex-1"
-      labelClassName="text-xl"
-      onPress={() =>
-        setDigits((current) => String(Number(current + digit)).slice(0, maxDigitCount + 1))
-      }
-    />
-  );
+  const styles = displayStyle({ isTight, isOutOfRange });
 
   return (
     <Sheet label={title} onClose={onClose}>
@@ -92,30 +61,13 @@ export function NumberSheet({
             })}
           </Text>
         </View>
-        <View className={styles.keys()}>
-          {DIGIT_ROWS.map((row) => (
-            <View key={row[0]} className={styles.row()}>
-              {row.map(renderKey)}
-            </View>
-          ))}
-          <View className={styles.row()}>
-            <Pressable
-              aria-label={t('keypad.backspace')}
-              className="flex-1 items-center justify-center rounded-xl border border-well bg-well"
-              onPress={() => setDigits((current) => current.slice(0, -1))}
-            >
-              <Icon icon={Delete} size={24} />
-            </Pressable>
-            {renderKey('0')}
-            <Button
-              label={submitLabel}
-              variant="primary"
-              sizeClassName="flex-1"
-              disabled={digits === '' || isOutOfRange}
-              onPress={() => onSubmit(value)}
-            />
-          </View>
-        </View>
+        <Keypad
+          hasDecimal={range.hasDecimal}
+          submitLabel={submitLabel}
+          canSubmit={digits !== '' && !isOutOfRange}
+          onKeyPress={(key) => setDigits((current) => applyKey(current, key, range))}
+          onSubmit={() => onSubmit(value)}
+        />
       </TextScale>
     </Sheet>
   );

@@ -12,7 +12,12 @@ import { OutcomeBadge } from '@/components/common/outcome';
 import { IconTile } from '@/components/ui/icon';
 import { Text, TextScale } from '@/components/ui/text';
 import type { Tint } from '@/components/ui/variants';
-import { formatSessionTimes, getItemIdentity, type HistoryItem } from '@/lib/report/history-rows';
+import {
+  formatArrestFacts,
+  formatSessionTimes,
+  getItemIdentity,
+  type HistoryItem,
+} from '@/lib/report/history-rows';
 import { formatSessionTitle, formatStartTime } from '@/lib/report/session-identity';
 
 function getItemIcon({ status, session }: HistoryItem): { icon: LucideIcon; tint: Tint } {
@@ -43,6 +48,7 @@ export function HistoryRowContent({ item, todayMs }: HistoryRowContentProps): Re
     return identity ? formatStartTime(identity) : t('history.unreadableSubtitle');
   }
 
+  const facts = session && formatArrestFacts(session);
   const hasWarning = status !== 'saved' && (status !== 'damaged' || identity !== null);
   return (
     <View className="min-h-[72px] flex-row items-center gap-3 px-3.5 py-2.5">
@@ -51,6 +57,7 @@ export function HistoryRowContent({ item, todayMs }: HistoryRowContentProps): Re
         <View className="flex-1">
           <Text className="font-bold">{getTitle()}</Text>
           <Text className="text-sm text-muted">{getSubtitle()}</Text>
+          {facts ? <Text className="font-semibold text-sm text-body">{facts}</Text> : null}
           {hasWarning && (
             <Text className="font-semibold text-sm text-amber">
               {t(`history.status.${status}`)}

@@ -5,22 +5,24 @@ import { View } from 'react-native';
 
 import { LinkButton } from '@/components/ui/button';
 import { Card, SectionTitle } from '@/components/ui/card';
-import { Text } from '@/components/ui/text';
 import { useApp } from '@/hooks/use-app';
 import { useCopyText } from '@/hooks/use-copy-text';
 import { useSessionValue } from '@/hooks/use-session';
 import { formatHandover } from '@/lib/report/copy-text';
 import { getHandoverItems } from '@/lib/report/handover';
 
+import { HandoverTable } from './handover-table';
+
+/** The handover of the active session. */
 export function HandoverCard(): ReactNode {
   const { t } = useTranslation();
   const { sessionStore } = useApp();
   const copyText = useCopyText();
-  const items = useSessionValue(({ state }, nowMs) => getHandoverItems(state, nowMs)) ?? [];
+  const items = useSessionValue(getHandoverItems) ?? [];
 
   function handleCopy(): void {
     const { active, nowMs } = sessionStore.getState();
-    if (active) void copyText(formatHandover(active.state, nowMs));
+    if (active) void copyText(formatHandover(active, nowMs));
   }
 
   return (
@@ -29,14 +31,7 @@ export function HandoverCard(): ReactNode {
         <SectionTitle title={t('liveLog.handover')} />
         <LinkButton label={t('liveLog.copyHandover')} icon={Copy} onPress={handleCopy} />
       </View>
-      {items.map(({ label, value }) => (
-        <View key={label} accessible className="flex-row gap-3 border-t border-line py-1.5">
-          <Text className="max-w-[50%] text-sm text-muted">{label}</Text>
-          <Text isNumeric={/^\d/.test(value)} className="flex-1 text-right font-semibold text-sm">
-            {value}
-          </Text>
-        </View>
-      ))}
+      <HandoverTable items={items} />
     </Card>
   );
 }

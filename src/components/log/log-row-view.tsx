@@ -3,7 +3,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import Activity from 'lucide-react-native/icons/activity';
 import Bell from 'lucide-react-native/icons/bell';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Droplet from 'lucide-react-native/icons/droplet';
 import Flag from 'lucide-react-native/icons/flag';
+import Gauge from 'lucide-react-native/icons/gauge';
 import HeartOff from 'lucide-react-native/icons/heart-off';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Info from 'lucide-react-native/icons/info';
@@ -19,6 +21,7 @@ import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text, TextScale } from '@/components/ui/text';
 import { formatEntryText, formatTimingRemark, type LogRow } from '@/lib/report/log-rows';
+import { getInfusionEffect } from '@/lib/session/infusions';
 import { joinSentences, preventDoseWrapping } from '@/lib/text';
 import { formatClockTime, formatElapsed } from '@/lib/time';
 import type { LogEntry } from '@/models/log-entry';
@@ -36,6 +39,8 @@ function getEntryIcon({ kind, effects = {} }: LogEntry): [LucideIcon, ColorToken
   if (kind === 'system') return [effects.stepId ? Play : Info, 'muted'];
   if (effects.increments === 'shock') return [Zap, 'red'];
   if (effects.dose) return [Syringe, 'amber'];
+  if (getInfusionEffect({ effects })) return [Droplet, 'blue'];
+  if (effects.measurements) return [Gauge, 'ink'];
   if (effects.stepId === 'post_arrest') return [HeartPulse, 'green'];
   if (effects.stepId === 'start_cpr') return [HeartOff, 'red'];
   return [effects.rhythm ? Activity : CircleCheck, 'ink'];
@@ -43,17 +48,18 @@ function getEntryIcon({ kind, effects = {} }: LogEntry): [LucideIcon, ColorToken
 
 interface LogRowViewProps {
   row: LogRow;
+  maxLineCount?: number;
   /** Absent for an entry that cannot be corrected. */
   onPress?: () => void;
 }
 
-export function LogRowView({ row, onPress }: LogRowViewProps): ReactNode {
+export function LogRowView({ row, maxLineCount, onPress }: LogRowViewProps): ReactNode {
   const { t } = useTranslation();
   const { entry } = row;
   const [icon, color] = getEntryIcon(entry);
   const text = formatEntryText(entry);
   const remark = formatTimingRemark(row);
-  const clockTime = formatClockTime(row.atMs);
+  const clockTime = formatClockTime(row.atMs, row.timeZone);
   const elapsed = `+${formatElapsed(row.elapsedSec)}`;
   const label = joinSentences(
     clockTime,
@@ -78,6 +84,7 @@ export function LogRowView({ row, onPress }: LogRowViewProps): ReactNode {
       <TextScale limit="row">
         <View className="flex-1">
           <Text
+            numberOfLines={maxLineCount}
             className={entryStyle({
               isReminder: entry.kind === 'reminder',
               isUndone: entry.undone,

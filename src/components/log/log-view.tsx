@@ -2,7 +2,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getLogRows, type LogRow } from '@/lib/report/log-rows';
-import type { Correction } from '@/lib/session/commands';
+import type { Command } from '@/lib/session/commands';
 import { isCorrectable } from '@/lib/session/corrections';
 import type { SessionRecord } from '@/lib/session/record';
 
@@ -14,7 +14,7 @@ interface LogViewProps {
   /** Shown above the entries, or beside them in two columns. */
   summary: ReactNode;
   isNewestFirst?: boolean;
-  onCorrect: (correction: Correction) => void;
+  onCorrect: (command: Command) => void;
 }
 
 export function LogView({ record, summary, isNewestFirst, onCorrect }: LogViewProps): ReactNode {

@@ -1,92 +1,97 @@
-import { router } from 'expo-router';
-import GraduationCap from 'lucide-react-native/icons/graduation-cap';
-import Trash from 'lucide-react-native/icons/trash';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Banner, StorageBanner } from '@/components/common/banner';
-import { CopyLogButton } from '@/components/common/copy-log-button';
-import { DeleteSessionSheet } from '@/components/common/delete-session-sheet';
 import { OutcomeSheet } from '@/components/common/outcome';
-import { Screen, ScreenHeader } from '@/components/common/screen';
-import { IconButton } from '@/components/ui/button';
-import { useSessionActions } from '@/hooks/use-session';
-import { formatSessionTitle, formatStartTime } from '@/lib/report/session-identity';
+import { Button } from '@/components/ui/button';
+import { TextScale } from '@/components/ui/text';
 import type { Command } from '@/lib/session/commands';
 import { getOutcomeChoices } from '@/lib/session/lifecycle';
 import type { SessionRecord } from '@/lib/session/record';
 
+import { HandoverSheet } from './handover-sheet';
 import { LogView } from './log-view';
+import { MissedEntrySheet } from './missed-entry-sheet';
 import { NoteCard } from './note-card';
+import { RecordBanners } from './record-banners';
 import { ReopenButton } from './reopen-button';
 import { SummaryCard } from './summary-card';
 
 interface SessionLogProps {
-  initialRecord: SessionRecord;
+  record: SessionRecord;
+  endedAtMs: number;
+  onCommand: (command: Command) => void;
 }
 
-export function SessionLog({ initialRecord }: SessionLogProps): ReactNode {
+export function SessionLog({ record, endedAtMs, onCommand }: SessionLogProps): ReactNode {
   const { t } = useTranslation();
-  const { dispatchToInactive } = useSessionActions();
-  const [record, setRecord] = useState(initialRecord);
-  const [sheet, setSheet] = useState<'outcome' | 'delete' | null>(null);
-  const { state, metadata } = record;
-  const endedAtMs = state.endedAtMs ?? state.lastActivityAtMs;
+  const [sheet, setSheet] = useState<'outcome' | 'missed_entry' | 'handover' | null>(null);
+  const closeSheet = (): void => setSheet(null);
 
-  function dispatch(command: Command): void {
-    setRecord(dispatchToInactive(record, command));
-    setSheet(null);
+  function submitCommand(command: Command): void {
+    onCommand(command);
+    closeSheet();
   }
 
   const summary = (
     <>
-      <StorageBanner />
-      {state.isPractice && <Banner icon={GraduationCap} tint="blue" text={t('log.practice')} />}
-      {metadata.unreadableRecord !== undefined && <Banner text={t('log.partlyUnreadable')} />}
+      <RecordBanners record={record} />
       <SummaryCard
-        state={state}
+        record={record}
         endedAtMs={endedAtMs}
         onChangeOutcome={() => setSheet('outcome')}
       />
       <ReopenButton record={record} />
+      <TextScale limit="fixed">
+        <View className="flex-row gap-2">
+          <Button
+            label={t('missedEntry.title')}
+            icon={Plus}
+            sizeClassName="min-h-12 shrink grow px-2"
+            labelClassName="text-md"
+            onPress={() => setSheet('missed_entry')}
+          />
+          <Button
+            label={t('liveLog.handover')}
+            icon={ClipboardList}
+            sizeClassName="min-h-12 grow px-2"
+            labelClassName="text-md"
+            onPress={() => setSheet('handover')}
+          />
+        </View>
+      </TextScale>
       <NoteCard
         sessionId={record.id}
-        note={metadata.note}
-        onSave={(note) => dispatch({ type: 'set_note', note })}
+        note={record.metadata.note}
+        onSave={(note) => onCommand({ type: 'set_note', note })}
       />
     </>
   );
 
   return (
-    <Screen footer={<CopyLogButton record={record} />}>
-      <ScreenHeader title={formatSessionTitle(state)} subtitle={formatStartTime(state)}>
-        <IconButton
-          icon={Trash}
-          color="red"
-          label={t('deletion.button')}
-          onPress={() => setSheet('delete')}
-        />
-      </ScreenHeader>
-      <LogView record={record} summary={summary} onCorrect={dispatch} />
+    <>
+      <LogView record={record} summary={summary} onCorrect={onCommand} />
       {sheet === 'outcome' && (
         <OutcomeSheet
           title={t('outcome.correctTitle')}
-          outcomes={getOutcomeChoices(state)}
-          onSelect={(outcome) => dispatch({ type: 'outcome', outcome })}
-          onClose={() => setSheet(null)}
+          outcomes={getOutcomeChoices(record.state)}
+          onSelect={(outcome) => submitCommand({ type: 'outcome', outcome })}
+          onClose={closeSheet}
         />
       )}
-      {sheet === 'delete' && (
-        <DeleteSessionSheet
-          sessionId={record.id}
-          identity={state}
-          onDeleted={() => {
-            setSheet(null);
-            router.back();
-          }}
-          onCancel={() => setSheet(null)}
+      {sheet === 'missed_entry' && (
+        <MissedEntrySheet
+          record={record}
+          endedAtMs={endedAtMs}
+          onLog={submitCommand}
+          onClose={closeSheet}
         />
       )}
-    </Screen>
+      {sheet === 'handover' && (
+        <HandoverSheet record={record} endedAtMs={endedAtMs} onClose={closeSheet} />
+      )}
+    </>
   );
 }

@@ -1,51 +1,45 @@
-import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Banner } from '@/components/common/banner';
-import { ConfirmSheet } from '@/components/common/confirm-sheet';
-import { NumberSheet } from '@/components/common/number-sheet';
 import { Button } from '@/components/ui/button';
-import { Sheet, SheetHeader } from '@/components/ui/sheet';
+import { SheetHeader } from '@/components/ui/sheet';
 import { useApp } from '@/hooks/use-app';
-import { useSessionActions } from '@/hooks/use-session';
-import { type EventOption, getEventOptions } from '@/lib/rules/events';
+import { useActiveRecord, useSessionActions } from '@/hooks/use-session';
+import type { EventOption } from '@/lib/rules/events';
+import type { Command } from '@/lib/session/commands';
 import type { SessionState } from '@/lib/session/state';
-import { joinSentences } from '@/lib/text';
+import { addSeconds } from '@/lib/time';
 
-import { AgoPicker, EventPicker } from './event-picker';
+import { AgoPicker } from './ago-picker';
+import { EventFlow } from './event-flow';
 
 interface EventSheetProps {
   state: SessionState;
-  /** Limits the sheet to one group, as the "Other drug" button does. */
+  /** Limits the sheet to one group, as the "Other drug" button does. Its drugs include infusions. */
   group?: EventOption['group'];
-  /** Opens on this option's keypad, as the "EtCO2" button does. */
+  /** Opens on this option's form, as the "EtCO2" and "Vitals" buttons do. */
   optionId?: string;
   onClose: () => void;
 }
 
+/** "Log event" in the active session. */
 export function EventSheet({ state, group, optionId, onClose }: EventSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { content } = useApp();
+  const { sessionStore } = useApp();
+  const record = useActiveRecord();
   const { dispatch } = useSessionActions();
   const [agoSec, setAgoSec] = useState(0);
-  const options = getEventOptions(content, state);
-  const [pendingOption, setPendingOption] = useState(
-    options.find(({ id }) => id === optionId) ?? null,
-  );
   const [isStartRefused, setStartRefused] = useState(false);
+  if (!record) return null;
   const { phase } = state.episode;
   const title = t(group ? 'events.otherDrugTitle' : 'events.title');
 
-  function logOption(option: EventOption, value?: number): void {
-    dispatch({ type: 'log_event', optionId: option.id, agoSec, value });
+  function handleLog(command: Command): void {
+    dispatch(command);
     onClose();
-  }
-
-  function handleSelect(option: EventOption): void {
-    if (option.needsConfirmation || option.valueRange) setPendingOption(option);
-    else logOption(option);
   }
 
   function handleMoveStart(): void {
@@ -53,34 +47,8 @@ export function EventSheet({ state, group, optionId, onClose }: EventSheetProps)
     else setStartRefused(true);
   }
 
-  if (pendingOption?.valueRange) {
-    return (
-      <NumberSheet
-        title={pendingOption.label}
-        range={pendingOption.valueRange}
-        submitLabel={t('events.log')}
-        onSubmit={(value) => logOption(pendingOption, value)}
-        onClose={optionId ? onClose : () => setPendingOption(null)}
-      />
-    );
-  }
-  if (pendingOption) {
-    return (
-      <ConfirmSheet
-        icon={HeartPulse}
-        variant="due"
-        title={t('events.pulseTitle')}
-        description={t('events.pulseDescription', {
-          event: joinSentences(pendingOption.label, pendingOption.caption),
-        })}
-        confirmLabel={t('events.pulseConfirm')}
-        onConfirm={() => logOption(pendingOption)}
-        onCancel={() => setPendingOption(null)}
-      />
-    );
-  }
-  return (
-    <Sheet hasStickyHeader label={title} onClose={onClose}>
+  const header = (
+    <View className="gap-1.5 bg-card pb-1">
       <SheetHeader title={title} onClose={onClose}>
         {!group && (phase === 'arrest' || phase === 'reaction') && (
           <Button
@@ -92,13 +60,21 @@ export function EventSheet({ state, group, optionId, onClose }: EventSheetProps)
           />
         )}
       </SheetHeader>
-      {isStartRefused && <Banner text={t('events.startRefused')} />}
       <AgoPicker agoSec={agoSec} onChange={setAgoSec} />
-      <EventPicker
-        options={options.filter((option) => !group || option.group === group)}
-        protocolId={state.protocolId}
-        onSelect={handleSelect}
-      />
-    </Sheet>
+      {isStartRefused && <Banner text={t('events.startRefused')} />}
+    </View>
+  );
+  return (
+    <EventFlow
+      record={record}
+      atMs={addSeconds(sessionStore.getState().nowMs, -agoSec)}
+      time={{ agoSec }}
+      title={title}
+      header={header}
+      groups={group === 'other_drug' ? [group, 'infusion'] : group && [group]}
+      optionId={optionId}
+      onLog={handleLog}
+      onClose={onClose}
+    />
   );
 }

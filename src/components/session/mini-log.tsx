@@ -10,10 +10,13 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
+import { useDetailOffer } from '@/hooks/use-detail-offer';
 import { useLayout } from '@/hooks/use-layout';
 import { useActiveRecord } from '@/hooks/use-session';
 import { formatEntryText } from '@/lib/report/log-rows';
 import { formatElapsed } from '@/lib/time';
+
+import { DetailChoices } from './detail-choices';
 
 const ENTRY_COUNT = 3;
 
@@ -44,6 +47,7 @@ interface MiniLogProps {
 export function MiniLog({ isCollapsed }: MiniLogProps): ReactNode {
   const { t } = useTranslation();
   const styles = miniLogStyle({ size: useLayout().size, isCollapsed });
+  const detailOffer = useDetailOffer('mini_log');
   const entries = useActiveRecord()?.log.slice(-ENTRY_COUNT) ?? [];
   const spokenEntries = entries.map((entry) => {
     const text = formatEntryText(entry);
@@ -52,39 +56,42 @@ export function MiniLog({ isCollapsed }: MiniLogProps): ReactNode {
   });
 
   return (
-    <Pressable
-      testID="mini-log"
-      aria-label={`${t('liveLog.title')}. ${spokenEntries.join('. ')}`}
-      className={styles.root()}
-      onPress={() => router.navigate('/session/log')}
-    >
-      {!isCollapsed && (
-        <View className="flex-1">
-          {entries.map((entry, index) => {
-            const isLatest = index === entries.length - 1 && !entry.undone;
-            return (
-              <View key={entry.id} className="flex-row items-center gap-1.5">
-                <Text isNumeric scale={1} className={styles.time({ isLatest })}>
-                  {formatElapsed(entry.elapsedSec)}
-                </Text>
-                {entry.kind === 'reminder' && (
-                  <View testID="reminder-icon">
-                    <Icon icon={Bell} color={isLatest ? 'ink' : 'muted'} size={13} />
-                  </View>
-                )}
-                <Text
-                  scale={1}
-                  numberOfLines={1}
-                  className={styles.text({ isLatest, isUndone: entry.undone })}
-                >
-                  {formatEntryText(entry)}
-                </Text>
-              </View>
-            );
-          })}
-        </View>
-      )}
-      <Icon icon={isCollapsed ? List : ChevronRight} color="muted" size={18} />
-    </Pressable>
+    <>
+      <Pressable
+        testID="mini-log"
+        aria-label={`${t('liveLog.title')}. ${spokenEntries.join('. ')}`}
+        className={styles.root()}
+        onPress={() => router.navigate('/session/log')}
+      >
+        {!isCollapsed && (
+          <View className="flex-1">
+            {entries.map((entry, index) => {
+              const isLatest = index === entries.length - 1 && !entry.undone;
+              return (
+                <View key={entry.id} className="flex-row items-center gap-1.5">
+                  <Text isNumeric scale={1} className={styles.time({ isLatest })}>
+                    {formatElapsed(entry.elapsedSec)}
+                  </Text>
+                  {entry.kind === 'reminder' && (
+                    <View testID="reminder-icon">
+                      <Icon icon={Bell} color={isLatest ? 'ink' : 'muted'} size={13} />
+                    </View>
+                  )}
+                  <Text
+                    scale={1}
+                    numberOfLines={1}
+                    className={styles.text({ isLatest, isUndone: entry.undone })}
+                  >
+                    {formatEntryText(entry)}
+                  </Text>
+                </View>
+              );
+            })}
+          </View>
+        )}
+        <Icon icon={isCollapsed ? List : ChevronRight} color="muted" size={18} />
+      </Pressable>
+      {detailOffer && !isCollapsed && <DetailChoices offer={detailOffer} position="mini_log" />}
+    </>
   );
 }

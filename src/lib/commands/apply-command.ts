@@ -18,6 +18,8 @@ const HANDLERS: { [Type in Command['type']]: CommandHandler<Type> } = {
   ...TREATMENT_HANDLERS,
   log_event: entries.logEvent,
   log_vitals: entries.logVitals,
+  set_dose: entries.setDose,
+  set_details: entries.setDetails,
   add_note: entries.addNote,
   undo: entries.undoLast,
   move_onset: entries.moveOnset,
@@ -46,9 +48,16 @@ const ENDED_SESSION_COMMANDS: Command['type'][] = [
   'retime',
   'detail',
   'outcome',
+  'log_event',
+  'log_vitals',
+  'set_dose',
+  'set_details',
   'set_note',
   'reopen',
 ];
+
+/** The commands that describe an entry further, and so must not cut an utterance short. */
+const DETAIL_COMMANDS: Command['type'][] = ['detail', 'set_dose'];
 
 function emitDueReminders(
   record: SessionRecord,
@@ -116,7 +125,7 @@ export function applyCommand(
 
   const changed = applyChange(record, change, nowMs, dependencies);
   const changesPrompt =
-    changed.log !== record.log ||
+    (changed.log !== record.log && !DETAIL_COMMANDS.includes(command.type)) ||
     'narration' in (change.metadata ?? {}) ||
     changed.metadata.pendingActionId !== record.metadata.pendingActionId;
   return {

@@ -1,43 +1,58 @@
-import { getEventOptions } from '@/lib/rules/events';
-import type { Correction } from '@/lib/session/commands';
+import isEqual from 'fast-deep-equal';
+
+import { getDoseChanges } from '@/lib/rules/dose-entry';
+import { createEventInput, getOptionsAt } from '@/lib/rules/events';
+import { createVitalsInput, findVitalsError } from '@/lib/rules/vitals';
+import type { Correction, EventTime } from '@/lib/session/commands';
 import { applyCorrection, getUndoTarget } from '@/lib/session/corrections';
 import { createNoteInput } from '@/lib/session/entry-inputs';
-import type { LogEntryInput } from '@/lib/session/record';
-import { fillPlaceholders } from '@/lib/text';
+import { type LogEntryInput, updateEntry } from '@/lib/session/record';
 import { addSeconds } from '@/lib/time';
 
 import type { Change, CommandHandler, CommandInput } from './types';
 
-export const logEvent: CommandHandler<'log_event'> = (
-  { record, content, nowMs },
-  { optionId, agoSec, value },
-) => {
-  const option = getEventOptions(content, record.state).find(({ id }) => id === optionId);
-  if (!option || (option.valueRange && value === undefined)) return null;
-  const input: LogEntryInput = { ...option.input };
-  if (value !== undefined) input.text = fillPlaceholders(input.text, { value });
-  if (option.measurement)
-    input.effects = { ...input.effects, measurements: { [option.measurement]: value } };
-  return {
-    entries: [
-      agoSec === 0 ? input : { ...input, atMs: addSeconds(nowMs, -agoSec), timing: 'late' },
-    ],
-  };
+/** Returns null for a time in the future, or outside a session that has ended. */
+function getEventAtMs({ record, nowMs }: CommandInput, { agoSec, atMs }: EventTime): number | null {
+  const { startedAtMs, endedAtMs } = record.state;
+  if (endedAtMs !== null)
+    return atMs !== undefined && atMs >= startedAtMs && atMs <= endedAtMs ? atMs : null;
+  const eventAtMs = atMs ?? addSeconds(nowMs, -agoSec);
+  return eventAtMs <= nowMs ? eventAtMs : null;
+}
+
+function createDatedChange(
+  entry: LogEntryInput,
+  atMs: number,
+  { record, nowMs }: CommandInput,
+): Change {
+  const isLate = atMs !== nowMs || record.state.endedAtMs !== null;
+  return { entries: [isLate ? { ...entry, atMs, timing: 'late' } : entry] };
+}
+
+export const logEvent: CommandHandler<'log_event'> = (input, command) => {
+  const { record, content } = input;
+  const atMs = getEventAtMs(input, command);
+  if (atMs === null) return null;
+  const option = getOptionsAt(content, record, atMs).find(({ id }) => id === command.optionId);
+  const entry = option && createEventInput(content, record, atMs, option, command);
+  return entry ? createDatedChange(entry, atMs, input) : null;
 };
 
-export const logVitals: CommandHandler<'log_vitals'> = ({ nowMs }, { measurements, agoSec }) => {
-  const { systolic, diastolic, spo2 } = measurements;
-  const parts = [systolic && `BP ${systolic}/${diastolic} mm Hg`, spo2 && `SpO2 ${spo2}%`];
-  const input: LogEntryInput = {
-    kind: 'action',
-    text: parts.filter(Boolean).join(', '),
-    effects: { measurements },
-  };
-  return {
-    entries: [
-      agoSec === 0 ? input : { ...input, atMs: addSeconds(nowMs, -agoSec), timing: 'late' },
-    ],
-  };
+export const logVitals: CommandHandler<'log_vitals'> = (input, command) => {
+  const atMs = getEventAtMs(input, command);
+  if (atMs === null || findVitalsError(command.measurements)) return null;
+  return createDatedChange(createVitalsInput(command.measurements), atMs, input);
+};
+
+export const setDose: CommandHandler<'set_dose'> = ({ record, content }, { entryId, dose }) => {
+  const entry = record.log.find(({ id }) => id === entryId);
+  const changes = entry && getDoseChanges(content, entry, dose);
+  return changes ? { corrected: updateEntry(record, entryId, changes) } : null;
+};
+
+export const setDetails: CommandHandler<'set_details'> = ({ record }, command) => {
+  const details = { ...record.metadata.details, ...command.details };
+  return isEqual(details, record.metadata.details) ? null : { metadata: { details } };
 };
 
 export const addNote: CommandHandler<'add_note'> = (_input, { text }) => {

@@ -1,13 +1,14 @@
-import { format } from 'date-fns/format';
-
 import { formatAlgorithms, formatOutcome, PRACTICE_LABEL } from '@/lib/session/labels';
 import type { SessionRecord } from '@/lib/session/record';
-import { getDurationSec, type SessionState } from '@/lib/session/state';
+import { getDurationSec } from '@/lib/session/state';
 import { joinSentences, splitLines } from '@/lib/text';
-import { formatClockTime, formatElapsed } from '@/lib/time';
+import { formatClockTime, formatDateTime, formatElapsed } from '@/lib/time';
+import type { TimeZone } from '@/models/time-zone';
 
+import { getSummaryItems } from './code-summary';
 import { getHandoverItems } from './handover';
 import { formatEntryText, formatTimingRemark, getLogRows, type LogRow } from './log-rows';
+import type { ReportItem } from './types';
 
 interface Header {
   isPractice: boolean;
@@ -15,15 +16,17 @@ interface Header {
   warning?: string;
   algorithm: string;
   startedAtMs: number;
+  timeZone?: TimeZone;
   duration: string;
   outcome: string;
 }
 
-function getHeader(state: SessionState, nowMs: number): Header {
+function getHeader({ state, metadata }: SessionRecord, nowMs: number): Header {
   return {
     isPractice: state.isPractice,
     algorithm: formatAlgorithms(state.protocolIds),
     startedAtMs: state.startedAtMs,
+    timeZone: metadata.timeZone,
     duration: formatElapsed(getDurationSec(state, nowMs)),
     outcome: state.endedAtMs === null ? 'In progress' : formatOutcome(state.outcome),
   };
@@ -34,7 +37,7 @@ function getHeaderLines(header: Header): string[] {
     ...(header.isPractice ? [PRACTICE_LABEL] : []),
     ...(header.warning ? [header.warning] : []),
     `Algorithm: ${header.algorithm}`,
-    `Start time: ${format(header.startedAtMs, 'yyyy-MM-dd HH:mm:ss')}`,
+    `Start time: ${formatDateTime(header.startedAtMs, header.timeZone)}`,
     `Duration: ${header.duration}`,
     `Outcome: ${header.outcome}`,
   ];
@@ -42,7 +45,7 @@ function getHeaderLines(header: Header): string[] {
 
 function formatLogLine(row: LogRow): string {
   return joinSentences(
-    `${formatClockTime(row.atMs)} (+${formatElapsed(row.elapsedSec)})`,
+    `${formatClockTime(row.atMs, row.timeZone)} (+${formatElapsed(row.elapsedSec)})`,
     row.entry.kind === 'reminder' && 'Reminder:',
     formatEntryText(row.entry),
     formatTimingRemark(row),
@@ -68,13 +71,25 @@ export function formatLog(header: Header, rows: LogRow[], note: string): string 
 }
 
 export function formatSessionLog(record: SessionRecord, nowMs: number): string {
-  return formatLog(getHeader(record.state, nowMs), getLogRows(record), record.metadata.note);
+  return formatLog(getHeader(record, nowMs), getLogRows(record), record.metadata.note);
 }
 
-export function formatHandover(state: SessionState, nowMs: number): string {
-  const itemLines = getHandoverItems(state, nowMs).map(({ label, value }) => `${label}: ${value}`);
-  return joinSections(getHeaderLines(getHeader(state, nowMs)), [
-    `Handover at ${formatClockTime(nowMs)}`,
-    ...itemLines,
+function formatItem({ label, value }: ReportItem): string {
+  return `${label}: ${value}`;
+}
+
+/** The handover of an ended session is that of its end. */
+export function formatHandover(record: SessionRecord, nowMs: number): string {
+  const atMs = record.state.endedAtMs ?? nowMs;
+  return joinSections(getHeaderLines(getHeader(record, atMs)), [
+    `Handover at ${formatClockTime(atMs, record.metadata.timeZone)}`,
+    ...getHandoverItems(record, atMs).map(formatItem),
   ]);
+}
+
+export function formatSummary(record: SessionRecord, nowMs: number): string {
+  return joinSections(
+    getHeaderLines(getHeader(record, nowMs)),
+    getSummaryItems(record, nowMs).map(formatItem),
+  );
 }

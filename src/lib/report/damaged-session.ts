@@ -46,13 +46,14 @@ export function createDamagedSession(
 }
 
 /** The intact entries in time order, each with its stored text and elapsed time. */
-export function getIntactRows({ entries }: DamagedSession): LogRow[] {
+export function getIntactRows({ entries, identity }: DamagedSession): LogRow[] {
   return entries
     .map((entry) => ({
       entry,
       atMs: Date.parse(entry.at),
       elapsedSec: entry.elapsedSec,
       isBackdated: entry.timing !== undefined,
+      timeZone: identity.timeZone,
     }))
     .sort((left, right) => left.atMs - right.atMs);
 }

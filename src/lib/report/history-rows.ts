@@ -1,7 +1,8 @@
 import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 
-import { getElapsedSec } from '@/lib/time';
+import { formatCount } from '@/lib/text';
+import { formatClockMinute, getCalendarDay, getElapsedSec } from '@/lib/time';
 import type { Session } from '@/models/session';
 
 import { getSessionIdentity, type SessionIdentity } from './session-identity';
@@ -30,7 +31,7 @@ export function getItemIdentity(item: HistoryItem): SessionIdentity | null {
 
 function getMonthStartMs(session: Session | null): number | null {
   if (!session) return null;
-  const startedAt = new Date(session.startedAt);
+  const startedAt = getCalendarDay(Date.parse(session.startedAt), session.timeZone);
   return new Date(startedAt.getFullYear(), startedAt.getMonth()).getTime();
 }
 
@@ -57,10 +58,25 @@ export function groupByMonth(items: HistoryItem[]): HistoryRow[] {
 }
 
 /** "Today, 13:58 · 11 min" */
-export function formatSessionTimes({ startedAt, endedAt }: Session, todayMs: number): string {
+export function formatSessionTimes(
+  { startedAt, endedAt, timeZone }: Session,
+  todayMs: number,
+): string {
   const startedAtMs = Date.parse(startedAt);
-  const day = isSameDay(startedAtMs, todayMs) ? 'Today' : format(startedAtMs, 'EEE d');
+  const date = getCalendarDay(startedAtMs, timeZone);
+  const day = isSameDay(date, todayMs) ? 'Today' : format(date, 'EEE d');
   const seconds = getElapsedSec(startedAtMs, Date.parse(endedAt ?? startedAt));
   const duration = seconds < 60 ? `${seconds} s` : `${Math.floor(seconds / 60)} min`;
-  return `${day}, ${format(startedAtMs, 'HH:mm')} · ${duration}`;
+  return `${day}, ${formatClockMinute(startedAtMs, timeZone)} · ${duration}`;
+}
+
+/** "VF · 3 shocks", or null for a session with no arrest. */
+export function formatArrestFacts({
+  protocolIds,
+  firstRhythm,
+  shockCount,
+}: Session): string | null {
+  if (!protocolIds.includes('acls') && shockCount === 0) return null;
+  const shocks = shockCount === 0 ? 'No shocks' : formatCount(shockCount, 'shock');
+  return firstRhythm ? `${firstRhythm} · ${shocks}` : shocks;
 }

@@ -1,9 +1,9 @@
 import { SECOND_MS, toIsoTime } from '@/lib/time';
 import { STEP_TRAITS } from '@/models/clinical';
-import type { ValueRange } from '@/models/event-catalog';
 import type { LogEntry } from '@/models/log-entry';
 
 import type { Correction } from './commands';
+import { getDetailChanges } from './entry-details';
 import { createEndInput } from './entry-inputs';
 import { getLatestEntryAtMs, getOutcomeChoices } from './lifecycle';
 import { type SessionRecord, updateEntry } from './record';
@@ -16,8 +16,6 @@ export interface TimeRange {
   minMs: number;
   maxMs: number;
 }
-
-export type DetailInput = { type: 'choice'; choices: string[] } | ({ type: 'number' } & ValueRange);
 
 export function isCorrectable(entry: LogEntry): boolean {
   return isUserEntry(entry) || isPhaseChange(entry);
@@ -110,16 +108,6 @@ export function getRetimeRange(
   };
 }
 
-export function getDetailInput({ effects, kind, undone }: LogEntry): DetailInput | null {
-  if (kind !== 'action' || undone) return null;
-  if (effects?.increments === 'shock') return { type: 'number', unit: 'J', min: 1, max: 360 };
-  if (effects?.dose?.drugId === 'lidocaine')
-    return { type: 'number', unit: 'mg', min: 1, max: 500 };
-  if (effects?.rhythm === 'shockable') return { type: 'choice', choices: ['VF', 'pVT'] };
-  if (effects?.rhythm === 'nonshockable') return { type: 'choice', choices: ['PEA', 'Asystole'] };
-  return null;
-}
-
 function getEntryChanges(
   record: SessionRecord,
   entry: LogEntry,
@@ -139,7 +127,7 @@ function getEntryChanges(
       return { at: toIsoTime(atMs), recordedAt: entry.recordedAt ?? entry.at, timing: 'retimed' };
     }
     case 'detail':
-      return getDetailInput(entry) ? { detail: correction.detail } : null;
+      return getDetailChanges(entry, correction.detail);
     case 'outcome': {
       if (!entry.effects?.end || entry.effects.end.outcome === correction.outcome) return null;
       if (!getOutcomeChoices(record.state).includes(correction.outcome)) return null;

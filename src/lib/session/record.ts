@@ -4,6 +4,7 @@ import type { LogEntry } from '@/models/log-entry';
 import type { Session, SessionMetadata } from '@/models/session';
 
 import { deriveSessionState } from './derive-state';
+import { getFirstRhythmLabel } from './rhythm-periods';
 import { getRecordedAtMs, type SessionState } from './state';
 
 /** A session in memory. `state` is always derived from `log`. */
@@ -17,7 +18,7 @@ export interface SessionRecord {
 /** An entry before it joins a log. `{number}` in the text of an action is filled in later. */
 export interface LogEntryInput extends Pick<
   LogEntry,
-  'kind' | 'text' | 'effects' | 'timing' | 'reminderKey'
+  'kind' | 'text' | 'effects' | 'timing' | 'reminderKey' | 'detail' | 'quantity'
 > {
   /** Defaults to the time at which the entry is recorded. */
   atMs?: number;
@@ -118,7 +119,7 @@ export function getLastChangedAtMs({ log, state, metadata }: SessionRecord): num
   );
 }
 
-export function projectSession({ id, state, metadata }: SessionRecord): Session {
+export function projectSession({ id, log, state, metadata }: SessionRecord): Session {
   const drugCounts: Session['drugCounts'] = {};
   const lastDrugAt: Session['lastDrugAt'] = {};
   for (const [drugId, doses] of Object.entries(state.dosesByDrugId)) {
@@ -138,6 +139,7 @@ export function projectSession({ id, state, metadata }: SessionRecord): Session 
     clockOffsetMs: state.clockOffsetMs,
     currentStepId: state.stepId,
     rhythm: state.rhythm,
+    firstRhythm: state.endedAtMs === null ? undefined : getFirstRhythmLabel(log, state),
     shockCount: state.shockTimesMs.length,
     drugCounts,
     lastDrugAt,

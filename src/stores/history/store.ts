@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { type HistoryItem, sortHistoryItems } from '@/lib/report/history-rows';
-import type { SessionIdentity } from '@/lib/report/session-identity';
+import { getRecordIdentity, type SessionIdentity } from '@/lib/report/session-identity';
 import { projectSession, type SessionRecord } from '@/lib/session/record';
 import { createDamagedItem } from '@/stores/storage/session-reader';
 import type { ReadResult, SessionRepository } from '@/stores/storage/session-repository';
@@ -25,7 +25,7 @@ export interface HistoryState {
 }
 
 function getIdentity(result: OpenResult): SessionIdentity | null {
-  if (result.status === 'found') return result.record.state;
+  if (result.status === 'found') return getRecordIdentity(result.record);
   return result.status === 'unreadable' ? (result.damaged?.identity ?? null) : null;
 }
 
@@ -56,6 +56,12 @@ export function createHistoryStore(
       replaceItem(id, isEnded ? { id, status, session: projectSession(record) } : null);
     }
 
+    /** True for a session record that was stored without the field. */
+    function lacksFirstRhythm(id: string): boolean {
+      const item = get().items?.find((other) => other.id === id);
+      return item?.status === 'saved' && item.session.firstRhythm === undefined;
+    }
+
     return {
       items: null,
       isIncomplete: false,
@@ -75,6 +81,7 @@ export function createHistoryStore(
         const result = get().openSession(id);
         if (result.status === 'unreadable') replaceItem(id, createDamagedItem(id, result.damaged));
         if (result.status === 'unavailable') set({ isIncomplete: true });
+        if (result.status === 'found' && lacksFirstRhythm(id)) listRecord(result.record, 'saved');
         return true;
       },
       openSession(id) {

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createStartInput } from '@/lib/session/entry-inputs';
 import { type SessionRecord, startRecord, updateMetadata } from '@/lib/session/record';
+import { captureTimeZone } from '@/lib/time-zone';
 
 import { createSessionDispatcher } from './dispatcher';
 import type { SessionDependencies, SessionStoreState } from './types';
@@ -50,7 +51,8 @@ export function createSessionStore(dependencies: SessionDependencies): StoreApi<
         const input = createStartInput(protocol, defaultMode, isPractice);
         dispatcher.lockTarget('start');
         const record = startRecord(input, metronomeBpm, clock.getWallTimeMs(), createId);
-        dispatcher.activateRecord(caseId ? updateMetadata(record, { caseId }) : record);
+        const timeZone = captureTimeZone(record.state.startedAtMs, clock.getUtcOffsetMin);
+        dispatcher.activateRecord(updateMetadata(record, { timeZone, ...(caseId && { caseId }) }));
         return 'started';
       },
 

@@ -8,38 +8,51 @@ import { Text, TextScale } from '@/components/ui/text';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import type { TimeRange } from '@/lib/session/corrections';
 import { formatClockTime, SECOND_MS } from '@/lib/time';
+import type { TimeZone } from '@/models/time-zone';
 
-const STEPS_SEC = [60, 10, 1];
+const STEPS_SEC = [300, 60, 10, 1];
 
-interface RetimeSheetProps {
-  entryText: string;
+interface TimeSheetProps {
+  title: string;
+  /** What the time belongs to. */
+  description: string;
   initialAtMs: number;
   range: TimeRange;
-  onSave: (atMs: number) => void;
+  timeZone: TimeZone | undefined;
+  submitLabel: string;
+  /** Disables submitting until the time differs from `initialAtMs`. */
+  requiresChange?: boolean;
+  onSubmit: (atMs: number) => void;
   onClose: () => void;
 }
 
-export function RetimeSheet({
-  entryText,
+export function TimeSheet({
+  title,
+  description,
   initialAtMs,
   range,
-  onSave,
+  timeZone,
+  submitLabel,
+  requiresChange,
+  onSubmit,
   onClose,
-}: RetimeSheetProps): ReactNode {
+}: TimeSheetProps): ReactNode {
   const { t } = useTranslation();
   const [atMs, setAtMs] = useState(initialAtMs);
-  useAnnouncement(formatClockTime(atMs));
-  const title = t('correction.changeTime');
+  const clockTime = formatClockTime(atMs, timeZone);
+  useAnnouncement(clockTime);
   const bounds = {
-    min: Number.isFinite(range.minMs) ? formatClockTime(range.minMs) : null,
-    max: formatClockTime(range.maxMs),
+    min: Number.isFinite(range.minMs) ? formatClockTime(range.minMs, timeZone) : null,
+    max: formatClockTime(range.maxMs, timeZone),
   };
 
   const renderSteps = (direction: 1 | -1): ReactNode => (
-    <View className="flex-row gap-2">
+    <View className="flex-row gap-1.5">
       {STEPS_SEC.map((seconds) => {
         const amount =
-          seconds === 60 ? t('events.minutes', { minutes: 1 }) : t('events.seconds', { seconds });
+          seconds < 60
+            ? t('events.seconds', { seconds })
+            : t('events.minutes', { minutes: seconds / 60 });
         const nextAtMs = Math.min(
           range.maxMs,
           Math.max(range.minMs, atMs + direction * seconds * SECOND_MS),
@@ -49,7 +62,8 @@ export function RetimeSheet({
             key={seconds}
             aria-label={t(direction < 0 ? 'correction.earlier' : 'correction.later', { amount })}
             label={`${direction < 0 ? '−' : '+'} ${amount}`}
-            className="flex-1"
+            sizeClassName="min-h-[52px] flex-1"
+            labelClassName="text-md"
             disabled={nextAtMs === atMs}
             onPress={() => setAtMs(nextAtMs)}
           />
@@ -64,24 +78,24 @@ export function RetimeSheet({
       <TextScale limit="fixed">
         <View accessible className="items-center rounded-xl bg-well px-3 py-2.5">
           <Text numberOfLines={1} className="text-sm text-body">
-            {entryText}
+            {description}
           </Text>
           <Text isNumeric className="font-extrabold text-4xl">
-            {formatClockTime(atMs)}
+            {clockTime}
           </Text>
           <Text className="text-center text-xs text-muted">
             {t(bounds.min ? 'correction.between' : 'correction.notAfter', bounds)}
           </Text>
         </View>
-        <View className="gap-2">
+        <View className="gap-1.5">
           {renderSteps(-1)}
           {renderSteps(1)}
         </View>
         <Button
-          label={t('common.save')}
+          label={submitLabel}
           variant="primary"
-          disabled={atMs === initialAtMs}
-          onPress={() => onSave(atMs)}
+          disabled={requiresChange && atMs === initialAtMs}
+          onPress={() => onSubmit(atMs)}
         />
       </TextScale>
     </Sheet>

@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { StoredSession } from '@/components/log/stored-session';
+
+export default function DebriefScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <StoredSession id={id} initialView="debrief" />;
+}

@@ -1,0 +1,68 @@
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { TextScale } from '@/components/ui/text';
+import type { DetailPosition } from '@/hooks/use-detail-offer';
+import { useSessionActions } from '@/hooks/use-session';
+import { CHOICE_COLUMN_COUNT, type DetailOffer } from '@/lib/display/detail-offer';
+import type { Command } from '@/lib/session/commands';
+import { joinSentences } from '@/lib/text';
+import { CARD_ROW } from '@/models/action';
+
+const CARD_POSITION = { row: CARD_ROW, column: 0, span: CHOICE_COLUMN_COUNT };
+
+const choicesStyle = tva({
+  slots: { row: 'flex-row gap-1', choice: 'min-h-11 min-w-11', label: 'text-md leading-[18px]' },
+  variants: {
+    position: {
+      card: { row: 'grow', choice: 'flex-1 px-0' },
+      mini_log: { row: 'pl-1', choice: 'px-2', label: 'text-sm' },
+    },
+  },
+});
+
+interface DetailChoicesProps {
+  offer: DetailOffer;
+  position: DetailPosition;
+}
+
+export function DetailChoices({ offer, position }: DetailChoicesProps): ReactNode {
+  const { t } = useTranslation();
+  const { dispatch, isPositionLocked } = useSessionActions();
+  const styles = choicesStyle({ position });
+
+  function handleSelect(command: Command): void {
+    // The joules appear where "Shock delivered" was.
+    if (position !== 'card' || !isPositionLocked(CARD_POSITION)) dispatch(command);
+  }
+
+  return (
+    <TextScale limit="none">
+      <View
+        testID="detail-choices"
+        role="radiogroup"
+        aria-label={t('detail.optional', { subject: t(`detail.subject.${offer.subject}`) })}
+        className={styles.row()}
+      >
+        {offer.choices.map(({ label, unit, isSelected, command }) => (
+          <Button
+            key={label}
+            role="radio"
+            aria-checked={isSelected}
+            aria-label={joinSentences(label, unit)}
+            label={label}
+            caption={unit}
+            variant={isSelected ? 'primary' : 'neutral'}
+            sizeClassName={styles.choice()}
+            labelClassName={styles.label()}
+            captionClassName="text-[13px] leading-[14px]"
+            onPress={() => handleSelect(command)}
+          />
+        ))}
+      </View>
+    </TextScale>
+  );
+}

@@ -1,0 +1,26 @@
+import { useStore } from 'zustand';
+
+import { getButtons } from '@/lib/display/buttons';
+import { canCardShowDetails, type DetailOffer, getDetailOffer } from '@/lib/display/detail-offer';
+import { getPrompt } from '@/lib/prompts/get-prompt';
+import { createRuleContext } from '@/lib/rules/context';
+import { CARD_ROW } from '@/models/action';
+
+import { useApp } from './use-app';
+import { useSessionValue } from './use-session';
+
+export type DetailPosition = 'card' | 'mini_log';
+
+/** The details of the last press, if they belong at `position`: the card, unless it is needed. */
+export function useDetailOffer(position: DetailPosition): DetailOffer | null {
+  const { content, settingsStore } = useApp();
+  const settings = useStore(settingsStore, (state) => state.settings);
+  return useSessionValue((record, nowMs) => {
+    const offer = getDetailOffer(record, { content, settings }, nowMs);
+    const context = offer && createRuleContext(record, { content, settings }, nowMs);
+    if (!context) return null;
+    const cardButtons = getButtons(context).filter((button) => button.position.row === CARD_ROW);
+    const isInCard = canCardShowDetails(getPrompt(context), cardButtons);
+    return isInCard === (position === 'card') ? offer : null;
+  });
+}
