@@ -1,3 +1,5 @@
+import type { DoseFields } from '@/lib/session/commands';
+
 import type { ScriptStep, SessionScript } from './run-script';
 
 function createShockPresses(...timesSec: number[]): ScriptStep[] {
@@ -20,6 +22,39 @@ const REFRACTORY_VF: SessionScript = {
   ],
   end: [662, 'rosc'],
   note: 'Witnessed, monitored. To cath lab.',
+};
+
+function logEvent(atSec: number, optionId: string, dose?: DoseFields): ScriptStep {
+  return [atSec, { type: 'log_event', optionId, agoSec: 0, dose }];
+}
+
+const RE_ARREST: SessionScript = {
+  protocolId: 'acls',
+  presses: [
+    [15, 'nonshockable'],
+    [50, 'access'],
+    [86, 'epinephrine_iv'],
+    [140, 'nonshockable'],
+    [200, 'airway'],
+    [222, 'airway_confirmed'],
+    logEvent(240, 'calcium', { quantity: { value: 1, unit: 'g' }, route: 'IV' }),
+    [266, 'nonshockable'],
+    [297, 'epinephrine_iv'],
+    ...createShockPresses(395, 524, 650),
+    [633, 'epinephrine_iv'],
+    [680, 'amiodarone'],
+    [775, 'rosc'],
+    [
+      810,
+      { type: 'log_vitals', measurements: { systolic: 78, diastolic: 44, spo2: 93 }, agoSec: 0 },
+    ],
+    logEvent(830, 'norepinephrine_infusion', { quantity: { value: 0.1, unit: 'mcg/kg/min' } }),
+    [930, 'pulse_lost'],
+    ...createShockPresses(940),
+    [960, 'epinephrine_iv'],
+    [1070, 'rosc'],
+  ],
+  end: [1200, 'transferred'],
 };
 
 export const SAMPLE_SCRIPTS: SessionScript[] = [
@@ -56,4 +91,5 @@ export const SAMPLE_SCRIPTS: SessionScript[] = [
     end: [1150, 'transferred'],
   },
   { ...REFRACTORY_VF, isPractice: true, note: '' },
+  RE_ARREST,
 ];

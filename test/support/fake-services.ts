@@ -18,7 +18,8 @@ function createFakeClock(wallMs: number) {
     getWallTimeMs: () => clock.wallMs,
     getMonotonicTimeMs: () => clock.monotonicMs,
     getBootId: () => clock.bootId,
-    getUtcOffsetMin: (timeMs: number) => -new Date(timeMs).getTimezoneOffset(),
+    // A negation would give -0 in UTC, which does not survive JSON.
+    getUtcOffsetMin: (timeMs: number) => 0 - new Date(timeMs).getTimezoneOffset(),
     advanceTime(durationMs: number) {
       clock.wallMs += durationMs;
       clock.monotonicMs += durationMs;

@@ -6,8 +6,9 @@ import { View } from 'react-native';
 
 import { MessageState } from '@/components/common/message-state';
 import { ModeSwitch } from '@/components/common/mode-switch';
-import { Card } from '@/components/ui/card';
+import { Card, SectionTitle } from '@/components/ui/card';
 import { Text, TextScale } from '@/components/ui/text';
+import { useDetailOffer } from '@/hooks/use-detail-offer';
 import { useLayout } from '@/hooks/use-layout';
 import { useRule, useSessionActions } from '@/hooks/use-session';
 import { type ButtonModel, getButtons } from '@/lib/display/buttons';
@@ -19,6 +20,7 @@ import { CARD_ROW } from '@/models/action';
 
 import { ActionButton } from './action-button';
 import { CardTitle } from './card-title';
+import { DetailChoices } from './detail-choices';
 import { HintLine } from './hint-line';
 import { PromptBody } from './prompt-body';
 import type { SessionSheetName } from './session-sheets';
@@ -113,6 +115,7 @@ export const PromptCard = memo(function PromptCard({ onOpenSheet }: PromptCardPr
   const { t } = useTranslation();
   const { size } = useLayout();
   const { dispatch } = useSessionActions();
+  const detailOffer = useDetailOffer('card');
   const card = useRule((context) => {
     const { hint, ...prompt } = getPrompt(context);
     const buttons = getButtons(context).filter(({ position }) => position.row === CARD_ROW);
@@ -141,7 +144,7 @@ export const PromptCard = memo(function PromptCard({ onOpenSheet }: PromptCardPr
     isOverdue,
     isCrowded: buttons.length > 0 && hintVariant === 'due',
   });
-  const hintPosition = hintVariant && getHintPosition(hintVariant, buttons);
+  const hintPosition = hintVariant && !detailOffer && getHintPosition(hintVariant, buttons);
   const detail = prompt.detail && (
     <Text testID="prompt-detail" className={styles.detail()}>
       {preventDoseWrapping(prompt.detail)}
@@ -184,8 +187,21 @@ export const PromptCard = memo(function PromptCard({ onOpenSheet }: PromptCardPr
       <TextScale limit={size === 'large' ? 'fixed' : 'none'}>
         <View className={styles.footer()}>
           {hintPosition === 'footer' && <HintLine />}
+          {detailOffer && (size === 'regular' || size === 'large') && (
+            <SectionTitle
+              title={t('detail.optional', { subject: t(`detail.subject.${detailOffer.subject}`) })}
+            />
+          )}
+          {detailOffer && buttons.length === 0 && (
+            <DetailChoices offer={detailOffer} position="card" />
+          )}
           {buttons.length > 0 && (
             <View className={styles.buttonRow()}>
+              {detailOffer && (
+                <View className="z-10 w-2/3 grow pr-0.5">
+                  <DetailChoices offer={detailOffer} position="card" />
+                </View>
+              )}
               {hintPosition === 'beside_button' && (
                 <View className="w-2/3 grow pr-0.5">
                   <HintLine isBesideButton />

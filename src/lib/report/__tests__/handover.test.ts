@@ -1,11 +1,14 @@
+import { randomUUID } from 'node:crypto';
+
 import { formatHandover } from '@/lib/report/copy-text';
 import { getSummary } from '@/lib/report/summary';
+import { appendEntries } from '@/lib/session/record';
 
 import { startAnaphylaxis, startArrest } from '../../../../test/support/session-driver';
 
 type Driver = ReturnType<typeof startArrest>;
 
-const getHandover = ({ state, nowMs }: Driver) => formatHandover(state, nowMs);
+const getHandover = ({ record, nowMs }: Driver) => formatHandover(record, nowMs);
 
 /** ROSC at 5:00 and 8:00, with the pulse lost at 7:00. */
 function startAfterTwoArrests() {
@@ -28,8 +31,8 @@ describe('the handover', () => {
       'First rhythm: Shockable',
       'Current rhythm: Pulse present',
       'Shocks: 3, last at 14:02:30',
-      'Epinephrine IV/IO: 2, last at 14:05:10',
-      'Amiodarone: 1, last at 14:02:30',
+      'Epinephrine IV/IO: 2, last at 14:05:10 (1 mg IV/IO), 2 mg in total',
+      'Amiodarone: 1, last at 14:02:30 (300 mg IV/IO)',
       'Advanced airway: 14:00:30, confirmed',
       'ROSC: 14:03:10, 14:06:10',
     ]);
@@ -51,9 +54,9 @@ describe('the handover', () => {
     driver.press('epinephrine_im', 'not_improving', 'infusion');
 
     expect(getHandover(driver).split('\n').slice(6)).toEqual([
-      'Epinephrine IM: 2, last at 14:03:10',
+      'Epinephrine IM: 2, last at 14:03:10 (0.5 mg IM), 1 mg in total',
       'Fluid boluses: 1, last at 13:58:10',
-      'Infusion: Since 14:03:10',
+      'Epinephrine infusion: Since 14:03:10',
       'Advanced airway: None',
     ]);
   });
@@ -68,12 +71,12 @@ describe('the handover', () => {
     };
 
     it('stays through "Symptoms returned"', () => {
-      expect(getHandover(startRelapse())).toContain('Infusion: Since 14:03:10');
+      expect(getHandover(startRelapse())).toContain('Epinephrine infusion: Since 14:03:10');
     });
 
     it('ends with "Infusion stopped"', () => {
       expect(getHandover(startRelapse().press('infusion_stopped'))).toContain(
-        'Infusion: Stopped at 14:04:10',
+        'Epinephrine infusion: Stopped at 14:04:10, from 14:03:10',
       );
     });
   });
@@ -84,11 +87,47 @@ describe('the handover', () => {
     );
   });
 
+  it('of an ended session is dated at its end', () => {
+    expect(getHandover(startArrest().wait(50).endSession('rosc').wait(600))).toContain(
+      'Handover at 13:59:00',
+    );
+  });
+
+  it('lists only the latest value of each kind', () => {
+    const driver = startArrest().logEvent('etco2', 0, 8).wait(10).logEvent('temperature', 0, 28.5);
+
+    expect(getHandover(driver.wait(10).logEvent('etco2', 0, 25))).toContain(
+      'Last values: Temperature 28.5 °C at 13:58:20; EtCO2 25 mm Hg at 13:58:30',
+    );
+  });
+
+  it('totals a dose whose drug has no row in the drug table', () => {
+    const { record, nowMs } = startArrest();
+    const dose = { drugId: 'esmolol', name: 'Esmolol', amount: '40 mg', route: 'IV' };
+    const input = { kind: 'action', text: 'Esmolol given', effects: { dose } } as const;
+
+    expect(
+      formatHandover(appendEntries(record, [input, input], nowMs, randomUUID), nowMs),
+    ).toContain('Esmolol: 2, last at 13:58:10 (40 mg IV), 80 mg in total');
+  });
+
+  it('gives no total if one dose has no amount', () => {
+    const driver = startArrest().logEvent('calcium').wait(10);
+    driver.runCommand({
+      type: 'log_event',
+      optionId: 'calcium',
+      agoSec: 0,
+      dose: { quantity: { value: 1, unit: 'g' } },
+    });
+
+    expect(getHandover(driver)).toContain('Calcium: 2, last at 13:58:20 (1 g)\n');
+  });
+
   it('keeps IM and IV epinephrine apart', () => {
     const driver = startAnaphylaxis().press('epinephrine_im').wait(60);
 
     expect(getHandover(driver.press('cardiac_arrest', 'epinephrine_iv'))).toContain(
-      'Epinephrine IM: 1, last at 13:58:10\nEpinephrine IV/IO: 1, last at 13:59:10',
+      'Epinephrine IM: 1, last at 13:58:10 (0.5 mg IM)\nEpinephrine IV/IO: 1, last at 13:59:10',
     );
   });
 
@@ -119,6 +158,12 @@ describe('the summary', () => {
       firstEpinephrineSec: 140,
       roscTimesSec: [300, 480],
     });
+  });
+
+  it('takes IV epinephrine as the first if anaphylaxis arrests before an IM dose', () => {
+    const { state, nowMs } = startAnaphylaxis().wait(40).press('cardiac_arrest', 'epinephrine_iv');
+
+    expect(getSummary(state, nowMs).firstEpinephrineSec).toBe(40);
   });
 
   it.each([

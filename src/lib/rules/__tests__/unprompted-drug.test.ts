@@ -35,9 +35,9 @@ describe('a drug that is added as one row of the drug table', () => {
   });
 
   it('is in the handover', () => {
-    const { state, nowMs } = startWithDose();
+    const { record, nowMs } = startWithDose();
 
-    expect(formatHandover(state, nowMs)).toContain('Esmolol: 1, last at 13:58:10');
+    expect(formatHandover(record, nowMs)).toContain('Esmolol: 1, last at 13:58:10');
   });
 
   it('changes no tile and no button', () => {
