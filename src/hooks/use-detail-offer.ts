@@ -7,6 +7,7 @@ import { createRuleContext } from '@/lib/rules/context';
 import { CARD_ROW } from '@/models/action';
 
 import { useApp } from './use-app';
+import { useLayout } from './use-layout';
 import { useSessionValue } from './use-session';
 
 export type DetailPosition = 'card' | 'mini_log';
@@ -15,12 +16,16 @@ export type DetailPosition = 'card' | 'mini_log';
 export function useDetailOffer(position: DetailPosition): DetailOffer | null {
   const { content, settingsStore } = useApp();
   const settings = useStore(settingsStore, (state) => state.settings);
+  const { hasTwoColumns, size } = useLayout();
+  // On a phone in landscape the card is too narrow for four choices beside a button.
+  const isCardNarrow = hasTwoColumns && size === 'tight';
   return useSessionValue((record, nowMs) => {
     const offer = getDetailOffer(record, { content, settings }, nowMs);
     const context = offer && createRuleContext(record, { content, settings }, nowMs);
     if (!context) return null;
     const cardButtons = getButtons(context).filter((button) => button.position.row === CARD_ROW);
-    const isInCard = canCardShowDetails(getPrompt(context), cardButtons);
+    const isInCard =
+      !isCardNarrow && canCardShowDetails(getPrompt(context), cardButtons, context.protocol.id);
     return isInCard === (position === 'card') ? offer : null;
   });
 }

@@ -41,7 +41,7 @@ describe('live log', () => {
         'Outcome: In progress',
         'Time in arrest: 03:00',
         'Shocks: 2, last at 14:00:30',
-        'Epinephrine IV/IO: 1, last at 14:00:50',
+        'Epinephrine IV/IO: 1, last at 14:00:50 (1 mg IV/IO)',
       ]),
     );
   });

@@ -38,7 +38,7 @@ async function recordTwoSessions() {
 
 const NEWEST_FIRST = [
   'Anaphylaxis Today, 14:01 · 45 s Stabilized',
-  'Cardiac arrest Today, 13:58 · 3 min ROSC',
+  'Cardiac arrest Today, 13:58 · 3 min ROSC No shocks',
 ];
 
 test('the empty state links to the Run tab', async () => {
@@ -119,7 +119,7 @@ describe('a session of the previous day is not labelled "Today"', () => {
     await openTab('Run');
     await openTab('History');
 
-    expect(getHistoryRowNames()).toEqual(['Cardiac arrest Sun 10, 13:58 · 0 s ROSC']);
+    expect(getHistoryRowNames()).toEqual(['Cardiac arrest Sun 10, 13:58 · 0 s ROSC No shocks']);
   });
 
   test('after a return to the foreground', async () => {
@@ -127,7 +127,7 @@ describe('a session of the previous day is not labelled "Today"', () => {
 
     act(() => appLifecycle.setActive(true));
 
-    expect(getHistoryRowNames()).toEqual(['Cardiac arrest Sun 10, 13:58 · 0 s ROSC']);
+    expect(getHistoryRowNames()).toEqual(['Cardiac arrest Sun 10, 13:58 · 0 s ROSC No shocks']);
   });
 
   test('after a minute on the screen', async () => {
@@ -135,7 +135,7 @@ describe('a session of the previous day is not labelled "Today"', () => {
 
     await advanceTimers(60_000);
 
-    expect(getHistoryRowNames()).toEqual(['Cardiac arrest Sun 10, 13:58 · 0 s ROSC']);
+    expect(getHistoryRowNames()).toEqual(['Cardiac arrest Sun 10, 13:58 · 0 s ROSC No shocks']);
   });
 });
 

@@ -32,7 +32,8 @@ test('the summary has the duration, the counts and the first times', async () =>
 
   for (const label of ['Duration: 04:00', 'Shocks: 2', 'Epinephrine: 1'])
     expect(screen.getByLabelText(label)).toBeVisible();
-  for (const text of ['First shock 0:20', 'First epi 2:40', 'ROSC 3:30']) expectText(text);
+  for (const label of ['First shock: 0:20', 'First epi: 2:40', 'First ROSC: 3:30'])
+    expect(screen.getByLabelText(label)).toBeVisible();
 });
 
 test('each entry shows its clock time and its elapsed time', async () => {

@@ -18,6 +18,7 @@ import {
 import type { DoseSubject } from '@/lib/rules/dose-subjects';
 import type { DoseFields } from '@/lib/session/commands';
 import { MAX_DRUG_NAME_LENGTH } from '@/lib/session/drug-names';
+import { preventDoseWrapping } from '@/lib/text';
 
 import { ChoiceGroup } from './choice-group';
 
@@ -85,10 +86,12 @@ function DoseForm({
     error &&
     invalidField === field && (
       <Text aria-live="polite" className="font-semibold text-sm text-red">
-        {t(`dose.error.${error}`, {
-          ...ranges.find((range) => range.unit === unit),
-          maxLength: MAX_DRUG_NAME_LENGTH,
-        })}
+        {preventDoseWrapping(
+          t(`dose.error.${error}`, {
+            ...ranges.find((range) => range.unit === unit),
+            maxLength: MAX_DRUG_NAME_LENGTH,
+          }),
+        )}
       </Text>
     );
 

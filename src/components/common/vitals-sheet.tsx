@@ -21,7 +21,7 @@ import { Keypad } from './keypad';
 
 const vitalsStyle = tva({
   slots: {
-    field: 'flex-1 rounded-xl border-2 border-well bg-well px-2.5 py-0.5',
+    field: 'flex-1 items-center rounded-xl border-2 border-well bg-well px-2.5 py-0.5',
     value: 'font-extrabold text-2xl',
     message: 'text-[13px] leading-4 text-muted',
   },
@@ -84,14 +84,12 @@ export function VitalsSheet({ onSubmit, onClose }: VitalsSheetProps): ReactNode 
                   onPress={() => setSelectedField(field)}
                 >
                   <Text className="font-semibold text-[13px] leading-4 text-muted">{label}</Text>
-                  <View className="flex-row items-baseline gap-1">
-                    <Text isNumeric className={styles.value()}>
-                      {digitsByField[field] || '–'}
-                    </Text>
-                    <Text numberOfLines={1} className="shrink text-xs text-muted">
-                      {VITAL_RANGES[field].unit}
-                    </Text>
-                  </View>
+                  <Text isNumeric className={styles.value()}>
+                    {digitsByField[field] || '–'}
+                  </Text>
+                  {!isTight && (
+                    <Text className="text-xs text-muted">{VITAL_RANGES[field].unit}</Text>
+                  )}
                 </Pressable>
               );
             })}

@@ -55,9 +55,14 @@ export function HistoryRowContent({ item, todayMs }: HistoryRowContentProps): Re
       <IconTile {...getItemIcon(item)} />
       <TextScale limit="row">
         <View className="flex-1">
-          <Text className="font-bold">{getTitle()}</Text>
-          <Text className="text-sm text-muted">{getSubtitle()}</Text>
-          {facts ? <Text className="font-semibold text-sm text-body">{facts}</Text> : null}
+          <View className="flex-row items-center gap-3">
+            <View className="flex-1">
+              <Text className="font-bold">{getTitle()}</Text>
+              <Text className="text-sm text-muted">{getSubtitle()}</Text>
+            </View>
+            {session && <OutcomeBadge outcome={session.outcome} />}
+          </View>
+          {facts ? <Text className="text-sm text-body">{facts}</Text> : null}
           {hasWarning && (
             <Text className="font-semibold text-sm text-amber">
               {t(`history.status.${status}`)}
@@ -65,7 +70,6 @@ export function HistoryRowContent({ item, todayMs }: HistoryRowContentProps): Re
           )}
         </View>
       </TextScale>
-      {session && <OutcomeBadge outcome={session.outcome} />}
     </View>
   );
 }

@@ -37,8 +37,10 @@ function DetailRow({ field, details, onChange }: DetailRowProps): ReactNode {
   const label = DETAIL_LABELS[field];
   const { options } = detailChoicesSchema.shape[field];
   const answer = details?.[field];
+  const isYesOrNo = options.length === 2;
   const choices = (
     <ChoiceGroup
+      fillsRow={!isYesOrNo}
       label={label}
       choices={options.map((value) => ({
         value,
@@ -48,7 +50,7 @@ function DetailRow({ field, details, onChange }: DetailRowProps): ReactNode {
       onSelect={(value) => onChange({ [field]: value === answer ? undefined : value })}
     />
   );
-  if (options.length === 2) return <Row label={label}>{choices}</Row>;
+  if (isYesOrNo) return <Row label={label}>{choices}</Row>;
   return (
     <View className="gap-2 p-3">
       <TextScale limit="row">

@@ -11,6 +11,7 @@ import { Screen, ScreenHeader } from '@/components/common/screen';
 import { DebriefView } from '@/components/debrief/debrief-view';
 import { Button, IconButton } from '@/components/ui/button';
 import { SegmentedControl } from '@/components/ui/segmented-control';
+import { useApp } from '@/hooks/use-app';
 import { useCopyText } from '@/hooks/use-copy-text';
 import { useSessionActions } from '@/hooks/use-session';
 import { formatSummary } from '@/lib/report/copy-text';
@@ -38,6 +39,7 @@ interface EndedSessionProps {
 export function EndedSession({ initialRecord, initialView }: EndedSessionProps): ReactNode {
   const { t } = useTranslation();
   const { dispatchToInactive } = useSessionActions();
+  const { toastStore } = useApp();
   const copyText = useCopyText();
   const [record, setRecord] = useState(initialRecord);
   const [view, setView] = useState(initialView);
@@ -45,7 +47,13 @@ export function EndedSession({ initialRecord, initialView }: EndedSessionProps):
   const { state } = record;
   const identity = getRecordIdentity(record);
   const endedAtMs = state.endedAtMs ?? state.lastActivityAtMs;
-  const dispatch = (command: Command): void => setRecord(dispatchToInactive(record, command));
+
+  function dispatch(command: Command): void {
+    const changed = dispatchToInactive(record, command);
+    setRecord(changed);
+    // The new entry is usually out of view.
+    if (changed.log.length > record.log.length) toastStore.getState().showToast('entryAdded');
+  }
 
   function handleDeleted(): void {
     setDeleting(false);

@@ -132,6 +132,7 @@ export function EntrySheet({ record, row, onCorrect, onClose }: EntrySheetProps)
             <LinkRow
               icon={PenLine}
               label={t('correction.addDetail')}
+              description={t('correction.otherValue')}
               onPress={() => setEditor('number')}
             />
           )}

@@ -21,7 +21,7 @@ interface StatisticProps {
 
 function Statistic({ label, value }: StatisticProps): ReactNode {
   return (
-    <View accessible aria-label={`${label}: ${value}`} className="w-1/3 border-l border-line px-2">
+    <View accessible aria-label={`${label}: ${value}`} className="w-1/3 border-l border-line pl-2">
       <Text isNumeric className="font-extrabold text-xl tracking-tight">
         {value}
       </Text>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { TextScale } from '@/components/ui/text';
+import { Text, TextScale } from '@/components/ui/text';
 import type { DetailPosition } from '@/hooks/use-detail-offer';
 import { useSessionActions } from '@/hooks/use-session';
 import { CHOICE_COLUMN_COUNT, type DetailOffer } from '@/lib/display/detail-offer';
@@ -21,17 +21,22 @@ const choicesStyle = tva({
       card: { row: 'grow', choice: 'flex-1 px-0' },
       mini_log: { row: 'pl-1', choice: 'px-2', label: 'text-sm' },
     },
+    // The tint tells a choice from a button that logs an entry.
+    isSelected: { false: { choice: 'border-blue/30 bg-blue-tint' } },
   },
 });
 
 interface DetailChoicesProps {
   offer: DetailOffer;
   position: DetailPosition;
+  /** Names the detail before its choices. */
+  hasLabel?: boolean;
 }
 
-export function DetailChoices({ offer, position }: DetailChoicesProps): ReactNode {
+export function DetailChoices({ offer, position, hasLabel }: DetailChoicesProps): ReactNode {
   const { t } = useTranslation();
   const { dispatch, isPositionLocked } = useSessionActions();
+  const subject = t(`detail.subject.${offer.subject}`);
   const styles = choicesStyle({ position });
 
   function handleSelect(command: Command): void {
@@ -44,9 +49,15 @@ export function DetailChoices({ offer, position }: DetailChoicesProps): ReactNod
       <View
         testID="detail-choices"
         role="radiogroup"
-        aria-label={t('detail.optional', { subject: t(`detail.subject.${offer.subject}`) })}
+        aria-label={t('detail.optional', { subject })}
         className={styles.row()}
       >
+        {hasLabel && (
+          <View aria-hidden className="justify-center pr-1.5">
+            <Text className="font-bold text-[13px] leading-4 text-body">{subject}</Text>
+            <Text className="text-[13px] leading-4 text-muted">{t('detail.optionalLabel')}</Text>
+          </View>
+        )}
         {offer.choices.map(({ label, unit, isSelected, command }) => (
           <Button
             key={label}
@@ -56,7 +67,7 @@ export function DetailChoices({ offer, position }: DetailChoicesProps): ReactNod
             label={label}
             caption={unit}
             variant={isSelected ? 'primary' : 'neutral'}
-            sizeClassName={styles.choice()}
+            sizeClassName={styles.choice({ isSelected })}
             labelClassName={styles.label()}
             captionClassName="text-[13px] leading-[14px]"
             onPress={() => handleSelect(command)}

@@ -1,3 +1,4 @@
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -41,6 +42,8 @@ const GROUP_ORDER: Record<Phase, Group[]> = {
   ],
 };
 
+const cellStyle = tva({ base: 'w-1/3 p-[3px]', variants: { isWide: { true: 'w-1/2' } } });
+
 interface EventPickerProps {
   options: EventOption[];
   /** Decides the order of the groups. */
@@ -62,7 +65,7 @@ export function EventPicker({ options, phase, onSelect }: EventPickerProps): Rea
           <SectionTitle title={t(hasPulse ? 'events.withPulse' : `events.group.${group}`)} />
           <View className="-m-[3px] flex-row flex-wrap">
             {groupOptions.map((option) => (
-              <View key={option.id} className="w-1/3 p-[3px]">
+              <View key={option.id} className={cellStyle({ isWide: group === 'infusion' })}>
                 <Button
                   label={option.label}
                   caption={option.caption}

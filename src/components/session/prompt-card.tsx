@@ -187,13 +187,13 @@ export const PromptCard = memo(function PromptCard({ onOpenSheet }: PromptCardPr
       <TextScale limit={size === 'large' ? 'fixed' : 'none'}>
         <View className={styles.footer()}>
           {hintPosition === 'footer' && <HintLine />}
-          {detailOffer && (size === 'regular' || size === 'large') && (
+          {detailOffer && buttons.length > 0 && size === 'regular' && prompt.kind !== 'drug' && (
             <SectionTitle
               title={t('detail.optional', { subject: t(`detail.subject.${detailOffer.subject}`) })}
             />
           )}
           {detailOffer && buttons.length === 0 && (
-            <DetailChoices offer={detailOffer} position="card" />
+            <DetailChoices hasLabel offer={detailOffer} position="card" />
           )}
           {buttons.length > 0 && (
             <View className={styles.buttonRow()}>

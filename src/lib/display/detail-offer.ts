@@ -6,6 +6,7 @@ import type { Command } from '@/lib/session/commands';
 import { getUndoTarget } from '@/lib/session/corrections';
 import { type DetailInput, getDetailInput } from '@/lib/session/entry-details';
 import type { SessionRecord } from '@/lib/session/record';
+import type { ProtocolId } from '@/models/clinical';
 import type { LogEntry } from '@/models/log-entry';
 import type { Unit } from '@/models/quantity';
 
@@ -14,8 +15,11 @@ import type { ButtonModel } from './buttons';
 const MAX_CHOICE_COUNT = 4;
 /** The grid columns at the start of the card's button row that the choices take. */
 export const CHOICE_COLUMN_COUNT = 4;
-/** The prompts that hold no order and no safety cue, and so can yield space. */
-const UNHURRIED_KINDS: PromptKind[] = ['coaching', 'resume_cpr'];
+/** The prompts that order no shock, check or drug, and so can lose a row of height. */
+const ROUTINE_KINDS: Record<ProtocolId, PromptKind[]> = {
+  acls: ['coaching', 'resume_cpr'],
+  anaphylaxis: ['step'],
+};
 
 interface DetailChoice {
   label: string;
@@ -81,15 +85,17 @@ export function getDetailOffer(
     : null;
 }
 
-/** Whether the choices can replace the card's hint and cover nothing that needs an answer. */
+/**
+ * Whether the choices can replace the card's hint and cover nothing that needs an answer. Beside a
+ * button they take no more height than the hint did.
+ */
 export function canCardShowDetails(
-  { kind, hint, detail }: Prompt,
+  { kind, hint }: Prompt,
   cardButtons: ButtonModel[],
+  protocolId: ProtocolId,
 ): boolean {
-  return (
-    UNHURRIED_KINDS.includes(kind) &&
-    detail === null &&
-    (hint === null || hint.variant === 'look_ahead') &&
-    cardButtons.every(({ position }) => position.column >= CHOICE_COLUMN_COUNT)
-  );
+  if (hint && hint.variant !== 'look_ahead') return false;
+  if (cardButtons.length > 0)
+    return cardButtons.every(({ position }) => position.column >= CHOICE_COLUMN_COUNT);
+  return ROUTINE_KINDS[protocolId].includes(kind);
 }

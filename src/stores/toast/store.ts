@@ -1,7 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 type ToastMessage =
-  'copied' | 'copyFailed' | 'saveFailed' | 'deleteFailed' | 'settingsUnreadable' | 'sessionDeleted';
+  | 'copied'
+  | 'copyFailed'
+  | 'saveFailed'
+  | 'deleteFailed'
+  | 'settingsUnreadable'
+  | 'entryAdded'
+  | 'sessionDeleted';
 
 export interface ToastState {
   /** A new object for each toast, so that a repeated message is shown again. */
