@@ -25,7 +25,7 @@ export function useDetailOffer(position: DetailPosition): DetailOffer | null {
     if (!context) return null;
     const cardButtons = getButtons(context).filter((button) => button.position.row === CARD_ROW);
     const isInCard =
-      !isCardNarrow && canCardShowDetails(getPrompt(context), cardButtons, context.protocol.id);
+      !isCardNarrow && canCardShowDetails(getPrompt(context), cardButtons, record.state);
     return isInCard === (position === 'card') ? offer : null;
   });
 }

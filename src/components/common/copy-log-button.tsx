@@ -22,7 +22,7 @@ export function CopyLogButton({ record }: CopyLogButtonProps): ReactNode {
       label={t('log.copy')}
       icon={Copy}
       sizeClassName="min-h-[52px] grow px-2 py-1.5"
-      labelClassName="text-base"
+      labelClassName="text-md"
       variant={endedAtMs === null ? 'neutral' : 'primary'}
       onPress={() => copyText(formatSessionLog(record, endedAtMs ?? sessionStore.getState().nowMs))}
     />

@@ -65,8 +65,8 @@ export function EndedSession({ initialRecord, initialView }: EndedSessionProps):
       <CopyLogButton record={record} />
       <Button
         label={t('record.copySummary')}
-        sizeClassName="min-h-[52px] shrink px-3 py-1.5"
-        labelClassName="text-base"
+        sizeClassName="min-h-[52px] shrink grow px-2 py-1.5"
+        labelClassName="text-md"
         onPress={() => copyText(formatSummary(record, endedAtMs))}
       />
     </View>

@@ -6,6 +6,7 @@ import type { Command } from '@/lib/session/commands';
 import { getUndoTarget } from '@/lib/session/corrections';
 import { type DetailInput, getDetailInput } from '@/lib/session/entry-details';
 import type { SessionRecord } from '@/lib/session/record';
+import type { SessionState } from '@/lib/session/state';
 import type { ProtocolId } from '@/models/clinical';
 import type { LogEntry } from '@/models/log-entry';
 import type { Unit } from '@/models/quantity';
@@ -92,10 +93,11 @@ export function getDetailOffer(
 export function canCardShowDetails(
   { kind, hint }: Prompt,
   cardButtons: ButtonModel[],
-  protocolId: ProtocolId,
+  { protocolId, mode }: SessionState,
 ): boolean {
   if (hint && hint.variant !== 'look_ahead') return false;
   if (cardButtons.length > 0)
     return cardButtons.every(({ position }) => position.column >= CHOICE_COLUMN_COUNT);
-  return ROUTINE_KINDS[protocolId].includes(kind);
+  // A new row would move the checklist under the finger that has just ticked it.
+  return mode === 'guided' && ROUTINE_KINDS[protocolId].includes(kind);
 }

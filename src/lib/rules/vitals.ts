@@ -35,12 +35,11 @@ export function findVitalsError(measurements: Measurements): VitalsError | null 
   return diastolic >= systolic ? { code: 'diastolic_too_high', field: 'diastolic' } : null;
 }
 
-/** The MAP is rounded down, so that one under a target is never shown as reaching it. */
 export function createVitalsInput({ systolic, diastolic, spo2 }: Measurements): LogEntryInput {
   const pressure =
     systolic &&
     diastolic &&
-    `BP ${systolic}/${diastolic} mm Hg (MAP ${Math.floor((systolic + 2 * diastolic) / 3)})`;
+    `BP ${systolic}/${diastolic} mm Hg (MAP ${Math.round((systolic + 2 * diastolic) / 3)})`;
   return {
     kind: 'action',
     text: [pressure, spo2 && `SpO2 ${spo2}%`].filter(Boolean).join(', '),

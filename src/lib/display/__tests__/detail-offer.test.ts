@@ -17,7 +17,7 @@ function isShownInCard({ prompt, buttons, state }: SessionDriver) {
   return canCardShowDetails(
     prompt,
     buttons.filter(({ position }) => position.row === CARD_ROW),
-    state.protocolId,
+    state,
   );
 }
 
@@ -64,6 +64,10 @@ describe('the card', () => {
     ['"Shock delivered"', () => startArrest().press('shockable')],
     ['the order for a drug', () => startArrest().press('nonshockable')],
     ['the hint of a due drug', () => startArrest().deliverShocks('0:10', '2:10', '4:10')],
+    [
+      'the checklist',
+      () => startArrest().setMode('experienced').deliverShocks('0:10').wait(30).press('access'),
+    ],
     ['a rhythm check', () => startArrest().deliverShocks('0:10').wait(120).press('access')],
   ])('keeps its space for %s', (_name, startSession) => {
     expect(isShownInCard(startSession())).toBe(false);

@@ -4,7 +4,7 @@ import { logVitals } from '../../../../test/support/record-commands';
 import { startArrest } from '../../../../test/support/session-driver';
 
 it.each([
-  [{ systolic: 90, diastolic: 52, spo2: 94 }, 'BP 90/52 mm Hg (MAP 64), SpO2 94%'],
+  [{ systolic: 90, diastolic: 52, spo2: 94 }, 'BP 90/52 mm Hg (MAP 65), SpO2 94%'],
   [{ systolic: 120, diastolic: 60 }, 'BP 120/60 mm Hg (MAP 80)'],
   [{ spo2: 100 }, 'SpO2 100%'],
 ])('logs %j as "%s"', (measurements, text) => {
