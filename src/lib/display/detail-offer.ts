@@ -1,5 +1,5 @@
 import type { Prompt, PromptKind } from '@/lib/prompts/types';
-import { formatQuantity } from '@/lib/quantity';
+import { formatQuantity, parseQuantity } from '@/lib/quantity';
 import type { RuleInputs } from '@/lib/rules/context';
 import { getEntrySubject } from '@/lib/rules/dose-subjects';
 import type { Command } from '@/lib/session/commands';
@@ -62,8 +62,8 @@ function getAmountChoices(entry: LogEntry, { content }: RuleInputs): DetailOffer
   const subject = getEntrySubject(content, entry);
   const dose = entry.effects?.dose;
   if (!subject || !dose || subject.commonAmounts.length === 0) return null;
-  // An option of a cause or a situation names its own amount.
-  if (!subject.promptedDrug && dose.amount && !entry.quantity) return null;
+  // An option of a cause or a situation needs no question if it names an exact amount.
+  if (!subject.promptedDrug && parseQuantity(dose.amount) && !entry.quantity) return null;
   const route = subject.routes.find((other) => other === dose.route);
   const choices = subject.commonAmounts.map((quantity): DetailChoice => ({
     label: String(quantity.value),
