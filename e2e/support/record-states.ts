@@ -51,6 +51,15 @@ export const RECORD_STATES: Record<string, ScreenState> = {
       await pressButtons(page, '1$', '2$', '0$', 'Log$');
     },
   },
+  'record-long-note': {
+    path: '/session/log',
+    session: {
+      protocolId: 'acls',
+      elapsedSec: 30,
+      presses: [[10, { type: 'add_note', text: 'Family updated at the bedside. '.repeat(60) }]],
+    },
+    prepare: (page) => page.getByRole('button', { name: 'Note: Family' }).last().click(),
+  },
   'record-log': { path: RE_ARREST_LOG },
   'record-handover': { path: RE_ARREST_LOG, presses: ['Handover'] },
   'record-missed-time': { path: RE_ARREST_LOG, presses: ['Add missed entry', '5 min later'] },

@@ -59,15 +59,15 @@ export function HistoryRowContent({ item, todayMs }: HistoryRowContentProps): Re
             <View className="flex-1">
               <Text className="font-bold">{getTitle()}</Text>
               <Text className="text-sm text-muted">{getSubtitle()}</Text>
+              {hasWarning && (
+                <Text className="font-semibold text-sm text-amber">
+                  {t(`history.status.${status}`)}
+                </Text>
+              )}
             </View>
             {session && <OutcomeBadge outcome={session.outcome} />}
           </View>
           {facts ? <Text className="text-sm text-body">{facts}</Text> : null}
-          {hasWarning && (
-            <Text className="font-semibold text-sm text-amber">
-              {t(`history.status.${status}`)}
-            </Text>
-          )}
         </View>
       </TextScale>
     </View>
