@@ -9,6 +9,7 @@ import {
   swipeRowLeft,
 } from './app';
 import { PRACTICE_SCREEN_STATES } from './practice-states';
+import { RECORD_STATES } from './record-states';
 import { SESSION_STATES } from './session-states';
 
 export interface ScreenState extends OpenOptions {
@@ -119,6 +120,7 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
   'log-damaged': { path: '/log/sample-damaged?sample-history&unreadable-record' },
   'log-delete-practice': { path: '/log/sample-4?sample-history', presses: ['Delete session'] },
   'log-unreadable': { path: '/log/sample-unreadable?sample-history&unreadable-record' },
+  ...RECORD_STATES,
   'history-empty': { path: '/history' },
   'history-long': { path: '/history?sample-history=40&unreadable-record' },
   'history-unsaved': {

@@ -1,5 +1,6 @@
 import type { ScriptStep } from '../../dev/run-script';
 import type { OpenOptions } from './app';
+import { DETAIL_STATES } from './detail-states';
 
 type Presses = ScriptStep[];
 type StoredSession = NonNullable<OpenOptions['session']>;
@@ -91,4 +92,5 @@ export const SESSION_STATES = {
   infusion: createReaction(520, REFRACTORY, [[480, 'infusion']]),
   observe: createReaction(900, FIRST_IM_DOSE, [[240, 'improving']]),
   'anaphylaxis-arrest': createReaction(203, FIRST_IM_DOSE, [[200, 'cardiac_arrest']]),
+  ...DETAIL_STATES,
 } satisfies Record<string, StoredSession>;

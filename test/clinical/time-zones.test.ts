@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { startArrest } from '../support/session-driver';
 
-/** The copied lines of a code with ROSC at 4:00 that ends at 75:10, in `timeZone`. */
+/** The copied lines in `timeZone` of a code that stores no zone, with ROSC at 4:00 and the end at 75:10. */
 function copyInTimeZone(startTime: string, timeZone: string) {
   const driver = startArrest({ wallMs: Date.parse(startTime) }).press(
     'nonshockable',
@@ -14,7 +14,12 @@ function copyInTimeZone(startTime: string, timeZone: string) {
   return execFileSync(process.execPath, ['--import', 'tsx', path.join(__dirname, 'print-log.ts')], {
     cwd: path.join(__dirname, '../..'),
     env: { ...process.env, TZ: timeZone },
-    input: JSON.stringify({ id, log, metadata, nowMs: driver.nowMs }),
+    input: JSON.stringify({
+      id,
+      log,
+      metadata: { ...metadata, timeZone: undefined },
+      nowMs: driver.nowMs,
+    }),
     encoding: 'utf8',
   }).split('\n');
 }

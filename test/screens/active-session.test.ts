@@ -242,7 +242,7 @@ describe('a finished button', () => {
   test('passes its position from access to "Other drug"', async () => {
     await launchInto(startArrest().press('access'));
 
-    await pressEach('Other drug', 'Calcium');
+    await pressEach('Other drug', 'Calcium', 'Log');
 
     expect(getText('mini-log')).toContain('Calcium');
   });

@@ -86,9 +86,9 @@ describe('a double tap logs one entry', () => {
     const getNewTexts = await launchAndTrackEntries(startArrest());
     await press('Log event');
 
-    await doubleTap('Calcium');
+    await doubleTap('Ultrasound');
 
-    expect(getNewTexts()).toEqual(['Calcium given (dose 1)']);
+    expect(getNewTexts()).toEqual(['Ultrasound done']);
   });
 
   test('on a reversible cause', async () => {
@@ -205,10 +205,10 @@ describe('the second tap is ignored by the control that appears under it', () =>
   test('an action under a sheet that has closed', async () => {
     const getNewTexts = await launchAndTrackEntries(startArrest());
 
-    await pressEach('Log event', 'Calcium');
+    await pressEach('Log event', 'Ultrasound');
     await pressSamePoint('ROSC');
 
-    expect(getNewTexts()).toEqual(['Calcium given (dose 1)']);
+    expect(getNewTexts()).toEqual(['Ultrasound done']);
   });
 });
 

@@ -39,7 +39,7 @@ export function ToastHost(): ReactNode {
   const toast = useStore(toastStore, (state) => state.toast);
   const { bottom, right } = useSafeAreaInsets();
   const { hasTwoColumns, size } = useLayout();
-  const isSuccess = toast?.message === 'copied' || toast?.message === 'sessionDeleted';
+  const isSuccess = ['copied', 'entryAdded', 'sessionDeleted'].includes(toast?.message ?? '');
 
   useEffect(() => {
     if (!toast) return;

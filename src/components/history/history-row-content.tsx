@@ -12,7 +12,12 @@ import { OutcomeBadge } from '@/components/common/outcome';
 import { IconTile } from '@/components/ui/icon';
 import { Text, TextScale } from '@/components/ui/text';
 import type { Tint } from '@/components/ui/variants';
-import { formatSessionTimes, getItemIdentity, type HistoryItem } from '@/lib/report/history-rows';
+import {
+  formatArrestFacts,
+  formatSessionTimes,
+  getItemIdentity,
+  type HistoryItem,
+} from '@/lib/report/history-rows';
 import { formatSessionTitle, formatStartTime } from '@/lib/report/session-identity';
 
 function getItemIcon({ status, session }: HistoryItem): { icon: LucideIcon; tint: Tint } {
@@ -43,22 +48,28 @@ export function HistoryRowContent({ item, todayMs }: HistoryRowContentProps): Re
     return identity ? formatStartTime(identity) : t('history.unreadableSubtitle');
   }
 
+  const facts = session && formatArrestFacts(session);
   const hasWarning = status !== 'saved' && (status !== 'damaged' || identity !== null);
   return (
     <View className="min-h-[72px] flex-row items-center gap-3 px-3.5 py-2.5">
       <IconTile {...getItemIcon(item)} />
       <TextScale limit="row">
         <View className="flex-1">
-          <Text className="font-bold">{getTitle()}</Text>
-          <Text className="text-sm text-muted">{getSubtitle()}</Text>
-          {hasWarning && (
-            <Text className="font-semibold text-sm text-amber">
-              {t(`history.status.${status}`)}
-            </Text>
-          )}
+          <View className="flex-row items-center gap-3">
+            <View className="flex-1">
+              <Text className="font-bold">{getTitle()}</Text>
+              <Text className="text-sm text-muted">{getSubtitle()}</Text>
+              {hasWarning && (
+                <Text className="font-semibold text-sm text-amber">
+                  {t(`history.status.${status}`)}
+                </Text>
+              )}
+            </View>
+            {session && <OutcomeBadge outcome={session.outcome} />}
+          </View>
+          {facts ? <Text className="text-sm text-body">{facts}</Text> : null}
         </View>
       </TextScale>
-      {session && <OutcomeBadge outcome={session.outcome} />}
     </View>
   );
 }

@@ -30,6 +30,7 @@ export function getLockTarget(
       return `event:${command.optionId}`;
     case 'add_note':
       return `note:${command.text}`;
+    case 'log_vitals':
     case 'undo':
     case 'skip_ahead':
       return command.type;
