@@ -8,6 +8,9 @@ const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
 
 /** Applied in order: a compound unit comes before its parts. */
 const EXPANSIONS: [RegExp, string][] = [
+  [/ \(ASRA\)/g, ''],
+  [/\b1 mcg\/kg\b/g, 'one microgram per kilogram'],
+  [/\bmcg\b/g, 'micrograms'],
   [/\bmg\/kg\b/g, 'milligrams per kilogram'],
   [/(^|\s)1 mg\b/g, '$1one milligram'],
   [/\bmg\b/g, 'milligrams'],
@@ -17,17 +20,23 @@ const EXPANSIONS: [RegExp, string][] = [
   [/(\d) J\b/g, '$1 joules'],
   [/\b30:2\b/g, '30 to 2'],
   [/\bEtCO2\b/g, 'end-tidal carbon dioxide'],
+  [/\bSpO2\b/g, 'oxygen saturation'],
+  [/\bMAP\b/g, 'mean pressure'],
+  [/ °C\b/g, ' degrees'],
+  [/%/g, ' percent'],
+  [/(\d),(\d{3})\b/g, '$1$2'],
   [/\bROSC\b/g, 'return of spontaneous circulation'],
   [/\bIM\b/g, 'intramuscular'],
   [/\bIV\/IO\b/g, 'IV or IO'],
   [/(\d)–(\d)/g, '$1 to $2'],
 ];
-const INITIALISM_PATTERN = /\b(?:CPR|ECG|ECPR|IV|IO)\b/g;
+const INITIALISM_PATTERN = /\b(?:CPR|CT|ECG|ECPR|EEG|IV|IO|QT|VF)\b/g;
 const TIMER_PATTERN = /\b(\d+):(\d\d)\b/g;
 const NUMBER_PATTERN = /(\d+)(?:\.(\d+))?/g;
 
 function spellInteger(value: number): string {
   if (value < 20) return UNDER_TWENTY[value] ?? '';
+  if (value % 1000 === 0) return `${spellInteger(value / 1000)} thousand`;
   const [head, remainder] =
     value < 100
       ? [TENS[Math.floor(value / 10) - 2], value % 10]

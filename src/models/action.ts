@@ -20,6 +20,10 @@ const actionIdSchema = z.enum([
   'airway_confirmed',
   'rosc',
   'pulse_lost',
+  'rosc_airway',
+  'rosc_airway_confirmed',
+  'airway_adequate',
+  'ecg',
   'epinephrine_im',
   'fluid',
   'oxygen',
@@ -70,7 +74,7 @@ export const sharedActionSchema = actionSchema.extend(sharedFields);
 /** A button that opens the sheet `id` and logs nothing itself. */
 export const sheetButtonSchema = buttonSchema.extend({
   ...sharedFields,
-  id: z.enum(['causes', 'other_drug', 'etco2']),
+  id: z.enum(['causes', 'other_drug', 'etco2', 'vitals', 'pressor', 'targets']),
 });
 
 export type ActionId = z.infer<typeof actionIdSchema>;

@@ -28,6 +28,9 @@ export const interventionSchema = z.enum([
   'pads',
   'backboard',
   'delivered',
+  'chest_reopened',
+  'airway_adequate',
+  'ecg',
 ]);
 
 /** Actions drive the CPR timer only. Drug timers follow the times of the logged doses. */

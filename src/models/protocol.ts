@@ -3,6 +3,18 @@ import { z } from 'zod';
 import { actionSchema, sharedActionSchema, sheetButtonSchema } from './action';
 import { interventionSchema, stepIdSchema } from './clinical';
 import type { PromptedDrug } from './drug';
+import {
+  createMessageSchema,
+  detailedMessageSchema,
+  doseMessageSchema,
+  messageSchema,
+} from './message';
+import {
+  capnographySchema,
+  causeSchema,
+  postArrestSchema,
+  situationsSchema,
+} from './patient-guidance';
 import { createTextSchema, drugTextSchema, plainTextSchema } from './text';
 
 const secondsSchema = z.int().positive();
@@ -14,23 +26,17 @@ const checklistItemSchema = z.strictObject({
 });
 const checklistSchema = z.array(checklistItemSchema).min(1);
 
-/** `cue` is what Experienced mode shows in place of `dialogue`. */
-function createMessageSchema(
-  textSchema: z.ZodString,
-): z.ZodObject<
-  { headline: z.ZodString; dialogue: z.ZodString; cue: z.ZodOptional<z.ZodString> },
-  z.core.$strict
-> {
-  return z.strictObject({ headline: textSchema, dialogue: textSchema, cue: textSchema.optional() });
-}
-
-const messageSchema = createMessageSchema(plainTextSchema);
-const doseMessageSchema = createMessageSchema(createTextSchema('drug', 'number'));
+const targetSchema = z.strictObject({
+  label: plainTextSchema,
+  value: plainTextSchema,
+  /** Left off the card, whose message gives the value that applies to this patient. */
+  isOverview: z.literal(true).optional(),
+});
 
 const stepSchema = messageSchema.extend({
   id: stepIdSchema,
   title: createTextSchema('shockCount', 'nextShockNumber'),
-  targets: z.array(z.strictObject({ label: plainTextSchema, value: plainTextSchema })).optional(),
+  targets: z.array(targetSchema).optional(),
   /** Absent on the CPR steps, whose checklist is the open coaching topics. */
   checklist: checklistSchema.optional(),
   actions: z.array(actionSchema),
@@ -56,6 +62,8 @@ const topicSchema = z.strictObject({
   dialogue: plainTextSchema,
   item: checklistItemSchema.optional(),
 });
+const conditionalDoseSchema = createMessageSchema(createTextSchema('drug', 'condition'));
+const valueTopicSchema = topicSchema.extend({ dialogue: createTextSchema('value') });
 const causeTopicSchema = topicSchema.extend({ dialogue: createTextSchema('causes') });
 
 // `name` is pinned because it is part of the copied log's format.
@@ -88,6 +96,8 @@ export const aclsFileSchema = protocolSchema.extend({
     ...doseMessages,
     doseOrder: doseMessageSchema,
     doseOrderWithoutAccess: doseMessageSchema,
+    conditionalDoseOrder: conditionalDoseSchema,
+    conditionalDoseNotLogged: conditionalDoseSchema,
     reArrest: messageSchema,
     firstRhythm: messageSchema,
     shockPrecharged: messageSchema,
@@ -102,6 +112,8 @@ export const aclsFileSchema = protocolSchema.extend({
   }),
   checklists: z.strictObject({ precharge: checklistSchema, rhythmCheck: checklistSchema }),
   topics: z.strictObject({
+    etco2_rise: valueTopicSchema,
+    etco2_low: valueTopicSchema,
     fluid: topicSchema,
     confirm_airway: topicSchema,
     access: topicSchema,
@@ -122,7 +134,8 @@ export const aclsFileSchema = protocolSchema.extend({
     laterShockEnergy: plainTextSchema,
     setEnergy: createTextSchema('joules'),
     disarm: plainTextSchema,
-    pregnancy: plainTextSchema,
+    situationsPointer: plainTextSchema,
+    markedSituations: createTextSchema('names'),
     arrestAfterAnaphylaxis: plainTextSchema,
     roscAfterAnaphylaxis: plainTextSchema,
     ifNoPulse: createTextSchema('text'),
@@ -137,21 +150,19 @@ export const aclsFileSchema = protocolSchema.extend({
     rhythmCheckReminder: plainTextSchema,
     shockReminder: plainTextSchema,
   }),
-  causes: z.array(
-    z.strictObject({
-      id: z.string().min(1),
-      group: z.enum(['h', 't']),
-      name: plainTextSchema,
-      clue: plainTextSchema,
-      response: plainTextSchema,
-    }),
-  ),
+  /** The first and the later lidocaine dose in mg, for three body weights. */
+  lidocaineAmounts: z.tuple([plainTextSchema, plainTextSchema]),
+  capnography: capnographySchema,
+  postArrest: postArrestSchema,
+  causes: z.array(causeSchema),
+  situations: situationsSchema,
 });
 
 export const anaphylaxisFileSchema = protocolSchema.extend({
   id: z.literal('anaphylaxis'),
   name: z.literal('Anaphylaxis'),
   startStepId: z.literal('treat'),
+  timing: z.strictObject({ infusionReassessSec: secondsSchema, reassessPromptSec: secondsSchema }),
   steps: z.array(
     stepSchema.extend({
       /** Small print, shown in both modes. */
@@ -163,7 +174,13 @@ export const anaphylaxisFileSchema = protocolSchema.extend({
   messages: z.strictObject({
     ...doseMessages,
     repeatDoseNotLogged: doseMessageSchema,
-    infusionRunning: messageSchema,
+    notImproving: createMessageSchema(createTextSchema('drug', 'time')),
+    afterSecondDose: messageSchema,
+    infusionRunning: detailedMessageSchema,
+    infusionReassess: detailedMessageSchema,
+    observeProlonged: detailedMessageSchema,
+    observeStandard: detailedMessageSchema,
+    observeSingleDose: detailedMessageSchema,
   }),
   weightCaution: z.strictObject({ kg: plainTextSchema, lb: plainTextSchema }),
 });
@@ -177,6 +194,10 @@ export type Cause = AclsFile['causes'][number];
 export type TopicId = keyof AclsFile['topics'];
 
 /** A validated protocol file, joined with the drugs of its actions in prompt priority order. */
-export type AclsProtocol = AclsFile & { drugs: PromptedDrug[] };
+export type AclsProtocol = AclsFile & {
+  drugs: PromptedDrug[];
+  /** IM epinephrine, whose button returns after a ROSC in anaphylaxis. Absent if it is invalid. */
+  imEpinephrine?: PromptedDrug;
+};
 export type AnaphylaxisProtocol = AnaphylaxisFile & { drugs: PromptedDrug[] };
 export type Protocol = AclsProtocol | AnaphylaxisProtocol;

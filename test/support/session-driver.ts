@@ -11,6 +11,8 @@ import type { Command } from '@/lib/session/commands';
 import { formatTimer } from '@/lib/time';
 import type { ActionId } from '@/models/action';
 import type { Outcome, ProtocolId } from '@/models/clinical';
+import type { CauseStatus, SituationId } from '@/models/findings';
+import type { Measurements } from '@/models/measurements';
 import type { Settings } from '@/models/settings';
 import { type App, createApp } from '@/stores/create-app';
 import { connectDevice } from '@/subscriptions/connect-device';
@@ -210,6 +212,36 @@ export class SessionDriver {
 
   logEvent(optionId: string, agoSec = 0, value?: number) {
     return this.runCommand({ type: 'log_event', optionId, agoSec, value });
+  }
+
+  markCause(causeId: string, status: CauseStatus) {
+    return this.runCommand({ type: 'mark_cause', causeId, status });
+  }
+
+  giveOption(optionId: string) {
+    return this.runCommand({ type: 'give_option', optionId });
+  }
+
+  markSituations(...situationIds: SituationId[]) {
+    for (const situationId of situationIds)
+      this.runCommand({ type: 'mark_situation', situationId, isPresent: true });
+    return this;
+  }
+
+  clearSituation(situationId: SituationId) {
+    return this.runCommand({ type: 'mark_situation', situationId, isPresent: false });
+  }
+
+  logVitals(measurements: Measurements, agoSec = 0) {
+    return this.runCommand({ type: 'log_vitals', measurements, agoSec });
+  }
+
+  /** The utterances that begin in the next `durationSec`, and the one that is under way. */
+  collectSpeech(durationSec: number) {
+    const utterances = new Set([this.record.metadata.narration?.utterance]);
+    for (let second = 0; second < durationSec; second += 1)
+      utterances.add(this.wait(1).record.metadata.narration?.utterance);
+    return [...utterances].flatMap((utterance) => utterance?.text ?? []);
   }
 
   addNote(text: string) {

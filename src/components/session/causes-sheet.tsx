@@ -1,14 +1,31 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button } from '@/components/ui/button';
-import { Sheet, SheetHeader } from '@/components/ui/sheet';
-import { Text, TextScale } from '@/components/ui/text';
+import { CausePage } from '@/components/causes/cause-page';
+import { OverviewPage, type OverviewTab } from '@/components/causes/overview-page';
+import { SituationPage } from '@/components/causes/situation-page';
+import { Sheet, SheetBoundsContext } from '@/components/ui/sheet';
+import { TextScale } from '@/components/ui/text';
 import { useApp } from '@/hooks/use-app';
-import { useSessionActions, useSessionValue } from '@/hooks/use-session';
+import { useLayout } from '@/hooks/use-layout';
+import type { SituationId } from '@/models/findings';
+import type { Cause } from '@/models/protocol';
 
-const STATUSES = ['considered', 'treated'] as const;
+/** The sheet's handle and its bottom padding. */
+const SHEET_INSET = 29;
+/** The gap above a sheet that no timer panel bounds. */
+const TOP_MARGIN = 8;
+const MAX_PAGE_HEIGHT = 600;
+
+/** Every page fills the sheet's bounds, so that its edge and its close button never move. */
+function usePageHeight(): number {
+  const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const top = useContext(SheetBoundsContext).top || insets.top + TOP_MARGIN;
+  return Math.min(MAX_PAGE_HEIGHT, height - top - insets.bottom - SHEET_INSET);
+}
 
 interface CausesSheetProps {
   onClose: () => void;
@@ -16,44 +33,47 @@ interface CausesSheetProps {
 
 export function CausesSheet({ onClose }: CausesSheetProps): ReactNode {
   const { t } = useTranslation();
-  const causes = useApp().content.protocols.acls?.causes ?? [];
-  const statusByCauseId = useSessionValue(({ state }) => state.causeStatuses) ?? {};
-  const { dispatch } = useSessionActions();
+  const { acls } = useApp().content.protocols;
+  const { size } = useLayout();
+  const height = usePageHeight();
+  const [tab, setTab] = useState<OverviewTab>('causes');
+  const [cause, setCause] = useState<Cause | null>(null);
+  const [situationId, setSituationId] = useState<SituationId | null>(null);
+  if (!acls) return null;
 
   return (
-    <Sheet hasStickyHeader label={t('causes.title')} onClose={onClose}>
-      <SheetHeader title={t('causes.title')} onClose={onClose} />
-      <View>
-        {causes.map((cause) => (
-          <View key={cause.id} className="flex-row items-center gap-1.5 border-t border-line py-2">
-            <TextScale limit="row">
-              <View accessible className="flex-1">
-                <Text className="font-bold text-md">{cause.name}</Text>
-                <Text className="text-xs text-muted">{cause.clue}</Text>
-                <Text className="font-semibold text-xs text-blue">{cause.response}</Text>
-              </View>
-            </TextScale>
-            <TextScale limit="fixed">
-              {STATUSES.map((status) => {
-                const isSelected = statusByCauseId[cause.id] === status;
-                return (
-                  <Button
-                    key={status}
-                    role="radio"
-                    aria-checked={isSelected}
-                    aria-label={`${t(`causes.${status}`)}: ${cause.name}`}
-                    label={t(`causes.${status}`)}
-                    variant={isSelected ? 'primary' : 'neutral'}
-                    sizeClassName="h-12 px-2"
-                    labelClassName="text-xs"
-                    onPress={() => dispatch({ type: 'mark_cause', causeId: cause.id, status })}
-                  />
-                );
-              })}
-            </TextScale>
-          </View>
-        ))}
-      </View>
+    <Sheet label={t('causes.title')} onClose={onClose}>
+      <TextScale limit={size === 'tight' ? 'none' : 'fixed'}>
+        <View className="gap-1.5" style={{ height }}>
+          {situationId && (
+            <SituationPage
+              id={situationId}
+              situation={acls.situations[situationId]}
+              onBack={() => setSituationId(null)}
+              onClose={onClose}
+            />
+          )}
+          {!situationId && cause && (
+            <CausePage
+              cause={cause}
+              situations={acls.situations}
+              onOpenSituation={setSituationId}
+              onBack={() => setCause(null)}
+              onClose={onClose}
+            />
+          )}
+          {!situationId && !cause && (
+            <OverviewPage
+              protocol={acls}
+              tab={tab}
+              onChangeTab={setTab}
+              onOpenCause={setCause}
+              onOpenSituation={setSituationId}
+              onClose={onClose}
+            />
+          )}
+        </View>
+      </TextScale>
     </Sheet>
   );
 }

@@ -11,6 +11,7 @@ import { EndSheet } from './end-sheet';
 import { EventSheet } from './event-sheet';
 import { MetronomeSheet } from './metronome-sheet';
 import { RecapSheet } from './recap-sheet';
+import { TargetsSheet } from './targets-sheet';
 
 export type SessionSheetName = SheetButton['id'] | 'note' | 'event' | 'metronome' | 'recap' | 'end';
 
@@ -39,6 +40,11 @@ export function SessionSheet({ name, onClose }: SessionSheetProps): ReactNode {
       return <EventSheet state={record.state} onClose={onClose} />;
     case 'other_drug':
       return <EventSheet state={record.state} group="other_drug" onClose={onClose} />;
+    case 'pressor':
+      return <EventSheet state={record.state} onClose={onClose} />;
+    case 'targets':
+      return <TargetsSheet onClose={onClose} />;
+    case 'vitals':
     case 'etco2':
       return <EventSheet state={record.state} optionId={name} onClose={onClose} />;
     case 'recap':

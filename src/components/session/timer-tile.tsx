@@ -58,7 +58,8 @@ export function TimerTile({ index, size }: TimerTileProps): ReactNode {
   const { t } = useTranslation();
   const tile = useRule((context) => getTiles(context)[index]);
   const urgency = tile?.urgency;
-  const hasValue = tile?.seconds !== undefined;
+  const value = tile?.seconds === undefined ? tile?.value : formatTimer(tile.seconds);
+  const hasValue = value !== undefined;
   const classNames = useMemo(() => {
     const styles = tileStyle({ size, urgency, hasValue });
     return {
@@ -69,21 +70,26 @@ export function TimerTile({ index, size }: TimerTileProps): ReactNode {
     };
   }, [size, urgency, hasValue]);
   if (!tile) return null;
+  const label = tile.labelText ?? t(`tile.label.${tile.label}`);
+  const status =
+    tile.statusText ?? (tile.status && t(`tile.status.${tile.status}`, { number: tile.count }));
 
   return (
     <View accessible className={classNames.tile}>
-      <Text numberOfLines={1} className={classNames.label}>
-        {t(`tile.label.${tile.label}`)}
+      <Text isNumeric={tile.ageSec !== undefined} numberOfLines={1} className={classNames.label}>
+        {tile.ageSec === undefined
+          ? label
+          : t('tile.aged', { label, age: formatTimer(tile.ageSec) })}
       </Text>
       <View testID={TEST_IDS[tile.label]} className="flex-row items-baseline justify-between gap-1">
-        {tile.seconds !== undefined && (
+        {hasValue && (
           <Text isNumeric className={classNames.value}>
-            {formatTimer(tile.seconds)}
+            {value}
           </Text>
         )}
-        {tile.status && (
+        {status && (
           <Text numberOfLines={1} className={classNames.status}>
-            {t(`tile.status.${tile.status}`, { number: tile.count })}
+            {status}
           </Text>
         )}
       </View>

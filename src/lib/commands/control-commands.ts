@@ -1,10 +1,12 @@
 import { clampBpm } from '@/lib/metronome';
 import { getChecklist, toggleTick } from '@/lib/prompts/checklist';
 import { EMPTY_NARRATION } from '@/lib/prompts/narration';
+import { getOfferedActions } from '@/lib/rules/actions';
 import { createModeInput } from '@/lib/session/entry-inputs';
 import { isSessionIdle } from '@/lib/session/lifecycle';
 
 import { logEvent } from './entry-commands';
+import { logAction } from './treatment-commands';
 import type { CommandHandler } from './types';
 
 export const setMode: CommandHandler<'set_mode'> = ({ record }, { mode }) =>
@@ -17,9 +19,13 @@ export const toggleChecklistItem: CommandHandler<'toggle_checklist_item'> = (inp
   const row = context && getChecklist(context).find(({ id }) => id === itemId);
   if (!row) return null;
   if (!row.intervention) return { metadata: toggleTick(context, itemId) };
+  if (row.isChecked) return null;
   const event = content.events.find(({ intervention }) => intervention === row.intervention);
-  if (!event || row.isChecked) return null;
-  return logEvent(input, { type: 'log_event', optionId: event.id, agoSec: 0 });
+  if (event) return logEvent(input, { type: 'log_event', optionId: event.id, agoSec: 0 });
+  const offered = getOfferedActions(context).find(
+    ({ action }) => action.intervention === row.intervention,
+  );
+  return offered ? logAction(input.record, offered) : null;
 };
 
 /** An idle session is silent, so there the control starts the beat. */

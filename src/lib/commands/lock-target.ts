@@ -28,6 +28,12 @@ export function getLockTarget(
       return findPosition(record, content, 'pulse_lost');
     case 'log_event':
       return `event:${command.optionId}`;
+    case 'mark_cause':
+      return `cause:${command.causeId}`;
+    case 'mark_situation':
+      return `situation:${command.situationId}`;
+    case 'give_option':
+      return `option:${command.optionId}`;
     case 'add_note':
       return `note:${command.text}`;
     case 'undo':

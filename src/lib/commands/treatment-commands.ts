@@ -4,9 +4,9 @@ import {
   getDoseWarning,
   type OfferedAction,
 } from '@/lib/rules/actions';
-import { createCauseInput } from '@/lib/session/entry-inputs';
 import type { SessionRecord } from '@/lib/session/record';
 
+import { giveOption, markCause, markSituation } from './finding-commands';
 import type { Change, CommandHandler } from './types';
 
 export function logAction({ state, metadata }: SessionRecord, offered: OfferedAction): Change {
@@ -22,35 +22,27 @@ export function logAction({ state, metadata }: SessionRecord, offered: OfferedAc
 
 const pressAction: CommandHandler<'press'> = ({ record, context, nowMs }, { actionId }) => {
   const offered = context && findOfferedAction(context, actionId);
-  if (!offered || offered.drugStatus?.isMaxReached) return null;
-  return offered.drugStatus && getDoseWarning(offered.drugStatus, nowMs)
+  if (!offered || offered.drugStatus?.isMaxReached || offered.isDone) return null;
+  const { drugStatus } = offered;
+  return drugStatus && (drugStatus.reducedDose || getDoseWarning(drugStatus, nowMs))
     ? { metadata: { pendingActionId: actionId } }
     : logAction(record, offered);
 };
 
-const confirmDose: CommandHandler<'confirm_dose'> = ({ record, context }) => {
+const confirmDose: CommandHandler<'confirm_dose'> = ({ record, context }, { amount }) => {
   const offered = context && findOfferedAction(context, record.metadata.pendingActionId);
-  return offered ? logAction(record, offered) : null;
+  if (!offered) return null;
+  const { drugStatus } = offered;
+  if (!drugStatus?.reducedDose) return logAction(record, offered);
+
+  const { range, unknownAmount } = drugStatus.reducedDose;
+  if (amount !== undefined && !(amount >= range.min && amount <= range.max)) return null;
+  const givenAmount = amount === undefined ? unknownAmount : `${amount} ${range.unit}`;
+  return logAction(record, { ...offered, drugStatus: { ...drugStatus, amount: givenAmount } });
 };
 
 const cancelDose: CommandHandler<'cancel_dose'> = ({ record }) =>
   record.metadata.pendingActionId ? { metadata: { pendingActionId: undefined } } : null;
-
-const markCause: CommandHandler<'mark_cause'> = ({ record, content }, { causeId, status }) => {
-  const cause = content.protocols.acls?.causes.find(({ id }) => id === causeId);
-  if (!cause || record.state.causeStatuses[causeId] === status) return null;
-  return { entries: [createCauseInput(cause, status)] };
-};
-
-const markSituation: CommandHandler<'mark_situation'> = (_input, { situationId, isPresent }) => ({
-  entries: [
-    {
-      kind: 'action',
-      text: `Situation ${isPresent ? 'present' : 'cleared'}: ${situationId}`,
-      effects: { situation: { id: situationId, isPresent } },
-    },
-  ],
-});
 
 export const TREATMENT_HANDLERS = {
   press: pressAction,
@@ -58,4 +50,5 @@ export const TREATMENT_HANDLERS = {
   cancel_dose: cancelDose,
   mark_cause: markCause,
   mark_situation: markSituation,
+  give_option: giveOption,
 };

@@ -7,7 +7,8 @@ import {
 import { isAclsContext, type RuleContext } from '@/lib/rules/context';
 import { getDrugRule } from '@/lib/rules/drugs';
 import type { Urgency } from '@/lib/rules/drugs/types';
-import { getShockStage, getUnansweredCheckMs } from '@/lib/rules/pacing';
+import { getShockStage, getUnansweredCheckMs, isCheckingStackedShock } from '@/lib/rules/pacing';
+import { getPressureReadings } from '@/lib/rules/vital-readings';
 import type { ActionId, Position, SheetButton } from '@/models/action';
 
 type ButtonVariant = 'neutral' | 'primary' | 'danger' | 'outlined' | 'due' | 'green' | 'disabled';
@@ -26,17 +27,23 @@ export type ButtonModel = ButtonAppearance &
   ({ type: 'action'; id: ActionId } | { type: 'sheet'; id: SheetButton['id'] });
 
 /** A red fill means a shock or a lost pulse, and nothing else. */
-function getVariant(context: RuleContext, { action, drugStatus }: OfferedAction): ButtonVariant {
-  if (drugStatus?.isMaxReached) return 'disabled';
+function getVariant(
+  context: RuleContext,
+  { action, drugStatus, isDone }: OfferedAction,
+): ButtonVariant {
+  if (isDone || drugStatus?.isMaxReached) return 'disabled';
   if (drugStatus) return drugStatus.urgency === 'none' ? 'neutral' : 'due';
   if (action.nextStepId === 'post_arrest' || action.nextStepId === 'observe') return 'green';
   if (!isAclsContext(context)) return action.nextStepId === 'start_cpr' ? 'outlined' : 'neutral';
 
   if (action.nextStepId === 'start_cpr') return 'danger';
-  if (action.increments) return getShockStage(context) === 'question' ? 'neutral' : 'danger';
+  if (action.increments)
+    return ['question', 'deferred'].includes(getShockStage(context)) ? 'neutral' : 'danger';
   const rhythm = getActionRhythm(action);
   const needsRhythm =
-    context.state.stepId === 'start_cpr' || getUnansweredCheckMs(context) !== null;
+    context.state.stepId === 'start_cpr' ||
+    getUnansweredCheckMs(context) !== null ||
+    isCheckingStackedShock(context);
   if (!rhythm || !needsRhythm) return 'neutral';
   return rhythm === 'shockable' ? 'danger' : 'primary';
 }
@@ -46,15 +53,23 @@ function getIcon({ action }: OfferedAction): ButtonModel['icon'] {
   return action.nextStepId === 'start_cpr' ? 'no_pulse' : null;
 }
 
+function getCaption(context: RuleContext, { action, drugStatus }: OfferedAction): string | null {
+  if (drugStatus) {
+    const { drug, amount, reducedDose } = drugStatus;
+    return reducedDose?.caption ?? getDrugRule(drug).formatDose(drug, amount);
+  }
+  if (action.increments && isAclsContext(context) && getShockStage(context) === 'deferred')
+    return context.protocol.situations.hypothermia.deferralReason;
+  return action.caption ?? null;
+}
+
 function createActionButton(context: RuleContext, offered: OfferedAction): ButtonModel {
   const { action, drugStatus } = offered;
-  const dose =
-    drugStatus && getDrugRule(drugStatus.drug).formatDose(drugStatus.drug, drugStatus.amount);
   return {
     type: 'action',
     id: action.id,
     label: action.label,
-    caption: dose ?? action.caption ?? null,
+    caption: getCaption(context, offered),
     position: action.position,
     variant: getVariant(context, offered),
     icon: getIcon(offered),
@@ -63,14 +78,19 @@ function createActionButton(context: RuleContext, offered: OfferedAction): Butto
   };
 }
 
-function createSheetButton({ id, label, caption, position }: SheetButton): ButtonModel {
+function createSheetButton(
+  context: RuleContext,
+  { id, label, caption, position }: SheetButton,
+): ButtonModel {
+  const isCalledFor =
+    id === 'pressor' && isAclsContext(context) && getPressureReadings(context).at(-1)?.isLow;
   return {
     type: 'sheet',
     id,
     label,
     caption: caption ?? null,
     position,
-    variant: 'neutral',
+    variant: isCalledFor ? 'due' : 'neutral',
     icon: null,
     urgency: 'none',
     isMaxReached: false,
@@ -84,7 +104,7 @@ export function getButtons(context: RuleContext): ButtonModel[] {
     ...getOfferedActions(context).map((offered) => createActionButton(context, offered)),
     ...protocol.sheetButtons
       .filter(({ stepIds }) => stepIds.includes(state.stepId))
-      .map(createSheetButton),
+      .map((button) => createSheetButton(context, button)),
   ];
   return removeOverlapping(buttons, ({ position }) => position);
 }

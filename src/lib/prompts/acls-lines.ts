@@ -4,6 +4,7 @@ import {
   getCycleStage,
   getFirstRhythmCallMs,
   getShockStage,
+  getStackedCheckMs,
   getUnansweredCheckMs,
 } from '@/lib/rules/pacing';
 import { addSeconds } from '@/lib/time';
@@ -17,7 +18,8 @@ import {
 import { isCoachingAllowed } from './coaching';
 import { getLastCheckMs } from './drug-messages';
 import { getNoDoseNote } from './hint';
-import { formatSpeech } from './messages';
+import { formatSpeech, splitLongLine } from './messages';
+import { getSituationLines } from './situation-messages';
 import type { PrimaryMessage, SpokenLine } from './types';
 
 function getTimedLines(context: AclsContext, message: PrimaryMessage): SpokenLine[] {
@@ -33,7 +35,8 @@ function getTimedLines(context: AclsContext, message: PrimaryMessage): SpokenLin
     return [{ key: `precharge:${state.cycleCount}`, text: formatSpeech(message) }];
   if (kind !== 'rhythm_check')
     return [{ key: `${headline}:${state.shockTimesMs.length}`, text: dialogue, interrupts: true }];
-  const callAtMs = getUnansweredCheckMs(context) ?? getFirstRhythmCallMs(context);
+  const callAtMs =
+    getUnansweredCheckMs(context) ?? getStackedCheckMs(context) ?? getFirstRhythmCallMs(context);
   return [{ key: `${headline}:${callAtMs}`, text: formatSpeech(message), interrupts: true }];
 }
 
@@ -47,14 +50,14 @@ function getDrugLines(context: AclsContext): SpokenLine[] {
     getUnansweredCheckMs(context) === null
       ? (state.cprStartedAtMs ?? checkAtMs)
       : addSeconds(checkAtMs, rhythmCheckTimeoutSec);
-  return getDueDrugs(context).map((status, index) => {
+  return getDueDrugs(context).flatMap((status, index) => {
     const { key, speech } = getArrestDrugMessage(context, status);
     const isTooSoon = index > 0 && nowMs < addSeconds(firstOrderAtMs, topicSec);
-    return { key, text: speech, isDeferred: !canOrder || isTooSoon };
+    return splitLongLine({ key, text: speech, isDeferred: !canOrder || isTooSoon });
   });
 }
 
-/** What applies now in an arrest or after it, apart from coaching, in the order of speaking. */
+/** What applies now in an arrest, apart from coaching, in the order of speaking. */
 export function getAclsLines(context: AclsContext): SpokenLine[] {
   const { state, protocol } = context;
   const timed = getTimedMessage(context);
@@ -78,5 +81,5 @@ export function getAclsLines(context: AclsContext): SpokenLine[] {
     const isDeferred = getCycleStage(context) === 'rhythm_check';
     lines.push({ key: `no_dose:${getLastCheckMs(context)}`, text: `${noDoseNote}.`, isDeferred });
   }
-  return [...lines, ...getDrugLines(context)];
+  return [...lines, ...getDrugLines(context), ...getSituationLines(context)];
 }

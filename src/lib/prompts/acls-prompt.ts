@@ -2,8 +2,8 @@ import { getStep } from '@/lib/protocols/steps';
 import type { AclsContext } from '@/lib/rules/context';
 import { getDueDrugs } from '@/lib/rules/drugs';
 import type { DrugStatus } from '@/lib/rules/drugs/types';
-import { getCycleStage, getShockStage } from '@/lib/rules/pacing';
-import { fillPlaceholders } from '@/lib/text';
+import { getCycleStage, getShockStage, isCheckingStackedShock } from '@/lib/rules/pacing';
+import { fillPlaceholders, joinSentences } from '@/lib/text';
 
 import { getSetEnergy } from './arrest-messages';
 import { getHint } from './hint';
@@ -14,7 +14,8 @@ function getTitle(context: AclsContext): string {
   const { state, protocol } = context;
   const isShockOrdered = ['ordered', 'unanswered'].includes(getShockStage(context));
   const { title } = getStep(protocol, isShockOrdered ? 'shock' : state.stepId);
-  const isCycleEnding = getCycleStage(context) !== 'compressions';
+  const isCycleEnding =
+    getCycleStage(context) !== 'compressions' && !isCheckingStackedShock(context);
   return fillPlaceholders(isCycleEnding ? protocol.phrases.cycleEndTitle : title, {
     cycleCount: state.cycleCount,
     shockCount: state.shockTimesMs.length,
@@ -22,9 +23,17 @@ function getTitle(context: AclsContext): string {
   });
 }
 
+function getDrugGuidance({ protocol }: AclsContext, status: DrugStatus): string | null {
+  const { drug, doseCount, reducedDose } = status;
+  if (reducedDose) return reducedDose.guidance;
+  if (drug.id !== 'lidocaine') return drug.guidance;
+  const [firstAmounts, laterAmounts] = protocol.lidocaineAmounts;
+  return joinSentences(`${doseCount === 0 ? firstAmounts : laterAmounts}.`, drug.guidance);
+}
+
 function getDetail(context: AclsContext, kind: PromptKind, topDrug?: DrugStatus): string | null {
   const { state, protocol } = context;
-  if (kind === 'drug') return topDrug?.drug.guidance ?? null;
+  if (kind === 'drug' && topDrug) return getDrugGuidance(context, topDrug);
   if (kind !== 'shock' && kind !== 'shock_unanswered') return null;
   const { firstShockEnergy, laterShockEnergy } = protocol.phrases;
   const isFirstShock = state.arrestShockTimesMs.length === 0;
@@ -44,6 +53,6 @@ export function getAclsPrompt(context: AclsContext): Prompt {
     urgency: kind === 'drug' && topDrug ? topDrug.urgency : 'none',
     detail: getDetail(context, kind, topDrug),
     hint: getHint(context, kind, dueDrugs),
-    targets: getStep(context.protocol, context.state.stepId).targets ?? [],
+    targets: [],
   };
 }

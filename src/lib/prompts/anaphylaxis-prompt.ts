@@ -1,25 +1,19 @@
 import { getStep } from '@/lib/protocols/steps';
-import type { RuleContext } from '@/lib/rules/context';
 import { getDueDrugs } from '@/lib/rules/drugs';
-import { isCompleted } from '@/lib/session/state';
 import { joinSentences } from '@/lib/text';
-import type { AnaphylaxisProtocol, Message } from '@/models/protocol';
 
 import { getDrugMessage } from './drug-messages';
-import { formatSpeech } from './messages';
-import type { Prompt, SpokenLine } from './types';
+import { formatSpeech, splitLongLine } from './messages';
+import { type AnaphylaxisContext, getReactionMessage } from './reaction-messages';
+import type { KeyedMessage, Prompt, SpokenLine } from './types';
 
-type AnaphylaxisContext = RuleContext<AnaphylaxisProtocol>;
-
-function getMessage(context: AnaphylaxisContext): Message & { key: string; speech: string } {
+function getMessage(context: AnaphylaxisContext): KeyedMessage & { speech: string } {
   const { state, protocol } = context;
-  const step = getStep(protocol, state.stepId);
+  const { doseDue, detail } = getStep(protocol, state.stepId);
   const [dueDrug] = getDueDrugs(context);
-  if (dueDrug && step.doseDue) return getDrugMessage(context, dueDrug, step.doseDue);
-
-  const isInfusing = state.episode.phase === 'reaction' && isCompleted(state, 'infusion');
-  const message = isInfusing ? protocol.messages.infusionRunning : step;
-  const key = `${state.episode.entryId}:${message.headline}`;
+  if (dueDrug && doseDue) return { ...getDrugMessage(context, dueDrug, doseDue), detail };
+  const message = getReactionMessage(context);
+  const key = `${state.episode.entryId}:${message.key}`;
   return { ...message, key, speech: formatSpeech(message) };
 }
 
@@ -27,7 +21,7 @@ export function getAnaphylaxisPrompt(context: AnaphylaxisContext): Prompt {
   const { state, protocol, settings } = context;
   const step = getStep(protocol, state.stepId);
   const [dueDrug] = getDueDrugs(context);
-  const { headline, dialogue, cue } = getMessage(context);
+  const { headline, dialogue, cue, detail } = getMessage(context);
   const guidance = dueDrug?.drug.guidance;
   return {
     kind: dueDrug ? 'drug' : 'step',
@@ -36,15 +30,15 @@ export function getAnaphylaxisPrompt(context: AnaphylaxisContext): Prompt {
     dialogue,
     cue: cue ?? null,
     urgency: dueDrug?.urgency ?? 'none',
-    detail: joinSentences(guidance && `${dueDrug.drug.route}: ${guidance}.`, step.detail) || null,
+    detail: joinSentences(guidance && `${dueDrug.drug.route}: ${guidance}.`, detail) || null,
     hint: dueDrug
       ? { variant: 'caution', lines: [protocol.weightCaution[settings.weightUnit]] }
       : null,
-    targets: step.targets ?? [],
+    targets: step.targets?.filter(({ isOverview }) => !isOverview) ?? [],
   };
 }
 
 export function getAnaphylaxisLines(context: AnaphylaxisContext): SpokenLine[] {
   const { key, speech } = getMessage(context);
-  return [{ key, text: speech }];
+  return splitLongLine({ key, text: speech });
 }

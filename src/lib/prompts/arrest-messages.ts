@@ -5,13 +5,14 @@ import {
   getCycleStage,
   getFirstRhythmCallMs,
   getShockStage,
+  isCheckingStackedShock,
   isPrecharged,
   isResumingCpr,
   needsDisarming,
 } from '@/lib/rules/pacing';
 import { getArrests } from '@/lib/session/state';
-import { fillPlaceholders, joinSentences } from '@/lib/text';
-import { formatTimer, getSecondsSince } from '@/lib/time';
+import { capitalizeText, fillPlaceholders, joinSentences } from '@/lib/text';
+import { addSeconds, formatTimer, getSecondsSince } from '@/lib/time';
 import type { Message } from '@/models/protocol';
 
 import { type DrugMessage, getDrugMessage } from './drug-messages';
@@ -24,14 +25,6 @@ export function getSetEnergy({ state, protocol, settings }: AclsContext): string
   const { shockEnergiesJ } = settings;
   const joules = shockEnergiesJ[state.arrestShockTimesMs.length] ?? shockEnergiesJ.at(-1);
   return joules === undefined ? null : fillPlaceholders(protocol.phrases.setEnergy, { joules });
-}
-
-export function prependSentence(sentence: string | false | null, message: Message): Message {
-  return {
-    headline: message.headline,
-    dialogue: joinSentences(sentence, message.dialogue),
-    cue: joinSentences(sentence, message.cue),
-  };
 }
 
 function getShockMessage(context: AclsContext): Message {
@@ -54,17 +47,10 @@ function getStartMessage(context: AclsContext): PrimaryMessage {
   return { kind: 'step', headline, dialogue, cue };
 }
 
-function getPostArrestMessage(context: AclsContext): PrimaryMessage {
-  const { protocol } = context;
-  const disarm = isResumingCpr(context) && needsDisarming(context) && protocol.phrases.disarm;
-  return { kind: 'step', ...prependSentence(disarm, getStep(protocol, 'post_arrest')) };
-}
-
 /** The message that has the headline before any drug, or null during plain compressions. */
 export function getTimedMessage(context: AclsContext): PrimaryMessage | null {
   const { state, protocol, nowMs } = context;
   const { messages } = protocol;
-  if (state.stepId === 'post_arrest') return getPostArrestMessage(context);
   if (state.stepId === 'start_cpr') return getStartMessage(context);
 
   const shockStage = getShockStage(context);
@@ -85,7 +71,9 @@ export function getTimedMessage(context: AclsContext): PrimaryMessage | null {
       };
     }
     case 'rhythm_check':
-      return { kind: 'rhythm_check', ...messages.rhythmCheck };
+      return isCheckingStackedShock(context)
+        ? { kind: 'rhythm_check', ...protocol.situations.heart_surgery.stackedShockCheck }
+        : { kind: 'rhythm_check', ...messages.rhythmCheck };
     case 'resume_compressions':
       return { kind: 'rhythm_check', ...messages.resumeCompressions };
     default:
@@ -95,8 +83,14 @@ export function getTimedMessage(context: AclsContext): PrimaryMessage | null {
 
 /** What is said first in a cycle, before any drug. Null once compressions are under way. */
 export function getResumeMessage(context: AclsContext): Message | null {
-  const { state, protocol } = context;
-  if (!isResumingCpr(context) || state.shockRequest) return null;
+  const { state, protocol, nowMs } = context;
+  const deferredAtMs = state.shockRequest?.deferredAtMs ?? -Infinity;
+  if (
+    getShockStage(context) === 'deferred' &&
+    nowMs < addSeconds(deferredAtMs, protocol.timing.resumeCprSec)
+  )
+    return protocol.situations.hypothermia.shockDeferred;
+  if (!isResumingCpr(context) || state.shockRequest || isCheckingStackedShock(context)) return null;
   const { resumeAfterShock, resumeWithoutShock } = protocol.messages;
   if (state.stepId === 'cpr_shockable') return resumeAfterShock;
   if (state.stepId !== 'cpr_nonshockable') return null;
@@ -108,9 +102,23 @@ export function getResumeMessage(context: AclsContext): Message | null {
   };
 }
 
+function getDoseOrder(context: AclsContext, { condition, reducedDose }: DrugStatus): Message {
+  const { doseOrder, doseOrderWithoutAccess, conditionalDoseOrder } = context.protocol.messages;
+  if (reducedDose) {
+    const { headline, dialogue, cue } = reducedDose.order;
+    const sentence = condition && `${capitalizeText(condition)}.`;
+    return {
+      headline,
+      dialogue: joinSentences(dialogue, sentence),
+      cue: joinSentences(cue, sentence),
+    };
+  }
+  if (condition) return conditionalDoseOrder;
+  return hasAccess(context) ? doseOrder : doseOrderWithoutAccess;
+}
+
 export function getArrestDrugMessage(context: AclsContext, status: DrugStatus): DrugMessage {
-  const { doseOrder, doseOrderWithoutAccess } = context.protocol.messages;
-  return getDrugMessage(context, status, hasAccess(context) ? doseOrder : doseOrderWithoutAccess);
+  return getDrugMessage(context, status, getDoseOrder(context, status));
 }
 
 /** The line that an arrest from anaphylaxis adds to "Start CPR" and to post-arrest care. */

@@ -65,7 +65,7 @@ function isTopicListed(context: AclsContext, rule: TopicRule, item: ChecklistIte
   const wasTicked = splitTicks(context).others.some(({ checkedItems }) =>
     checkedItems.includes(item.label),
   );
-  return rule.isOpen(context) && !(rule.repeats && wasTicked);
+  return rule.isOpen(context) && !(rule.repeats && !rule.getUrgentSinceMs && wasTicked);
 }
 
 function getTopicItems(context: AclsContext): ChecklistItem[] {

@@ -1,6 +1,7 @@
+import { getLastEtco2 } from '@/lib/rules/capnography';
 import type { AclsContext } from '@/lib/rules/context';
 import { getCycleStage, getFirstRhythmCallMs, getShockStage } from '@/lib/rules/pacing';
-import { isInArrest } from '@/lib/session/state';
+import { isCompleted, isInArrest } from '@/lib/session/state';
 import { decapitalizeText, fillPlaceholders, joinAlternatives } from '@/lib/text';
 import { addSeconds, MINUTE_MS } from '@/lib/time';
 import type { TopicId } from '@/models/protocol';
@@ -18,14 +19,22 @@ export interface Topic {
 }
 
 export function createTopic(context: AclsContext, id: TopicId): Topic {
-  const { topics } = context.protocol;
+  const { topics, capnography } = context.protocol;
   const { headline } = topics[id];
   if (id === 'review') return { id, headline, lines: getRecapLines(context) };
   const causeNames = getOpenCauses(context)
     .filter(({ group }) => id === `causes_${group}`)
     .map(({ name }) => decapitalizeText(name));
-  const dialogue = fillPlaceholders(topics[id].dialogue, { causes: joinAlternatives(causeNames) });
-  return { id, headline, lines: [dialogue] };
+  const dialogue = fillPlaceholders(topics[id].dialogue, {
+    causes: joinAlternatives(causeNames),
+    value: getLastEtco2(context)?.value ?? '',
+  });
+  const needsAirwayCheck = id === 'etco2_low' && isCompleted(context.state, 'airway');
+  return {
+    id,
+    headline,
+    lines: needsAirwayCheck ? [dialogue, capnography.airwayCheck] : [dialogue],
+  };
 }
 
 /** False while a shock, a rhythm check or the start of CPR needs the team's attention. */
@@ -34,7 +43,7 @@ export function isCoachingAllowed(context: AclsContext): boolean {
   if (context.state.stepId === 'start_cpr') return getFirstRhythmCallMs(context) !== null;
   return (
     ['compressions', 'no_rhythm'].includes(getCycleStage(context)) &&
-    ['none', 'unanswered'].includes(getShockStage(context))
+    ['none', 'unanswered', 'deferred'].includes(getShockStage(context))
   );
 }
 
@@ -51,16 +60,16 @@ export function getCurrentTopic(context: AclsContext): Topic | null {
 }
 
 /** When `rule` was last spoken. An urgent topic that has arisen again counts as never spoken. */
-function getSpokenAtMs({ state }: AclsContext, narration: Narration, rule: TopicRule): number {
+function getSpokenAtMs(context: AclsContext, narration: Narration, rule: TopicRule): number {
   const spokenAtMs = narration.topicSpokenAtMs[rule.id] ?? -Infinity;
-  return spokenAtMs < (rule.getUrgentSinceMs?.(state) ?? -Infinity) ? -Infinity : spokenAtMs;
+  return spokenAtMs < (rule.getUrgentSinceMs?.(context) ?? -Infinity) ? -Infinity : spokenAtMs;
 }
 
-function getNextTurnMs({ protocol }: AclsContext, narration: Narration, rule: TopicRule): number {
-  const spokenAtMs = narration.topicSpokenAtMs[rule.id];
-  if (spokenAtMs !== undefined && rule.repeats === 'never') return Infinity;
-  if (spokenAtMs !== undefined && rule.repeats === 'rarely')
-    return addSeconds(spokenAtMs, protocol.timing.lateTopicsSec);
+function getNextTurnMs(context: AclsContext, narration: Narration, rule: TopicRule): number {
+  const spokenAtMs = getSpokenAtMs(context, narration, rule);
+  if (spokenAtMs !== -Infinity && rule.repeats === 'never') return Infinity;
+  if (spokenAtMs !== -Infinity && rule.repeats === 'rarely')
+    return addSeconds(spokenAtMs, context.protocol.timing.lateTopicsSec);
   return (narration.topicStartedAtMs[rule.id] ?? -Infinity) + MIN_REPEAT_MS;
 }
 

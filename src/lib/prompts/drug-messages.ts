@@ -52,8 +52,15 @@ export function getDrugMessage(
   order: Message,
 ): DrugMessage {
   const { protocol, state, nowMs } = context;
-  const values = { drug: formatDose(status), number: status.doseCount + 1 };
-  const doseKey = `${status.drug.id}:${state.episode.entryId}:${status.doseCount}`;
+  const values = {
+    drug: formatDose(status),
+    number: status.doseCount + 1,
+    condition: status.condition ?? '',
+  };
+  // A changed amount or condition corrects what was said, so it is spoken again.
+  const doseKey = [state.episode.entryId, status.doseCount, values.drug, values.condition].join(
+    ':',
+  );
 
   if (getPendingDose(context)?.drug.id === status.drug.id) {
     const question = fillMessage(protocol.messages.doseQuestion, values);
@@ -61,7 +68,7 @@ export function getDrugMessage(
   }
   const followUpMs = getFollowUpMs(context, status);
   const isOrder = followUpMs === null;
-  const message = fillMessage(isOrder ? order : getNotLoggedMessage(context), values);
+  const message = fillMessage(isOrder ? order : getNotLoggedMessage(context, status), values);
   const addCondition = (text: string): string => addPulseCondition(context, text, nowMs);
   return {
     headline: addCondition(message.headline),

@@ -3,16 +3,19 @@ import type { RuleContext } from '@/lib/rules/context';
 import { getAclsLines } from './acls-lines';
 import { getAclsPrompt } from './acls-prompt';
 import { getAnaphylaxisLines, getAnaphylaxisPrompt } from './anaphylaxis-prompt';
+import { getPostArrestLines, getPostArrestPrompt } from './post-arrest-prompt';
 import type { Prompt, SpokenLine } from './types';
 
 export function getPrompt({ protocol, ...context }: RuleContext): Prompt {
-  return protocol.id === 'acls'
-    ? getAclsPrompt({ ...context, protocol })
-    : getAnaphylaxisPrompt({ ...context, protocol });
+  if (protocol.id === 'anaphylaxis') return getAnaphylaxisPrompt({ ...context, protocol });
+  return context.state.stepId === 'post_arrest'
+    ? getPostArrestPrompt({ ...context, protocol })
+    : getAclsPrompt({ ...context, protocol });
 }
 
 export function getPromptLines({ protocol, ...context }: RuleContext): SpokenLine[] {
-  return protocol.id === 'acls'
-    ? getAclsLines({ ...context, protocol })
-    : getAnaphylaxisLines({ ...context, protocol });
+  if (protocol.id === 'anaphylaxis') return getAnaphylaxisLines({ ...context, protocol });
+  return context.state.stepId === 'post_arrest'
+    ? getPostArrestLines({ ...context, protocol })
+    : getAclsLines({ ...context, protocol });
 }

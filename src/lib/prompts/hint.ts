@@ -1,4 +1,5 @@
 import { addPulseCondition } from '@/lib/rules/alert-series';
+import { getLastEtco2 } from '@/lib/rules/capnography';
 import type { AclsContext } from '@/lib/rules/context';
 import { formatDose, getDrugStatuses } from '@/lib/rules/drugs';
 import type { DrugStatus } from '@/lib/rules/drugs/types';
@@ -12,6 +13,7 @@ import { capitalizeText, decapitalizeText, fillPlaceholders } from '@/lib/text';
 
 import { getCurrentTopic } from './coaching';
 import { getLookAheadLines } from './look-ahead';
+import { getSituationLine } from './situation-messages';
 import type { Hint, PromptKind } from './types';
 
 const MAX_LINE_COUNT = 2;
@@ -21,7 +23,8 @@ export function getNoDoseNote(context: AclsContext): string | null {
   const checkAtMs = getUnansweredCheckMs(context);
   if (checkAtMs === null || checkAtMs === getCycleEndMs(context)) return null;
   const status = getDrugStatuses(context).find(({ drug }) => drug.category === 'iv_epinephrine');
-  if (!status || status.doseCount > 0 || status.urgency !== 'none') return null;
+  if (!status || status.doseCount > 0 || status.urgency !== 'none' || status.deferralReason)
+    return null;
   return fillPlaceholders(context.protocol.phrases.noDoseLogged, { drug: formatDose(status) });
 }
 
@@ -31,7 +34,9 @@ function getWarningLines(context: AclsContext, kind: PromptKind, dueDrugs: DrugS
   const { phrases } = protocol;
   const drugs = dueDrugs
     .slice(kind === 'drug' ? 1 : 0)
-    .map(formatDose)
+    .map((status) =>
+      status.condition ? `${formatDose(status)} (${status.condition})` : formatDose(status),
+    )
     .join(', then ');
   const isShockMissing = getShockStage(context) === 'unanswered' && kind !== 'shock_unanswered';
   return [
@@ -47,6 +52,13 @@ function getWarningLines(context: AclsContext, kind: PromptKind, dueDrugs: DrugS
   ].filter((line): line is string => Boolean(line));
 }
 
+/** Keeps a rise in EtCO2 on the card until the rhythm check that it concerns. */
+function getRiseLine(context: AclsContext): string | null {
+  const reading = getLastEtco2(context);
+  if (reading?.finding !== 'rise' || getCurrentTopic(context)?.id === 'etco2_rise') return null;
+  return fillPlaceholders(context.protocol.capnography.riseHint, { value: reading.value });
+}
+
 export function getHint(
   context: AclsContext,
   kind: PromptKind,
@@ -59,12 +71,18 @@ export function getHint(
     : [];
 
   const warningLines = getWarningLines(context, kind, dueDrugs);
-  if (warningLines.length > 0)
-    return { variant: 'due', lines: [...warningLines, ...topicLines].slice(0, MAX_LINE_COUNT) };
-  if (topic) return { variant: 'look_ahead', lines: topicLines };
-  if (state.stepId === 'start_cpr')
-    return { variant: 'look_ahead', lines: [protocol.phrases.pregnancy] };
-  const hasLookAhead = !['shock', 'shock_question', 'rhythm_check'].includes(kind);
-  const lines = hasLookAhead ? getLookAheadLines(context) : [];
-  return lines.length > 0 ? { variant: 'look_ahead', lines } : null;
+  const situationLine = getSituationLine(context);
+  const requiredLines = situationLine ? [...warningLines, situationLine] : warningLines;
+  const riseLine = getRiseLine(context);
+  const optionalLines = riseLine ? [riseLine, ...topicLines] : topicLines;
+  if (warningLines.length === 0 && !topic) {
+    if (state.stepId === 'start_cpr' && !situationLine)
+      optionalLines.push(protocol.phrases.situationsPointer);
+    else if (!['shock', 'shock_question', 'rhythm_check'].includes(kind))
+      optionalLines.push(...getLookAheadLines(context));
+  }
+  const lineCount = situationLine ? Math.max(MAX_LINE_COUNT, requiredLines.length) : MAX_LINE_COUNT;
+  const lines = [...requiredLines, ...optionalLines].slice(0, lineCount);
+  if (lines.length === 0) return null;
+  return { variant: warningLines.length > 0 ? 'due' : 'look_ahead', lines };
 }

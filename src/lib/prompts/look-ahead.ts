@@ -1,7 +1,8 @@
 import type { AclsContext } from '@/lib/rules/context';
-import { formatDose, getDrugStatuses, getDueDrugs } from '@/lib/rules/drugs';
+import { addDoseCondition, formatDose, getDrugStatuses, getDueDrugs } from '@/lib/rules/drugs';
 import type { DrugStatus } from '@/lib/rules/drugs/types';
 import { getCycleEndMs, getShockStage } from '@/lib/rules/pacing';
+import { areShocksDeferred } from '@/lib/session/situations';
 import { fillPlaceholders } from '@/lib/text';
 import { formatTimer, getSecondsUntil } from '@/lib/time';
 
@@ -23,11 +24,15 @@ function getNextShockLine(context: AclsContext): string | null {
   const cycleEndMs = getCycleEndMs(context);
   if (state.rhythm !== 'shockable' || getShockStage(context) !== 'none' || cycleEndMs === null)
     return null;
+  if (areShocksDeferred(state)) return null;
   const { nextShock, nextShockWithDrug } = protocol.phrases;
   const nextShockNumber = state.shockTimesMs.length + 1;
   const [nextDrug] = getDrugsDueAfterShock(context, Math.max(cycleEndMs, nowMs));
   return nextDrug
-    ? fillPlaceholders(nextShockWithDrug, { nextShockNumber, drug: formatDose(nextDrug) })
+    ? addDoseCondition(
+        fillPlaceholders(nextShockWithDrug, { nextShockNumber, drug: formatDose(nextDrug) }),
+        nextDrug,
+      )
     : fillPlaceholders(nextShock, { nextShockNumber });
 }
 
@@ -40,10 +45,11 @@ function getNextDoseLine(context: AclsContext): string | null {
     )
     .sort((left, right) => left.dueAtMs - right.dueAtMs);
   if (!next) return null;
-  return fillPlaceholders(context.protocol.phrases.nextDose, {
+  const line = fillPlaceholders(context.protocol.phrases.nextDose, {
     drug: formatDose(next.status),
     time: formatTimer(getSecondsUntil(next.dueAtMs, context.nowMs)),
   });
+  return addDoseCondition(line, next.status);
 }
 
 /** What to draw up next, from the same rules as the prompts. */

@@ -10,14 +10,15 @@ import type { Narration } from '@/models/session';
 import { getArrestDrugMessage } from './arrest-messages';
 import { createTopic, getCurrentTopic, isCoachingAllowed, selectNextTopic } from './coaching';
 import { getPromptLines } from './get-prompt';
+import { MAX_WORD_COUNT } from './messages';
 import { getRecapLines } from './recap';
+import { TOPIC_RULES } from './topics';
 import type { SpokenLine } from './types';
 
 // No speech engine reports its progress on both platforms, so durations are estimated.
 const WORD_MS = MINUTE_MS / 150;
 /** Allows for a tone, which plays before the words. */
 const START_DELAY_MS = SECOND_MS;
-const MAX_WORD_COUNT = 25;
 /** No topic starts this close to the next alert. */
 const ALERT_MARGIN_MS = 10 * SECOND_MS;
 /** Silence before a topic that is not urgent, in which the team can answer the last line. */
@@ -130,6 +131,16 @@ function startNextTopic(context: AclsContext, narration: Narration): Narration {
   return startUtterance(started, getTopicLines(context, started), nowMs);
 }
 
+/** Whether a routine topic is being spoken while an urgent one waits. */
+function isUrgentTopicWaiting(context: RuleContext, narration: Narration): boolean {
+  const isTopicSpoken = narration.utterance?.keys.every((key) => key.startsWith(TOPIC_KEY_PREFIX));
+  if (!isTopicSpoken || !isAclsContext(context)) return false;
+  const isRoutine = TOPIC_RULES.some(
+    ({ id, getUrgentSinceMs }) => id === narration.topic?.id && !getUrgentSinceMs,
+  );
+  return isRoutine && (selectNextTopic(context, narration, null)?.isUrgent ?? false);
+}
+
 /**
  * Decides what Guided mode says at `context.nowMs`. An utterance runs to its end unless a shock or
  * a rhythm check needs the voice, or the user's own press (`followsPress`) has changed what to say.
@@ -159,7 +170,9 @@ export function advanceNarration(context: RuleContext, followsPress: boolean): N
       utterance.keys.some(
         (key) => !listLines().some((line) => line.key === key && !line.isDeferred),
       );
-    const isReplaced = followsPress && (listPendingLines().length > 0 || isOutdated());
+    const isReplaced =
+      followsPress &&
+      (listPendingLines().length > 0 || isOutdated() || isUrgentTopicWaiting(context, narration));
     if (!isInterrupted && !isReplaced) return narration;
     narration = completeLines(context, stopUtterance(narration));
   }

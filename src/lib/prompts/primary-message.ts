@@ -11,9 +11,10 @@ import {
   getTimedMessage,
 } from './arrest-messages';
 import { getCurrentTopic } from './coaching';
+import { getDeadlineMessage } from './situation-messages';
 import type { PrimaryMessage } from './types';
 
-/** The first that applies: shock, rhythm check, pre-charge, a drug, a missing shock, coaching. */
+/** The first that applies: shock, rhythm check, pre-charge, a drug, a missing shock, a deadline, coaching. */
 export function getPrimaryMessage(context: AclsContext, [topDrug]: DrugStatus[]): PrimaryMessage {
   const { state, protocol } = context;
   const timed = getTimedMessage(context);
@@ -36,6 +37,9 @@ export function getPrimaryMessage(context: AclsContext, [topDrug]: DrugStatus[])
   }
   if (getShockStage(context) === 'unanswered')
     return { kind: 'shock_unanswered', ...protocol.messages.shockUnanswered };
+
+  const deadline = getDeadlineMessage(context);
+  if (deadline && !resume) return { kind: 'coaching', ...deadline };
 
   const topic = getCurrentTopic(context);
   if (resume && !(topic && state.mode === 'guided')) return { kind: 'resume_cpr', ...resume };

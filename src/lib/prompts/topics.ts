@@ -1,5 +1,6 @@
+import { getLastEtco2 } from '@/lib/rules/capnography';
 import type { AclsContext } from '@/lib/rules/context';
-import { getArrestSec, getDoses, isCompleted, type SessionState } from '@/lib/session/state';
+import { getArrestSec, getDoses, isCompleted } from '@/lib/session/state';
 import { getSecondsSince } from '@/lib/time';
 import type { Cause, TopicId } from '@/models/protocol';
 
@@ -8,8 +9,8 @@ export interface TopicRule {
   /** Whether the log and the time call for the topic. */
   isOpen(context: AclsContext): boolean;
   /** For an urgent topic, when it arose. It is raised at once, without waiting for its turn. */
-  getUrgentSinceMs?(state: SessionState): number;
-  /** Without this, the topic returns in its turn. */
+  getUrgentSinceMs?(context: AclsContext): number;
+  /** Without this, the topic returns in its turn. An urgent one also returns if it arises again. */
   repeats?: 'never' | 'rarely';
 }
 
@@ -58,18 +59,34 @@ const isLateInArrest = (context: AclsContext): boolean =>
   hasLasted(context, context.protocol.timing.lateTopicsSec);
 const hasAirway = ({ state }: AclsContext): boolean => isCompleted(state, 'airway');
 
+const getEtco2TimeMs = (context: AclsContext): number => getLastEtco2(context)?.atMs ?? -Infinity;
+
+/** Experienced mode says nothing, so there the topic ends with the cycle in which it arose. */
+function isEtco2Low(context: AclsContext): boolean {
+  const { mode, lastCheck } = context.state;
+  const isInCycle = getEtco2TimeMs(context) >= (lastCheck?.atMs ?? -Infinity);
+  return getLastEtco2(context)?.finding === 'low' && (mode === 'guided' || isInCycle);
+}
+
 /** In priority order. */
 export const TOPIC_RULES: TopicRule[] = [
+  {
+    id: 'etco2_rise',
+    isOpen: (context) => getLastEtco2(context)?.finding === 'rise',
+    getUrgentSinceMs: getEtco2TimeMs,
+    repeats: 'never',
+  },
+  { id: 'etco2_low', isOpen: isEtco2Low, getUrgentSinceMs: getEtco2TimeMs, repeats: 'never' },
   {
     id: 'fluid',
     isOpen: ({ state }) =>
       state.protocolIds.includes('anaphylaxis') && !isCompleted(state, 'fluid'),
-    getUrgentSinceMs: ({ episode }) => episode.startedAtMs,
+    getUrgentSinceMs: ({ state }) => state.episode.startedAtMs,
   },
   {
     id: 'confirm_airway',
     isOpen: (context) => hasAirway(context) && !isCompleted(context.state, 'airway_confirmed'),
-    getUrgentSinceMs: ({ interventionTimesMs }) => Math.max(...(interventionTimesMs.airway ?? [])),
+    getUrgentSinceMs: ({ state }) => Math.max(...(state.interventionTimesMs.airway ?? [])),
   },
   { id: 'access', isOpen: (context) => !hasAccess(context) },
   { id: 'roles', isOpen: () => true, repeats: 'never' },

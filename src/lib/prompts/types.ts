@@ -17,6 +17,12 @@ export interface PrimaryMessage extends Message {
   kind: PromptKind;
 }
 
+/** A message whose `key` changes when it must be spoken again. */
+export interface KeyedMessage extends Message {
+  key: string;
+  detail?: string;
+}
+
 export interface Hint {
   variant: 'look_ahead' | 'due' | 'caution';
   lines: string[];

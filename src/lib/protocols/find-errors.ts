@@ -8,6 +8,7 @@ import {
 } from '@/models/clinical';
 import type { ProtocolFile } from '@/models/protocol';
 
+import { listOptions } from './options';
 import { getAllActions, getStepActions } from './steps';
 
 /** The actions that the rules need. */
@@ -142,5 +143,6 @@ export function findProtocolErrors(file: ProtocolFile): string[] {
     ...findGraphErrors(file),
     ...findMessageErrors(file),
     ...(file.id === 'acls' ? findDuplicateIds('cause', file.causes) : []),
+    ...(file.id === 'acls' ? findDuplicateIds('option', listOptions(file)) : []),
   ];
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { IM_EPINEPHRINE_ID } from '@/models/clinical';
 import { type Drug, drugSchema, type PromptedDrug } from '@/models/drug';
 import { type CatalogEvent, eventCatalogSchema } from '@/models/event-catalog';
 import {
@@ -71,7 +72,10 @@ function loadProtocol<File extends ProtocolFile>(
   const { data, error } = schema.safeParse(file);
   if (error) return { value: null, errors: [z.prettifyError(error)] };
 
-  const drugIds = getAllActions(data).flatMap(({ drugId }) => drugId ?? []);
+  // An invalid IM drug must not block the arrest protocol, which never prompts it.
+  const drugIds = getAllActions(data)
+    .filter(({ id }) => data.id !== 'acls' || id !== IM_EPINEPHRINE_ID)
+    .flatMap(({ drugId }) => drugId ?? []);
   const drugs = PROMPTED_CATEGORIES[data.id].flatMap((category) =>
     allDrugs.filter((drug): drug is PromptedDrug => drug.category === category),
   );
@@ -92,8 +96,12 @@ export function loadContent(files: ProtocolFiles): Content {
   const events = loadEvents(files.events, drugs.value);
   const acls = loadProtocol(aclsFileSchema, files.acls, drugs.value);
   const anaphylaxis = loadProtocol(anaphylaxisFileSchema, files.anaphylaxis, drugs.value);
+  const imEpinephrine = drugs.value.find((drug) => drug.category === 'im_epinephrine');
   return {
-    protocols: { acls: acls.value, anaphylaxis: anaphylaxis.value },
+    protocols: {
+      acls: acls.value && { ...acls.value, imEpinephrine },
+      anaphylaxis: anaphylaxis.value,
+    },
     drugs: drugs.value,
     events: events.value,
     errors: {

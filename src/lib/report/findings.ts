@@ -1,11 +1,48 @@
 import type { SessionRecord } from '@/lib/session/record';
+import { buildTimeline } from '@/lib/session/timeline';
+import { capitalizeText } from '@/lib/text';
+import { formatClockTime } from '@/lib/time';
+import type { CauseStatus } from '@/models/findings';
 
 import type { ReportItem } from './types';
 
-/** The causes, options and situations that the handover and the summary list. */
-export function getFindingItems({ log }: SessionRecord): ReportItem[] {
-  const entries = log.filter(
-    ({ effects, undone }) => !undone && (effects?.cause ?? effects?.situation),
-  );
-  return entries.map(({ text }) => ({ label: 'Finding', value: text }));
+/** "tension_pneumothorax" becomes "Tension pneumothorax". */
+function formatId(id: string): string {
+  return capitalizeText(id.replace(/_/g, ' '));
+}
+
+function listCauses({ state }: SessionRecord, expectedStatus: CauseStatus): string[] {
+  return Object.entries(state.causeStatuses)
+    .filter(([, status]) => status === expectedStatus)
+    .map(([id]) => {
+      const variant = state.causeVariants[id];
+      return variant ? `${formatId(id)} (${variant.toLowerCase()})` : formatId(id);
+    });
+}
+
+function listSituations({ log, state }: SessionRecord): string[] {
+  return Object.entries(state.situations)
+    .filter(([, { isPresent }]) => isPresent)
+    .map(([id]) => {
+      const entry = log.find(({ effects }) => effects?.situation?.id === id);
+      return entry?.effects?.situation?.name ?? formatId(id);
+    });
+}
+
+function listOptions({ log }: SessionRecord): string[] {
+  return buildTimeline(log).flatMap(({ entry: { effects, detail }, atMs }) => {
+    if (!effects?.option) return [];
+    const correction = detail ? ` (${detail})` : '';
+    return `${effects.option.label}${correction} at ${formatClockTime(atMs)}`;
+  });
+}
+
+/** The situations, causes and options that the handover and the summary list. */
+export function getFindingItems(record: SessionRecord): ReportItem[] {
+  return [
+    { label: 'Special situations', value: listSituations(record).join(', ') },
+    { label: 'Suspected causes', value: listCauses(record, 'considered').join(', ') },
+    { label: 'Treated causes', value: listCauses(record, 'treated').join(', ') },
+    { label: 'Treatments', value: listOptions(record).join('; ') },
+  ].filter(({ value }) => value !== '');
 }

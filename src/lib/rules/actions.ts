@@ -11,14 +11,17 @@ import { type AclsContext, isAclsContext, type RuleContext } from './context';
 import { formatDoseWithRoute, getDrugStatuses } from './drugs';
 import type { DrugStatus } from './drugs/types';
 import { getShockStage, isResumingCpr } from './pacing';
+import { isAirwayAssessed, isPostArrestActionDone } from './post-arrest';
 import { doPositionsOverlap } from './press-lock';
 
 export interface OfferedAction {
   action: Action;
   drugStatus: DrugStatus | undefined;
+  /** True for a button that stays in its position, disabled, once it has been logged. */
+  isDone?: boolean;
 }
 
-export type DoseWarning = 'early' | 'second_antiarrhythmic';
+export type DoseWarning = 'excluded' | 'early' | 'second_antiarrhythmic';
 
 /** The rhythm that an action reports by leading to each step. */
 const RHYTHM_BY_STEP_ID: Partial<Record<StepId, Rhythm>> = {
@@ -33,12 +36,14 @@ export function getActionRhythm({ nextStepId }: Action): Rhythm | undefined {
 function isResumeCprOffered(context: AclsContext): boolean {
   const { cprStartedBy } = context.state;
   if (cprStartedBy === 'shock') return isResumingCpr(context);
-  return cprStartedBy === 'rhythm' && getShockStage(context) !== 'none';
+  return cprStartedBy === 'rhythm' && !['none', 'deferred'].includes(getShockStage(context));
 }
 
 function isApplicable(context: RuleContext, { action, drugStatus }: OfferedAction): boolean {
   const { state } = context;
-  if (drugStatus) return drugStatus.isOffered;
+  if (action.drugId) return drugStatus?.isOffered ?? false;
+  if (action.id === 'rosc_airway') return !isCompleted(state, 'airway') && !isAirwayAssessed(state);
+  if (action.id === 'airway_adequate') return !isCompleted(state, 'airway');
   if (action.increments) return isAclsContext(context) && getShockStage(context) !== 'none';
   if (action.id === 'resume_cpr') return isAclsContext(context) && isResumeCprOffered(context);
   if (action.clearsIntervention)
@@ -65,6 +70,7 @@ export function getOfferedActions(context: RuleContext): OfferedAction[] {
     .map((action) => ({
       action,
       drugStatus: statuses.find(({ drug }) => drug.id === action.drugId),
+      isDone: isPostArrestActionDone(context.state, action),
     }))
     .filter((offered) => isApplicable(context, offered));
   return removeOverlapping(applicable, ({ action }) => action.position);
@@ -85,7 +91,8 @@ export function getPendingDose(context: RuleContext): DrugStatus | undefined {
 
 /** Why logging the next dose needs a confirmation, or null if it needs none. */
 export function getDoseWarning(status: DrugStatus, nowMs: number): DoseWarning | null {
-  const { drug, lastDoseAtMs, hasAlternativeDose } = status;
+  const { drug, lastDoseAtMs, hasAlternativeDose, excludedBy } = status;
+  if (excludedBy) return 'excluded';
   if (lastDoseAtMs !== null && getSecondsSince(lastDoseAtMs, nowMs) < drug.minIntervalSec)
     return 'early';
   return hasAlternativeDose ? 'second_antiarrhythmic' : null;

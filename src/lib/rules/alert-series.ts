@@ -1,49 +1,29 @@
+import { areShocksDeferred } from '@/lib/session/situations';
 import { isInArrest } from '@/lib/session/state';
-import { capitalizeText, decapitalizeText, fillPlaceholders, joinSentences } from '@/lib/text';
+import { capitalizeText, decapitalizeText, fillPlaceholders } from '@/lib/text';
 import { addSeconds } from '@/lib/time';
-import type { ReminderTone } from '@/models/cues';
 import type { Message } from '@/models/protocol';
 
 import { type AclsContext, isAclsContext, type RuleContext } from './context';
-import { formatDoseWithRoute, getDrugRule, getDrugStatuses } from './drugs';
+import { addDoseCondition, formatDoseWithRoute, getDrugRule, getDrugStatuses } from './drugs';
 import type { DrugStatus } from './drugs/types';
-import { getCycleEndMs, getFirstRhythmDueMs } from './pacing';
+import { getCycleEndMs, getFirstRhythmDueMs, getStackedCheckMs } from './pacing';
+import { getPatientSeries } from './patient-series';
+import { type AlertSeries, createCue, createReminder, formatMessage } from './series';
 
-/** One thing that the log leaves unanswered, and when it sounds. */
-export interface AlertSeries {
-  kind: string;
-  /** Tells the series from another of the same kind, so that a change sounds only a new one. */
-  subject: number;
-  firstAtMs: number;
-  repeatSec: number | null;
-  /** From this time the series is no longer current. */
-  endsAtMs: number;
-  tone: ReminderTone;
-  /** The reminder that the first occurrence logs. Null for a cue, or a dose that a press made due. */
-  logText: string | null;
-  /** What a notification or a screen reader says for the occurrence at `atMs`. */
-  formatText(atMs: number): string;
-}
-
-type SeriesFields = Pick<AlertSeries, 'kind' | 'firstAtMs' | 'tone'> & Partial<AlertSeries>;
-
-function createCue(text: string, fields: SeriesFields): AlertSeries {
-  return {
-    subject: fields.firstAtMs,
-    repeatSec: null,
-    endsAtMs: Infinity,
-    logText: null,
-    formatText: () => text,
-    ...fields,
-  };
-}
-
-function createReminder(text: string, fields: SeriesFields): AlertSeries {
-  return createCue(text, { logText: text, ...fields });
-}
-
-function formatMessage({ headline, cue }: Message): string {
-  return joinSentences(`${headline}.`, cue);
+/** Limits the pause for the rhythm check that follows a stacked shock. */
+function getStackedCheckSeries(context: AclsContext): AlertSeries[] {
+  const { timing, messages } = context.protocol;
+  const checkAtMs = getStackedCheckMs(context);
+  if (checkAtMs === null) return [];
+  return [
+    createCue(formatMessage(messages.resumeCompressions), {
+      kind: 'stacked_resume_compressions',
+      firstAtMs: addSeconds(checkAtMs, timing.maxPauseSec),
+      endsAtMs: addSeconds(checkAtMs, timing.rhythmCheckTimeoutSec),
+      tone: 'cue',
+    }),
+  ];
 }
 
 function getPacingSeries(context: AclsContext): AlertSeries[] {
@@ -60,13 +40,15 @@ function getPacingSeries(context: AclsContext): AlertSeries[] {
       }),
     ];
   }
+  const precharge = createCue(formatMessage(messages.precharge), {
+    kind: 'precharge',
+    firstAtMs: addSeconds(cycleEndMs, -timing.prechargeSec),
+    endsAtMs: cycleEndMs,
+    tone: 'cue',
+  });
   const series = [
-    createCue(formatMessage(messages.precharge), {
-      kind: 'precharge',
-      firstAtMs: addSeconds(cycleEndMs, -timing.prechargeSec),
-      endsAtMs: cycleEndMs,
-      tone: 'cue',
-    }),
+    ...getStackedCheckSeries(context),
+    ...(areShocksDeferred(context.state) ? [] : [precharge]),
     createReminder(phrases.rhythmCheckReminder, {
       kind: 'rhythm_check',
       firstAtMs: cycleEndMs,
@@ -80,7 +62,8 @@ function getPacingSeries(context: AclsContext): AlertSeries[] {
       tone: 'cue',
     }),
   ];
-  if (shockRequest?.recentShockAtMs !== null) return series;
+  if (shockRequest?.recentShockAtMs !== null || shockRequest.deferredAtMs !== undefined)
+    return series;
   const unansweredShock = createCue(formatMessage(messages.shockUnanswered), {
     kind: 'shock_unanswered',
     firstAtMs: addSeconds(shockRequest.atMs, timing.shockTimeoutSec),
@@ -93,12 +76,21 @@ function getPacingSeries(context: AclsContext): AlertSeries[] {
 
 /** Begins `text` with "If no pulse:" from a rhythm check until it is answered. */
 export function addPulseCondition(context: RuleContext, text: string, atMs: number): string {
-  if (!isAclsContext(context) || atMs < (getCycleEndMs(context) ?? Infinity)) return text;
+  if (!isAclsContext(context)) return text;
+  const stackedCheckEndMs = addSeconds(
+    getStackedCheckMs(context) ?? -Infinity,
+    context.protocol.timing.rhythmCheckTimeoutSec,
+  );
+  if (atMs >= stackedCheckEndMs && atMs < (getCycleEndMs(context) ?? Infinity)) return text;
   return fillPlaceholders(context.protocol.phrases.ifNoPulse, { text: decapitalizeText(text) });
 }
 
 /** What is said of a dose that has been ordered once. */
-export function getNotLoggedMessage({ protocol, state }: RuleContext): Message {
+export function getNotLoggedMessage(
+  { protocol, state }: RuleContext,
+  { condition }: DrugStatus,
+): Message {
+  if (protocol.id === 'acls' && condition) return protocol.messages.conditionalDoseNotLogged;
   return protocol.id === 'anaphylaxis' && state.stepId !== 'treat'
     ? protocol.messages.repeatDoseNotLogged
     : protocol.messages.doseNotLogged;
@@ -110,12 +102,18 @@ function getDrugSeries(context: RuleContext, status: DrugStatus): AlertSeries[] 
   const { dueAtMs, overdueAtMs } = window;
   const dose = capitalizeText(formatDoseWithRoute(status));
   const formatReminder = (urgency: 'due' | 'overdue'): string =>
-    fillPlaceholders(getDrugRule(drug).formatReminder(status, urgency), { drug: dose });
+    addDoseCondition(
+      fillPlaceholders(getDrugRule(drug).formatReminder(status, urgency), { drug: dose }),
+      status,
+    );
   const formatText = (atMs: number): string => {
     const text =
       atMs === dueAtMs
         ? formatReminder('due')
-        : fillPlaceholders(formatMessage(getNotLoggedMessage(context)), { drug: dose });
+        : fillPlaceholders(formatMessage(getNotLoggedMessage(context, status)), {
+            drug: dose,
+            condition: status.condition ?? '',
+          });
     return addPulseCondition(context, text, atMs);
   };
 
@@ -148,5 +146,6 @@ export function getAlertSeries(context: RuleContext): AlertSeries[] {
   return [
     ...(isAclsContext(context) && isInArrest(context.state) ? getPacingSeries(context) : []),
     ...getDrugStatuses(context).flatMap((status) => getDrugSeries(context, status)),
+    ...getPatientSeries(context),
   ];
 }

@@ -2,9 +2,10 @@ import { getIdleDeadlineMs, isSessionIdle } from '@/lib/session/lifecycle';
 import { addSeconds } from '@/lib/time';
 import type { ReminderTone } from '@/models/cues';
 
-import { type AlertSeries, getAlertSeries } from './alert-series';
+import { getAlertSeries } from './alert-series';
 import type { RuleContext } from './context';
 import { getLastOccurrenceMs } from './pacing';
+import type { AlertSeries } from './series';
 
 export interface Alert {
   tone: ReminderTone;
@@ -79,7 +80,8 @@ export function selectAlert(before: RuleContext | null, after: RuleContext | nul
   return top ? { tone: top.series.tone, text: top.series.formatText(top.atMs) } : null;
 }
 
-/** The reminder to which "Skip ahead" moves a practice. */
+/** Where "Skip ahead" moves a practice: the next reminder, or the next cue if only cues remain. */
 export function getSkipTarget(context: RuleContext): ScheduledAlert | undefined {
-  return getUpcomingAlerts(context, 2).find(({ tone }) => tone !== 'cue');
+  const alerts = getUpcomingAlerts(context, 3);
+  return alerts.find(({ tone }) => tone !== 'cue') ?? alerts[0];
 }

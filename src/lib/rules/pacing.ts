@@ -1,3 +1,8 @@
+import {
+  areShocksDeferred,
+  getSituationChangeMs,
+  isStackingShocks,
+} from '@/lib/session/situations';
 import { addSeconds, SECOND_MS } from '@/lib/time';
 
 import type { AclsContext } from './context';
@@ -13,8 +18,9 @@ export type CycleStage =
 /**
  * - `question`: "Shockable" was pressed just after a shock, so none is ordered.
  * - `unanswered`: the order has timed out.
+ * - `deferred`: under 30 °C, the shock is not ordered and can still be logged.
  */
-export type ShockStage = 'none' | 'ordered' | 'question' | 'unanswered';
+export type ShockStage = 'none' | 'ordered' | 'question' | 'unanswered' | 'deferred';
 
 /** The last of `firstAtMs`, `firstAtMs + intervalSec` and so on that `nowMs` has reached. */
 export function getLastOccurrenceMs(
@@ -36,11 +42,30 @@ export function getUnansweredCheckMs(context: AclsContext): number | null {
   return getLastOccurrenceMs(getCycleEndMs(context) ?? Infinity, protocol.timing.cycleSec, nowMs);
 }
 
-export function getCycleStage(context: AclsContext): CycleStage {
+/** The time of a stacked shock, which calls for a rhythm check, until a press answers it. */
+export function getStackedCheckMs({ state }: AclsContext): number | null {
+  const { cprStartedBy, cprStartedAtMs } = state;
+  if (cprStartedBy !== 'shock' || !isStackingShocks(state)) return null;
+  // A shock from before the situation was marked has already been followed by "Resume CPR".
+  const markedAtMs = getSituationChangeMs(state, 'heart_surgery');
+  return cprStartedAtMs !== null && cprStartedAtMs >= markedAtMs ? cprStartedAtMs : null;
+}
+
+/** True from a stacked shock until its rhythm check is answered or times out. */
+export function isCheckingStackedShock(context: AclsContext): boolean {
   const { protocol, nowMs } = context;
+  const checkAtMs = getStackedCheckMs(context) ?? -Infinity;
+  return nowMs < addSeconds(checkAtMs, protocol.timing.rhythmCheckTimeoutSec);
+}
+
+export function getCycleStage(context: AclsContext): CycleStage {
+  const { state, protocol, nowMs } = context;
   const { prechargeSec, maxPauseSec, rhythmCheckTimeoutSec } = protocol.timing;
-  const checkAtMs = getUnansweredCheckMs(context);
+  const checkAtMs = isCheckingStackedShock(context)
+    ? getStackedCheckMs(context)
+    : getUnansweredCheckMs(context);
   if (checkAtMs === null) {
+    if (areShocksDeferred(state)) return 'compressions';
     const prechargeAtMs = addSeconds(getCycleEndMs(context) ?? Infinity, -prechargeSec);
     return nowMs < prechargeAtMs ? 'compressions' : 'precharge';
   }
@@ -52,6 +77,7 @@ export function getShockStage(context: AclsContext): ShockStage {
   const { state, protocol, nowMs } = context;
   const request = state.shockRequest;
   if (!request || getUnansweredCheckMs(context) !== null) return 'none';
+  if (request.deferredAtMs !== undefined) return 'deferred';
   const hasTimedOut = nowMs >= addSeconds(request.atMs, protocol.timing.shockTimeoutSec);
   if (request.recentShockAtMs !== null) return hasTimedOut ? 'none' : 'question';
   return hasTimedOut ? 'unanswered' : 'ordered';
@@ -74,7 +100,9 @@ export function isPrecharged(context: AclsContext): boolean {
 export function needsDisarming(context: AclsContext): boolean {
   const { state, protocol } = context;
   const delaySec = getLastCheckDelaySec(context) ?? -Infinity;
-  return delaySec >= -protocol.timing.prechargeSec || (state.lastCheck?.followsShockOrder ?? false);
+  const wasPrecharged =
+    delaySec >= -protocol.timing.prechargeSec && !state.lastCheck?.wasShockDeferred;
+  return wasPrecharged || (state.lastCheck?.followsShockOrder ?? false);
 }
 
 /** True for the first seconds of a cycle, or after the press that began the episode. */

@@ -7,8 +7,9 @@ import {
 } from '@/lib/session/record';
 import type { LogEntry } from '@/models/log-entry';
 
-import { type AlertSeries, getAlertSeries } from './alert-series';
+import { getAlertSeries } from './alert-series';
 import { createRuleContext, type RuleContext, type RuleInputs } from './context';
+import type { AlertSeries } from './series';
 
 /** The series whose first occurrence time has reached, and that the log does not hold yet. */
 function listUnloggedSeries(context: RuleContext): (AlertSeries & { logText: string })[] {

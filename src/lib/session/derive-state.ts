@@ -2,6 +2,7 @@ import { STEP_TRAITS } from '@/models/clinical';
 import type { LogEntry } from '@/models/log-entry';
 
 import { applyArrestEntry } from './fold-arrest';
+import { applyFindings } from './fold-findings';
 import { applyPhaseChange } from './fold-phases';
 import { applyReactionEntry } from './fold-reaction';
 import { applyTotals } from './fold-totals';
@@ -62,14 +63,19 @@ function createInitialState(log: readonly LogEntry[], [start]: TimedEntry[]): Se
     shockRequest: null,
     isChargeOrdered: false,
     lastShockAtMs: null,
+    episodeShockCount: 0,
     shockTimesMs: [],
     arrestShockTimesMs: [],
     dosesByDrugId: {},
     reactionDoseCount: 0,
+    notImprovingAtMs: null,
     interventionTimesMs: {},
     infusionStoppedAtMs: null,
     measurements: [],
     causeStatuses: {},
+    causeVariants: {},
+    situations: {},
+    optionTimesMs: {},
     numberByEntryId: new Map(),
     lastReminderAtMs: {},
   };
@@ -101,6 +107,7 @@ export function deriveSessionState(
     if (current.isPhaseChange) applyPhaseChange(state, current);
     else applyEvent(state, current);
     applyTotals(state, current);
+    applyFindings(state, current);
     state.startedAtMs = Math.min(state.startedAtMs, current.atMs);
   }
   return state;

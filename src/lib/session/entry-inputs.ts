@@ -1,8 +1,7 @@
 import { toSingleLine } from '@/lib/text';
 import { formatElapsed, SECOND_MS } from '@/lib/time';
 import type { Outcome } from '@/models/clinical';
-import type { CauseStatus } from '@/models/findings';
-import type { Cause, Protocol } from '@/models/protocol';
+import type { Protocol } from '@/models/protocol';
 import type { Mode } from '@/models/settings';
 
 import { formatAlgorithms, formatOutcome, MODE_LABELS } from './labels';
@@ -42,14 +41,6 @@ export function createModeInput(mode: Mode): LogEntryInput {
 
 export function createNoteInput(text: string): LogEntryInput {
   return { kind: 'note', text: toSingleLine(text) };
-}
-
-export function createCauseInput(cause: Cause, status: CauseStatus): LogEntryInput {
-  return {
-    kind: 'action',
-    text: `Cause ${status}: ${cause.name}`,
-    effects: { cause: { id: cause.id, status } },
-  };
 }
 
 export function createResumeInput(): LogEntryInput {

@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@/lib/time';
 import type { Rhythm } from '@/models/clinical';
 
+import { areShocksDeferred, getSituationChangeMs, isStackingShocks } from './situations';
 import type { SessionState } from './state';
 import type { TimedEntry } from './timeline';
 
@@ -12,6 +13,9 @@ export function recordRhythmCheck(state: SessionState, atMs: number): void {
     atMs,
     previousCprStartedAtMs: state.cprStartedAtMs,
     followsShockOrder: state.isChargeOrdered,
+    wasShockDeferred:
+      areShocksDeferred(state) &&
+      getSituationChangeMs(state, 'hypothermia') <= (state.cprStartedAtMs ?? -Infinity),
   };
 }
 
@@ -32,14 +36,30 @@ function restartCprTimer(
   state.cprStartedBy = cause;
 }
 
+/**
+ * Defers an open shock order if the situations call for it. A deferred shock never becomes an order
+ * again, because its rhythm is no longer current: it waits for the next "Shockable".
+ */
+export function reviseShockRequest(state: SessionState, atMs: number): void {
+  const request = state.shockRequest;
+  if (request?.recentShockAtMs !== null) return;
+  if (areShocksDeferred(state)) {
+    request.deferredAtMs ??= atMs;
+    state.stepId = 'cpr_shockable';
+    state.isChargeOrdered = false;
+  } else if (request.deferredAtMs !== undefined) state.shockRequest = null;
+}
+
 function applyShockable(state: SessionState, atMs: number): void {
   const { lastShockAtMs } = state;
-  const isQuestion = lastShockAtMs !== null && atMs - lastShockAtMs <= RECENT_SHOCK_WINDOW_MS;
+  const followsShock = lastShockAtMs !== null && atMs - lastShockAtMs <= RECENT_SHOCK_WINDOW_MS;
+  const isQuestion = followsShock && !isStackingShocks(state);
   // The recent shock has already begun this cycle.
   if (!isQuestion || state.rhythm !== 'shockable') beginCycle(state, 'shockable', atMs);
   state.stepId = isQuestion ? 'cpr_shockable' : 'shock';
   state.shockRequest = { atMs, recentShockAtMs: isQuestion ? lastShockAtMs : null };
   state.isChargeOrdered = !isQuestion;
+  reviseShockRequest(state, atMs);
   restartCprTimer(state, 'rhythm', atMs);
 }
 
@@ -58,6 +78,7 @@ function applyShock(state: SessionState, atMs: number): void {
   state.stepId = 'cpr_shockable';
   state.arrestShockTimesMs.push(atMs);
   state.lastShockAtMs = atMs;
+  state.episodeShockCount += 1;
   state.shockRequest = null;
   state.isChargeOrdered = false;
   restartCprTimer(state, 'shock', atMs);

@@ -30,7 +30,9 @@ function beginEpisode(state: SessionState, phase: Phase, { entry, atMs }: TimedE
   state.shockRequest = null;
   state.isChargeOrdered = false;
   state.lastShockAtMs = null;
+  state.episodeShockCount = 0;
   state.reactionDoseCount = 0;
+  state.notImprovingAtMs = null;
 }
 
 export function applyPhaseChange(state: SessionState, change: TimedEntry): void {

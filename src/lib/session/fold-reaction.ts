@@ -7,7 +7,7 @@ import type { TimedEntry } from './timeline';
 const REFRACTORY_DOSE_COUNT = 2;
 
 /** Applies an entry that is dated in a reaction. */
-export function applyReactionEntry(state: SessionState, { entry }: TimedEntry): void {
+export function applyReactionEntry(state: SessionState, { entry, atMs }: TimedEntry): void {
   const isDose = entry.effects?.dose?.drugId === IM_EPINEPHRINE_ID;
   const isNotImproving = entry.effects?.stepId === 'refractory';
   if (!isDose && !isNotImproving) return;
@@ -15,4 +15,5 @@ export function applyReactionEntry(state: SessionState, { entry }: TimedEntry): 
   if (state.reactionDoseCount >= REFRACTORY_DOSE_COUNT) state.stepId = 'refractory';
   else if (isDose) state.stepId = 'support';
   if (isDose) state.reactionDoseCount += 1;
+  state.notImprovingAtMs = isDose ? null : atMs;
 }

@@ -4,8 +4,7 @@ import type { TimedEntry } from './timeline';
 /** Applies the effects that mean the same in every phase. */
 export function applyTotals(state: SessionState, { entry, atMs }: TimedEntry): void {
   if (!entry.effects) return;
-  const { increments, dose, intervention, clearsIntervention, cause, mode, clockShiftMs } =
-    entry.effects;
+  const { increments, dose, intervention, clearsIntervention, mode, clockShiftMs } = entry.effects;
 
   if (increments === 'shock') {
     state.shockTimesMs.push(atMs);
@@ -28,7 +27,6 @@ export function applyTotals(state: SessionState, { entry, atMs }: TimedEntry): v
     state.infusionStoppedAtMs = atMs;
   }
   if (entry.effects.measurements) state.measurements.push({ ...entry.effects.measurements, atMs });
-  if (cause) state.causeStatuses[cause.id] = cause.status;
   if (mode) state.mode = mode;
   if (clockShiftMs) state.clockOffsetMs += clockShiftMs;
 }

@@ -1,6 +1,6 @@
 import { getElapsedSec } from '@/lib/time';
 import type { Intervention, Outcome, Phase, ProtocolId, Rhythm, StepId } from '@/models/clinical';
-import type { CauseStatus } from '@/models/findings';
+import type { CauseStatus, SituationId } from '@/models/findings';
 import type { LogEntry } from '@/models/log-entry';
 import type { Measurements } from '@/models/measurements';
 import type { Mode } from '@/models/settings';
@@ -38,6 +38,8 @@ export interface ShockRequest {
   atMs: number;
   /** The time of a shock just before the press, which makes the request a question. */
   recentShockAtMs: number | null;
+  /** When a temperature under 30 °C deferred the shock. Absent while it is ordered. */
+  deferredAtMs?: number;
 }
 
 /** The rhythm press, unordered shock or ROSC that ended a cycle or "Start CPR". */
@@ -46,6 +48,14 @@ export interface RhythmCheck {
   /** The start of the cycle that it ended. */
   previousCprStartedAtMs: number | null;
   followsShockOrder: boolean;
+  /** True if shocks were deferred for the whole cycle, so that it had no pre-charge. */
+  wasShockDeferred: boolean;
+}
+
+/** The latest change of a special situation. */
+export interface SituationMark {
+  isPresent: boolean;
+  atMs: number;
 }
 
 export interface SessionState {
@@ -81,6 +91,8 @@ export interface SessionState {
   isChargeOrdered: boolean;
   /** The last shock of the current arrest. */
   lastShockAtMs: number | null;
+  /** The shocks since the last pulse. */
+  episodeShockCount: number;
   shockTimesMs: number[];
   /** `shockTimesMs` without the shocks that are dated in a period with a pulse. */
   arrestShockTimesMs: number[];
@@ -88,10 +100,17 @@ export interface SessionState {
   dosesByDrugId: Record<string, Dose[]>;
   /** IM epinephrine doses in the current reaction. */
   reactionDoseCount: number;
+  /** The last "Not improving" since the last IM dose of the current reaction. */
+  notImprovingAtMs: number | null;
   interventionTimesMs: Partial<Record<Intervention, number[]>>;
   infusionStoppedAtMs: number | null;
   measurements: (Measurements & { atMs: number })[];
   causeStatuses: Record<string, CauseStatus>;
+  /** The variant of each cause whose latest entry names one. */
+  causeVariants: Record<string, string | undefined>;
+  situations: Partial<Record<SituationId, SituationMark>>;
+  /** When each option of a cause or a situation was last carried out. */
+  optionTimesMs: Record<string, number>;
   /** The shock or dose number of each such entry. */
   numberByEntryId: Map<string, number>;
   /** The time of the last reminder of each kind that is not struck out. */
@@ -153,6 +172,7 @@ export function getCompletionTimeMs(
     airway_confirmed: getInterventionTimeMs(state, 'airway'),
     fluid: state.episode.startedAtMs,
     infusion: state.episode.startedAtMs,
+    ecg: state.episode.startedAtMs,
   };
   return atMs !== null && atMs >= (validFromMs[intervention] ?? -Infinity) ? atMs : null;
 }

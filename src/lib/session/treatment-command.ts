@@ -4,7 +4,9 @@ import type { CauseStatus, SituationId } from '@/models/findings';
 /** The commands that follow the protocol file. */
 export type TreatmentCommand =
   | { type: 'press'; actionId: ActionId }
-  | { type: 'confirm_dose' }
+  /** `amount` is in the unit that the reduced dose asks for. */
+  | { type: 'confirm_dose'; amount?: number }
   | { type: 'cancel_dose' }
   | { type: 'mark_cause'; causeId: string; status: CauseStatus }
+  | { type: 'give_option'; optionId: string }
   | { type: 'mark_situation'; situationId: SituationId; isPresent: boolean };

@@ -9,7 +9,9 @@ import type { DosePlan, DrugRule } from './types';
 type ImEpinephrine = DrugOf<'im_epinephrine'>;
 
 function planDose({ state }: RuleContext, drug: ImEpinephrine): DosePlan {
-  if (state.episode.phase !== 'reaction' || state.endedAtMs !== null) return NOT_OFFERED;
+  if (state.endedAtMs !== null) return NOT_OFFERED;
+  if (state.episode.phase === 'post_arrest') return OFFERED;
+  if (state.episode.phase !== 'reaction') return NOT_OFFERED;
   if (isCompleted(state, 'infusion')) return OFFERED;
   const indicatedAtMs = Math.max(state.episode.startedAtMs, state.infusionStoppedAtMs ?? -Infinity);
   const window = getEpinephrineWindow(drug, indicatedAtMs, getDoses(state, drug.id).at(-1)?.atMs);

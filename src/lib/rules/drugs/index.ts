@@ -39,16 +39,25 @@ export function getDrugStatus(context: RuleContext, drug: PromptedDrug): DrugSta
     ...plan,
     drug,
     urgency: getUrgency(plan.window, context.nowMs),
-    amount: doses.length === 0 ? firstAmount : laterAmount,
+    amount: plan.reducedDose?.amount ?? (doses.length === 0 ? firstAmount : laterAmount),
     doseCount: doses.length,
     lastDoseAtMs: doses.at(-1)?.atMs ?? null,
     isMaxReached: doses.length >= (drug.maxDoses ?? Infinity),
   };
 }
 
+/** The protocol's drugs, and IM epinephrine after a ROSC in anaphylaxis. */
+function listDrugs({ state, protocol }: RuleContext): PromptedDrug[] {
+  const isAfterAnaphylaxis =
+    state.episode.phase === 'post_arrest' && state.protocolIds.includes('anaphylaxis');
+  return protocol.id === 'acls' && protocol.imEpinephrine && isAfterAnaphylaxis
+    ? [...protocol.drugs, protocol.imEpinephrine]
+    : protocol.drugs;
+}
+
 /** The status of each drug of the current protocol, in prompt priority order. */
 export function getDrugStatuses(context: RuleContext): DrugStatus[] {
-  return context.protocol.drugs.map((drug) => getDrugStatus(context, drug));
+  return listDrugs(context).map((drug) => getDrugStatus(context, drug));
 }
 
 export function getDueDrugs(context: RuleContext): DrugStatus[] {
@@ -72,4 +81,12 @@ export function formatDose({ drug, amount }: DrugDose): string {
 /** "amiodarone 300 mg IV/IO" */
 export function formatDoseWithRoute({ drug, amount }: DrugDose): string {
   return joinSentences(drug.name.toLowerCase(), amount, drug.route);
+}
+
+/** "Epinephrine 1 mg IV/IO due, only on a senior’s order" */
+export function addDoseCondition(
+  text: string,
+  { condition }: Pick<DrugStatus, 'condition'>,
+): string {
+  return condition ? `${text}, ${condition}` : text;
 }

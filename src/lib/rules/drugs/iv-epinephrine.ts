@@ -1,4 +1,6 @@
 import type { RuleContext } from '@/lib/rules/context';
+import { findActiveSituation } from '@/lib/rules/situations';
+import { getSituationChangeMs } from '@/lib/session/situations';
 import { getArrests, getDoses, isInArrest, type SessionState } from '@/lib/session/state';
 import { addSeconds } from '@/lib/time';
 import type { DrugOf } from '@/models/drug';
@@ -20,14 +22,13 @@ function getSeriesStartMs(state: SessionState, drug: IvEpinephrine): number {
   return seriesStartMs;
 }
 
-function planDose({ state }: RuleContext, drug: IvEpinephrine): DosePlan {
-  if (!isInArrest(state)) return NOT_OFFERED;
+/** Plans the next dose, which cannot be due before `earliestMs`. */
+function planTiming(state: SessionState, drug: IvEpinephrine, earliestMs: number): DosePlan {
   const seriesStartMs = getSeriesStartMs(state, drug);
   const isInSeries = (timeMs: number): boolean => timeMs >= seriesStartMs;
   const lastDoseAtMs = getDoses(state, drug.id).at(-1)?.atMs ?? -Infinity;
-  const onsetMs = state.episode.startedAtMs;
   if (isInSeries(lastDoseAtMs))
-    return { ...OFFERED, window: getEpinephrineWindow(drug, onsetMs, lastDoseAtMs) };
+    return { ...OFFERED, window: getEpinephrineWindow(drug, earliestMs, lastDoseAtMs) };
 
   const shockTimesMs = state.arrestShockTimesMs.filter(isInSeries);
   const indicatedAtMs = Math.min(
@@ -38,8 +39,22 @@ function planDose({ state }: RuleContext, drug: IvEpinephrine): DosePlan {
     const remainingCount = drug.minShockCount - shockTimesMs.length;
     return { ...OFFERED, awaitedShockNumber: getFutureShockNumber(state, remainingCount) };
   }
-  const window = getEpinephrineWindow(drug, Math.max(indicatedAtMs, onsetMs), lastDoseAtMs);
+  const window = getEpinephrineWindow(drug, Math.max(indicatedAtMs, earliestMs), lastDoseAtMs);
   return { ...OFFERED, window };
+}
+
+function planDose(context: RuleContext, drug: IvEpinephrine): DosePlan {
+  const { state } = context;
+  if (!isInArrest(state)) return NOT_OFFERED;
+  const cautions = {
+    condition: findActiveSituation(context, 'heart_surgery')?.epinephrineCondition,
+    reducedDose: findActiveSituation(context, 'local_anesthetic')?.reducedEpinephrine,
+  };
+  const hypothermia = findActiveSituation(context, 'hypothermia');
+  if (hypothermia) return { ...OFFERED, ...cautions, deferralReason: hypothermia.deferralReason };
+  const rewarmedAtMs = getSituationChangeMs(state, 'hypothermia');
+  const earliestMs = Math.max(state.episode.startedAtMs, rewarmedAtMs);
+  return { ...planTiming(state, drug, earliestMs), ...cautions };
 }
 
 export const IV_EPINEPHRINE_RULE: DrugRule<IvEpinephrine> = {
@@ -48,6 +63,8 @@ export const IV_EPINEPHRINE_RULE: DrugRule<IvEpinephrine> = {
   planDose,
   getTile({ state, nowMs }, [status]) {
     if (!status) return null;
+    if (status.deferralReason)
+      return { label: 'epinephrine', urgency: 'none', statusText: status.deferralReason };
     if (status.awaitedShockNumber !== null) {
       const tile = { label: 'epinephrine', urgency: 'none' } as const;
       return state.rhythm === 'unknown'

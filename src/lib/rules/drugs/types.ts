@@ -1,6 +1,7 @@
 import type { RuleContext } from '@/lib/rules/context';
 import type { Drug, PromptedDrug } from '@/models/drug';
 import type { CatalogEvent } from '@/models/event-catalog';
+import type { ReducedDose } from '@/models/patient-guidance';
 import type { TimerState } from '@/models/session';
 
 export type Urgency = 'none' | 'due' | 'overdue';
@@ -26,6 +27,14 @@ export interface DosePlan {
   awaitedShockNumber: number | null;
   /** True if the log holds another drug that takes the place of this one. */
   hasAlternativeDose: boolean;
+  /** Why a situation defers the drug. It is then never due, and keeps its button. */
+  deferralReason?: string;
+  /** The name of the situation in which the drug is never prompted. */
+  excludedBy?: string;
+  /** Words that every order and reminder of the drug must carry. */
+  condition?: string;
+  /** Replaces the amount in the drug table. */
+  reducedDose?: ReducedDose;
 }
 
 export interface DrugStatus<CurrentDrug extends Drug = PromptedDrug> extends DosePlan {
@@ -46,7 +55,13 @@ export interface Tile {
     | 'timeInArrest'
     | 'lastEpinephrine'
     | 'epinephrineIm'
-    | 'fluidBoluses';
+    | 'fluidBoluses'
+    | 'countdown'
+    | 'etco2'
+    | 'bloodPressure';
+  /** Wording from the protocol, in place of the translation of `label` or `status`. */
+  labelText?: string;
+  statusText?: string;
   status?:
     | 'sinceLast'
     | 'ago'
@@ -60,9 +75,17 @@ export interface Tile {
     | 'maxReached'
     | 'noMoreDue'
     | 'noneGiven'
-    | 'given';
+    | 'given'
+    | 'left'
+    | 'map'
+    | 'mmHg'
+    | 'mmHgLow';
   urgency: Urgency;
   seconds?: number;
+  /** A measured value, in the position of `seconds`. */
+  value?: string;
+  /** The age of `value`, shown after the label. */
+  ageSec?: number;
   count?: number;
 }
 

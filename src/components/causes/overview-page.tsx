@@ -1,0 +1,66 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+import type { SituationId } from '@/models/findings';
+import type { AclsProtocol, Cause } from '@/models/protocol';
+
+import { CauseGrid, SituationGrid } from './finding-grids';
+import { TabBar } from './tab-bar';
+
+export type OverviewTab = 'causes' | 'situations';
+
+interface OverviewPageProps {
+  protocol: AclsProtocol;
+  tab: OverviewTab;
+  onChangeTab: (tab: OverviewTab) => void;
+  onOpenCause: (cause: Cause) => void;
+  onOpenSituation: (id: SituationId) => void;
+  onClose: () => void;
+}
+
+export function OverviewPage({
+  protocol,
+  tab,
+  onChangeTab,
+  onOpenCause,
+  onOpenSituation,
+  onClose,
+}: OverviewPageProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <View className="flex-row items-center gap-1.5">
+        <TabBar
+          label={t('causes.tabs')}
+          tabs={[
+            { value: 'causes', label: t('causes.title') },
+            { value: 'situations', label: t('situations.title') },
+          ]}
+          value={tab}
+          onChange={onChangeTab}
+        />
+        <IconButton
+          icon={X}
+          label={t('common.close')}
+          color="muted"
+          className="bg-well"
+          onPress={onClose}
+        />
+      </View>
+      {tab === 'causes' ? (
+        <CauseGrid causes={protocol.causes} onOpen={onOpenCause} />
+      ) : (
+        <>
+          <SituationGrid situations={protocol.situations} onOpen={onOpenSituation} />
+          <Text className="text-center text-[13px] leading-4 text-muted">
+            {t('situations.footnote')}
+          </Text>
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import Syringe from 'lucide-react-native/icons/syringe';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmSheet } from '@/components/common/confirm-sheet';
+import { NumberSheet } from '@/components/common/number-sheet';
+import { useSessionActions } from '@/hooks/use-session';
+import type { ReducedDose } from '@/models/patient-guidance';
+
+interface DoseAmountSheetProps {
+  drugName: string;
+  range: ReducedDose['range'];
+}
+
+/** Asks for the amount of a reduced dose. Closing it offers to log the dose without one. */
+export function DoseAmountSheet({ drugName, range }: DoseAmountSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { dispatch } = useSessionActions();
+  const [isKeypadClosed, setKeypadClosed] = useState(false);
+
+  return isKeypadClosed ? (
+    <ConfirmSheet
+      icon={Syringe}
+      variant="due"
+      title={t('doseCaution.noAmountTitle')}
+      description={t('doseCaution.noAmount')}
+      confirmLabel={t('doseCaution.logDose')}
+      onConfirm={() => dispatch({ type: 'confirm_dose' })}
+      onCancel={() => dispatch({ type: 'cancel_dose' })}
+    />
+  ) : (
+    <NumberSheet
+      title={t('doseCaution.amountTitle', { drug: drugName })}
+      range={range}
+      submitLabel={t('doseCaution.log')}
+      onSubmit={(amount) => dispatch({ type: 'confirm_dose', amount })}
+      onClose={() => setKeypadClosed(true)}
+    />
+  );
+}

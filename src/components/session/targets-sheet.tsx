@@ -1,0 +1,41 @@
+import Target from 'lucide-react-native/icons/target';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { SourceNote } from '@/components/causes/source-note';
+import { HandoverCard } from '@/components/log/handover-card';
+import { Sheet, SheetHeader } from '@/components/ui/sheet';
+import { Text, TextScale } from '@/components/ui/text';
+import { useApp } from '@/hooks/use-app';
+import { getStep } from '@/lib/protocols/steps';
+import { preventDoseWrapping } from '@/lib/text';
+
+interface TargetsSheetProps {
+  onClose: () => void;
+}
+
+export function TargetsSheet({ onClose }: TargetsSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { acls } = useApp().content.protocols;
+  if (!acls) return null;
+  const { targets = [] } = getStep(acls, 'post_arrest');
+
+  return (
+    <Sheet hasStickyHeader label={t('targets.title')} onClose={onClose}>
+      <SheetHeader icon={Target} tint="green" title={t('targets.title')} onClose={onClose} />
+      <TextScale limit="row">
+        <View testID="targets">
+          {targets.map(({ label, value }) => (
+            <View key={label} accessible className="flex-row gap-3 border-t border-line py-2">
+              <Text className="w-[36%] text-md text-muted">{label}</Text>
+              <Text className="flex-1 font-semibold text-md">{preventDoseWrapping(value)}</Text>
+            </View>
+          ))}
+          <SourceNote source={acls.postArrest.source} />
+        </View>
+        <HandoverCard />
+      </TextScale>
+    </Sheet>
+  );
+}
