@@ -18,7 +18,7 @@ import {
 import { isCoachingAllowed } from './coaching';
 import { getLastCheckMs } from './drug-messages';
 import { getNoDoseNote } from './hint';
-import { formatSpeech, splitLongLine } from './messages';
+import { formatSpeech } from './messages';
 import { getSituationLines } from './situation-messages';
 import type { PrimaryMessage, SpokenLine } from './types';
 
@@ -50,10 +50,10 @@ function getDrugLines(context: AclsContext): SpokenLine[] {
     getUnansweredCheckMs(context) === null
       ? (state.cprStartedAtMs ?? checkAtMs)
       : addSeconds(checkAtMs, rhythmCheckTimeoutSec);
-  return getDueDrugs(context).flatMap((status, index) => {
+  return getDueDrugs(context).map((status, index) => {
     const { key, speech } = getArrestDrugMessage(context, status);
     const isTooSoon = index > 0 && nowMs < addSeconds(firstOrderAtMs, topicSec);
-    return splitLongLine({ key, text: speech, isDeferred: !canOrder || isTooSoon });
+    return { key, text: speech, isDeferred: !canOrder || isTooSoon };
   });
 }
 

@@ -3,7 +3,7 @@ import { getDueDrugs } from '@/lib/rules/drugs';
 import { joinSentences } from '@/lib/text';
 
 import { getDrugMessage } from './drug-messages';
-import { formatSpeech, splitLongLine } from './messages';
+import { formatSpeech } from './messages';
 import { type AnaphylaxisContext, getReactionMessage } from './reaction-messages';
 import type { KeyedMessage, Prompt, SpokenLine } from './types';
 
@@ -40,5 +40,5 @@ export function getAnaphylaxisPrompt(context: AnaphylaxisContext): Prompt {
 
 export function getAnaphylaxisLines(context: AnaphylaxisContext): SpokenLine[] {
   const { key, speech } = getMessage(context);
-  return splitLongLine({ key, text: speech });
+  return [{ key, text: speech }];
 }

@@ -9,8 +9,7 @@ import type { Narration } from '@/models/session';
 
 import { getArrestDrugMessage } from './arrest-messages';
 import { createTopic, getCurrentTopic, isCoachingAllowed, selectNextTopic } from './coaching';
-import { getPromptLines } from './get-prompt';
-import { MAX_WORD_COUNT } from './messages';
+import { getPromptLines, MAX_WORD_COUNT } from './get-prompt';
 import { getRecapLines } from './recap';
 import { TOPIC_RULES } from './topics';
 import type { SpokenLine } from './types';
