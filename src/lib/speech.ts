@@ -24,7 +24,6 @@ const EXPANSIONS: [RegExp, string][] = [
   [/\bMAP\b/g, 'mean pressure'],
   [/ °C\b/g, ' degrees'],
   [/%/g, ' percent'],
-  [/(\d),(\d{3})\b/g, '$1$2'],
   [/\bROSC\b/g, 'return of spontaneous circulation'],
   [/\bIM\b/g, 'intramuscular'],
   [/\bIV\/IO\b/g, 'IV or IO'],
@@ -36,7 +35,6 @@ const NUMBER_PATTERN = /(\d+)(?:\.(\d+))?/g;
 
 function spellInteger(value: number): string {
   if (value < 20) return UNDER_TWENTY[value] ?? '';
-  if (value % 1000 === 0) return `${spellInteger(value / 1000)} thousand`;
   const [head, remainder] =
     value < 100
       ? [TENS[Math.floor(value / 10) - 2], value % 10]

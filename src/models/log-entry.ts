@@ -7,12 +7,12 @@ import {
   stepIdSchema,
   timerEffectSchema,
 } from './clinical';
+import { findingEffectsSchema } from './findings';
+import { measurementsSchema } from './measurements';
 import { modeSchema } from './settings';
 
-const causeStatusSchema = z.enum(['considered', 'treated']);
-
 /** Everything that an entry does to the session, so that a log needs no protocol file. */
-const effectsSchema = z.object({
+const effectsSchema = findingEffectsSchema.extend({
   stepId: stepIdSchema.optional(),
   /** The step in which the action was pressed. Present on a phase change. */
   previousStepId: stepIdSchema.optional(),
@@ -25,12 +25,13 @@ const effectsSchema = z.object({
       name: z.string(),
       /** The amount as logged. Present for a dose from the drug table. */
       amount: z.string().optional(),
+      route: z.string().optional(),
       isFirstDoseAmount: z.boolean().optional(),
     })
     .optional(),
   intervention: interventionSchema.optional(),
   clearsIntervention: interventionSchema.optional(),
-  cause: z.object({ id: z.string(), status: causeStatusSchema }).optional(),
+  measurements: measurementsSchema.optional(),
   mode: modeSchema.optional(),
   isPractice: z.boolean().optional(),
   clockShiftMs: z.int().optional(),
@@ -67,5 +68,4 @@ export const logSchema = z
     'The first entry must start the session',
   );
 
-export type CauseStatus = z.infer<typeof causeStatusSchema>;
 export type LogEntry = z.infer<typeof logEntrySchema>;

@@ -1,6 +1,8 @@
 import * as fc from 'fast-check';
 
+import type { CommandOf } from '@/lib/session/commands';
 import type { Outcome, ProtocolId } from '@/models/clinical';
+import { situationIdSchema } from '@/models/findings';
 
 type EntryCommand =
   | { type: 'press'; actionId: string; isConfirmed: boolean }
@@ -9,6 +11,7 @@ type EntryCommand =
 
 export type Command =
   | EntryCommand
+  | CommandOf<'mark_situation' | 'mark_cause' | 'give_option' | 'log_vitals' | 'log_event'>
   | { type: 'wait'; durationMs: number }
   | { type: 'relaunch'; durationMs: number }
   /** Logs `entry`, and undoes it `durationMs` later. */
@@ -129,8 +132,62 @@ function createSequence(group: fc.Arbitrary<Command[]>, maxLength: number) {
   return fc.array(fc.tuple(group, wait), { maxLength, size: 'max' }).map((pairs) => pairs.flat(2));
 }
 
+const finding = chooseByWeight<Command>(
+  [
+    5,
+    fc.record({
+      type: fc.constant('mark_situation'),
+      situationId: fc.constantFrom(...situationIdSchema.options),
+      isPresent: fc.boolean(),
+    }),
+  ],
+  [
+    1,
+    fc.record({
+      type: fc.constant('mark_cause'),
+      causeId: fc.constantFrom('potassium', 'toxins'),
+      status: fc.constantFrom('open', 'considered', 'ruled_out', 'treated'),
+    }),
+  ],
+  [
+    1,
+    fc.record({
+      type: fc.constant('give_option'),
+      optionId: fc.constantFrom(
+        'calcium',
+        'fibrinolytic',
+        'magnesium',
+        'delivered',
+        'chest_reopened',
+      ),
+    }),
+  ],
+  [
+    2,
+    fc.record({
+      type: fc.constant('log_event'),
+      optionId: fc.constant('etco2'),
+      value: fc.constantFrom(5, 9, 10, 21, 45),
+      agoSec,
+    }),
+  ],
+  [
+    1,
+    fc.record({
+      type: fc.constant('log_vitals'),
+      measurements: fc.constantFrom(
+        { spo2: 85 },
+        { systolic: 78, diastolic: 40, spo2: 100 },
+        { systolic: 120, diastolic: 70, spo2: 95 },
+      ),
+      agoSec,
+    }),
+  ],
+).map((command) => [command]);
+
 const arrest = createSequence(
   chooseByWeight(
+    [10, finding],
     [40, createSingleCommand(arrestActionId)],
     [10, shock],
     [2, reArrest],

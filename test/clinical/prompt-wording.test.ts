@@ -4,6 +4,7 @@ import { getChecklist } from '@/lib/prompts/checklist';
 import { getPromptLines } from '@/lib/prompts/get-prompt';
 import type { Prompt } from '@/lib/prompts/types';
 import { expandForSpeech } from '@/lib/speech';
+import { situationIdSchema } from '@/models/findings';
 import { BUNDLED_PROTOCOL_FILES } from '@/protocols';
 
 import { type SessionDriver, startAnaphylaxis, startArrest } from '../support/session-driver';
@@ -70,8 +71,27 @@ function simulateAnaphylaxis() {
   const actionIds = ['epinephrine_im', 'epinephrine_im', 'not_improving', 'epinephrine_im'];
   for (const actionId of actionIds) simulateInterval(driver, 900).press(actionId);
   for (const actionId of ['infusion', 'improving', 'symptoms_returned'])
-    simulateInterval(driver, 15).press(actionId);
+    simulateInterval(driver, 300).press(actionId);
   simulateInterval(driver, 420);
+}
+
+function simulateFindings() {
+  for (const situationId of situationIdSchema.options) {
+    const driver = startArrest().markSituations(situationId);
+    for (const actionIds of [...RHYTHM_PRESSES.slice(0, 1), ...RHYTHM_PRESSES])
+      simulateInterval(driver.press(...actionIds.filter((id) => id !== 'resume_cpr')), CYCLE_SEC);
+  }
+  const driver = startArrest().press('nonshockable', 'epinephrine_iv');
+  for (const value of [8, 25]) simulateInterval(driver.logEvent('etco2', 0, value), 30);
+  driver.press('rosc');
+  for (const spo2 of [85, 100])
+    simulateInterval(driver.logVitals({ systolic: 78, diastolic: 40, spo2 }), 210);
+  simulateInterval(
+    driver.press('rosc_airway').logVitals({ systolic: 120, diastolic: 70, spo2: 95 }),
+    15,
+  );
+  simulateInterval(driver.press('rosc_airway_confirmed', 'ecg'), 15);
+  simulateInterval(startAnaphylaxis().press('epinephrine_im').wait(60).press('not_improving'), 30);
 }
 
 /** Every string in `value` that is stored under `key`. */
@@ -97,6 +117,7 @@ beforeAll(() => {
     simulateArrest(startAnaphylaxis().press('cardiac_arrest'), rhythmPresses, ['epinephrine_iv']);
   }
   simulateAnaphylaxis();
+  simulateFindings();
   const confirming = startArrest().press('epinephrine_iv').wait(177);
   confirming.tryPress('epinephrine_iv');
   simulateInterval(confirming, 30);
@@ -134,18 +155,20 @@ describe('speech', () => {
 
 it.each([
   ['holds a placeholder', /[{}]/],
-  ['names an unrecommended drug', /calcium|bicarb|magnesium|vasopressin|endotracheal/i],
+  ['names an unrecommended drug', /(?<!of )(calcium|bicarb|magnesium)|vasopressin|endotracheal/i],
   ['names an unrecommended technique', /double|sequential|mechanical/i],
   ['advises stopping', /\b(stop|terminate|cease|futile)/i],
   ['writes a dose as .5, 1.0 or a ratio', /(^|\D)\.\d|\d\.0\b|1:10+,?0{2}/],
   [
     'asks for epinephrine without dose and route',
-    /epinephrine(?! (1 mg IV\/IO|0\.5 mg IM|IM,|infusion))/i,
+    /(?<!nebulize )\bepinephrine(?! (1 mg IV\/IO|0\.5 mg IM|IM,|infusion|2–10 mcg\/min|1 mcg\/kg or less IV\/IO|(reduced dose )?IV\/IO( due: reduced|,)))/i,
   ],
 ])('no prompt %s', (_name, pattern) => {
   expect(listCardTexts().filter((text) => pattern.test(text))).toEqual([]);
 });
 
 it('the arrest protocol gives no pediatric dose', () => {
-  expect(JSON.stringify(BUNDLED_PROTOCOL_FILES.acls)).not.toMatch(/\/kg|child|infant|pediatric/i);
+  expect(JSON.stringify(BUNDLED_PROTOCOL_FILES.acls)).not.toMatch(
+    /mg\/kg|J\/kg|child|infant|pediatric/i,
+  );
 });

@@ -29,16 +29,32 @@ const PHASE_PATTERNS: [RegExp, Phase][] = [
 ];
 const SHOCK = /^Shock \d+ delivered/;
 const RHYTHM = /^(Shockable|Non-shockable)/;
-const IV_EPINEPHRINE = /^Epinephrine 1 mg IV\/IO given/;
+const IV_EPINEPHRINE = /^Epinephrine (1 mg|reduced dose) IV\/IO given/;
 const IM_EPINEPHRINE = /^Epinephrine 0\.[35] mg IM.* given/;
 
 const ANTIARRHYTHMICS = [
-  { name: 'amiodarone', amounts: ['300 mg', '150 mg'], intervalSec: 180 },
-  { name: 'lidocaine', amounts: ['1–1.5 mg/kg', '0.5–0.75 mg/kg'], intervalSec: 300 },
+  { name: 'amiodarone', amounts: ['300 mg', '150 mg'], intervalSec: 180, excludedBy: 'Torsades' },
+  {
+    name: 'lidocaine',
+    amounts: ['1–1.5 mg/kg', '0.5–0.75 mg/kg'],
+    intervalSec: 300,
+    excludedBy: 'Local anesthetic',
+  },
 ];
 
 const findLines = (lines: Line[], pattern: RegExp) =>
   lines.filter(({ text }) => pattern.test(text));
+
+/** Whether the situation `name` is marked after `lines`, and when that last changed. */
+function readSituation(lines: Line[], name: string) {
+  const situation = { isPresent: false, changedAtMs: -Infinity };
+  for (const { text, atMs } of findLines(lines, new RegExp(`^Situation \\w+: ${name}`))) {
+    const isPresent = text.includes('present');
+    if (isPresent !== situation.isPresent)
+      Object.assign(situation, { isPresent, changedAtMs: atMs });
+  }
+  return situation;
+}
 
 function readLines(rows: LogRow[]): Line[] {
   const entryRows = rows.filter(({ entry }) => !entry.undone && entry.kind !== 'reminder');
@@ -105,15 +121,25 @@ function planIvEpinephrine(lines: Line[], arrestLines: Line[]): ExpectedDose {
     lastDoseMs >= seriesStartMs
       ? -Infinity
       : Math.min(...indications.filter(Boolean).map(({ atMs }) => atMs));
-  const fromMs = Math.max(indicatedAtMs, lines.at(-1).phaseStartMs);
-  return planEpinephrine('epinephrine 1 mg', fromMs, lastDoseMs, [180, 300]);
+  const rewarmedAtMs = readSituation(lines, 'Under 30').changedAtMs;
+  const fromMs = Math.max(indicatedAtMs, lines.at(-1).phaseStartMs, rewarmedAtMs);
+  const isReduced = readSituation(lines, 'Local anesthetic').isPresent;
+  return planEpinephrine(
+    isReduced ? 'epinephrine reduced' : 'epinephrine 1 mg',
+    fromMs,
+    lastDoseMs,
+    [180, 300],
+  );
 }
 
 function planAntiarrhythmic(lines: Line[], shocks: Line[]): ExpectedDose[] {
   const doses = findLines(lines, /^(Amiodarone|Lidocaine)/);
   const [firstDose] = doses;
-  const { name, amounts, intervalSec } =
-    ANTIARRHYTHMICS[firstDose?.text.startsWith('Lido') ? 1 : 0];
+  const isLidocaine = firstDose
+    ? firstDose.text.startsWith('Lido')
+    : readSituation(lines, 'Torsades').isPresent;
+  const { name, amounts, intervalSec, excludedBy } = ANTIARRHYTHMICS[isLidocaine ? 1 : 0];
+  if (readSituation(lines, excludedBy).isPresent) return [];
   if (doses.length > 1 || (firstDose && !firstDose.text.includes(amounts[0]))) return [];
   const laterShocks = shocks.filter((shock) => lines.indexOf(shock) > lines.indexOf(firstDose));
   if (shocks.length < 3 || laterShocks.length < 2) return [];
@@ -142,14 +168,21 @@ export function readLog(rows: LogRow[], nowMs: number) {
   const lastLine = currentLines.at(-1);
   const isShockable = lastLine !== undefined && !lastLine.text.startsWith('Non');
 
+  const isMarked = (name: string) => readSituation(lines, name).isPresent;
+  const isCold = isMarked('Under 30');
+
   const doses = [
     ...(phase === 'reaction' ? planImEpinephrine(lines) : []),
-    ...(phase === 'arrest' ? [planIvEpinephrine(lines, arrestLines)] : []),
-    ...(isShockable ? planAntiarrhythmic(lines, findLines(arrestLines, SHOCK)) : []),
+    ...(phase === 'arrest' && !isCold ? [planIvEpinephrine(lines, arrestLines)] : []),
+    ...(isShockable && !isCold ? planAntiarrhythmic(lines, findLines(arrestLines, SHOCK)) : []),
   ];
   return {
     phase,
     lines,
+    isMarked,
+    isShockable,
+    /** The shocks since the last pulse. */
+    shockCount: findLines(currentLines, SHOCK).length,
     isShockUnanswered: lastLine?.text.startsWith('Shockable') ?? false,
     lastShockAtMs: findLines(currentLines, SHOCK).at(-1)?.atMs ?? -Infinity,
     dueDoses: doses.filter(({ dueAtMs }) => dueAtMs <= nowMs),

@@ -22,8 +22,8 @@ export function hasAccess({ state, protocol }: AclsContext): boolean {
 }
 
 export function getOpenCauses({ state, protocol }: AclsContext): Cause[] {
-  return protocol.causes.filter(
-    ({ id }) => (state.causeStatuses[id] ?? 'considered') === 'considered',
+  return protocol.causes.filter(({ id }) =>
+    ['open', 'considered'].includes(state.causeStatuses[id] ?? 'open'),
   );
 }
 

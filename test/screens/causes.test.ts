@@ -1,0 +1,113 @@
+import {
+  expectText,
+  getAccessibleName,
+  getButton,
+  getText,
+  press,
+  pressEach,
+  queryButton,
+} from '../support/interactions';
+import { getServices, launchInto } from '../support/launch-app';
+import { startArrest } from '../support/session-driver';
+
+const launchPea = (driver = startArrest()) => launchInto(driver.press('nonshockable').wait(20));
+const listActionTexts = ({ sessionStore }) =>
+  sessionStore
+    .getState()
+    .active.log.filter(({ kind, undone }) => kind === 'action' && !undone)
+    .map(({ text }) => text)
+    .slice(1);
+
+async function markSituation(name: string) {
+  await press('Reversible causes');
+  await press('Special situations', 'tab');
+  await pressEach(name, 'Mark as present', 'Close');
+}
+
+test('opening a cause or a situation logs nothing', async () => {
+  const app = await launchPea();
+
+  await pressEach('Reversible causes', 'Hypothermia', 'Under 30 °C');
+
+  expect(listActionTexts(app)).toEqual([]);
+});
+
+test('"Given" logs the dose, and the grid shows the cause as treated', async () => {
+  await launchPea();
+
+  await pressEach('Reversible causes', 'Potassium', 'Given: Calcium chloride', 'Back');
+
+  expect(getAccessibleName(getButton('Potassium'))).toBe('Potassium, Treated: high');
+});
+
+test('pressing the selected status clears it', async () => {
+  const app = await launchPea();
+  await pressEach('Reversible causes', 'Hypoxia');
+  await press('Treated', 'checkbox');
+  getServices().clock.advanceTime(2000);
+
+  await press('Treated', 'checkbox');
+
+  expect(listActionTexts(app)).toEqual([]);
+});
+
+test('a marked situation changes the tile', async () => {
+  await launchPea();
+
+  await markSituation('Under 30 °C');
+
+  expect(getText('epinephrine-timer')).toBe('Held: under 30 °C');
+});
+
+describe('a reduced dose', () => {
+  async function launchAmountSheet() {
+    const app = await launchPea();
+    await markSituation('Local anesthetic');
+    await press('Epinephrine given');
+    return app;
+  }
+
+  test('is logged with the typed amount', async () => {
+    const app = await launchAmountSheet();
+
+    await pressEach('5', '0', /^Log$/);
+
+    expect(listActionTexts(app).at(-1)).toBe('Epinephrine 50 mcg IV/IO given (dose 1)');
+  });
+
+  test('out of range gets a message, and cannot be logged', async () => {
+    await launchAmountSheet();
+
+    await pressEach('5', '0', '0', '0');
+
+    expectText(/1.+1000/);
+    expect(getButton(/^Log$/)).toBeDisabled();
+  });
+
+  test('can be logged without an amount', async () => {
+    const app = await launchAmountSheet();
+
+    await pressEach('Close', 'Log dose');
+
+    expect(listActionTexts(app).at(-1)).toBe('Epinephrine reduced dose IV/IO given (dose 1)');
+  });
+});
+
+test('an excluded antiarrhythmic names the situation before it is logged', async () => {
+  await launchInto(
+    startArrest().markSituations('torsades').deliverShocks('0:10', '2:10', '4:10').wait(5),
+  );
+
+  await press('Amiodarone given');
+
+  expectText(/^Torsades is marked, so amiodarone is not prompted/);
+});
+
+test('the targets are one tap away after ROSC', async () => {
+  await launchInto(startArrest().press('rosc').wait(5));
+
+  await press('Targets and handover');
+
+  expectText(/^100% until SpO2 is reliable/);
+  expect(queryButton('Copy handover')).not.toBeNull();
+});
