@@ -95,6 +95,7 @@ export const situationsSchema = z.strictObject({
   pregnancy: situationSchema,
   hypothermia: situationSchema.extend({
     deferralReason: plainTextSchema,
+    shockCaption: plainTextSchema,
     shockDeferred: messageSchema,
     rhythmCheckQuestion: plainTextSchema,
   }),
@@ -125,6 +126,15 @@ export const capnographySchema = z.strictObject({
   riseHint: createTextSchema('value'),
 });
 
+export const postArrestTopicIdSchema = z.enum([
+  'airway',
+  'oxygen',
+  'pressure',
+  'ecg',
+  'cause',
+  'neurology',
+]);
+
 export const postArrestSchema = z.strictObject({
   minSpo2: positiveSchema,
   maxSpo2: positiveSchema,
@@ -134,14 +144,7 @@ export const postArrestSchema = z.strictObject({
   pulseCheckUntilSec: positiveSchema,
   source: plainTextSchema,
   nextTopic: createTextSchema('topic'),
-  topics: z.strictObject({
-    airway: detailedMessageSchema,
-    oxygen: detailedMessageSchema,
-    pressure: detailedMessageSchema,
-    ecg: detailedMessageSchema,
-    cause: detailedMessageSchema,
-    neurology: detailedMessageSchema,
-  }),
+  topics: z.record(postArrestTopicIdSchema, detailedMessageSchema),
   messages: z.strictObject({
     lowSpo2: valueMessageSchema,
     highSpo2: valueMessageSchema,
@@ -159,4 +162,4 @@ export type Countdown = z.infer<typeof countdownSchema>;
 export type ReducedDose = z.infer<
   typeof situationsSchema
 >['local_anesthetic']['reducedEpinephrine'];
-export type PostArrestTopicId = keyof z.infer<typeof postArrestSchema>['topics'];
+export type PostArrestTopicId = z.infer<typeof postArrestTopicIdSchema>;

@@ -13,6 +13,7 @@ import {
   capnographySchema,
   causeSchema,
   postArrestSchema,
+  postArrestTopicIdSchema,
   situationsSchema,
 } from './patient-guidance';
 import { createTextSchema, drugTextSchema, plainTextSchema } from './text';
@@ -23,6 +24,8 @@ const secondsSchema = z.int().positive();
 const checklistItemSchema = z.strictObject({
   label: createTextSchema('openCount', 'totalCount'),
   intervention: interventionSchema.optional(),
+  /** The item is listed only while this topic of post-arrest care is open. */
+  topicId: postArrestTopicIdSchema.optional(),
 });
 const checklistSchema = z.array(checklistItemSchema).min(1);
 
@@ -135,7 +138,6 @@ export const aclsFileSchema = protocolSchema.extend({
     setEnergy: createTextSchema('joules'),
     disarm: plainTextSchema,
     situationsPointer: plainTextSchema,
-    markedSituations: createTextSchema('names'),
     arrestAfterAnaphylaxis: plainTextSchema,
     roscAfterAnaphylaxis: plainTextSchema,
     ifNoPulse: createTextSchema('text'),

@@ -32,7 +32,7 @@ test('12. a deferred drug shows why, keeps its button and is never prompted', ()
   checkStates(
     (log) => log.isMarked('Under 30'),
     (driver) => {
-      expect(driver.tiles[0].statusText).toBe('Held: under 30 °C');
+      expect(driver.tiles[0].statusText).toBe('Under 30 °C');
       expect(driver.prompt.hint.lines.join()).toMatch(/under 30 °C/i);
       expect(driver.getButton('epinephrine_iv').variant).toBe('neutral');
       expect(getPromptText(driver)).not.toMatch(/epinephrine|amiodarone|lidocaine/i);
@@ -53,7 +53,7 @@ test('12. a deferred shock shows why, keeps its button and is never ordered', ()
     if (isRequested)
       expect(driver.getButton('shock_delivered')).toMatchObject({
         variant: 'neutral',
-        caption: 'Held: under 30 °C',
+        caption: 'Deferred: under 30 °C',
       });
   });
 });

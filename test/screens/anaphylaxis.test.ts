@@ -36,7 +36,7 @@ describe.each(['guided', 'experienced'] as const)('in %s mode', (defaultMode) =>
     await pressEach('Epinephrine IM given', 'Not improving');
     expect(getText('prompt-headline')).toBe('Call expert help');
     await pressEach('Infusion started', 'Improving');
-    expect(getText('prompt-headline')).toBe('Observe for a relapse');
+    expect(getText('prompt-headline')).toBe('Observe at least 12 hours');
   });
 
   test('the card holds the dialogue or the checklist, never both', async () => {

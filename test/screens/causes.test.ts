@@ -1,3 +1,5 @@
+import { fireEvent } from 'expo-router/testing-library';
+
 import {
   expectText,
   getAccessibleName,
@@ -51,12 +53,32 @@ test('pressing the selected status clears it', async () => {
   expect(listActionTexts(app)).toEqual([]);
 });
 
+test('a second tap that drifts 40 points from the tile marks nothing', async () => {
+  const app = await launchPea();
+  await press('Reversible causes');
+  const touchAt = (element, pageY: number, timeStamp: number) =>
+    fireEvent.press(element, { nativeEvent: { pageX: 300, pageY }, timeStamp });
+
+  touchAt(getButton('Coronary thrombosis'), 590, 5000);
+  touchAt(getButton('Treated', 'checkbox'), 630, 5200);
+
+  expect(listActionTexts(app)).toEqual([]);
+});
+
+test('the line on "Start CPR" opens the situations', async () => {
+  await launchInto(startArrest());
+
+  await press('Special situations');
+
+  expect(queryButton('After heart surgery')).not.toBeNull();
+});
+
 test('a marked situation changes the tile', async () => {
   await launchPea();
 
   await markSituation('Under 30 °C');
 
-  expect(getText('epinephrine-timer')).toBe('Held: under 30 °C');
+  expect(getText('epinephrine-timer')).toBe('Under 30 °C');
 });
 
 describe('a reduced dose', () => {

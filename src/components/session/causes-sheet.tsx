@@ -28,15 +28,16 @@ function usePageHeight(): number {
 }
 
 interface CausesSheetProps {
+  initialTab: OverviewTab;
   onClose: () => void;
 }
 
-export function CausesSheet({ onClose }: CausesSheetProps): ReactNode {
+export function CausesSheet({ initialTab, onClose }: CausesSheetProps): ReactNode {
   const { t } = useTranslation();
   const { acls } = useApp().content.protocols;
   const { size } = useLayout();
   const height = usePageHeight();
-  const [tab, setTab] = useState<OverviewTab>('causes');
+  const [tab, setTab] = useState(initialTab);
   const [cause, setCause] = useState<Cause | null>(null);
   const [situationId, setSituationId] = useState<SituationId | null>(null);
   if (!acls) return null;

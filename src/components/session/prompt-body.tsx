@@ -3,6 +3,7 @@ import { type ReactNode, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
+import { Pressable } from '@/components/ui/pressable';
 import { Text, TextScale, useTextScale } from '@/components/ui/text';
 import { useLayout } from '@/hooks/use-layout';
 import type { ChecklistRow } from '@/lib/prompts/checklist';
@@ -11,6 +12,7 @@ import type { Prompt } from '@/lib/prompts/types';
 import { Checklist } from './checklist';
 import { Dialogue } from './dialogue';
 import { getChecklistGrid, MIN_INSTRUCTION_HEIGHT, type Viewport } from './prompt-fit';
+import type { SessionSheetName } from './session-sheets';
 
 /** Used until the first layout event. */
 const INITIAL_AREA: Viewport = { width: 340, height: 132 };
@@ -23,15 +25,24 @@ interface PromptBodyProps {
   cue: ReactNode;
   detail: ReactNode;
   hint: ReactNode;
+  onOpenSheet: (name: SessionSheetName) => void;
 }
 
 /**
  * The instruction, which is the only part of the screen that scrolls. `detail` and `hint` are fixed
  * below it, unless that would leave it under `MIN_INSTRUCTION_HEIGHT`; then they scroll with it.
  */
-export function PromptBody({ prompt, checklist, cue, detail, hint }: PromptBodyProps): ReactNode {
+export function PromptBody({
+  prompt,
+  checklist,
+  cue,
+  detail,
+  hint,
+  onOpenSheet,
+}: PromptBodyProps): ReactNode {
   const { size } = useLayout();
   const textScale = useTextScale();
+  const { hintSheet } = prompt;
   const scrollView = useRef<ScrollView>(null);
   const [area, setArea] = useState(INITIAL_AREA);
   const [detailHeight, setDetailHeight] = useState(0);
@@ -64,7 +75,13 @@ export function PromptBody({ prompt, checklist, cue, detail, hint }: PromptBodyP
           className="pt-0.5"
           onLayout={({ nativeEvent }) => setHintHeight(nativeEvent.layout.height)}
         >
-          {hint}
+          {hintSheet ? (
+            <Pressable className="min-h-11 justify-end" onPress={() => onOpenSheet(hintSheet)}>
+              {hint}
+            </Pressable>
+          ) : (
+            hint
+          )}
         </View>
       )}
     </>

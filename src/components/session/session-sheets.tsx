@@ -13,7 +13,8 @@ import { MetronomeSheet } from './metronome-sheet';
 import { RecapSheet } from './recap-sheet';
 import { TargetsSheet } from './targets-sheet';
 
-export type SessionSheetName = SheetButton['id'] | 'note' | 'event' | 'metronome' | 'recap' | 'end';
+export type SessionSheetName =
+  SheetButton['id'] | 'situations' | 'note' | 'event' | 'metronome' | 'recap' | 'end';
 
 interface SessionSheetProps {
   name: SessionSheetName;
@@ -50,7 +51,8 @@ export function SessionSheet({ name, onClose }: SessionSheetProps): ReactNode {
     case 'recap':
       return <RecapSheet onClose={onClose} />;
     case 'causes':
-      return <CausesSheet onClose={onClose} />;
+    case 'situations':
+      return <CausesSheet initialTab={name} onClose={onClose} />;
     case 'metronome':
       return <MetronomeSheet onClose={onClose} />;
     case 'end':

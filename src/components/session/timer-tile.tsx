@@ -70,6 +70,8 @@ export function TimerTile({ index, size }: TimerTileProps): ReactNode {
     };
   }, [size, urgency, hasValue]);
   if (!tile) return null;
+  // A blood pressure and its MAP already fill the tile's width.
+  const scale = tile.label === 'bloodPressure' ? 1 : undefined;
   const label = tile.labelText ?? t(`tile.label.${tile.label}`);
   const status =
     tile.statusText ?? (tile.status && t(`tile.status.${tile.status}`, { number: tile.count }));
@@ -83,12 +85,12 @@ export function TimerTile({ index, size }: TimerTileProps): ReactNode {
       </Text>
       <View testID={TEST_IDS[tile.label]} className="flex-row items-baseline justify-between gap-1">
         {hasValue && (
-          <Text isNumeric className={classNames.value}>
+          <Text isNumeric scale={scale} className={classNames.value}>
             {value}
           </Text>
         )}
         {status && (
-          <Text numberOfLines={1} className={classNames.status}>
+          <Text numberOfLines={1} scale={scale} className={classNames.status}>
             {status}
           </Text>
         )}

@@ -59,7 +59,7 @@ function getCaption(context: RuleContext, { action, drugStatus }: OfferedAction)
     return reducedDose?.caption ?? getDrugRule(drug).formatDose(drug, amount);
   }
   if (action.increments && isAclsContext(context) && getShockStage(context) === 'deferred')
-    return context.protocol.situations.hypothermia.deferralReason;
+    return context.protocol.situations.hypothermia.shockCaption;
   return action.caption ?? null;
 }
 

@@ -1,6 +1,11 @@
 import { type AclsContext, isAclsContext, type RuleContext } from '@/lib/rules/context';
 import { getDrugStatuses } from '@/lib/rules/drugs';
-import { getCycleEndMs, getUnansweredCheckMs } from '@/lib/rules/pacing';
+import {
+  getCycleEndMs,
+  getStackedCheckMs,
+  getUnansweredCheckMs,
+  isCheckingStackedShock,
+} from '@/lib/rules/pacing';
 import { getInterventionTimeMs } from '@/lib/session/state';
 import { addSeconds, formatTimer, getSecondsSince, getSecondsUntil } from '@/lib/time';
 
@@ -44,13 +49,14 @@ function getCprTimer(context: AclsContext): MainTimer {
     const seconds = getSecondsSince(state.episode.startedAtMs, nowMs);
     return { label: 'cprWaiting', variant: 'running', seconds };
   }
-  const checkAtMs = getUnansweredCheckMs(context);
+  const stackedCheckMs = isCheckingStackedShock(context) ? getStackedCheckMs(context) : null;
+  const checkAtMs = stackedCheckMs ?? getUnansweredCheckMs(context);
   if (checkAtMs === null) {
     const countdown = getCountdown(endMs, cycleSec, nowMs);
     return { ...countdown, label: 'cprCycle', variant: 'running', cycleNumber: state.cycleCount };
   }
   const pause = getCountdown(addSeconds(checkAtMs, maxPauseSec), maxPauseSec, nowMs);
-  const seconds = getSecondsSince(endMs, nowMs);
+  const seconds = getSecondsSince(stackedCheckMs ?? endMs, nowMs);
   return { ...pause, label: 'checkDue', variant: 'alert', seconds, isOverrun: true };
 }
 

@@ -44,6 +44,8 @@ export function getAclsPrompt(context: AclsContext): Prompt {
   const dueDrugs = getDueDrugs(context);
   const [topDrug] = dueDrugs;
   const { kind, headline, dialogue, cue } = getPrimaryMessage(context, dueDrugs);
+  const hint = getHint(context, kind, dueDrugs);
+  const isPointer = hint?.lines[0] === context.protocol.phrases.situationsPointer;
   return {
     kind,
     title: getTitle(context),
@@ -52,7 +54,8 @@ export function getAclsPrompt(context: AclsContext): Prompt {
     cue: cue || null,
     urgency: kind === 'drug' && topDrug ? topDrug.urgency : 'none',
     detail: getDetail(context, kind, topDrug),
-    hint: getHint(context, kind, dueDrugs),
+    hint,
+    hintSheet: isPointer ? 'situations' : undefined,
     targets: [],
   };
 }

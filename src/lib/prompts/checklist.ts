@@ -1,6 +1,7 @@
 import { getStep } from '@/lib/protocols/steps';
 import { type AclsContext, isAclsContext, type RuleContext } from '@/lib/rules/context';
 import { getCycleStage, getShockStage } from '@/lib/rules/pacing';
+import { getPostArrestTopics } from '@/lib/rules/post-arrest';
 import { getCompletionTimeMs, type SessionState } from '@/lib/session/state';
 import { fillPlaceholders } from '@/lib/text';
 import type { Intervention } from '@/models/clinical';
@@ -82,8 +83,11 @@ function getItems(context: RuleContext): ChecklistItem[] {
   const { stepId } = context.state;
   const getStepItems = (id = stepId): ChecklistItem[] =>
     getStep<ProtocolFile['steps'][number]>(context.protocol, id).checklist ?? [];
-  if (!isAclsContext(context) || stepId === 'start_cpr' || stepId === 'post_arrest')
-    return getStepItems();
+  if (!isAclsContext(context) || stepId === 'start_cpr') return getStepItems();
+  if (stepId === 'post_arrest') {
+    const closedTopics = getPostArrestTopics(context).filter(({ isOpen }) => !isOpen);
+    return getStepItems().filter(({ topicId }) => !closedTopics.some(({ id }) => id === topicId));
+  }
   if (getShockStage(context) === 'ordered') return getStepItems('shock');
 
   const { checklists } = context.protocol;

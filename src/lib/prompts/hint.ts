@@ -71,14 +71,14 @@ export function getHint(
     : [];
 
   const warningLines = getWarningLines(context, kind, dueDrugs);
-  const situationLine = getSituationLine(context);
+  const situationLine = getSituationLine(context, warningLines.length > 0);
   const requiredLines = situationLine ? [...warningLines, situationLine] : warningLines;
   const riseLine = getRiseLine(context);
   const optionalLines = riseLine ? [riseLine, ...topicLines] : topicLines;
   if (warningLines.length === 0 && !topic) {
     if (state.stepId === 'start_cpr' && !situationLine)
-      optionalLines.push(protocol.phrases.situationsPointer);
-    else if (!['shock', 'shock_question', 'rhythm_check'].includes(kind))
+      return { variant: 'look_ahead', lines: [protocol.phrases.situationsPointer] };
+    if (!['shock', 'shock_question', 'rhythm_check'].includes(kind))
       optionalLines.push(...getLookAheadLines(context));
   }
   const lineCount = situationLine ? Math.max(MAX_LINE_COUNT, requiredLines.length) : MAX_LINE_COUNT;

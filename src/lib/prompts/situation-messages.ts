@@ -7,7 +7,6 @@ import {
 } from '@/lib/rules/situations';
 import { getSituationChangeMs } from '@/lib/session/situations';
 import { isCompleted } from '@/lib/session/state';
-import { fillPlaceholders } from '@/lib/text';
 import { addSeconds } from '@/lib/time';
 import type { Message } from '@/models/protocol';
 
@@ -44,20 +43,23 @@ function getRhythmCheckQuestion(context: AclsContext): string | null {
   return hypothermia && isChecking ? hypothermia.rhythmCheckQuestion : null;
 }
 
-/** The card's one line for the situations that alter a prompt. Null with none. */
-export function getSituationLine(context: AclsContext): string | null {
-  const { state, protocol } = context;
+/**
+ * The card's one line for the situations that alter a prompt, or null with none. If several are
+ * marked, or if `isBrief` is set, it gives only their names.
+ */
+export function getSituationLine(context: AclsContext, isBrief: boolean): string | null {
   const situations = getActiveSituations(context).filter(
-    ({ id, cardLine }) => cardLine && !(id === 'pregnancy' && isCompleted(state, 'delivered')),
+    ({ id, cardLine }) =>
+      cardLine && !(id === 'pregnancy' && isCompleted(context.state, 'delivered')),
   );
-  const [first, second] = situations;
-  if (!first) return null;
-  if (!second)
-    return (
-      getRhythmCheckQuestion(context) ?? getDeadlineCall(context)?.logText ?? first.cardLine ?? null
-    );
-  const names = situations.map(({ name }) => name).join(', ');
-  return fillPlaceholders(protocol.phrases.markedSituations, { names });
+  const question = getRhythmCheckQuestion(context);
+  const deadline = getDeadlineCall(context);
+  const parts = situations.map(({ id, name, cardLine }) => {
+    if (id === 'hypothermia' && question) return question;
+    if (situations.length > 1) return name;
+    return deadline?.logText ?? (isBrief ? name : cardLine);
+  });
+  return parts.join(' · ') || null;
 }
 
 /** What is said when a situation is marked. The lines lapse after one cycle. */

@@ -39,6 +39,8 @@ export interface Prompt {
   /** Small print for both modes. */
   detail: string | null;
   hint: Hint | null;
+  /** The sheet that a tap on the hint opens. */
+  hintSheet?: 'situations';
   targets: { label: string; value: string }[];
 }
 

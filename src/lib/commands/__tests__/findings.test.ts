@@ -149,7 +149,7 @@ describe('a situation', () => {
 
   it('is named on the card together with another', () => {
     expect(startArrest().markSituations('pregnancy', 'torsades').prompt.hint.lines).toEqual([
-      'Marked: Pregnancy, Torsades',
+      'Pregnancy · Torsades',
     ]);
   });
 });

@@ -83,6 +83,20 @@ describe('the topics', () => {
     expect(driver.wait(30).press('rosc').wait(10).prompt.headline).toBe('Assess the airway');
   });
 
+  it('leave the checklist of Experienced mode as they are closed', () => {
+    const driver = startAfterRosc()
+      .setMode('experienced')
+      .logVitals(NORMAL_VITALS)
+      .press('airway_adequate');
+
+    expect(driver.toggleItem('12-lead ECG').checklist).toEqual([
+      'PaCO2 35–45 mm Hg',
+      '✓ 12-lead ECG',
+      'Labs; consider CT, echo',
+      'Following commands?',
+    ]);
+  });
+
   it('keep a finished button in its position, disabled', () => {
     const driver = startAfterRosc().press('ecg').wait(2);
 

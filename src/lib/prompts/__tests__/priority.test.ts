@@ -49,7 +49,7 @@ describe('the headline', () => {
   it('is "Start CPR" at first, with a line that leads to the situations', () => {
     expect(startArrest().prompt).toMatchObject({
       headline: 'Start CPR',
-      hint: { lines: [expect.stringMatching(/^Pregnant, .* Reversible causes$/)] },
+      hint: { lines: [expect.stringMatching(/^Special situations: pregnant/)] },
     });
   });
 });

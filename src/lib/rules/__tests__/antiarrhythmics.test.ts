@@ -191,7 +191,7 @@ describe('the maximum', () => {
     const driver = startAtThirdShock().press('lidocaine').deliverShocks('8:00', '10:00');
 
     expect(driver.press('epinephrine_iv').prompt.detail).toBe(
-      '60 kg: 30–45 mg, 80 kg: 40–60 mg, 100 kg: 50–75 mg. 3 mg/kg in total at most',
+      '60 kg: 30–45 mg · 80 kg: 40–60 mg\n100 kg: 50–75 mg. 3 mg/kg in total at most',
     );
   });
 });

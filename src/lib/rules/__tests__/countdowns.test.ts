@@ -28,7 +28,7 @@ describe('pregnancy', () => {
   });
 
   it('stays on the card after the first rhythm', () => {
-    expect(startPregnant().prompt.hint.lines).toContain(
+    expect(startPregnant().press('epinephrine_iv').prompt.hint.lines).toContain(
       'Pregnancy: displace the uterus to the left',
     );
   });

@@ -20,8 +20,8 @@ describe('under 30 °C', () => {
 
   it('says why on the tiles of both drugs', () => {
     expect(startAtThirdShock(['hypothermia']).tiles.map(({ statusText }) => statusText)).toEqual([
-      'Held: under 30 °C',
-      'Held: under 30 °C',
+      'Under 30 °C',
+      'Under 30 °C',
     ]);
   });
 
@@ -113,7 +113,7 @@ describe('an excluded antiarrhythmic', () => {
 describe('lidocaine', () => {
   it('shows the worked amounts of its first dose', () => {
     expect(startAtThirdShock([], { preferredAntiarrhythmic: 'lidocaine' }).prompt.detail).toBe(
-      '60 kg: 60–90 mg, 80 kg: 80–120 mg, 100 kg: 100–150 mg. 3 mg/kg in total at most',
+      '60 kg: 60–90 mg · 80 kg: 80–120 mg\n100 kg: 100–150 mg. 3 mg/kg in total at most',
     );
   });
 });

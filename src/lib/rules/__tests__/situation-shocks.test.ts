@@ -21,7 +21,7 @@ describe('under 30 °C', () => {
   it('keeps the button of the deferred shock, with the reason', () => {
     expect(startDeferred().wait(100).getButton('shock_delivered')).toMatchObject({
       variant: 'neutral',
-      caption: 'Held: under 30 °C',
+      caption: 'Deferred: under 30 °C',
     });
   });
 
@@ -87,6 +87,10 @@ describe('after heart surgery', () => {
 
     expect(driver.prompt.headline).toBe('Check the rhythm now');
     expect(driver.getButton('shockable').variant).toBe('danger');
+  });
+
+  it('times the pause of that check', () => {
+    expect(startStack('0:10').wait(4).mainTimer).toMatchObject({ label: 'checkDue', seconds: 4 });
   });
 
   it('orders one shock for "Shockable" within 60 s', () => {
