@@ -37,7 +37,11 @@ function runCommands(driver: SessionDriver, commands: Command[], observe: Observ
       case 'give_due_drug': {
         const dueButtons = driver.buttons.filter(({ urgency }) => urgency !== 'none');
         const button = selectItem(dueButtons, command.index);
-        return button && driver.press(button.id);
+        if (!button) return;
+        // A reduced dose asks for its amount.
+        return button.caption.startsWith('Reduced')
+          ? driver.pressAndConfirm(button.id)
+          : driver.press(button.id);
       }
       case 'event':
         return driver.tryCommand({ ...command, type: 'log_event' });

@@ -28,8 +28,11 @@ export function getLockTarget(
       return findPosition(record, content, 'pulse_lost');
     case 'log_event':
       return `event:${command.optionId}`;
-    case 'mark_cause':
-      return `cause:${command.causeId}`;
+    case 'mark_cause': {
+      // A cause is cleared with the button of its current status.
+      const { causeId, status } = command;
+      return `cause:${causeId}:${status === 'open' ? record.state.causeStatuses[causeId] : status}`;
+    }
     case 'mark_situation':
       return `situation:${command.situationId}`;
     case 'give_option':

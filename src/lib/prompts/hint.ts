@@ -64,7 +64,7 @@ export function getHint(
   kind: PromptKind,
   dueDrugs: DrugStatus[],
 ): Hint | null {
-  const { state, protocol } = context;
+  const { protocol } = context;
   const topic = kind !== 'coaching' && getCurrentTopic(context);
   const topicLines = topic
     ? [fillPlaceholders(protocol.phrases.meanwhile, { topic: decapitalizeText(topic.headline) })]
@@ -76,7 +76,7 @@ export function getHint(
   const riseLine = getRiseLine(context);
   const optionalLines = riseLine ? [riseLine, ...topicLines] : topicLines;
   if (warningLines.length === 0 && !topic) {
-    if (state.stepId === 'start_cpr' && !situationLine)
+    if (kind === 'step' && !situationLine)
       return { variant: 'look_ahead', lines: [protocol.phrases.situationsPointer] };
     if (!['shock', 'shock_question', 'rhythm_check'].includes(kind))
       optionalLines.push(...getLookAheadLines(context));
