@@ -153,6 +153,7 @@ describe('speech', () => {
   });
 });
 
+// "1 dose of calcium" is the team review's account of what was given.
 it.each([
   ['holds a placeholder', /[{}]/],
   ['names an unrecommended drug', /(?<!of )(calcium|bicarb|magnesium)|vasopressin|endotracheal/i],

@@ -117,7 +117,11 @@ describe('reversible causes', () => {
 
     await press('Reversible causes');
 
-    expect(getButtonNames('radio').filter((name) => name.startsWith('Treated'))).toHaveLength(10);
+    expect(
+      getButtonNames().filter((name) =>
+        /^(Hypo|Acid|Potas|Tension|Tamp|Tox|Pulm|Coron)/.test(name),
+      ),
+    ).toHaveLength(10);
   });
 
   test('logs a mark with one tap, and shows it', async () => {

@@ -11,14 +11,11 @@ import {
 } from '../support/interactions';
 import { getServices, launchInto } from '../support/launch-app';
 import { startArrest } from '../support/session-driver';
+import { getStoredTexts } from '../support/stored-records';
 
 const launchPea = (driver = startArrest()) => launchInto(driver.press('nonshockable').wait(20));
-const listActionTexts = ({ sessionStore }) =>
-  sessionStore
-    .getState()
-    .active.log.filter(({ kind, undone }) => kind === 'action' && !undone)
-    .map(({ text }) => text)
-    .slice(1);
+const getLastText = ({ storage }) => getStoredTexts(storage).at(-1);
+const RHYTHM_TEXT = 'Non-shockable (Asystole/PEA)';
 
 async function markSituation(name: string) {
   await press('Reversible causes');
@@ -27,11 +24,11 @@ async function markSituation(name: string) {
 }
 
 test('opening a cause or a situation logs nothing', async () => {
-  const app = await launchPea();
+  const services = await launchPea();
 
   await pressEach('Reversible causes', 'Hypothermia', 'Under 30 °C');
 
-  expect(listActionTexts(app)).toEqual([]);
+  expect(getLastText(services)).toBe(RHYTHM_TEXT);
 });
 
 test('"Given" logs the dose, and the grid shows the cause as treated', async () => {
@@ -43,18 +40,18 @@ test('"Given" logs the dose, and the grid shows the cause as treated', async () 
 });
 
 test('pressing the selected status clears it', async () => {
-  const app = await launchPea();
+  await launchPea();
   await pressEach('Reversible causes', 'Hypoxia');
   await press('Treated', 'checkbox');
   getServices().clock.advanceTime(2000);
 
   await press('Treated', 'checkbox');
 
-  expect(listActionTexts(app)).toEqual([]);
+  expect(getButton('Treated', 'checkbox')).not.toBeChecked();
 });
 
 test('a second tap that drifts 40 points from the tile marks nothing', async () => {
-  const app = await launchPea();
+  const services = await launchPea();
   await press('Reversible causes');
   const touchAt = (element, pageY: number, timeStamp: number) =>
     fireEvent.press(element, { nativeEvent: { pageX: 300, pageY }, timeStamp });
@@ -62,7 +59,7 @@ test('a second tap that drifts 40 points from the tile marks nothing', async () 
   touchAt(getButton('Coronary thrombosis'), 590, 5000);
   touchAt(getButton('Treated', 'checkbox'), 630, 5200);
 
-  expect(listActionTexts(app)).toEqual([]);
+  expect(getLastText(services)).toBe(RHYTHM_TEXT);
 });
 
 test('the line on "Start CPR" opens the situations', async () => {
@@ -83,18 +80,18 @@ test('a marked situation changes the tile', async () => {
 
 describe('a reduced dose', () => {
   async function launchAmountSheet() {
-    const app = await launchPea();
+    const services = await launchPea();
     await markSituation('Local anesthetic');
     await press('Epinephrine given');
-    return app;
+    return services;
   }
 
   test('is logged with the typed amount', async () => {
-    const app = await launchAmountSheet();
+    const services = await launchAmountSheet();
 
     await pressEach('5', '0', /^Log$/);
 
-    expect(listActionTexts(app).at(-1)).toBe('Epinephrine 50 mcg IV/IO given (dose 1)');
+    expect(getLastText(services)).toBe('Epinephrine 50 mcg IV/IO given (dose 1)');
   });
 
   test('out of range gets a message, and cannot be logged', async () => {
@@ -107,11 +104,11 @@ describe('a reduced dose', () => {
   });
 
   test('can be logged without an amount', async () => {
-    const app = await launchAmountSheet();
+    const services = await launchAmountSheet();
 
     await pressEach('Close', 'Log dose');
 
-    expect(listActionTexts(app).at(-1)).toBe('Epinephrine reduced dose IV/IO given (dose 1)');
+    expect(getLastText(services)).toBe('Epinephrine reduced dose IV/IO given (dose 1)');
   });
 });
 

@@ -17,6 +17,7 @@ import { OptionList } from './option-list';
 import { SITUATION_ICONS } from './situation-icons';
 import { SourceNote } from './source-note';
 import { TabBar } from './tab-bar';
+import { useIsSheetNarrow } from './use-narrow-sheet';
 
 const STATUSES = ['ruled_out', 'considered', 'treated'] as const;
 
@@ -29,6 +30,7 @@ function StatusButtons({ causeId }: StatusButtonsProps): ReactNode {
   const { t } = useTranslation();
   const { dispatch } = useSessionActions();
   const currentStatus = useSessionValue(({ state }) => state.causeStatuses[causeId]);
+  const isNarrow = useIsSheetNarrow();
   return STATUSES.map((status) => {
     const isSelected = status === currentStatus;
     return (
@@ -40,7 +42,7 @@ function StatusButtons({ causeId }: StatusButtonsProps): ReactNode {
         label={t(`causes.status.${status}`)}
         variant={isSelected ? 'primary' : 'neutral'}
         sizeClassName="h-12 flex-1"
-        labelClassName="text-md"
+        labelClassName={isNarrow ? 'text-[13px] leading-4 tracking-tight' : 'text-md'}
         doubleTapRadius={FINDING_TAP_RADIUS}
         onPress={() =>
           dispatch({ type: 'mark_cause', causeId, status: isSelected ? 'open' : status })

@@ -9,6 +9,8 @@ import { Text } from '@/components/ui/text';
 import { useLayout } from '@/hooks/use-layout';
 import type { ColorToken } from '@/theme';
 
+import { useIsSheetNarrow } from './use-narrow-sheet';
+
 const tileStyle = tva({
   slots: {
     tile: 'min-h-11 flex-1 justify-center rounded-xl border px-2.5 py-0.5',
@@ -27,6 +29,11 @@ const tileStyle = tva({
       },
     },
     size: {
+      narrow: {
+        tile: 'px-1.5',
+        name: 'text-[13px] leading-[15px] tracking-tight',
+        caption: 'tracking-tight',
+      },
       tight: { tile: 'px-2', name: 'text-sm leading-4', caption: 'tracking-tight' },
       compact: { name: 'text-md leading-[18px]', caption: 'tracking-tight' },
       regular: { tile: 'gap-0.5', name: 'text-base leading-5' },
@@ -62,19 +69,23 @@ export function FindingTile({
   statusIcon,
   onPress,
 }: FindingTileProps): ReactNode {
-  const styles = tileStyle({ variant, size: useLayout().size });
+  const { size } = useLayout();
+  const isNarrow = useIsSheetNarrow();
+  const styles = tileStyle({ variant, size: isNarrow ? 'narrow' : size });
   return (
     <Pressable aria-label={`${name}, ${caption}`} className={styles.tile()} onPress={onPress}>
-      {icon && (
+      {icon && !isNarrow && (
         <View className="pb-1">
           <Icon icon={icon} size={22} />
         </View>
       )}
       <Text className={styles.name()}>{name}</Text>
-      <View className="flex-row items-center gap-1">
-        {statusIcon && <Icon icon={statusIcon} color={ICON_COLORS[variant]} size={14} />}
-        <Text className={styles.caption()}>{caption}</Text>
-      </View>
+      {!(isNarrow && variant === 'open') && (
+        <View className="flex-row items-center gap-1">
+          {statusIcon && <Icon icon={statusIcon} color={ICON_COLORS[variant]} size={14} />}
+          <Text className={styles.caption()}>{caption}</Text>
+        </View>
+      )}
     </Pressable>
   );
 }

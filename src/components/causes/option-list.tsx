@@ -22,6 +22,7 @@ function OptionRow({ option }: OptionRowProps): ReactNode {
   const { dispatch } = useSessionActions();
   const progress = useSessionValue(({ state }, nowMs) => getOptionProgress(state, option, nowMs));
   const buttonLabel = progress ? t('causes.again') : t(`causes.verb.${option.verb}`);
+  const loggedAt = progress ? t('causes.loggedAt', { time: progress.time }) : undefined;
 
   return (
     <View className="min-h-[50px] flex-row items-center gap-2 border-t border-line py-0.5">
@@ -34,23 +35,21 @@ function OptionRow({ option }: OptionRowProps): ReactNode {
         )}
       </View>
       <TextScale limit="fixed">
-        {progress && (
-          <View className="flex-row items-center gap-1">
+        {progress && !progress.canRepeat && (
+          <View className="w-[76px] flex-row items-center justify-center gap-1">
             <Icon icon={Check} color="green" size={16} />
-            <Text
-              isNumeric
-              aria-label={t('causes.loggedAt', { time: progress.time })}
-              className="font-bold text-md text-green"
-            >
+            <Text isNumeric aria-label={loggedAt} className="font-bold text-md text-green">
               {progress.time}
             </Text>
           </View>
         )}
         {(!progress || progress.canRepeat) && (
           <Button
-            aria-label={`${buttonLabel}: ${option.label}`}
+            aria-label={[`${buttonLabel}: ${option.label}`, loggedAt].filter(Boolean).join('. ')}
             label={buttonLabel}
-            sizeClassName="h-11 min-w-[72px] px-2"
+            caption={progress && `✓ ${progress.time}`}
+            captionClassName="text-[13px] leading-4 text-green"
+            sizeClassName="h-11 w-[76px]"
             labelClassName="text-md"
             doubleTapRadius={FINDING_TAP_RADIUS}
             onPress={() => dispatch({ type: 'give_option', optionId: option.id })}

@@ -80,8 +80,7 @@ export function selectAlert(before: RuleContext | null, after: RuleContext | nul
   return top ? { tone: top.series.tone, text: top.series.formatText(top.atMs) } : null;
 }
 
-/** Where "Skip ahead" moves a practice: the next reminder, or the next cue if only cues remain. */
+/** The reminder to which "Skip ahead" moves a practice. At most two cues precede it. */
 export function getSkipTarget(context: RuleContext): ScheduledAlert | undefined {
-  const alerts = getUpcomingAlerts(context, 3);
-  return alerts.find(({ tone }) => tone !== 'cue') ?? alerts[0];
+  return getUpcomingAlerts(context, 3).find(({ tone }) => tone !== 'cue');
 }
