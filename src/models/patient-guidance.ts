@@ -156,7 +156,6 @@ export const postArrestSchema = z.strictObject({
 });
 
 export type TreatmentOption = z.infer<typeof optionSchema>;
-export type OptionGroup = z.infer<typeof optionGroupSchema>;
 export type Situation = z.infer<typeof situationSchema>;
 export type Countdown = z.infer<typeof countdownSchema>;
 export type ReducedDose = z.infer<

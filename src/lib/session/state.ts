@@ -53,7 +53,7 @@ interface RhythmCheck {
 }
 
 /** The latest change of a special situation. */
-export interface SituationMark {
+interface SituationMark {
   isPresent: boolean;
   atMs: number;
 }
