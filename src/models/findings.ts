@@ -25,8 +25,8 @@ export const findingEffectsSchema = z.object({
   situation: z
     .object({ id: situationIdSchema, isPresent: z.boolean(), name: z.string().optional() })
     .optional(),
-  /** An option of a cause or a situation that was carried out. */
-  option: z.object({ id: z.string(), label: z.string() }).optional(),
+  /** The option of a cause or a situation that was carried out. */
+  optionId: z.string().optional(),
 });
 
 export type CauseStatus = z.infer<typeof causeStatusSchema>;

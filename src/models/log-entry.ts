@@ -68,4 +68,5 @@ export const logSchema = z
     'The first entry must start the session',
   );
 
+export type Effects = z.infer<typeof effectsSchema>;
 export type LogEntry = z.infer<typeof logEntrySchema>;

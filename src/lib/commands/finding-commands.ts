@@ -8,7 +8,7 @@ import { type LogEntryInput, updateEntry } from '@/lib/session/record';
 import { isSituationPresent } from '@/lib/session/situations';
 import { getRecordedAtMs, type SessionState } from '@/lib/session/state';
 import { SECOND_MS } from '@/lib/time';
-import type { LogEntry } from '@/models/log-entry';
+import type { Effects } from '@/models/log-entry';
 
 import type { Change, CommandHandler, CommandInput } from './types';
 
@@ -18,17 +18,21 @@ const REPLACE_WINDOW_MS = 10 * SECOND_MS;
 interface Mark {
   input: LogEntryInput;
   /** Whether an entry marks the same cause or situation. */
-  hasSameSubject(entry: LogEntry): boolean;
+  hasSameSubject(effects: Effects): boolean;
   /** Whether `state` already holds the mark. */
   isInEffect(state: SessionState): boolean;
 }
 
 function logMark({ record, nowMs }: CommandInput, mark: Mark): Change | null {
   if (mark.isInEffect(record.state)) return null;
-  const previous = record.log.filter((entry) => !entry.undone && mark.hasSameSubject(entry)).at(-1);
+  const previous = record.log
+    .filter(({ undone, effects }) => !undone && effects && mark.hasSameSubject(effects))
+    .at(-1);
   // An entry with an option also records a treatment, which a later mark must not remove.
   const isSlip =
-    previous && !previous.effects?.option && nowMs - getRecordedAtMs(previous) < REPLACE_WINDOW_MS;
+    previous &&
+    !previous.effects?.optionId &&
+    nowMs - getRecordedAtMs(previous) < REPLACE_WINDOW_MS;
   if (!isSlip) return { entries: [mark.input] };
   const corrected = updateEntry(record, previous.id, { undone: true });
   return { corrected, entries: mark.isInEffect(corrected.state) ? [] : [mark.input] };
@@ -39,7 +43,7 @@ export const markCause: CommandHandler<'mark_cause'> = (input, { causeId, status
   if (!cause) return null;
   return logMark(input, {
     input: createCauseInput(cause, status),
-    hasSameSubject: ({ effects }) => effects?.cause?.id === causeId,
+    hasSameSubject: (effects) => effects.cause?.id === causeId,
     isInEffect: ({ causeStatuses }) => (causeStatuses[causeId] ?? 'open') === status,
   });
 };
@@ -52,7 +56,7 @@ export const markSituation: CommandHandler<'mark_situation'> = (
   if (!situation) return null;
   return logMark(input, {
     input: createSituationInput(situationId, situation.name, isPresent),
-    hasSameSubject: ({ effects }) => effects?.situation?.id === situationId,
+    hasSameSubject: (effects) => effects.situation?.id === situationId,
     isInEffect: (state) => isSituationPresent(state, situationId) === isPresent,
   });
 };

@@ -29,12 +29,11 @@ function listSituations({ log, state }: SessionRecord): string[] {
     });
 }
 
+/** Quotes each entry, so that a corrected amount is handed over as it was corrected. */
 function listOptions({ log }: SessionRecord): string[] {
-  return buildTimeline(log).flatMap(({ entry: { effects, detail }, atMs }) => {
-    if (!effects?.option) return [];
-    const correction = detail ? ` (${detail})` : '';
-    return `${effects.option.label}${correction} at ${formatClockTime(atMs)}`;
-  });
+  return buildTimeline(log)
+    .filter(({ entry }) => entry.effects?.optionId)
+    .map(({ entry, atMs }) => `${entry.text} at ${formatClockTime(atMs)}`);
 }
 
 /** The situations, causes and options that the handover and the summary list. */

@@ -80,7 +80,7 @@ export function selectAlert(before: RuleContext | null, after: RuleContext | nul
   return top ? { tone: top.series.tone, text: top.series.formatText(top.atMs) } : null;
 }
 
-/** The reminder to which "Skip ahead" moves a practice. At most two cues precede it. */
+/** The reminder to which "Skip ahead" moves a practice. */
 export function getSkipTarget(context: RuleContext): ScheduledAlert | undefined {
-  return getUpcomingAlerts(context, 3).find(({ tone }) => tone !== 'cue');
+  return getUpcomingAlerts(context, 2).find(({ tone }) => tone !== 'cue');
 }

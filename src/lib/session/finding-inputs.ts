@@ -33,12 +33,12 @@ export function createSituationInput(
 
 /** One entry logs the option and marks its cause treated, so that one undo takes back both. */
 export function createOptionInput(option: OwnedOption): LogEntryInput {
-  const { id, label, logText, dose, intervention, cause } = option;
+  const { id, logText, dose, intervention, cause } = option;
   return {
     kind: 'action',
     text: logText,
     effects: {
-      option: { id, label },
+      optionId: id,
       dose,
       intervention,
       cause: cause && { ...cause, status: 'treated' },

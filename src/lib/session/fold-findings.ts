@@ -5,12 +5,12 @@ import type { TimedEntry } from './timeline';
 
 /** Applies a cause, an option or a situation, in any phase. */
 export function applyFindings(state: SessionState, { entry, atMs }: TimedEntry): void {
-  const { cause, option, situation } = entry.effects ?? {};
+  const { cause, optionId, situation } = entry.effects ?? {};
   if (cause) {
     state.causeStatuses[cause.id] = cause.status;
     state.causeVariants[cause.id] = cause.variant;
   }
-  if (option) state.optionTimesMs[option.id] = atMs;
+  if (optionId) state.optionTimesMs[optionId] = atMs;
   if (situation && situation.isPresent !== isSituationPresent(state, situation.id)) {
     state.situations[situation.id] = { isPresent: situation.isPresent, atMs };
     reviseShockRequest(state, atMs);

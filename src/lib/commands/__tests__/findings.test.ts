@@ -90,7 +90,7 @@ describe('an option', () => {
       { label: 'Treated causes', value: 'Pulmonary thrombosis' },
       {
         label: 'Treatments',
-        value: `Fibrinolytic at ${formatClockTime(driver.getTimeMs('1:30'))}`,
+        value: `Fibrinolytic given (dose 1) at ${formatClockTime(driver.getTimeMs('1:30'))}`,
       },
     ]);
   });
