@@ -105,9 +105,10 @@ function completeLines(context: RuleContext, narration: Narration): Narration {
 function startNextTopic(context: AclsContext, narration: Narration): Narration {
   const { protocol, nowMs } = context;
   if (!isCoachingAllowed(context)) return narration;
-  // An order for a drug asks for access itself.
+  // An order for a drug asks for access itself, unless a situation has replaced its wording.
   const isAccessOrdered = getDueDrugs(context).some(
-    (status) => getArrestDrugMessage(context, status).isOrder,
+    (status) =>
+      !status.condition && !status.reducedDose && getArrestDrugMessage(context, status).isOrder,
   );
   const next = selectNextTopic(context, narration, isAccessOrdered ? 'access' : null);
   if (!next) return narration;

@@ -92,7 +92,7 @@ describe('the topics', () => {
     expect(driver.toggleItem('12-lead ECG').checklist).toEqual([
       'PaCO2 35–45 mm Hg',
       '✓ 12-lead ECG',
-      'Labs; consider CT, echo',
+      'Labs and glucose',
       'Following commands?',
     ]);
   });

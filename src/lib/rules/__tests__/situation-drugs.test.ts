@@ -169,6 +169,15 @@ describe('local anesthetic toxicity', () => {
   });
 });
 
+it.each(['heart_surgery', 'local_anesthetic'])(
+  '%s leaves access to be asked for in the first cycle',
+  (situationId) => {
+    const driver = startArrest().markSituations(situationId).press('nonshockable');
+
+    expect(driver.collectSpeech(60).join(' ')).toContain('We need access');
+  },
+);
+
 it('"Opioid" changes no prompt', () => {
   const getGuidance = (driver) => {
     const { prompt, tiles, buttons } = driver.press('nonshockable').wait(5);
