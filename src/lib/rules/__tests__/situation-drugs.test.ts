@@ -19,9 +19,9 @@ describe('under 30 °C', () => {
   });
 
   it('says why on the tiles of both drugs', () => {
-    expect(startAtThirdShock(['hypothermia']).tiles.map(({ statusText }) => statusText)).toEqual([
-      'Under 30 °C',
-      'Under 30 °C',
+    expect(startAtThirdShock(['hypothermia']).tiles).toEqual([
+      { label: 'epinephrine', urgency: 'none', statusText: 'Under 30 °C' },
+      { label: 'antiarrhythmic', urgency: 'none', statusText: 'Under 30 °C' },
     ]);
   });
 
@@ -92,6 +92,34 @@ describe('an excluded antiarrhythmic', () => {
 
   it('asks for confirmation', () => {
     expect(startAtThirdShock(['torsades']).tryPress('amiodarone')).toBe('needs_confirmation');
+  });
+
+  it('is ordered from the moment its situation is cleared', () => {
+    const driver = startAtThirdShock(['torsades']).deliverShocks('6:10').wait(20);
+
+    expect(driver.clearSituation('torsades').prompt.headline).toBe('Give amiodarone 300 mg');
+  });
+
+  it.each(['opioid', 'local_anesthetic'])(
+    'marking %s does not order amiodarone a second time',
+    (situationId) => {
+      const driver = startAtThirdShock([])
+        .deliverShocks('6:10')
+        .wait(20)
+        .markSituations(situationId);
+
+      expect(driver.prompt.headline).toBe('Amiodarone 300 mg not logged');
+    },
+  );
+
+  it('shows as not indicated once it has been given', () => {
+    const driver = startAtThirdShock([]).press('amiodarone').markSituations('torsades');
+
+    expect(driver.tiles[1]).toEqual({
+      label: 'antiarrhythmic',
+      urgency: 'none',
+      status: 'notIndicated',
+    });
   });
 
   it('is not replaced once it has been given', () => {
