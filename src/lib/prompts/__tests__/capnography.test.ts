@@ -1,3 +1,5 @@
+import { getLastEtco2 } from '@/lib/rules/capnography';
+
 import { startArrest } from '../../../../test/support/session-driver';
 
 const startAfterDose = () => startArrest().press('nonshockable', 'epinephrine_iv').wait(20);
@@ -74,9 +76,19 @@ it('compares no value with one from a period with a pulse', () => {
     .wait(20)
     .press('pulse_lost');
 
-  expect(driver.wait(2).press('nonshockable').logEvent('etco2', 0, 30).prompt.headline).not.toMatch(
-    /EtCO2/,
-  );
+  expect(getLastEtco2(driver.wait(2).logEvent('etco2', 0, 30).context).finding).toBeNull();
+});
+
+it('finds a rise before any rhythm is logged, across vitals that hold no EtCO2', () => {
+  const driver = startArrest().logEvent('etco2', 0, 12).logVitals({ spo2: 80 }).wait(5);
+
+  expect(getLastEtco2(driver.logEvent('etco2', 0, 30).context).finding).toBe('rise');
+});
+
+it('finds a rise that is logged in the same instant as a rhythm', () => {
+  const driver = logValues(12).wait(5).press('nonshockable').logEvent('etco2', 0, 30);
+
+  expect(getLastEtco2(driver.context).finding).toBe('rise');
 });
 
 it('leaves the tile to the antiarrhythmic while the rhythm is shockable', () => {

@@ -88,7 +88,7 @@ describe('pregnancy', () => {
     ['ROSC', (driver) => driver.press('rosc')],
     ['clearing it', (driver) => driver.clearSituation('pregnancy')],
   ])('ends the countdown with %s', (_name, endCountdown) => {
-    const driver = endCountdown(startPregnant().waitUntil('3:00')).waitUntil('5:00');
+    const driver = endCountdown(startPregnant().waitUntil('3:00')).waitUntil('8:00');
 
     expect(driver.getReminders(/Pregnancy/)).toEqual([]);
     expect(driver.tiles.map(({ label }) => label)).not.toContain('countdown');
