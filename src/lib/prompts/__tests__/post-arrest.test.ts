@@ -73,6 +73,33 @@ describe('the topics', () => {
     );
   });
 
+  it('reopen the airway for one that is placed after it was found adequate', () => {
+    const driver = startAfterRosc().press('airway_adequate').wait(20).logEvent('airway');
+
+    expect(driver.prompt.headline).toBe('Confirm the airway');
+    expect(
+      driver.wait(5).press('rosc_airway_confirmed').getButton('rosc_airway_confirmed').variant,
+    ).toBe('disabled');
+  });
+
+  it('move on when an advanced airway is confirmed', () => {
+    const driver = startAfterRosc().press('rosc_airway').wait(2).press('rosc_airway_confirmed');
+
+    expect(driver.prompt.headline).toBe('Set oxygen and breaths');
+  });
+
+  it('keep the turn of oxygen for an SpO2 over 98%', () => {
+    expect(startAfterRosc().logVitals({ spo2: 100 }).waitUntil('1:40').prompt.headline).toBe(
+      'Titrate the oxygen',
+    );
+  });
+
+  it('count from the press if ROSC is dated earlier', () => {
+    const driver = startAfterRosc().retimeEntry('ROSC', '0:10');
+
+    expect(driver.wait(10).prompt.headline).toBe('Assess the airway');
+  });
+
   it('begin again after a second ROSC', () => {
     const driver = startAfterRosc()
       .logVitals(LOW_PRESSURE)
@@ -143,6 +170,20 @@ describe('vitals', () => {
     expect(driver.logVitals({ spo2 }).prompt.headline).toBe(headline);
   });
 
+  it('keep the last pressure when only an SpO2 follows', () => {
+    expect(
+      startAfterRosc().logVitals(LOW_PRESSURE).wait(5).logVitals({ spo2: 95 }).prompt.headline,
+    ).toBe('Raise the pressure');
+  });
+
+  it('keep the last SpO2 when only a pressure follows', () => {
+    const driver = startAfterRosc().logVitals({ spo2: 85 }).wait(5);
+
+    expect(driver.logVitals({ systolic: 120, diastolic: 70 }).prompt.headline).toBe(
+      'Raise the oxygen',
+    );
+  });
+
   it('judge the latest value, not the one that was entered last', () => {
     const driver = startAfterRosc()
       .wait(90)
@@ -164,6 +205,18 @@ describe('"Check pulse and pressure"', () => {
     expect(listCueTimesMs(driver)).toEqual(
       ['6:00', '11:00', '16:00', '21:00'].map((time) => driver.getTimeMs(time)),
     );
+  });
+
+  it('does not follow vitals from after 15 minutes', () => {
+    expect(listCueTimesMs(startAfterRosc().advanceTime(901_000).logVitals({ spo2: 95 }))).toEqual(
+      [],
+    );
+  });
+
+  it('ends when the pulse is lost', () => {
+    const { scheduled } = startAfterRosc().wait(5).press('pulse_lost').services.notifications;
+
+    expect(scheduled.map(({ title }) => title)).not.toContain('Check pulse and pressure');
   });
 
   it('counts from the last vitals', () => {
