@@ -4,15 +4,17 @@ import { countSpokenWords } from '@/lib/speech';
 import { getAclsLines } from './acls-lines';
 import { getAclsPrompt } from './acls-prompt';
 import { getAnaphylaxisLines, getAnaphylaxisPrompt } from './anaphylaxis-prompt';
+import { getPostArrestLines, getPostArrestPrompt } from './post-arrest-prompt';
 import type { Prompt, SpokenLine } from './types';
 
 /** The limit of one utterance. */
 export const MAX_WORD_COUNT = 25;
 
 export function getPrompt({ protocol, ...context }: RuleContext): Prompt {
-  return protocol.id === 'acls'
-    ? getAclsPrompt({ ...context, protocol })
-    : getAnaphylaxisPrompt({ ...context, protocol });
+  if (protocol.id === 'anaphylaxis') return getAnaphylaxisPrompt({ ...context, protocol });
+  return context.state.stepId === 'post_arrest'
+    ? getPostArrestPrompt({ ...context, protocol })
+    : getAclsPrompt({ ...context, protocol });
 }
 
 /** A line that one utterance cannot hold is split after its first sentence. */
@@ -25,10 +27,13 @@ function splitLongLine(line: SpokenLine): SpokenLine[] {
   ];
 }
 
-export function getPromptLines({ protocol, ...context }: RuleContext): SpokenLine[] {
-  const lines =
-    protocol.id === 'acls'
-      ? getAclsLines({ ...context, protocol })
-      : getAnaphylaxisLines({ ...context, protocol });
-  return lines.flatMap(splitLongLine);
+function listLines({ protocol, ...context }: RuleContext): SpokenLine[] {
+  if (protocol.id === 'anaphylaxis') return getAnaphylaxisLines({ ...context, protocol });
+  return context.state.stepId === 'post_arrest'
+    ? getPostArrestLines({ ...context, protocol })
+    : getAclsLines({ ...context, protocol });
+}
+
+export function getPromptLines(context: RuleContext): SpokenLine[] {
+  return listLines(context).flatMap(splitLongLine);
 }

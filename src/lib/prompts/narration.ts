@@ -11,6 +11,7 @@ import { getArrestDrugMessage } from './arrest-messages';
 import { createTopic, getCurrentTopic, isCoachingAllowed, selectNextTopic } from './coaching';
 import { getPromptLines, MAX_WORD_COUNT } from './get-prompt';
 import { getRecapLines } from './recap';
+import { TOPIC_RULES } from './topics';
 import type { SpokenLine } from './types';
 
 // No speech engine reports its progress on both platforms, so durations are estimated.
@@ -104,9 +105,10 @@ function completeLines(context: RuleContext, narration: Narration): Narration {
 function startNextTopic(context: AclsContext, narration: Narration): Narration {
   const { protocol, nowMs } = context;
   if (!isCoachingAllowed(context)) return narration;
-  // An order for a drug asks for access itself.
+  // An order for a drug asks for access itself, unless a situation has replaced its wording.
   const isAccessOrdered = getDueDrugs(context).some(
-    (status) => getArrestDrugMessage(context, status).isOrder,
+    (status) =>
+      !status.condition && !status.reducedDose && getArrestDrugMessage(context, status).isOrder,
   );
   const next = selectNextTopic(context, narration, isAccessOrdered ? 'access' : null);
   if (!next) return narration;
@@ -127,6 +129,16 @@ function startNextTopic(context: AclsContext, narration: Narration): Narration {
     topicStartedAtMs: { ...narration.topicStartedAtMs, [next.id]: nowMs },
   };
   return startUtterance(started, getTopicLines(context, started), nowMs);
+}
+
+/** Whether a routine topic is being spoken while an urgent one waits. */
+function isUrgentTopicWaiting(context: RuleContext, narration: Narration): boolean {
+  const isTopicSpoken = narration.utterance?.keys.every((key) => key.startsWith(TOPIC_KEY_PREFIX));
+  if (!isTopicSpoken || !isAclsContext(context)) return false;
+  const isRoutine = TOPIC_RULES.some(
+    ({ id, getUrgentSinceMs }) => id === narration.topic?.id && !getUrgentSinceMs,
+  );
+  return isRoutine && (selectNextTopic(context, narration, null)?.isUrgent ?? false);
 }
 
 /**
@@ -158,7 +170,9 @@ export function advanceNarration(context: RuleContext, followsPress: boolean): N
       utterance.keys.some(
         (key) => !listLines().some((line) => line.key === key && !line.isDeferred),
       );
-    const isReplaced = followsPress && (listPendingLines().length > 0 || isOutdated());
+    const isReplaced =
+      followsPress &&
+      (listPendingLines().length > 0 || isOutdated() || isUrgentTopicWaiting(context, narration));
     if (!isInterrupted && !isReplaced) return narration;
     narration = completeLines(context, stopUtterance(narration));
   }

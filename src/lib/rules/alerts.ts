@@ -2,9 +2,10 @@ import { getIdleDeadlineMs, isSessionIdle } from '@/lib/session/lifecycle';
 import { addSeconds } from '@/lib/time';
 import type { ReminderTone } from '@/models/cues';
 
-import { type AlertSeries, getAlertSeries } from './alert-series';
+import { getAlertSeries } from './alert-series';
 import type { RuleContext } from './context';
 import { getLastOccurrenceMs } from './pacing';
+import type { AlertSeries } from './series';
 
 export interface Alert {
   tone: ReminderTone;

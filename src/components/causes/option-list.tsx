@@ -1,0 +1,75 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { Text, TextScale } from '@/components/ui/text';
+import { useSessionActions, useSessionValue } from '@/hooks/use-session';
+import { getOptionProgress } from '@/lib/display/option-progress';
+import { preventDoseWrapping } from '@/lib/text';
+import type { TreatmentOption } from '@/models/patient-guidance';
+
+import { FINDING_TAP_RADIUS } from './detail-page';
+
+interface OptionRowProps {
+  option: TreatmentOption;
+}
+
+function OptionRow({ option }: OptionRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { dispatch } = useSessionActions();
+  const progress = useSessionValue(({ state }, nowMs) => getOptionProgress(state, option, nowMs));
+  const buttonLabel = progress ? t('causes.again') : t(`causes.verb.${option.verb}`);
+  const loggedAt = progress ? t('causes.loggedAt', { time: progress.time }) : undefined;
+
+  return (
+    <View className="min-h-[50px] flex-row items-center gap-2 border-t border-line py-0.5">
+      <View accessible className="flex-1">
+        <Text className="font-bold text-md">{preventDoseWrapping(option.label)}</Text>
+        {option.detail && (
+          <Text className="text-[13px] leading-4 text-muted">
+            {preventDoseWrapping(option.detail)}
+          </Text>
+        )}
+      </View>
+      <TextScale limit="fixed">
+        {progress && !progress.canRepeat && (
+          <View className="w-[76px] flex-row items-center justify-center gap-1">
+            <Icon icon={Check} color="green" size={16} />
+            <Text isNumeric aria-label={loggedAt} className="font-bold text-md text-green">
+              {progress.time}
+            </Text>
+          </View>
+        )}
+        {(!progress || progress.canRepeat) && (
+          <Button
+            aria-label={[`${buttonLabel}: ${option.label}`, loggedAt].filter(Boolean).join('. ')}
+            label={buttonLabel}
+            caption={progress && `✓ ${progress.time}`}
+            captionClassName="text-[13px] leading-4 text-green"
+            sizeClassName="h-11 w-[76px]"
+            labelClassName="text-md"
+            doubleTapRadius={FINDING_TAP_RADIUS}
+            onPress={() => dispatch({ type: 'give_option', optionId: option.id })}
+          />
+        )}
+      </TextScale>
+    </View>
+  );
+}
+
+interface OptionListProps {
+  options: TreatmentOption[];
+}
+
+export function OptionList({ options }: OptionListProps): ReactNode {
+  return (
+    <View>
+      {options.map((option) => (
+        <OptionRow key={option.id} option={option} />
+      ))}
+    </View>
+  );
+}
