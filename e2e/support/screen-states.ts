@@ -10,6 +10,7 @@ import {
 } from './app';
 import { PRACTICE_SCREEN_STATES } from './practice-states';
 import { RECORD_STATES } from './record-states';
+import { GUIDANCE_SHEET_STATES } from './guidance-states';
 import { SESSION_STATES } from './session-states';
 
 export interface ScreenState extends OpenOptions {
@@ -40,11 +41,7 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
   'session-second-antiarrhythmic': { session, presses: ['Lidocaine given'] },
   'session-outcome': { session, presses: ['End code'] },
   'session-add-note': { session, presses: ['Add note'] },
-  'session-causes': {
-    session,
-    presses: ['Reversible causes'],
-    prepare: (page) => page.getByRole('radio', { name: 'Treated: Hypoxia' }).click(),
-  },
+  ...GUIDANCE_SHEET_STATES,
   'session-log-event': { session, presses: ['Log event'] },
   'session-log-event-with-pulse': {
     session: SESSION_STATES['post-arrest'],

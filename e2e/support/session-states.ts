@@ -1,6 +1,7 @@
 import type { ScriptStep } from '../../dev/run-script';
 import type { OpenOptions } from './app';
 import { DETAIL_STATES } from './detail-states';
+import { GUIDANCE_SESSION_STATES } from './guidance-states';
 
 type Presses = ScriptStep[];
 type StoredSession = NonNullable<OpenOptions['session']>;
@@ -93,4 +94,5 @@ export const SESSION_STATES = {
   observe: createReaction(900, FIRST_IM_DOSE, [[240, 'improving']]),
   'anaphylaxis-arrest': createReaction(203, FIRST_IM_DOSE, [[200, 'cardiac_arrest']]),
   ...DETAIL_STATES,
+  ...GUIDANCE_SESSION_STATES,
 } satisfies Record<string, StoredSession>;

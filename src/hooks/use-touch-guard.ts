@@ -32,12 +32,15 @@ function trackMount(control: Control): () => void {
   };
 }
 
-function acceptTouch(control: Control, { nativeEvent, timeStamp }: GestureResponderEvent): boolean {
+function acceptTouch(
+  control: Control,
+  radius: number,
+  { nativeEvent, timeStamp }: GestureResponderEvent,
+): boolean {
   const touch = { x: nativeEvent.pageX, y: nativeEvent.pageY, timeMs: timeStamp, control };
   if (lastTouch) {
     const hasScreenChanged = control.precedingTouch === lastTouch || !lastTouch.control.isMounted;
-    const isSamePoint =
-      Math.hypot(touch.x - lastTouch.x, touch.y - lastTouch.y) < DOUBLE_TAP_RADIUS;
+    const isSamePoint = Math.hypot(touch.x - lastTouch.x, touch.y - lastTouch.y) < radius;
     if (hasScreenChanged && isSamePoint && touch.timeMs - lastTouch.timeMs < PRESS_LOCK_MS)
       return false;
   }
@@ -51,8 +54,10 @@ function acceptTouch(control: Control, { nativeEvent, timeStamp }: GestureRespon
  * When the first tap of a double tap opens or closes a screen or a sheet, the second hits another
  * control. The returned function is false for such a touch.
  */
-export function useTouchGuard(): (event: GestureResponderEvent) => boolean {
+export function useTouchGuard(
+  radius = DOUBLE_TAP_RADIUS,
+): (event: GestureResponderEvent) => boolean {
   const [control] = useState(createControl);
   useEffect(() => trackMount(control), [control]);
-  return (event) => acceptTouch(control, event);
+  return (event) => acceptTouch(control, radius, event);
 }

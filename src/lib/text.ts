@@ -4,7 +4,7 @@ const NO_BREAK_SPACE = '\u00A0';
 const WORD_JOINER = '\u2060';
 const LINE_BREAK_PATTERN = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 const DOSE_PATTERN =
-  /\d[\d.,–]* (?:mg\/kg|mg\/mL|mg\/dL|mg|mcg|mEq|g|mL|mm Hg|J|cm|°C)\b(?: IV\/IO| IM| IV)?|\d+–\d+%?/g;
+  /\d[\d.,–]* (?:mg\/kg|mg\/mL|mg\/dL|mg|mcg|mEq|g|units|mL|mm Hg|J|cm|°C)\b(?: IV\/IO| IM| IV)?|\d+–\d+%?/g;
 
 /** Replaces each `{name}` that `values` holds, and keeps the others. */
 export function fillPlaceholders(text: string, values: Record<string, string | number>): string {

@@ -94,8 +94,9 @@ describe('a double tap logs one entry', () => {
   test('on a reversible cause', async () => {
     const getNewTexts = await launchAndTrackEntries(startArrest());
     await press('Reversible causes');
+    await press('Hypoxia');
 
-    await doubleTap('Treated: Hypoxia', 'radio');
+    await doubleTap('Treated', 'checkbox');
 
     expect(getNewTexts()).toEqual(['Cause treated: Hypoxia']);
   });

@@ -35,7 +35,8 @@ export function EventSheet({ state, group, optionId, onClose }: EventSheetProps)
   const [isStartRefused, setStartRefused] = useState(false);
   if (!record) return null;
   const { phase } = state.episode;
-  const title = t(group ? 'events.otherDrugTitle' : 'events.title');
+  const groupTitle = t(group === 'infusion' ? 'events.group.infusion' : 'events.otherDrugTitle');
+  const title = group ? groupTitle : t('events.title');
 
   function handleLog(command: Command): void {
     dispatch(command);

@@ -181,6 +181,7 @@ export const PromptCard = memo(function PromptCard({ onOpenSheet }: PromptCardPr
       <CaseBody>
         <PromptBody
           prompt={prompt}
+          onOpenSheet={onOpenSheet}
           checklist={checklist}
           cue={cue}
           detail={detail}

@@ -42,7 +42,7 @@ export function SessionSheet({ name, onClose }: SessionSheetProps): ReactNode {
     case 'other_drug':
       return <EventSheet state={record.state} group="other_drug" onClose={onClose} />;
     case 'pressor':
-      return <EventSheet state={record.state} onClose={onClose} />;
+      return <EventSheet state={record.state} group="infusion" onClose={onClose} />;
     case 'targets':
       return <TargetsSheet onClose={onClose} />;
     case 'vitals':

@@ -10,11 +10,18 @@ import { useTouchGuard } from '@/hooks/use-touch-guard';
 const pressableStyle = tva({ base: 'select-none active:opacity-70' });
 
 export interface PressableProps extends Omit<NativePressableProps, 'onPress' | 'style'> {
+  /** Widens the area in which the second tap of a double tap is ignored, in points. */
+  doubleTapRadius?: number;
   onPress: () => void;
 }
 
-export function Pressable({ className, onPress, ...props }: PressableProps): ReactNode {
-  const acceptTouch = useTouchGuard();
+export function Pressable({
+  className,
+  doubleTapRadius,
+  onPress,
+  ...props
+}: PressableProps): ReactNode {
+  const acceptTouch = useTouchGuard(doubleTapRadius);
   return (
     <NativePressable
       role="button"

@@ -35,6 +35,7 @@ describe('preventDoseWrapping', () => {
     ['1–1.5 mg/kg', '1–\u20601.5\u00A0mg/\u2060kg'],
     ['500–1,000 mL crystalloid', '500–\u20601,000\u00A0mL crystalloid'],
     ['then 90–98%', 'then 90–\u206098%'],
+    ['every 3–5 minutes', 'every 3–\u20605 minutes'],
     ['35 mm Hg or more', '35\u00A0mm\u00A0Hg or more'],
   ])('joins the dose in "%s"', (text, expected) => {
     expect(preventDoseWrapping(text)).toBe(expected);

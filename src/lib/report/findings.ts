@@ -30,10 +30,10 @@ function listSituations({ log, state }: SessionRecord): string[] {
 }
 
 /** Quotes each entry, so that a corrected amount is handed over as it was corrected. */
-function listOptions({ log }: SessionRecord): string[] {
+function listOptions({ log, metadata }: SessionRecord): string[] {
   return buildTimeline(log)
     .filter(({ entry }) => entry.effects?.optionId)
-    .map(({ entry, atMs }) => `${entry.text} at ${formatClockTime(atMs)}`);
+    .map(({ entry, atMs }) => `${entry.text} at ${formatClockTime(atMs, metadata.timeZone)}`);
 }
 
 /** The situations, causes and options that the handover and the summary list. */
