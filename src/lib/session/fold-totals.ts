@@ -1,5 +1,5 @@
 import type { SessionState } from './state';
-import type { TimedEntry } from './timeline';
+import { isPushDose, type TimedEntry } from './timeline';
 
 /** Applies the effects that mean the same in every phase. */
 export function applyTotals(state: SessionState, { entry, atMs }: TimedEntry): void {
@@ -17,6 +17,7 @@ export function applyTotals(state: SessionState, { entry, atMs }: TimedEntry): v
       amount: dose.amount,
       atMs,
       isFirstDoseAmount: dose.isFirstDoseAmount ?? false,
+      startsInterval: state.episode.phase === 'arrest' || !isPushDose(entry),
       shockCount: state.arrestShockTimesMs.length,
     });
     state.numberByEntryId.set(entry.id, doses.length);

@@ -29,6 +29,8 @@ export interface Dose {
   amount: string | undefined;
   atMs: number;
   isFirstDoseAmount: boolean;
+  /** False for a push dose with a pulse, which must not delay the dose of a later arrest. */
+  startsInterval: boolean;
   /** Shocks delivered in an arrest before this dose. */
   shockCount: number;
 }
@@ -152,6 +154,15 @@ export function getArrestSec(state: SessionState, nowMs: number): number {
 
 export function getDoses(state: SessionState, drugId: string): Dose[] {
   return state.dosesByDrugId[drugId] ?? [];
+}
+
+/** The time from which the interval to the next dose counts, or null before the first. */
+export function getIntervalStartMs(state: SessionState, drugId: string): number | null {
+  return (
+    getDoses(state, drugId)
+      .filter(({ startsInterval }) => startsInterval)
+      .at(-1)?.atMs ?? null
+  );
 }
 
 /** The time of the latest such intervention, or null if the log holds none. */

@@ -10,6 +10,7 @@ import type { LogEntry } from '@/models/log-entry';
 
 /** After an earlier phase, a treatment dated up to this long before an onset moves it back. */
 const ONSET_WINDOW_MS = 2 * MINUTE_MS;
+const PUSH_DOSE_LIMIT_MCG = 100;
 /** A rhythm press that is contradicted within this time is a slip. */
 const SLIP_WINDOW_MS = 10 * SECOND_MS;
 
@@ -32,9 +33,16 @@ export function isPhaseChange(entry: LogEntry): boolean {
   return Boolean(entry.effects?.end ?? entry.effects?.reopens ?? getEnteredPhase(entry));
 }
 
+/** True for IV epinephrine under 0.1 mg, which is a pressor's dose and a tenth of an arrest's. */
+export function isPushDose({ effects, quantity }: LogEntry): boolean {
+  if (effects?.dose?.drugId !== IV_EPINEPHRINE_ID || !quantity) return false;
+  return quantity.value * (quantity.unit === 'mg' ? 1000 : 1) < PUSH_DOSE_LIMIT_MCG;
+}
+
 /** Whether `entry` shows that `phase` had begun by its time. */
-export function isTreatmentOf(phase: Phase | null, { effects }: LogEntry): boolean {
-  if (!effects) return false;
+export function isTreatmentOf(phase: Phase | null, entry: LogEntry): boolean {
+  const { effects } = entry;
+  if (!effects || isPushDose(entry)) return false;
   if (phase === 'reaction') return effects.dose?.drugId === IM_EPINEPHRINE_ID;
   return (
     phase === 'arrest' &&

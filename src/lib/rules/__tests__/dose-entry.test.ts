@@ -229,3 +229,33 @@ describe('an infusion', () => {
     expect(() => driver.logEvent('infusion_stopped', 30)).toThrow('ignored');
   });
 });
+
+describe('a push dose of epinephrine', () => {
+  function loseThePulseAfterPushDose(dose = createDose(20, 'mcg', 'IV')) {
+    const driver = startArrest().press('nonshockable').wait(30).press('rosc').wait(300);
+    return logTypedDrug(driver, 'Adrenaline', dose).wait(30).press('pulse_lost', 'nonshockable');
+  }
+
+  it.each([createDose(20, 'mcg', 'IV'), createDose(0.05, 'mg', 'IO')])(
+    'of $quantity.value $quantity.unit does not delay the dose of a re-arrest',
+    (dose) => {
+      expect(loseThePulseAfterPushDose(dose).dueDoses).toEqual(['epinephrine_iv 1 mg due']);
+    },
+  );
+
+  it('does not move the onset of the re-arrest', () => {
+    const driver = loseThePulseAfterPushDose();
+
+    expect(driver.state.episode.startedAtMs).toBe(driver.getTimeMs('6:00'));
+  });
+
+  it('ends below 0.1 mg', () => {
+    expect(loseThePulseAfterPushDose(createDose(0.1, 'mg', 'IV')).dueDoses).toEqual([]);
+  });
+
+  it('starts the interval if it was given without a pulse', () => {
+    const driver = startArrest().press('nonshockable');
+
+    expect(logTypedDrug(driver, 'Adrenaline', createDose(70, 'mcg', 'IV')).dueDoses).toEqual([]);
+  });
+});

@@ -1,5 +1,5 @@
 import type { RuleContext } from '@/lib/rules/context';
-import { getDoses } from '@/lib/session/state';
+import { getDoses, getIntervalStartMs } from '@/lib/session/state';
 import { joinSentences } from '@/lib/text';
 import type { Drug, DrugCategory, DrugOf, PromptedDrug } from '@/models/drug';
 
@@ -41,7 +41,7 @@ function getDrugStatus(context: RuleContext, drug: PromptedDrug): DrugStatus {
     urgency: getUrgency(plan.window, context.nowMs),
     amount: plan.reducedDose?.amount ?? (doses.length === 0 ? firstAmount : laterAmount),
     doseCount: doses.length,
-    lastDoseAtMs: doses.at(-1)?.atMs ?? null,
+    lastDoseAtMs: getIntervalStartMs(context.state, drug.id),
     isMaxReached: doses.length >= (drug.maxDoses ?? Infinity),
   };
 }

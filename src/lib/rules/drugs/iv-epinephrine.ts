@@ -1,7 +1,7 @@
 import type { RuleContext } from '@/lib/rules/context';
 import { findActiveSituation } from '@/lib/rules/situations';
 import { getSituationChangeMs } from '@/lib/session/situations';
-import { getArrests, getDoses, isInArrest, type SessionState } from '@/lib/session/state';
+import { getArrests, getIntervalStartMs, isInArrest, type SessionState } from '@/lib/session/state';
 import { addSeconds } from '@/lib/time';
 import type { DrugOf } from '@/models/drug';
 
@@ -26,7 +26,7 @@ function getSeriesStartMs(state: SessionState, drug: IvEpinephrine): number {
 function planTiming(state: SessionState, drug: IvEpinephrine, earliestMs: number): DosePlan {
   const seriesStartMs = getSeriesStartMs(state, drug);
   const isInSeries = (timeMs: number): boolean => timeMs >= seriesStartMs;
-  const lastDoseAtMs = getDoses(state, drug.id).at(-1)?.atMs ?? -Infinity;
+  const lastDoseAtMs = getIntervalStartMs(state, drug.id) ?? -Infinity;
   if (isInSeries(lastDoseAtMs))
     return { ...OFFERED, window: getEpinephrineWindow(drug, earliestMs, lastDoseAtMs) };
 
