@@ -8,7 +8,7 @@ export default defineConfig({
   outputDir: 'build/test-results',
   reporter: 'list',
   fullyParallel: true,
-  workers: 2,
+  workers: '75%',
   timeout: 90_000,
   expect: { timeout: 10_000 },
   forbidOnly: Boolean(process.env.CI),

@@ -7,7 +7,7 @@ import { type Code, codeArbitrary } from './code-generator';
 import { runCode } from './code-runner';
 import { readLog } from './reference-model';
 
-// For a longer search: INVARIANT_RUNS=2000 INVARIANT_SEED=7 npm run test:rules -- test/clinical
+// For a longer search: INVARIANT_RUNS=2000 INVARIANT_SEED=7 npx jest test/clinical
 export const PARAMETERS = {
   numRuns: Number(process.env.INVARIANT_RUNS ?? 24),
   seed: Number(process.env.INVARIANT_SEED ?? 2025),

@@ -11,7 +11,7 @@ import {
   queryButton,
 } from '../support/interactions';
 import { advanceTime, launchApp, launchInto, relaunchApp } from '../support/launch-app';
-import { startArrest } from '../support/session-driver';
+import { startAnaphylaxis, startArrest } from '../support/session-driver';
 
 test('tapping the dialogue says it again', async () => {
   const { audioCues } = await launchInto(startArrest());
@@ -115,9 +115,9 @@ describe('practice', () => {
   });
 
   test('"Skip ahead" is disabled with no reminder ahead', async () => {
-    await launchPractice();
+    await launchInto(startAnaphylaxis({ isPractice: true }).press('epinephrine_im'));
 
-    await press('ROSC');
+    await press('Improving');
 
     expect(getButton('Skip ahead')).toBeDisabled();
   });
