@@ -30,9 +30,11 @@ const targetStyle = tva({
 
 interface DialogueProps extends Pick<Prompt, 'dialogue' | 'targets'> {
   viewport: Viewport;
+  /** Follows the text inside the touch target, whose minimum height would otherwise displace it. */
+  children?: ReactNode;
 }
 
-export function Dialogue({ dialogue, targets, viewport }: DialogueProps): ReactNode {
+export function Dialogue({ dialogue, targets, viewport, children }: DialogueProps): ReactNode {
   const { t } = useTranslation();
   const { dispatch } = useSessionActions();
   const { size } = useLayout();
@@ -53,6 +55,7 @@ export function Dialogue({ dialogue, targets, viewport }: DialogueProps): ReactN
         >
           “{preventDoseWrapping(dialogue)}”
         </Text>
+        {children}
       </Pressable>
       {targets.length > 0 && (
         <View>

@@ -59,16 +59,18 @@ export function PromptBody({
       ? getChecklistGrid(labels, checklistViewport, size, textScale)
       : null;
 
+  const detailNote = detail && (
+    <View
+      className="py-px"
+      onLayout={({ nativeEvent }) => setDetailHeight(nativeEvent.layout.height)}
+    >
+      {detail}
+    </View>
+  );
+  const isDetailInDialogue = !areNotesFixed && !checklist;
   const notes = (
     <>
-      {detail && (
-        <View
-          className="py-px"
-          onLayout={({ nativeEvent }) => setDetailHeight(nativeEvent.layout.height)}
-        >
-          {detail}
-        </View>
-      )}
+      {!isDetailInDialogue && detailNote}
       <View className="grow" />
       {hint && (
         <View
@@ -115,7 +117,9 @@ export function PromptBody({
           {checklist && grid && <Checklist rows={checklist} grid={grid} />}
           {!checklist && (
             <TextScale limit="reading">
-              <Dialogue dialogue={prompt.dialogue} targets={prompt.targets} viewport={viewport} />
+              <Dialogue dialogue={prompt.dialogue} targets={prompt.targets} viewport={viewport}>
+                {isDetailInDialogue && detailNote}
+              </Dialogue>
             </TextScale>
           )}
           {!areNotesFixed && notes}
