@@ -8,9 +8,9 @@ import {
   pressButtons,
   swipeRowLeft,
 } from './app';
+import { GUIDANCE_SHEET_STATES } from './guidance-states';
 import { PRACTICE_SCREEN_STATES } from './practice-states';
 import { RECORD_STATES } from './record-states';
-import { GUIDANCE_SHEET_STATES } from './guidance-states';
 import { SESSION_STATES } from './session-states';
 
 export interface ScreenState extends OpenOptions {
