@@ -58,7 +58,7 @@ test('a double tap on each button of a code logs one entry', async ({ page }) =>
 
 test('a double tap on "Anaphylaxis" presses nothing on the screen that opens', async ({ page }) => {
   await openApp(page);
-  await getButton(page, 'Anaphylaxis').dblclick({ delay: 40, position: { x: 80, y: 100 } });
+  await getButton(page, 'Anaphylaxis').dblclick({ delay: 40, position: { x: 80, y: 60 } });
   await expect(page.getByTestId('mini-log')).toHaveText('00:00Anaphylaxis started');
 });
 
