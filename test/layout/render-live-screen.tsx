@@ -1,3 +1,4 @@
+import '../support/limit-stack-traces';
 import '../support/set-up-reanimated';
 
 import { act, renderRouter, screen } from 'expo-router/testing-library';
@@ -24,11 +25,7 @@ const MAX_LAYOUT_PASS_COUNT = 5;
 const content = loadBundledContent();
 const useDevice = create<Device>(() => DEVICES.phone);
 
-beforeAll(() => {
-  loadNativeStyles();
-  // React captures a stack for each element, and Jest's limit of 100 frames makes that slow.
-  Error.stackTraceLimit = 3;
-});
+beforeAll(loadNativeStyles);
 
 function LiveScreen() {
   return (

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, isHiddenFromAccessibility, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
 import { advanceTimers, getServices } from './launch-app';
@@ -34,11 +34,15 @@ export function getButtonNames(role = 'button') {
  * used, since it also matches any nested text, such as a line of the mini-log.
  */
 export function queryButton(name: Name, role = 'button') {
-  const matches = screen.queryAllByRole(role).filter((element) => {
+  const hasName = (element: Element) => {
     const actual = getAccessibleName(element);
     if (name instanceof RegExp) return name.test(actual);
     return actual.startsWith(name) && !/\w/.test(actual.charAt(name.length));
-  });
+  };
+  // The check for a hidden ancestor is the slow one, so it comes last.
+  const matches = screen
+    .queryAllByRole(role, { includeHiddenElements: true })
+    .filter((element) => hasName(element) && !isHiddenFromAccessibility(element));
   if (matches.length > 1)
     throw new Error(`${matches.length} matches for role=${role} name=${name}`);
   return matches[0] ?? null;

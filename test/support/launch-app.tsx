@@ -1,3 +1,4 @@
+import './limit-stack-traces';
 import './set-up-reanimated';
 
 import { act, getMockContext, renderRouter, screen } from 'expo-router/testing-library';
