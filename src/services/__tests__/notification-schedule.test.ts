@@ -1,30 +1,18 @@
-import * as ExpoNotifications from 'expo-notifications';
-import { Linking, Platform } from 'react-native';
-
-import { createNotifications } from '@/services/notifications';
-import type { Notifications, ReminderNotification } from '@/services/types';
+import type { ReminderNotification } from '@/services/types';
 
 import { mockDeviceSupport } from './mock-device-support';
+import {
+  applySchedule,
+  createResponse,
+  getNotifications,
+  launchAdapter,
+  library,
+  NOW_MS,
+  pendingRequests,
+} from './notifications-harness';
 
 jest.mock('@/services/device-support');
-jest.mock('@/services/log-failure');
-jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications/build/Notifications.types'),
-  ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
-  cancelAllScheduledNotificationsAsync: jest.fn(),
-  cancelScheduledNotificationAsync: jest.fn(),
-  dismissAllNotificationsAsync: jest.fn(),
-  dismissNotificationAsync: jest.fn(),
-  getPermissionsAsync: jest.fn(),
-  requestPermissionsAsync: jest.fn(),
-  scheduleNotificationAsync: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
-  setNotificationHandler: jest.fn(),
-}));
 
-const library = jest.mocked(ExpoNotifications);
-
-const NOW_MS = Date.UTC(2027, 0, 10, 14);
 const RHYTHM_CHECK: ReminderNotification = {
   id: 'rhythm-check',
   dueAtMs: NOW_MS + 120_000,
@@ -34,21 +22,7 @@ const RHYTHM_CHECK: ReminderNotification = {
 };
 const EPINEPHRINE: ReminderNotification = { ...RHYTHM_CHECK, id: 'epinephrine' };
 
-const createResponse = (status: string, granted: boolean, canAskAgain: boolean) =>
-  ({ status, granted, canAskAgain }) as ExpoNotifications.NotificationPermissionsStatus;
-const GRANTED = createResponse('granted', true, true);
-const DENIED = createResponse('denied', false, false);
-
-/** The system's pending requests, by identifier. */
-const pendingRequests = new Map<string, ExpoNotifications.NotificationRequestInput>();
-let notifications: Notifications;
-
 const getPendingIds = () => [...pendingRequests.keys()];
-
-async function applySchedule(...schedule: ReminderNotification[]) {
-  notifications.replaceSchedule(schedule);
-  await jest.runAllTimersAsync();
-}
 
 function createLongSchedule(prefix: string) {
   return Array.from({ length: 60 }, (_, index) => ({
@@ -57,37 +31,6 @@ function createLongSchedule(prefix: string) {
     dueAtMs: NOW_MS + (index + 1) * 60_000,
   }));
 }
-
-function setPlatform(os: 'ios' | 'android', version: number) {
-  jest.replaceProperty(Platform, 'OS', os);
-  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
-}
-
-beforeEach(() => {
-  jest.useFakeTimers({ now: NOW_MS });
-  jest.resetAllMocks();
-  pendingRequests.clear();
-  mockDeviceSupport({});
-  library.getPermissionsAsync.mockResolvedValue(GRANTED);
-  library.scheduleNotificationAsync.mockImplementation(async (request) => {
-    await new Promise((resolve) => setTimeout(resolve, 10));
-    const identifier = String(request.identifier);
-    pendingRequests.set(identifier, request);
-    return identifier;
-  });
-  library.cancelScheduledNotificationAsync.mockImplementation(async (identifier) => {
-    pendingRequests.delete(identifier);
-  });
-  library.cancelAllScheduledNotificationsAsync.mockImplementation(async () =>
-    pendingRequests.clear(),
-  );
-  notifications = createNotifications();
-});
-
-afterEach(() => {
-  jest.restoreAllMocks();
-  jest.useRealTimers();
-});
 
 describe('replaceSchedule', () => {
   it('schedules a time-sensitive notification 2 s after the due time', async () => {
@@ -153,7 +96,7 @@ describe('replaceSchedule', () => {
     await applySchedule(RHYTHM_CHECK);
     library.dismissAllNotificationsAsync.mockClear();
 
-    notifications = createNotifications();
+    launchAdapter();
     await applySchedule();
 
     expect(getPendingIds()).toEqual([]);
@@ -161,7 +104,7 @@ describe('replaceSchedule', () => {
   });
 
   it('cancels a notification that was still being scheduled', async () => {
-    notifications.replaceSchedule([RHYTHM_CHECK]);
+    getNotifications().replaceSchedule([RHYTHM_CHECK]);
     await jest.advanceTimersByTimeAsync(5);
 
     await applySchedule();
@@ -177,7 +120,7 @@ describe('replaceSchedule', () => {
   });
 
   it('abandons a superseded update after the request in progress', async () => {
-    notifications.replaceSchedule(createLongSchedule('first'));
+    getNotifications().replaceSchedule(createLongSchedule('first'));
     await jest.advanceTimersByTimeAsync(5);
 
     await applySchedule(RHYTHM_CHECK);
@@ -188,7 +131,7 @@ describe('replaceSchedule', () => {
   it("stays within iOS's 64 pending requests while it replaces 60", async () => {
     await applySchedule(...createLongSchedule('first'));
 
-    notifications.replaceSchedule(createLongSchedule('second'));
+    getNotifications().replaceSchedule(createLongSchedule('second'));
     await jest.advanceTimersByTimeAsync(15);
 
     expect(getPendingIds()).toEqual(['second-0']);
@@ -242,86 +185,5 @@ describe('replaceSchedule', () => {
 
     expect(getPendingIds()).toEqual([]);
     expect(library.requestPermissionsAsync).not.toHaveBeenCalled();
-  });
-});
-
-describe('permission', () => {
-  it.each([
-    ['granted', 'granted', GRANTED],
-    ['denied', 'denied', DENIED],
-    ['not yet requested on iOS', 'undetermined', createResponse('undetermined', false, true)],
-    ['not yet requested on Android 13', 'undetermined', createResponse('denied', false, true)],
-    ['granted but disabled on Android', 'denied', createResponse('denied', true, true)],
-  ])('reports a permission that is %s as %s', async (_description, expected, response) => {
-    library.getPermissionsAsync.mockResolvedValue(response);
-
-    await expect(notifications.getPermission()).resolves.toBe(expected);
-  });
-
-  it.each(['getPermission', 'requestPermission'] as const)(
-    'resolves %s to denied when the library rejects',
-    async (method) => {
-      library.getPermissionsAsync.mockRejectedValue(new Error('Native call failed'));
-      library.requestPermissionsAsync.mockRejectedValue(new Error('Native call failed'));
-
-      await expect(notifications[method]()).resolves.toBe('denied');
-    },
-  );
-
-  it('allows exact alarms on iOS, where the module has no canScheduleExactAlarms', () => {
-    expect(notifications.canScheduleExactAlarms()).toBe(true);
-  });
-});
-
-describe('presentation', () => {
-  it('is suppressed in the foreground', async () => {
-    const handler = library.setNotificationHandler.mock.lastCall?.[0];
-
-    await expect(
-      handler?.handleNotification({} as ExpoNotifications.Notification),
-    ).resolves.toMatchObject({
-      shouldShowBanner: false,
-      shouldShowList: false,
-      shouldPlaySound: false,
-    });
-  });
-
-  it('uses one audible and one silent Android channel', async () => {
-    setPlatform('android', 34);
-
-    await applySchedule();
-
-    expect(library.setNotificationChannelAsync.mock.calls).toEqual([
-      ['reminders-audible', expect.not.objectContaining({ sound: null })],
-      ['reminders-silent', expect.objectContaining({ sound: null })],
-    ]);
-  });
-});
-
-describe('system pages', () => {
-  it("opens the app's settings", () => {
-    const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
-
-    notifications.openSystemSettings();
-
-    expect(openSettings).toHaveBeenCalledTimes(1);
-  });
-
-  it('opens the exact alarm page on Android 12', () => {
-    setPlatform('android', 31);
-    const sendIntent = jest.spyOn(Linking, 'sendIntent').mockResolvedValue();
-
-    createNotifications().openExactAlarmSettings?.();
-
-    expect(sendIntent).toHaveBeenCalledWith('android.settings.REQUEST_SCHEDULE_EXACT_ALARM');
-  });
-
-  it.each([
-    ['android', 30],
-    ['ios', 31],
-  ] as const)('has no exact alarm page on %s version %d', (os, version) => {
-    setPlatform(os, version);
-
-    expect(createNotifications().openExactAlarmSettings).toBeNull();
   });
 });
