@@ -1,11 +1,7 @@
 import * as fc from 'fast-check';
 
-import { getLogRows } from '@/lib/report/log-rows';
-
-import type { SessionDriver } from '../support/session-driver';
 import { type Code, codeArbitrary } from './code-generator';
-import { runCode } from './code-runner';
-import { readLog } from './reference-model';
+import { type Guidance, type Observation, observeCode } from './observe-code';
 
 // For a longer search: INVARIANT_RUNS=2000 INVARIANT_SEED=7 npx jest test/clinical
 export const PARAMETERS = {
@@ -19,17 +15,18 @@ export function checkEveryCode(check: (code: Code) => void) {
   fc.assert(fc.property(codeArbitrary, check), PARAMETERS);
 }
 
-export type ReferenceLog = ReturnType<typeof readLog>;
+export type ReferenceLog = Observation['log'];
+export type ActiveState = Guidance & Observation;
 
-export function readReferenceLog({ record, nowMs }: SessionDriver) {
-  return readLog(getLogRows(record), nowMs);
+/** Runs `check` after each command, whether the session is active or has ended. */
+export function checkEveryLog(check: (observation: Observation) => void) {
+  checkEveryCode((code) => observeCode(code).forEach((observation) => check(observation)));
 }
 
 /** Runs `check` after each command, while the session is active. */
-export function checkEveryState(check: (driver: SessionDriver, log: ReferenceLog) => void) {
-  checkEveryCode((code) =>
-    runCode(code, (driver) => {
-      if (driver.store.active) check(driver, readReferenceLog(driver));
-    }),
-  );
+export function checkEveryState(check: (session: ActiveState, log: ReferenceLog) => void) {
+  checkEveryLog((observation) => {
+    const { guidance, log } = observation;
+    if (guidance) check({ ...observation, ...guidance }, log);
+  });
 }

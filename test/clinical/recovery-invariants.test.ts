@@ -61,10 +61,10 @@ test('7. the state after a relaunch equals the state without one', () => {
 });
 
 test('9. no step is a dead end', () => {
-  checkEveryState((driver, { phase }) => {
+  checkEveryState((session, { phase }) => {
     const exitId = { arrest: 'rosc', after_rosc: 'pulse_lost' }[phase] ?? 'cardiac_arrest';
 
-    expect(driver.getButton(exitId).variant).not.toBe('disabled');
+    expect(session.getButton(exitId).variant).not.toBe('disabled');
   });
 });
 

@@ -1,24 +1,17 @@
-import { getLogRows } from '@/lib/report/log-rows';
-
-import type { SessionDriver } from '../support/session-driver';
-import { checkEveryCode, checkEveryState, readReferenceLog } from './check-codes';
-import { runCode } from './code-runner';
+import { checkEveryLog, checkEveryState } from './check-codes';
+import type { Observation } from './observe-code';
 
 /** The lines of the copied log. */
-function listLines({ record }: SessionDriver) {
-  return getLogRows(record)
+function listLines({ rows }: Observation) {
+  return rows
     .filter(({ entry }) => !entry.undone)
     .map(({ entry, atMs }) => ({ text: entry.text, atMs, isReminder: entry.kind === 'reminder' }));
 }
 
-/** Runs `check` after each command, whether the session is active or has ended. */
-const checkEveryLog = (check: (driver: SessionDriver) => void) =>
-  checkEveryCode((code) => runCode(code, check));
-
 describe('8. a reminder', () => {
   test('is not logged twice without an entry between that answers it', () => {
-    checkEveryLog((driver) => {
-      const lines = listLines(driver);
+    checkEveryLog((session) => {
+      const lines = listLines(session);
       const repeats = lines.filter(({ text, isReminder }, index) => {
         if (!isReminder) return false;
         const previousIndex = lines
@@ -35,11 +28,11 @@ describe('8. a reminder', () => {
   });
 
   test('for an overdue dose is not lost', () => {
-    checkEveryState((driver, log) => {
+    checkEveryState((session, log) => {
       for (const { dose, overdueAtMs } of log.dueDoses.filter(
-        (due) => due.overdueAtMs <= driver.nowMs,
+        (due) => due.overdueAtMs <= session.nowMs,
       )) {
-        const texts = listLines(driver)
+        const texts = listLines(session)
           .filter(({ atMs }) => atMs >= overdueAtMs)
           .map(({ text }) => text.toLowerCase());
 
@@ -52,13 +45,13 @@ describe('8. a reminder', () => {
   });
 
   test('for a rhythm check is not lost', () => {
-    checkEveryState((driver, log) => {
-      const { label, seconds } = driver.mainTimer;
+    checkEveryState((session, log) => {
+      const { label, seconds } = session.mainTimer;
       const followsStackedShock =
-        log.isMarked('After heart surgery') && driver.nowMs - log.lastShockAtMs < 30_000;
+        log.isMarked('After heart surgery') && session.nowMs - log.lastShockAtMs < 30_000;
       if (label !== 'checkDue' || followsStackedShock) return;
-      const lines = listLines(driver).filter(
-        ({ atMs }) => driver.nowMs - atMs < (seconds + 1) * 1000,
+      const lines = listLines(session).filter(
+        ({ atMs }) => session.nowMs - atMs < (seconds + 1) * 1000,
       );
 
       expect(lines.map(({ text }) => text)).toContain('Rhythm check / switch compressor');
@@ -66,9 +59,9 @@ describe('8. a reminder', () => {
   });
 
   test('stands only in its own phase', () => {
-    checkEveryLog((driver) => {
-      const { lines } = readReferenceLog(driver);
-      for (const { text, atMs } of listLines(driver).filter(({ isReminder }) => isReminder)) {
+    checkEveryLog((session) => {
+      const { lines } = session.log;
+      for (const { text, atMs } of listLines(session).filter(({ isReminder }) => isReminder)) {
         const phases = [atMs - 1, atMs].map(
           (timeMs) => lines.filter((line) => line.atMs <= timeMs).at(-1)?.phase,
         );
@@ -79,9 +72,9 @@ describe('8. a reminder', () => {
   });
 
   test('for IV epinephrine does not stand within 180 s after a dose', () => {
-    checkEveryLog((driver) => {
+    checkEveryLog((session) => {
       let lastDoseMs = -Infinity;
-      for (const { text, atMs } of listLines(driver)) {
+      for (const { text, atMs } of listLines(session)) {
         if (/^Epinephrine .* IV\/IO given/.test(text)) lastDoseMs = atMs;
         else if (/^Epinephrine .* IV\/IO/.test(text))
           expect(atMs - lastDoseMs).toBeGreaterThanOrEqual(180_000);
@@ -91,7 +84,7 @@ describe('8. a reminder', () => {
 });
 
 test('8. the copied log holds no entry after the final end', () => {
-  checkEveryLog((driver) => {
-    if (!driver.store.active) expect(listLines(driver).at(-1).text).toMatch(/^Code ended/);
+  checkEveryLog((session) => {
+    if (!session.guidance) expect(listLines(session).at(-1).text).toMatch(/^Code ended/);
   });
 });
