@@ -1,4 +1,4 @@
-/** @jest-environment ./test/layout/environment.js */
+/** @jest-environment <rootDir>/test/layout/environment.js */
 import { act } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
