@@ -29,7 +29,7 @@ export default function DisclaimerScreen(): ReactNode {
     settingsStore
       .getState()
       .updateSettings({ disclaimerAcceptedAt: toIsoTime(services.clock.getWallTimeMs()) });
-    const protocolId = protocolIdSchema.safeParse(params.protocolId).data;
+    const protocolId = protocolIdSchema.options.find((id) => id === params.protocolId);
     const isPractice = params.isPractice === 'true';
     const caseId = isPractice ? params.caseId : undefined;
     const result = protocolId && startSession({ protocolId, isPractice, caseId });

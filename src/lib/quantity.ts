@@ -1,5 +1,7 @@
 import { type Quantity, quantitySchema } from '@/models/quantity';
 
+import { validateInput } from './validation';
+
 const DECIMAL_PATTERN = /^[-−–]?(?:\d+[.,]?\d*|[.,]\d+)$/;
 /** "1,000" is a thousand to some readers and one to others. */
 const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
@@ -27,5 +29,5 @@ export function parseQuantity(amount = ''): Quantity | undefined {
   const [value, unit, ...rest] = amount.split(' ');
   return rest.length > 0
     ? undefined
-    : quantitySchema.safeParse({ value: Number(value), unit }).data;
+    : (validateInput(quantitySchema, { value: Number(value), unit }).value ?? undefined);
 }

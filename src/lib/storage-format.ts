@@ -1,8 +1,10 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { type LogEntry, logSchema } from '@/models/log-entry';
 import { type Session, sessionSchema, type TimerState } from '@/models/session';
 import { type Settings, settingsSchema } from '@/models/settings';
+
+import { validateInput, type ValidationResult } from './validation';
 
 /** Raise this, with a migration, whenever an earlier release's records would not validate. */
 const FORMAT_VERSION = 1;
@@ -11,16 +13,17 @@ const VERSION_PATTERN = /^\{"formatVersion":(\d+),/;
 const ENTRY_START_PATTERN = /(?=\{"id":"[^"]*","sessionId":)/;
 const STRING_OR_BRACE_PATTERN = /"(?:[^"\\]|\\.)*"|[{}]/g;
 
-const versionField = { formatVersion: z.literal(FORMAT_VERSION) };
-const storedLogSchema = z.object({ ...versionField, entries: logSchema });
-const storedSessionSchema = sessionSchema.extend(versionField);
-const storedSettingsSchema = settingsSchema.extend(versionField);
-const storedDraftSchema = z.object({ ...versionField, text: z.string() });
+const versionField = { formatVersion: v.literal(FORMAT_VERSION) };
+const storedLogSchema = v.object({ ...versionField, entries: logSchema });
+const storedSessionSchema = v.object({ ...sessionSchema.entries, ...versionField });
+const storedSettingsSchema = v.object({ ...settingsSchema.entries, ...versionField });
+const storedDraftSchema = v.object({ ...versionField, text: v.string() });
 
 /** `value` is null for text that is corrupt, truncated or of another format version. */
-export type ParseResult<Value> = { value: Value; reason: null } | { value: null; reason: string };
-
-function parseRecord<Value>(schema: z.ZodType<Value>, text: string): ParseResult<Value> {
+function parseRecord<Value>(
+  schema: v.GenericSchema<unknown, Value>,
+  text: string,
+): ValidationResult<Value> {
   let json: unknown;
   try {
     json = JSON.parse(text);
@@ -28,10 +31,7 @@ function parseRecord<Value>(schema: z.ZodType<Value>, text: string): ParseResult
     // The engine's message can quote `text`, which may hold a note.
     return { value: null, reason: `Invalid JSON: length=${text.length}` };
   }
-  const result = schema.safeParse(json);
-  return result.success
-    ? { value: result.data, reason: null }
-    : { value: null, reason: z.prettifyError(result.error) };
+  return validateInput(schema, json);
 }
 
 export function serializeRecord(
@@ -41,20 +41,20 @@ export function serializeRecord(
   return JSON.stringify({ formatVersion: FORMAT_VERSION, ...record });
 }
 
-export function parseLog(text: string): ParseResult<{ entries: LogEntry[] }> {
+export function parseLog(text: string): ValidationResult<{ entries: LogEntry[] }> {
   return parseRecord(storedLogSchema, text);
 }
 
-export function parseSession(text: string): ParseResult<Session> {
+export function parseSession(text: string): ValidationResult<Session> {
   return parseRecord(storedSessionSchema, text);
 }
 
-export function parseSettings(text: string): ParseResult<Settings> {
+export function parseSettings(text: string): ValidationResult<Settings> {
   const result = parseRecord(storedSettingsSchema, text);
-  return result.value ? { value: settingsSchema.parse(result.value), reason: null } : result;
+  return result.value ? { value: v.parse(settingsSchema, result.value), reason: null } : result;
 }
 
-export function parseDraft(text: string): ParseResult<{ text: string }> {
+export function parseDraft(text: string): ValidationResult<{ text: string }> {
   return parseRecord(storedDraftSchema, text);
 }
 
@@ -77,5 +77,5 @@ export function recoverLogEntries(text: string): LogEntry[] | null {
   if (Number(VERSION_PATTERN.exec(text)?.[1]) > FORMAT_VERSION) return null;
   return text
     .split(ENTRY_START_PATTERN)
-    .flatMap((fragment) => parseRecord(logSchema.element, sliceFirstObject(fragment)).value ?? []);
+    .flatMap((fragment) => parseRecord(logSchema.item, sliceFirstObject(fragment)).value ?? []);
 }

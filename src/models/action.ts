@@ -1,13 +1,14 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { interventionSchema, stepIdSchema, timerEffectSchema } from './clinical';
+import { integerSchema } from './primitives';
 import { createTextSchema, plainTextSchema } from './text';
 
 export const GRID_COLUMN_COUNT = 6;
 /** Rows 0 to 3 count up from the bottom of the button grid. This row is inside the prompt card. */
 export const CARD_ROW = 4;
 
-const actionIdSchema = z.enum([
+const actionIdSchema = v.picklist([
   'shockable',
   'nonshockable',
   'shock_delivered',
@@ -37,47 +38,50 @@ const actionIdSchema = z.enum([
   'cardiac_arrest',
 ]);
 
-const positionSchema = z
-  .strictObject({
-    row: z.int().min(0).max(CARD_ROW),
-    column: z.int().min(0),
-    span: z.int().min(1),
-  })
-  .refine(
+const positionSchema = v.pipe(
+  v.strictObject({
+    row: v.pipe(integerSchema, v.minValue(0), v.maxValue(CARD_ROW)),
+    column: v.pipe(integerSchema, v.minValue(0)),
+    span: v.pipe(integerSchema, v.minValue(1)),
+  }),
+  v.check(
     ({ column, span }) => column + span <= GRID_COLUMN_COUNT,
     `column + span must be at most ${GRID_COLUMN_COUNT}`,
-  );
+  ),
+);
 
 /** Of the buttons whose positions overlap, the first in the file that applies is shown. */
-const buttonSchema = z.strictObject({
+const buttonSchema = v.strictObject({
   label: plainTextSchema,
-  caption: plainTextSchema.optional(),
+  caption: v.optional(plainTextSchema),
   position: positionSchema,
 });
-const sharedFields = { stepIds: z.array(stepIdSchema).min(1) };
+const sharedFields = { stepIds: v.pipe(v.array(stepIdSchema), v.nonEmpty()) };
 
-export const actionSchema = buttonSchema.extend({
+export const actionSchema = v.strictObject({
+  ...buttonSchema.entries,
   id: actionIdSchema,
-  nextStepId: stepIdSchema.nullable(),
+  nextStepId: v.nullable(stepIdSchema),
   logText: createTextSchema('drug', 'number'),
-  timerEffects: z.array(timerEffectSchema),
-  drugId: z.string().nullable(),
-  increments: z.literal('shock').nullable(),
-  intervention: interventionSchema.optional(),
+  timerEffects: v.array(timerEffectSchema),
+  drugId: v.nullable(v.string()),
+  increments: v.nullable(v.literal('shock')),
+  intervention: v.optional(interventionSchema),
   /** The button is offered only until its `intervention` is logged. */
-  isOnce: z.literal(true).optional(),
-  clearsIntervention: z.literal('infusion').optional(),
+  isOnce: v.optional(v.literal(true)),
+  clearsIntervention: v.optional(v.literal('infusion')),
 });
 
-export const sharedActionSchema = actionSchema.extend(sharedFields);
+export const sharedActionSchema = v.strictObject({ ...actionSchema.entries, ...sharedFields });
 
 /** A button that opens the sheet `id` and logs nothing itself. */
-export const sheetButtonSchema = buttonSchema.extend({
+export const sheetButtonSchema = v.strictObject({
+  ...buttonSchema.entries,
   ...sharedFields,
-  id: z.enum(['causes', 'other_drug', 'etco2', 'vitals', 'pressor', 'targets']),
+  id: v.picklist(['causes', 'other_drug', 'etco2', 'vitals', 'pressor', 'targets']),
 });
 
-export type ActionId = z.infer<typeof actionIdSchema>;
-export type Position = z.infer<typeof positionSchema>;
-export type Action = z.infer<typeof actionSchema>;
-export type SheetButton = z.infer<typeof sheetButtonSchema>;
+export type ActionId = v.InferOutput<typeof actionIdSchema>;
+export type Position = v.InferOutput<typeof positionSchema>;
+export type Action = v.InferOutput<typeof actionSchema>;
+export type SheetButton = v.InferOutput<typeof sheetButtonSchema>;

@@ -1,7 +1,7 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
-export const protocolIdSchema = z.enum(['acls', 'anaphylaxis']);
-export const stepIdSchema = z.enum([
+export const protocolIdSchema = v.picklist(['acls', 'anaphylaxis']);
+export const stepIdSchema = v.picklist([
   'start_cpr',
   'shock',
   'cpr_shockable',
@@ -12,12 +12,12 @@ export const stepIdSchema = z.enum([
   'refractory',
   'observe',
 ]);
-export const antiarrhythmicIdSchema = z.enum(['amiodarone', 'lidocaine']);
-export const rhythmSchema = z.enum(['shockable', 'nonshockable', 'unknown']);
-export const outcomeSchema = z.enum(['rosc', 'terminated', 'transferred', 'stabilized']);
+export const antiarrhythmicIdSchema = v.picklist(['amiodarone', 'lidocaine']);
+export const rhythmSchema = v.picklist(['shockable', 'nonshockable', 'unknown']);
+export const outcomeSchema = v.picklist(['rosc', 'terminated', 'transferred', 'stabilized']);
 
 /** An intervention whose presence in the log changes a prompt or a button. */
-export const interventionSchema = z.enum([
+export const interventionSchema = v.picklist([
   'access',
   'airway',
   'airway_confirmed',
@@ -34,16 +34,16 @@ export const interventionSchema = z.enum([
 ]);
 
 /** Actions drive the CPR timer only. Drug timers follow the times of the logged doses. */
-export const timerEffectSchema = z.strictObject({
-  timerId: z.literal('cpr'),
-  op: z.enum(['start', 'reset', 'stop']),
+export const timerEffectSchema = v.strictObject({
+  timerId: v.literal('cpr'),
+  op: v.picklist(['start', 'reset', 'stop']),
 });
 
-export type ProtocolId = z.infer<typeof protocolIdSchema>;
-export type StepId = z.infer<typeof stepIdSchema>;
-export type Rhythm = z.infer<typeof rhythmSchema>;
-export type Outcome = z.infer<typeof outcomeSchema>;
-export type Intervention = z.infer<typeof interventionSchema>;
+export type ProtocolId = v.InferOutput<typeof protocolIdSchema>;
+export type StepId = v.InferOutput<typeof stepIdSchema>;
+export type Rhythm = v.InferOutput<typeof rhythmSchema>;
+export type Outcome = v.InferOutput<typeof outcomeSchema>;
+export type Intervention = v.InferOutput<typeof interventionSchema>;
 
 export const IV_EPINEPHRINE_ID = 'epinephrine_iv';
 export const IM_EPINEPHRINE_ID = 'epinephrine_im';

@@ -1,13 +1,14 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { interventionSchema } from './clinical';
 import { measurementsSchema } from './measurements';
+import { integerSchema, nonEmptyStringSchema } from './primitives';
 import { dosingSchema } from './quantity';
 import { createTextSchema, plainTextSchema } from './text';
 
-const catalogEventSchema = z.strictObject({
-  id: z.string().min(1),
-  group: z.enum([
+const catalogEventSchema = v.strictObject({
+  id: nonEmptyStringSchema,
+  group: v.picklist([
     'arrest',
     'rhythm',
     'anaphylaxis',
@@ -18,48 +19,55 @@ const catalogEventSchema = z.strictObject({
     'infusion',
   ]),
   label: plainTextSchema,
-  caption: plainTextSchema.optional(),
-  logText: createTextSchema('number', 'value').optional(),
+  caption: v.optional(plainTextSchema),
+  logText: v.optional(createTextSchema('number', 'value')),
   /** Starts an infusion, whose log line replaces `logText`. */
-  infusion: z
-    .strictObject({ drugId: z.string().min(1), name: plainTextSchema, dosing: dosingSchema })
-    .optional(),
-  increments: z.literal('shock').optional(),
-  rhythm: z.enum(['shockable', 'nonshockable']).optional(),
-  procedureId: z.string().min(1).optional(),
-  intervention: interventionSchema.optional(),
-  dose: z
-    .strictObject({ drugId: z.string().min(1), name: plainTextSchema, amount: plainTextSchema })
-    .optional(),
+  infusion: v.optional(
+    v.strictObject({ drugId: nonEmptyStringSchema, name: plainTextSchema, dosing: dosingSchema }),
+  ),
+  increments: v.optional(v.literal('shock')),
+  rhythm: v.optional(v.picklist(['shockable', 'nonshockable'])),
+  procedureId: v.optional(nonEmptyStringSchema),
+  intervention: v.optional(interventionSchema),
+  dose: v.optional(
+    v.strictObject({
+      drugId: nonEmptyStringSchema,
+      name: plainTextSchema,
+      amount: plainTextSchema,
+    }),
+  ),
   /** The field of `effects.measurements` that holds the value. */
-  measurement: measurementsSchema.keyof().optional(),
+  measurement: v.optional(v.keyof(measurementsSchema)),
   /** Present on a measurement, whose value fills `{value}` in `logText`. */
-  valueRange: z
-    .strictObject({
+  valueRange: v.optional(
+    v.strictObject({
       unit: plainTextSchema,
-      min: z.int(),
-      max: z.int(),
-      hasDecimal: z.literal(true).optional(),
-    })
-    .optional(),
+      min: integerSchema,
+      max: integerSchema,
+      hasDecimal: v.optional(v.literal(true)),
+    }),
+  ),
 });
 
 /** What "Log event" offers, in addition to the doses in the drug table. */
-export const eventCatalogSchema = z.array(
-  catalogEventSchema
-    .refine(
+export const eventCatalogSchema = v.array(
+  v.pipe(
+    catalogEventSchema,
+    v.check(
       ({ logText, infusion }) => (logText === undefined) !== (infusion === undefined),
       'Exactly one of logText and infusion must be set',
-    )
-    .refine(
+    ),
+    v.check(
       ({ logText = '', valueRange }) => logText.includes('{value}') === (valueRange !== undefined),
       'logText must hold {value} if and only if valueRange is set',
-    )
-    .refine(
-      ({ logText = '', dose, increments }) => !logText.includes('{number}') || dose || increments,
+    ),
+    v.check(
+      ({ logText = '', dose, increments }) =>
+        !logText.includes('{number}') || Boolean(dose ?? increments),
       'logText holds {number} without dose or increments',
     ),
+  ),
 );
 
-export type CatalogEvent = z.infer<typeof catalogEventSchema>;
+export type CatalogEvent = v.InferOutput<typeof catalogEventSchema>;
 export type ValueRange = NonNullable<CatalogEvent['valueRange']>;

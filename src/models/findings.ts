@@ -1,9 +1,9 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 /** `considered` is the stored name of a suspected cause. */
-const causeStatusSchema = z.enum(['open', 'considered', 'ruled_out', 'treated']);
+const causeStatusSchema = v.picklist(['open', 'considered', 'ruled_out', 'treated']);
 
-export const situationIdSchema = z.enum([
+export const situationIdSchema = v.picklist([
   'pregnancy',
   'hypothermia',
   'heart_surgery',
@@ -13,21 +13,21 @@ export const situationIdSchema = z.enum([
 ]);
 
 /** The effects of an entry that records what the leader has found. */
-export const findingEffectsSchema = z.object({
-  cause: z
-    .object({
-      id: z.string(),
+export const findingEffectsSchema = v.object({
+  cause: v.optional(
+    v.object({
+      id: v.string(),
       status: causeStatusSchema,
       /** The form of the cause that an option treated, such as "high" for potassium. */
-      variant: z.string().optional(),
-    })
-    .optional(),
-  situation: z
-    .object({ id: situationIdSchema, isPresent: z.boolean(), name: z.string().optional() })
-    .optional(),
+      variant: v.optional(v.string()),
+    }),
+  ),
+  situation: v.optional(
+    v.object({ id: situationIdSchema, isPresent: v.boolean(), name: v.optional(v.string()) }),
+  ),
   /** The option of a cause or a situation that was carried out. */
-  optionId: z.string().optional(),
+  optionId: v.optional(v.string()),
 });
 
-export type CauseStatus = z.infer<typeof causeStatusSchema>;
-export type SituationId = z.infer<typeof situationIdSchema>;
+export type CauseStatus = v.InferOutput<typeof causeStatusSchema>;
+export type SituationId = v.InferOutput<typeof situationIdSchema>;

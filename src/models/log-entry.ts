@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import {
   interventionSchema,
@@ -9,71 +9,74 @@ import {
 } from './clinical';
 import { findingEffectsSchema } from './findings';
 import { measurementsSchema } from './measurements';
+import { integerSchema, timestampSchema } from './primitives';
 import { quantitySchema } from './quantity';
 import { modeSchema } from './settings';
 
 /** Everything that an entry does to the session, so that a log needs no protocol file. */
-const effectsSchema = findingEffectsSchema.extend({
-  stepId: stepIdSchema.optional(),
+const effectsSchema = v.object({
+  ...findingEffectsSchema.entries,
+  stepId: v.optional(stepIdSchema),
   /** The step in which the action was pressed. Present on a phase change. */
-  previousStepId: stepIdSchema.optional(),
-  rhythm: rhythmSchema.optional(),
-  increments: z.literal('shock').optional(),
-  timerEffects: z.array(timerEffectSchema).optional(),
-  dose: z
-    .object({
-      drugId: z.string(),
-      name: z.string(),
+  previousStepId: v.optional(stepIdSchema),
+  rhythm: v.optional(rhythmSchema),
+  increments: v.optional(v.literal('shock')),
+  timerEffects: v.optional(v.array(timerEffectSchema)),
+  dose: v.optional(
+    v.object({
+      drugId: v.string(),
+      name: v.string(),
       /** The amount as logged. Absent if none was given. */
-      amount: z.string().optional(),
-      route: z.string().optional(),
-      isFirstDoseAmount: z.boolean().optional(),
-    })
-    .optional(),
+      amount: v.optional(v.string()),
+      route: v.optional(v.string()),
+      isFirstDoseAmount: v.optional(v.boolean()),
+    }),
+  ),
   /** Starts, changes or stops an infusion, which is never a dose. */
-  infusion: z.object({ drugId: z.string(), name: z.string(), isRunning: z.boolean() }).optional(),
+  infusion: v.optional(v.object({ drugId: v.string(), name: v.string(), isRunning: v.boolean() })),
   /** A catalog event that the reports list and no rule reads. */
-  procedureId: z.string().optional(),
-  intervention: interventionSchema.optional(),
-  clearsIntervention: interventionSchema.optional(),
-  measurements: measurementsSchema.optional(),
-  mode: modeSchema.optional(),
-  isPractice: z.boolean().optional(),
-  clockShiftMs: z.int().optional(),
-  end: z.object({ outcome: outcomeSchema.nullable() }).optional(),
+  procedureId: v.optional(v.string()),
+  intervention: v.optional(interventionSchema),
+  clearsIntervention: v.optional(interventionSchema),
+  measurements: v.optional(measurementsSchema),
+  mode: v.optional(modeSchema),
+  isPractice: v.optional(v.boolean()),
+  clockShiftMs: v.optional(integerSchema),
+  end: v.optional(v.object({ outcome: v.nullable(outcomeSchema) })),
   /** Cancels the preceding end. A phase change after an end does so too. */
-  reopens: z.literal(true).optional(),
+  reopens: v.optional(v.literal(true)),
 });
 
-const logEntrySchema = z.object({
-  id: z.string(),
-  sessionId: z.string(),
-  at: z.iso.datetime(),
-  elapsedSec: z.int(),
-  kind: z.enum(['action', 'reminder', 'note', 'system']),
-  text: z.string(),
-  undone: z.boolean(),
-  effects: effectsSchema.optional(),
+const logEntrySchema = v.object({
+  id: v.string(),
+  sessionId: v.string(),
+  at: timestampSchema,
+  elapsedSec: integerSchema,
+  kind: v.picklist(['action', 'reminder', 'note', 'system']),
+  text: v.string(),
+  undone: v.boolean(),
+  effects: v.optional(effectsSchema),
   /** `text` with `{number}` in place of the shock or dose number, which corrections can change. */
-  template: z.string().optional(),
+  template: v.optional(v.string()),
   /** Shown after `text`: for example the joules, the exact rhythm or the rate of an infusion. */
-  detail: z.string().optional(),
+  detail: v.optional(v.string()),
   /** The amount, rate or energy that the user gave, which `text` or `detail` spells out. */
-  quantity: quantitySchema.optional(),
+  quantity: v.optional(quantitySchema),
   /** Present when the entry was recorded at another time than `at`. */
-  recordedAt: z.iso.datetime().optional(),
-  timing: z.enum(['late', 'retimed']).optional(),
+  recordedAt: v.optional(timestampSchema),
+  timing: v.optional(v.picklist(['late', 'retimed'])),
   /** The reminder's kind and due time, as `kind:epochMs`. */
-  reminderKey: z.string().optional(),
+  reminderKey: v.optional(v.string()),
 });
 
 /** Entries in recorded order. The first one starts the session. */
-export const logSchema = z
-  .array(logEntrySchema)
-  .refine(
+export const logSchema = v.pipe(
+  v.array(logEntrySchema),
+  v.check(
     ([startEntry]) => startEntry?.effects?.stepId !== undefined && !startEntry.undone,
     'The first entry must start the session',
-  );
+  ),
+);
 
-export type Effects = z.infer<typeof effectsSchema>;
-export type LogEntry = z.infer<typeof logEntrySchema>;
+export type Effects = v.InferOutput<typeof effectsSchema>;
+export type LogEntry = v.InferOutput<typeof logEntrySchema>;

@@ -1,14 +1,16 @@
-import { z } from 'zod';
+import * as v from 'valibot';
+
+import { finiteSchema } from './primitives';
 
 /** Pressures and EtCO2 in mm Hg, SpO2 in percent. */
-export const measurementsSchema = z.object({
-  etco2: z.number().optional(),
-  systolic: z.number().optional(),
-  diastolic: z.number().optional(),
-  spo2: z.number().optional(),
-  temperatureC: z.number().optional(),
-  glucoseMgDl: z.number().optional(),
-  glucoseMmolL: z.number().optional(),
+export const measurementsSchema = v.object({
+  etco2: v.optional(finiteSchema),
+  systolic: v.optional(finiteSchema),
+  diastolic: v.optional(finiteSchema),
+  spo2: v.optional(finiteSchema),
+  temperatureC: v.optional(finiteSchema),
+  glucoseMgDl: v.optional(finiteSchema),
+  glucoseMmolL: v.optional(finiteSchema),
 });
 
-export type Measurements = z.infer<typeof measurementsSchema>;
+export type Measurements = v.InferOutput<typeof measurementsSchema>;

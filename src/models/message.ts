@@ -1,18 +1,25 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
-import { createTextSchema, plainTextSchema } from './text';
+import { createTextSchema, plainTextSchema, type TextSchema } from './text';
 
 /** `cue` is what Experienced mode shows in place of `dialogue`. */
 export function createMessageSchema(
-  textSchema: z.ZodString,
-): z.ZodObject<
-  { headline: z.ZodString; dialogue: z.ZodString; cue: z.ZodOptional<z.ZodString> },
-  z.core.$strict
+  textSchema: TextSchema,
+): v.StrictObjectSchema<
+  { headline: TextSchema; dialogue: TextSchema; cue: v.OptionalSchema<TextSchema, undefined> },
+  undefined
 > {
-  return z.strictObject({ headline: textSchema, dialogue: textSchema, cue: textSchema.optional() });
+  return v.strictObject({
+    headline: textSchema,
+    dialogue: textSchema,
+    cue: v.optional(textSchema),
+  });
 }
 
 export const messageSchema = createMessageSchema(plainTextSchema);
 export const doseMessageSchema = createMessageSchema(createTextSchema('drug', 'number'));
 /** `detail` is small print, shown in both modes. */
-export const detailedMessageSchema = messageSchema.extend({ detail: plainTextSchema.optional() });
+export const detailedMessageSchema = v.strictObject({
+  ...messageSchema.entries,
+  detail: v.optional(plainTextSchema),
+});

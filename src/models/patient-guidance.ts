@@ -1,132 +1,140 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { antiarrhythmicIdSchema, interventionSchema } from './clinical';
 import { situationIdSchema } from './findings';
 import { createMessageSchema, detailedMessageSchema, messageSchema } from './message';
+import { nonEmptyStringSchema, positiveIntegerSchema } from './primitives';
 import { createTextSchema, plainTextSchema } from './text';
 
 // The parts of the arrest protocol that follow the patient: causes, situations and care after ROSC.
 
-const positiveSchema = z.int().positive();
 const valueMessageSchema = createMessageSchema(createTextSchema('value'));
 
 /** A treatment that is listed for the leader to choose, and never prompted. */
-const optionSchema = z
-  .strictObject({
-    id: z.string().min(1),
+const optionSchema = v.pipe(
+  v.strictObject({
+    id: nonEmptyStringSchema,
     label: plainTextSchema,
-    detail: plainTextSchema.optional(),
+    detail: v.optional(plainTextSchema),
     /** Selects the label of the option's button. */
-    verb: z.enum(['given', 'done']),
+    verb: v.picklist(['given', 'done']),
     logText: createTextSchema('number'),
-    dose: z
-      .strictObject({
-        drugId: z.string().min(1),
+    dose: v.optional(
+      v.strictObject({
+        drugId: nonEmptyStringSchema,
         name: plainTextSchema,
-        amount: plainTextSchema.optional(),
-        route: plainTextSchema.optional(),
-      })
-      .optional(),
-    intervention: interventionSchema.optional(),
-  })
-  .refine(
+        amount: v.optional(plainTextSchema),
+        route: v.optional(plainTextSchema),
+      }),
+    ),
+    intervention: v.optional(interventionSchema),
+  }),
+  v.check(
     ({ logText, dose }) => logText.includes('{number}') === (dose !== undefined),
     'logText must hold {number} if and only if dose is set',
-  )
-  .refine(
+  ),
+  v.check(
     ({ label, logText, dose }) =>
       [label, logText].every((text) => text.includes(dose?.amount ?? '')),
     'label and logText must hold dose.amount',
-  );
+  ),
+);
 
-const optionGroupSchema = z.strictObject({
+const optionGroupSchema = v.strictObject({
   /** Names the group in a cause that has several, such as high and low potassium. */
-  variant: plainTextSchema.optional(),
-  caution: plainTextSchema.optional(),
-  options: z.array(optionSchema).min(1),
+  variant: v.optional(plainTextSchema),
+  caution: v.optional(plainTextSchema),
+  options: v.pipe(v.array(optionSchema), v.nonEmpty()),
   source: plainTextSchema,
 });
 
-export const causeSchema = z.strictObject({
-  id: z.string().min(1),
-  group: z.enum(['h', 't']),
+export const causeSchema = v.strictObject({
+  id: nonEmptyStringSchema,
+  group: v.picklist(['h', 't']),
   name: plainTextSchema,
   clue: plainTextSchema,
   /** What to check. Unlike an option, it does not treat the cause. */
-  response: plainTextSchema.optional(),
-  optionGroups: z.tuple([optionGroupSchema], optionGroupSchema),
-  situationIds: z.array(situationIdSchema).optional(),
+  response: v.optional(plainTextSchema),
+  optionGroups: v.tupleWithRest([optionGroupSchema], optionGroupSchema),
+  situationIds: v.optional(v.array(situationIdSchema)),
 });
 
 /** Counts from the arrest's onset until `intervention` is logged. */
-const countdownSchema = z.strictObject({
+const countdownSchema = v.strictObject({
   label: plainTextSchema,
-  deadlineSec: positiveSchema,
+  deadlineSec: positiveIntegerSchema,
   intervention: interventionSchema,
-  reminder: z
-    .strictObject({
-      firstSec: positiveSchema,
-      repeatSec: positiveSchema,
+  reminder: v.optional(
+    v.strictObject({
+      firstSec: positiveIntegerSchema,
+      repeatSec: positiveIntegerSchema,
       logText: plainTextSchema,
       message: messageSchema,
-    })
-    .optional(),
+    }),
+  ),
 });
 
-const situationSchema = z.strictObject({
+const situationSchema = v.strictObject({
   name: plainTextSchema,
   summary: plainTextSchema,
   /** The patients to whom the situation applies. */
   criterion: plainTextSchema,
-  guidance: z.array(plainTextSchema).min(1),
+  guidance: v.pipe(v.array(plainTextSchema), v.nonEmpty()),
   /** What marking the situation does to the prompts. */
   changes: plainTextSchema,
-  options: z.array(optionSchema),
+  options: v.array(optionSchema),
   source: plainTextSchema,
   /** Spoken once when the situation is marked. */
-  announcement: z.array(plainTextSchema).min(1),
+  announcement: v.pipe(v.array(plainTextSchema), v.nonEmpty()),
   /** Shown on the card. Absent for a situation that alters no prompt. */
-  cardLine: plainTextSchema.optional(),
-  countdown: countdownSchema.optional(),
-  excludedDrugId: antiarrhythmicIdSchema.optional(),
+  cardLine: v.optional(plainTextSchema),
+  countdown: v.optional(countdownSchema),
+  excludedDrugId: v.optional(antiarrhythmicIdSchema),
 });
 
-export const situationsSchema = z.strictObject({
+export const situationsSchema = v.strictObject({
   pregnancy: situationSchema,
-  hypothermia: situationSchema.extend({
+  hypothermia: v.strictObject({
+    ...situationSchema.entries,
     deferralReason: plainTextSchema,
     shockCaption: plainTextSchema,
     shockDeferred: messageSchema,
     rhythmCheckQuestion: plainTextSchema,
   }),
-  heart_surgery: situationSchema.extend({
+  heart_surgery: v.strictObject({
+    ...situationSchema.entries,
     epinephrineCondition: plainTextSchema,
     stackedShockCheck: messageSchema,
   }),
   torsades: situationSchema,
   opioid: situationSchema,
-  local_anesthetic: situationSchema.extend({
-    reducedEpinephrine: z.strictObject({
+  local_anesthetic: v.strictObject({
+    ...situationSchema.entries,
+    reducedEpinephrine: v.strictObject({
       amount: plainTextSchema,
       caption: plainTextSchema,
       guidance: plainTextSchema,
       order: messageSchema,
       /** Logged in place of the amount if the user gives none. */
       unknownAmount: plainTextSchema,
-      range: z.strictObject({ unit: plainTextSchema, min: positiveSchema, max: positiveSchema }),
+      range: v.strictObject({
+        unit: plainTextSchema,
+        min: positiveIntegerSchema,
+        max: positiveIntegerSchema,
+      }),
     }),
   }),
 });
 
-export const capnographySchema = z.strictObject({
-  lowMmHg: positiveSchema,
-  riseMmHg: positiveSchema,
-  maxAgeSec: positiveSchema,
+export const capnographySchema = v.strictObject({
+  lowMmHg: positiveIntegerSchema,
+  riseMmHg: positiveIntegerSchema,
+  maxAgeSec: positiveIntegerSchema,
   airwayCheck: plainTextSchema,
   riseHint: createTextSchema('value'),
 });
 
-export const postArrestTopicIdSchema = z.enum([
+export const postArrestTopicIdSchema = v.picklist([
   'airway',
   'oxygen',
   'pressure',
@@ -135,17 +143,17 @@ export const postArrestTopicIdSchema = z.enum([
   'neurology',
 ]);
 
-export const postArrestSchema = z.strictObject({
-  minSpo2: positiveSchema,
-  maxSpo2: positiveSchema,
-  minMapMmHg: positiveSchema,
-  openingSec: positiveSchema,
-  pulseCheckSec: positiveSchema,
-  pulseCheckUntilSec: positiveSchema,
+export const postArrestSchema = v.strictObject({
+  minSpo2: positiveIntegerSchema,
+  maxSpo2: positiveIntegerSchema,
+  minMapMmHg: positiveIntegerSchema,
+  openingSec: positiveIntegerSchema,
+  pulseCheckSec: positiveIntegerSchema,
+  pulseCheckUntilSec: positiveIntegerSchema,
   source: plainTextSchema,
   nextTopic: createTextSchema('topic'),
-  topics: z.record(postArrestTopicIdSchema, detailedMessageSchema),
-  messages: z.strictObject({
+  topics: v.strictObject(v.entriesFromList(postArrestTopicIdSchema.options, detailedMessageSchema)),
+  messages: v.strictObject({
     lowSpo2: valueMessageSchema,
     highSpo2: valueMessageSchema,
     lowMap: valueMessageSchema,
@@ -155,10 +163,10 @@ export const postArrestSchema = z.strictObject({
   }),
 });
 
-export type TreatmentOption = z.infer<typeof optionSchema>;
-export type Situation = z.infer<typeof situationSchema>;
-export type Countdown = z.infer<typeof countdownSchema>;
-export type ReducedDose = z.infer<
+export type TreatmentOption = v.InferOutput<typeof optionSchema>;
+export type Situation = v.InferOutput<typeof situationSchema>;
+export type Countdown = v.InferOutput<typeof countdownSchema>;
+export type ReducedDose = v.InferOutput<
   typeof situationsSchema
 >['local_anesthetic']['reducedEpinephrine'];
-export type PostArrestTopicId = z.infer<typeof postArrestTopicIdSchema>;
+export type PostArrestTopicId = v.InferOutput<typeof postArrestTopicIdSchema>;

@@ -1,6 +1,7 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { outcomeSchema, protocolIdSchema } from './clinical';
+import { integerSchema, positiveIntegerSchema } from './primitives';
 import { plainTextSchema } from './text';
 
 /** The longest finding that fits the live screen of the smallest phone. */
@@ -38,68 +39,68 @@ export const MILESTONE_IDS = [
 ] as const;
 
 /** Lazy, so that a launch does not build it. */
-export const practiceCaseSchema = z.lazy(() => {
-  const idSchema = z.string().regex(/^[a-z][a-z0-9_]*$/);
-  const findingSchema = plainTextSchema.max(MAX_FINDING_LENGTH);
-  const milestoneIdSchema = z.enum(MILESTONE_IDS);
+export const practiceCaseSchema = v.lazy(() => {
+  const idSchema = v.pipe(v.string(), v.regex(/^[a-z][a-z0-9_]*$/));
+  const findingSchema = v.pipe(plainTextSchema, v.maxLength(MAX_FINDING_LENGTH));
+  const milestoneIdSchema = v.picklist(MILESTONE_IDS);
 
   /** Taken once all of its fields hold. Of several that hold, the first in the file is taken. */
-  const transitionSchema = z.strictObject({
+  const transitionSchema = v.strictObject({
     stageId: idSchema,
     /** The least time in the current stage. */
-    afterSec: z.int().min(0).default(0),
+    afterSec: v.optional(v.pipe(integerSchema, v.minValue(0)), 0),
     /** Shocks in the current stage, one for each check. The last must follow `milestoneIds`. */
-    shockCount: z.int().min(0).default(0),
-    milestoneIds: z.array(milestoneIdSchema).default([]),
+    shockCount: v.optional(v.pipe(integerSchema, v.minValue(0)), 0),
+    milestoneIds: v.optional(v.array(milestoneIdSchema), []),
   });
 
-  const stageSchema = z.strictObject({
+  const stageSchema = v.strictObject({
     id: idSchema,
-    condition: z.enum(['reaction', 'arrest', 'rosc']),
-    waveformId: z.enum(WAVEFORM_IDS),
+    condition: v.picklist(['reaction', 'arrest', 'rosc']),
+    waveformId: v.picklist(WAVEFORM_IDS),
     /** What the team reports at a rhythm check, and while the session is in the wrong phase. */
     checkFinding: findingSchema,
     /** What the team reports otherwise: one for each cycle of the stage. The last one stays. */
-    findings: z.array(findingSchema).min(1),
-    transitions: z.array(transitionSchema).default([]),
+    findings: v.pipe(v.array(findingSchema), v.nonEmpty()),
+    transitions: v.optional(v.array(transitionSchema), []),
     /** Present on a stage that ends the case. */
-    outcome: outcomeSchema.optional(),
+    outcome: v.optional(outcomeSchema),
   });
 
-  const actionFields = { label: plainTextSchema, withinSec: z.int().positive() };
-  const criticalActionSchema = z.discriminatedUnion('type', [
+  const actionFields = { label: plainTextSchema, withinSec: positiveIntegerSchema };
+  const criticalActionSchema = v.variant('type', [
     /** Timed from the start of `stageId`, from shock `shockNumber`, or else from the start. */
-    z.strictObject({
+    v.strictObject({
       ...actionFields,
-      type: z.literal('milestone'),
+      type: v.literal('milestone'),
       milestoneId: milestoneIdSchema,
-      stageId: idSchema.optional(),
-      shockNumber: z.int().positive().optional(),
+      stageId: v.optional(idSchema),
+      shockNumber: v.optional(positiveIntegerSchema),
     }),
     /** Timed from each rhythm check that ends a cycle. */
-    z.strictObject({ ...actionFields, type: z.enum(['each_rhythm', 'each_shock']) }),
+    v.strictObject({ ...actionFields, type: v.picklist(['each_rhythm', 'each_shock']) }),
     /** Timed by the interval in the drug table. */
-    z.strictObject({ label: plainTextSchema, type: z.literal('each_epinephrine') }),
+    v.strictObject({ label: plainTextSchema, type: v.literal('each_epinephrine') }),
   ]);
 
-  return z.strictObject({
+  return v.strictObject({
     id: idSchema,
     protocolId: protocolIdSchema,
-    level: z.enum(['basic', 'advanced']),
+    level: v.picklist(['basic', 'advanced']),
     /** The title and the story are read before the case, so they name no rhythm. */
     title: plainTextSchema,
     story: plainTextSchema,
     diagnosis: plainTextSchema,
     lesson: plainTextSchema,
     /** The first stage is the patient at the start. */
-    stages: z.tuple([stageSchema], stageSchema),
+    stages: v.tupleWithRest([stageSchema], stageSchema),
     /** What the team reports just after a milestone. */
-    responses: z.partialRecord(milestoneIdSchema, findingSchema).default({}),
-    criticalActions: z.array(criticalActionSchema).min(1),
+    responses: v.optional(v.record(milestoneIdSchema, findingSchema), {}),
+    criticalActions: v.pipe(v.array(criticalActionSchema), v.nonEmpty()),
   });
 });
 
-export type PracticeCase = z.infer<typeof practiceCaseSchema>;
+export type PracticeCase = v.InferOutput<typeof practiceCaseSchema>;
 export type Stage = PracticeCase['stages'][number];
 export type Transition = Stage['transitions'][number];
 export type CriticalAction = PracticeCase['criticalActions'][number];

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { actionSchema, sharedActionSchema, sheetButtonSchema } from './action';
 import { interventionSchema, stepIdSchema } from './clinical';
@@ -16,41 +16,41 @@ import {
   postArrestTopicIdSchema,
   situationsSchema,
 } from './patient-guidance';
+import { positiveIntegerSchema } from './primitives';
 import { createTextSchema, drugTextSchema, plainTextSchema } from './text';
 
-const secondsSchema = z.int().positive();
-
 /** Ticking an item that has an `intervention` logs it. */
-const checklistItemSchema = z.strictObject({
+const checklistItemSchema = v.strictObject({
   label: createTextSchema('openCount', 'totalCount'),
-  intervention: interventionSchema.optional(),
+  intervention: v.optional(interventionSchema),
   /** The item is listed only while this topic of post-arrest care is open. */
-  topicId: postArrestTopicIdSchema.optional(),
+  topicId: v.optional(postArrestTopicIdSchema),
 });
-const checklistSchema = z.array(checklistItemSchema).min(1);
+const checklistSchema = v.pipe(v.array(checklistItemSchema), v.nonEmpty());
 
-const targetSchema = z.strictObject({
+const targetSchema = v.strictObject({
   label: plainTextSchema,
   value: plainTextSchema,
   /** Left off the card, whose message gives the value that applies to this patient. */
-  isOverview: z.literal(true).optional(),
+  isOverview: v.optional(v.literal(true)),
 });
 
-const stepSchema = messageSchema.extend({
+const stepSchema = v.strictObject({
+  ...messageSchema.entries,
   id: stepIdSchema,
   title: createTextSchema('shockCount', 'nextShockNumber'),
-  targets: z.array(targetSchema).optional(),
+  targets: v.optional(v.array(targetSchema)),
   /** Absent on the CPR steps, whose checklist is the open coaching topics. */
-  checklist: checklistSchema.optional(),
-  actions: z.array(actionSchema),
+  checklist: v.optional(checklistSchema),
+  actions: v.array(actionSchema),
 });
 
-const protocolSchema = z.strictObject({
+const protocolSchema = v.strictObject({
   guidelineVersion: plainTextSchema,
   /** Actions that several steps offer, in addition to their own. */
-  sharedActions: z.array(sharedActionSchema),
-  sheetButtons: z.array(sheetButtonSchema),
-  recap: z.strictObject({
+  sharedActions: v.array(sharedActionSchema),
+  sheetButtons: v.array(sheetButtonSchema),
+  recap: v.strictObject({
     totals: createTextSchema('minutes', 'shocks'),
     drug: createTextSchema('doses', 'drug', 'minutes'),
     noDrugs: plainTextSchema,
@@ -60,42 +60,50 @@ const protocolSchema = z.strictObject({
 
 const doseMessages = { doseNotLogged: doseMessageSchema, doseQuestion: doseMessageSchema };
 
-const topicSchema = z.strictObject({
+const topicSchema = v.strictObject({
   headline: plainTextSchema,
   dialogue: plainTextSchema,
-  item: checklistItemSchema.optional(),
+  item: v.optional(checklistItemSchema),
 });
 const conditionalDoseSchema = createMessageSchema(createTextSchema('drug', 'condition'));
-const valueTopicSchema = topicSchema.extend({ dialogue: createTextSchema('value') });
-const causeTopicSchema = topicSchema.extend({ dialogue: createTextSchema('causes') });
+const valueTopicSchema = v.strictObject({
+  ...topicSchema.entries,
+  dialogue: createTextSchema('value'),
+});
+const causeTopicSchema = v.strictObject({
+  ...topicSchema.entries,
+  dialogue: createTextSchema('causes'),
+});
 
 // `name` is pinned because it is part of the copied log's format.
 
-export const aclsFileSchema = protocolSchema.extend({
-  id: z.literal('acls'),
-  name: z.literal('Cardiac arrest'),
-  startStepId: z.literal('start_cpr'),
-  steps: z.array(stepSchema),
-  timing: z
-    .strictObject({
-      cycleSec: secondsSchema,
-      prechargeSec: secondsSchema,
-      maxPauseSec: secondsSchema,
-      rhythmCheckTimeoutSec: secondsSchema,
-      firstRhythmRepeatSec: secondsSchema,
-      shockTimeoutSec: secondsSchema,
-      resumeCprSec: secondsSchema,
-      topicSec: secondsSchema,
-      earlyTopicsSec: secondsSchema,
-      lateTopicsSec: secondsSchema,
-    })
-    .refine(
+export const aclsFileSchema = v.strictObject({
+  ...protocolSchema.entries,
+  id: v.literal('acls'),
+  name: v.literal('Cardiac arrest'),
+  startStepId: v.literal('start_cpr'),
+  steps: v.array(stepSchema),
+  timing: v.pipe(
+    v.strictObject({
+      cycleSec: positiveIntegerSchema,
+      prechargeSec: positiveIntegerSchema,
+      maxPauseSec: positiveIntegerSchema,
+      rhythmCheckTimeoutSec: positiveIntegerSchema,
+      firstRhythmRepeatSec: positiveIntegerSchema,
+      shockTimeoutSec: positiveIntegerSchema,
+      resumeCprSec: positiveIntegerSchema,
+      topicSec: positiveIntegerSchema,
+      earlyTopicsSec: positiveIntegerSchema,
+      lateTopicsSec: positiveIntegerSchema,
+    }),
+    v.check(
       ({ cycleSec, prechargeSec, maxPauseSec, rhythmCheckTimeoutSec, shockTimeoutSec }) =>
         maxPauseSec < rhythmCheckTimeoutSec &&
         Math.max(rhythmCheckTimeoutSec, shockTimeoutSec) + prechargeSec < cycleSec,
       'maxPauseSec, each timeout and prechargeSec must fit within cycleSec, in that order',
     ),
-  messages: z.strictObject({
+  ),
+  messages: v.strictObject({
     ...doseMessages,
     doseOrder: doseMessageSchema,
     doseOrderWithoutAccess: doseMessageSchema,
@@ -113,8 +121,8 @@ export const aclsFileSchema = protocolSchema.extend({
     rhythmCheck: messageSchema,
     resumeCompressions: messageSchema,
   }),
-  checklists: z.strictObject({ precharge: checklistSchema, rhythmCheck: checklistSchema }),
-  topics: z.strictObject({
+  checklists: v.strictObject({ precharge: checklistSchema, rhythmCheck: checklistSchema }),
+  topics: v.strictObject({
     etco2_rise: valueTopicSchema,
     etco2_low: valueTopicSchema,
     fluid: topicSchema,
@@ -129,9 +137,9 @@ export const aclsFileSchema = protocolSchema.extend({
     ecpr: topicSchema,
     etco2: topicSchema,
     ventilation: topicSchema,
-    review: topicSchema.omit({ dialogue: true }),
+    review: v.omit(topicSchema, ['dialogue']),
   }),
-  phrases: z.strictObject({
+  phrases: v.strictObject({
     cycleEndTitle: createTextSchema('cycleCount'),
     firstShockEnergy: plainTextSchema,
     laterShockEnergy: plainTextSchema,
@@ -153,27 +161,32 @@ export const aclsFileSchema = protocolSchema.extend({
     shockReminder: plainTextSchema,
   }),
   /** The first and the later lidocaine dose in mg, for three body weights. */
-  lidocaineAmounts: z.tuple([plainTextSchema, plainTextSchema]),
+  lidocaineAmounts: v.strictTuple([plainTextSchema, plainTextSchema]),
   capnography: capnographySchema,
   postArrest: postArrestSchema,
-  causes: z.array(causeSchema),
+  causes: v.array(causeSchema),
   situations: situationsSchema,
 });
 
-export const anaphylaxisFileSchema = protocolSchema.extend({
-  id: z.literal('anaphylaxis'),
-  name: z.literal('Anaphylaxis'),
-  startStepId: z.literal('treat'),
-  timing: z.strictObject({ infusionReassessSec: secondsSchema, reassessPromptSec: secondsSchema }),
-  steps: z.array(
-    stepSchema.extend({
+export const anaphylaxisFileSchema = v.strictObject({
+  ...protocolSchema.entries,
+  id: v.literal('anaphylaxis'),
+  name: v.literal('Anaphylaxis'),
+  startStepId: v.literal('treat'),
+  timing: v.strictObject({
+    infusionReassessSec: positiveIntegerSchema,
+    reassessPromptSec: positiveIntegerSchema,
+  }),
+  steps: v.array(
+    v.strictObject({
+      ...stepSchema.entries,
       /** Small print, shown in both modes. */
-      detail: plainTextSchema.optional(),
+      detail: v.optional(plainTextSchema),
       /** Replaces the step's own message while a dose is due. */
-      doseDue: doseMessageSchema.optional(),
+      doseDue: v.optional(doseMessageSchema),
     }),
   ),
-  messages: z.strictObject({
+  messages: v.strictObject({
     ...doseMessages,
     repeatDoseNotLogged: doseMessageSchema,
     notImproving: createMessageSchema(createTextSchema('drug', 'time')),
@@ -184,13 +197,13 @@ export const anaphylaxisFileSchema = protocolSchema.extend({
     observeStandard: detailedMessageSchema,
     observeSingleDose: detailedMessageSchema,
   }),
-  weightCaution: z.strictObject({ kg: plainTextSchema, lb: plainTextSchema }),
+  weightCaution: v.strictObject({ kg: plainTextSchema, lb: plainTextSchema }),
 });
 
-export type Message = z.infer<typeof messageSchema>;
-export type ChecklistItem = z.infer<typeof checklistItemSchema>;
-type AclsFile = z.infer<typeof aclsFileSchema>;
-type AnaphylaxisFile = z.infer<typeof anaphylaxisFileSchema>;
+export type Message = v.InferOutput<typeof messageSchema>;
+export type ChecklistItem = v.InferOutput<typeof checklistItemSchema>;
+type AclsFile = v.InferOutput<typeof aclsFileSchema>;
+type AnaphylaxisFile = v.InferOutput<typeof anaphylaxisFileSchema>;
 export type ProtocolFile = AclsFile | AnaphylaxisFile;
 export type Cause = AclsFile['causes'][number];
 export type TopicId = keyof AclsFile['topics'];

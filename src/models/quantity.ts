@@ -1,6 +1,8 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
-const unitSchema = z.enum([
+import { finiteSchema } from './primitives';
+
+const unitSchema = v.picklist([
   'mg',
   'mcg',
   'g',
@@ -17,21 +19,22 @@ const unitSchema = z.enum([
   'units/h',
   'mL/h',
 ]);
-const amountSchema = z.number().positive();
+const amountSchema = v.pipe(finiteSchema, v.gtValue(0));
 
 /** An amount of a drug or a fluid, the rate of an infusion, or an energy. */
-export const quantitySchema = z.object({ value: amountSchema, unit: unitSchema });
+export const quantitySchema = v.object({ value: amountSchema, unit: unitSchema });
 
 /** What the form of a drug or an infusion accepts and offers. None of it is ever prompted. */
-export const dosingSchema = z.strictObject({
+export const dosingSchema = v.strictObject({
   /** The plausible range in each accepted unit. The first unit is the default. */
-  ranges: z
-    .array(z.strictObject({ unit: unitSchema, min: amountSchema, max: amountSchema }))
-    .min(1),
-  commonAmounts: z.array(quantitySchema).max(4),
+  ranges: v.pipe(
+    v.array(v.strictObject({ unit: unitSchema, min: amountSchema, max: amountSchema })),
+    v.nonEmpty(),
+  ),
+  commonAmounts: v.pipe(v.array(quantitySchema), v.maxLength(4)),
 });
 
-export type Unit = z.infer<typeof unitSchema>;
-export type Quantity = z.infer<typeof quantitySchema>;
-export type Dosing = z.infer<typeof dosingSchema>;
+export type Unit = v.InferOutput<typeof unitSchema>;
+export type Quantity = v.InferOutput<typeof quantitySchema>;
+export type Dosing = v.InferOutput<typeof dosingSchema>;
 export type Route = 'IV' | 'IO' | 'IM' | 'nasal' | 'nebulized';

@@ -1,13 +1,15 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
-const answerSchema = z.enum(['yes', 'no']);
+import { finiteSchema } from './primitives';
+
+const answerSchema = v.picklist(['yes', 'no']);
 
 /** Every field is a choice, so that none can hold a patient identifier. */
-export const detailChoicesSchema = z.object({
+export const detailChoicesSchema = v.object({
   witnessed: answerSchema,
   monitored: answerSchema,
   cprBeforeArrival: answerSchema,
-  location: z.enum([
+  location: v.picklist([
     'ward',
     'emergency',
     'intensive_care',
@@ -19,8 +21,8 @@ export const detailChoicesSchema = z.object({
     'care_facility',
     'ambulance',
   ]),
-  stopReason: z.enum(['no_response', 'directive', 'family_request', 'unsurvivable']),
-  destination: z.enum([
+  stopReason: v.picklist(['no_response', 'directive', 'family_request', 'unsurvivable']),
+  destination: v.picklist([
     'intensive_care',
     'cath_lab',
     'operating_room',
@@ -34,10 +36,11 @@ export const detailChoicesSchema = z.object({
 });
 
 /** What a code sheet asks and no press records. */
-export const sessionDetailsSchema = detailChoicesSchema.partial().extend({
+export const sessionDetailsSchema = v.object({
+  ...v.partial(detailChoicesSchema).entries,
   /** It applies only while `endEntryId` is the session's end, so a reopening voids it. */
-  timeOfDeath: z.object({ atMs: z.number(), endEntryId: z.string() }).optional(),
+  timeOfDeath: v.optional(v.object({ atMs: finiteSchema, endEntryId: v.string() })),
 });
 
-export type DetailChoices = z.infer<typeof detailChoicesSchema>;
-export type SessionDetails = z.infer<typeof sessionDetailsSchema>;
+export type DetailChoices = v.InferOutput<typeof detailChoicesSchema>;
+export type SessionDetails = v.InferOutput<typeof sessionDetailsSchema>;

@@ -1,76 +1,78 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { outcomeSchema, protocolIdSchema, rhythmSchema, stepIdSchema } from './clinical';
+import { finiteSchema, integerSchema, timestampSchema } from './primitives';
 import { sessionDetailsSchema } from './session-details';
 import { bpmSchema, modeSchema } from './settings';
 import { timeZoneSchema } from './time-zone';
 
 export const MAX_NOTE_LENGTH = 2000;
 
-const checklistTicksSchema = z.object({ cycleKey: z.string(), checkedItems: z.array(z.string()) });
+const checklistTicksSchema = v.object({ cycleKey: v.string(), checkedItems: v.array(v.string()) });
 
 /** What Guided mode has said, so that a relaunch repeats no order. */
-const narrationSchema = z.object({
+const narrationSchema = v.object({
   /** The keys of the current prompt's lines that have been spoken. */
-  spokenKeys: z.array(z.string()),
+  spokenKeys: v.array(v.string()),
   /** The last utterance, or null if it was stopped. `endsAtMs` is an estimate. */
-  utterance: z
-    .object({ text: z.string(), keys: z.array(z.string()), endsAtMs: z.number() })
-    .nullable(),
-  topic: z.object({ id: z.string(), startedAtMs: z.number() }).nullable(),
+  utterance: v.nullable(
+    v.object({ text: v.string(), keys: v.array(v.string()), endsAtMs: finiteSchema }),
+  ),
+  topic: v.nullable(v.object({ id: v.string(), startedAtMs: finiteSchema })),
   /** When each coaching topic was last begun, and last begun and heard to its end. */
-  topicStartedAtMs: z.record(z.string(), z.number()),
-  topicSpokenAtMs: z.record(z.string(), z.number()),
-  recapRequestedAtMs: z.number().nullable(),
+  topicStartedAtMs: v.record(v.string(), finiteSchema),
+  topicSpokenAtMs: v.record(v.string(), finiteSchema),
+  recapRequestedAtMs: v.nullable(finiteSchema),
 });
 
 /** The fields of a session that its log does not hold. */
-export const sessionMetadataSchema = z.object({
-  note: z.string(),
-  details: sessionDetailsSchema.optional(),
+export const sessionMetadataSchema = v.object({
+  note: v.string(),
+  details: v.optional(sessionDetailsSchema),
   /** The zone in which the session ran. Without it, times are shown in the device's zone. */
-  timeZone: timeZoneSchema.optional(),
+  timeZone: v.optional(timeZoneSchema),
   /** The practice case that the session plays. */
-  caseId: z.string().optional(),
-  metronome: z.object({ bpm: bpmSchema, isPaused: z.boolean() }),
+  caseId: v.optional(v.string()),
+  metronome: v.object({ bpm: bpmSchema, isPaused: v.boolean() }),
   /** The ticks of the cycle in which an item was last ticked. */
   checklist: checklistTicksSchema,
   /** The ticks of every other cycle. */
-  otherChecklists: z.array(checklistTicksSchema).optional(),
-  narration: narrationSchema.optional(),
+  otherChecklists: v.optional(v.array(checklistTicksSchema)),
+  narration: v.optional(narrationSchema),
   /** The drug action whose confirmation sheet is open. */
-  pendingActionId: z.string().optional(),
+  pendingActionId: v.optional(v.string()),
   /** When a command last changed the log. A correction leaves no such time in the log itself. */
-  changedAtMs: z.number().optional(),
+  changedAtMs: v.optional(finiteSchema),
   /** The raw text of an earlier session record that failed validation. */
-  unreadableRecord: z.string().optional(),
+  unreadableRecord: v.optional(v.string()),
 });
 
 /** Apart from the metadata, a projection of the log. */
-export const sessionSchema = sessionMetadataSchema.extend({
-  id: z.string(),
+export const sessionSchema = v.object({
+  ...sessionMetadataSchema.entries,
+  id: v.string(),
   protocolId: protocolIdSchema,
   /** Every protocol that the session ran, in order. */
-  protocolIds: z.array(protocolIdSchema),
+  protocolIds: v.array(protocolIdSchema),
   mode: modeSchema,
-  state: z.enum(['active', 'ended']),
-  isPractice: z.boolean(),
-  startedAt: z.iso.datetime(),
-  endedAt: z.iso.datetime().nullable(),
-  clockOffsetMs: z.int(),
+  state: v.picklist(['active', 'ended']),
+  isPractice: v.boolean(),
+  startedAt: timestampSchema,
+  endedAt: v.nullable(timestampSchema),
+  clockOffsetMs: integerSchema,
   currentStepId: stepIdSchema,
   rhythm: rhythmSchema,
   /** The label that History shows, or null if no rhythm is logged. Set once the session has ended. */
-  firstRhythm: z.string().nullable().optional(),
-  shockCount: z.int(),
-  drugCounts: z.record(z.string(), z.int()),
-  lastDrugAt: z.record(z.string(), z.iso.datetime()),
-  outcome: outcomeSchema.nullable(),
+  firstRhythm: v.optional(v.nullable(v.string())),
+  shockCount: integerSchema,
+  drugCounts: v.record(v.string(), integerSchema),
+  lastDrugAt: v.record(v.string(), timestampSchema),
+  outcome: v.nullable(outcomeSchema),
 });
 
-export type Narration = z.infer<typeof narrationSchema>;
-export type SessionMetadata = z.infer<typeof sessionMetadataSchema>;
-export type Session = z.infer<typeof sessionSchema>;
+export type Narration = v.InferOutput<typeof narrationSchema>;
+export type SessionMetadata = v.InferOutput<typeof sessionMetadataSchema>;
+export type Session = v.InferOutput<typeof sessionSchema>;
 
 /** A projection of the log. It is saved and never read back, so it has no schema. */
 export interface TimerState {

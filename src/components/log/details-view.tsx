@@ -35,7 +35,7 @@ interface DetailRowProps {
 
 function DetailRow({ field, details, onChange }: DetailRowProps): ReactNode {
   const label = DETAIL_LABELS[field];
-  const { options } = detailChoicesSchema.shape[field];
+  const { options } = detailChoicesSchema.entries[field];
   const answer = details?.[field];
   const isYesOrNo = options.length === 2;
   const choices = (

@@ -1,6 +1,5 @@
-import { z } from 'zod';
-
 import { findDuplicateIds } from '@/lib/protocols/find-errors';
+import { validateInput } from '@/lib/validation';
 import { type PracticeCase, practiceCaseSchema, type Stage } from '@/models/practice-case';
 import { BUNDLED_CASE_FILES } from '@/protocols/cases';
 
@@ -56,10 +55,10 @@ function findCaseErrors(expectedId: string, practiceCase: PracticeCase): string[
 /** Validates each file alone, so that an invalid one does not block the others. */
 export function loadCases(files: Record<string, unknown>): LoadedCase[] {
   return Object.entries(files).map(([id, file]) => {
-    const { data, error } = practiceCaseSchema.safeParse(file);
-    if (error) return { id, practiceCase: null, errors: [z.prettifyError(error)] };
-    const errors = findCaseErrors(id, data);
-    return { id, practiceCase: errors.length === 0 ? data : null, errors };
+    const { value, reason } = validateInput(practiceCaseSchema, file);
+    if (reason !== null) return { id, practiceCase: null, errors: [reason] };
+    const errors = findCaseErrors(id, value);
+    return { id, practiceCase: errors.length === 0 ? value : null, errors };
   });
 }
 

@@ -1,5 +1,6 @@
-import { z } from 'zod';
+import type * as v from 'valibot';
 
+import { validateInput } from '@/lib/validation';
 import { IM_EPINEPHRINE_ID } from '@/models/clinical';
 import { type Drug, drugSchema, type PromptedDrug } from '@/models/drug';
 import { type CatalogEvent, eventCatalogSchema } from '@/models/event-catalog';
@@ -44,33 +45,31 @@ const PROMPTED_CATEGORIES: Record<ProtocolFile['id'], PromptedDrug['category'][]
 /** Validates each drug alone, so that an invalid one does not block the others. */
 function loadDrugs(file: unknown): Loaded<Drug[]> {
   if (!Array.isArray(file)) return { value: [], errors: ['The drug table must be an array'] };
-  const results = file.map((row) => drugSchema.safeParse(row));
-  const drugs = results.flatMap(({ data }) => data ?? []);
+  const results = file.map((row) => validateInput(drugSchema, row));
+  const drugs = results.flatMap(({ value }) => value ?? []);
   return {
     value: drugs.filter((drug) => drugs.filter(({ id }) => id === drug.id).length === 1),
     errors: [
-      ...results.flatMap(({ error }, index) =>
-        error ? `Row ${index}: ${z.prettifyError(error)}` : [],
-      ),
+      ...results.flatMap(({ reason }, index) => (reason === null ? [] : `Row ${index}: ${reason}`)),
       ...findDuplicateIds('drug', drugs),
     ],
   };
 }
 
 function loadEvents(file: unknown, drugs: Drug[]): Loaded<CatalogEvent[]> {
-  const { data, error } = eventCatalogSchema.safeParse(file);
-  if (error) return { value: [], errors: [z.prettifyError(error)] };
+  const { value: data, reason } = validateInput(eventCatalogSchema, file);
+  if (reason !== null) return { value: [], errors: [reason] };
   const errors = findDuplicateIds('event or drug', [...drugs, ...data]);
   return { value: errors.length === 0 ? data : [], errors };
 }
 
 function loadProtocol<File extends ProtocolFile>(
-  schema: z.ZodType<File>,
+  schema: v.GenericSchema<unknown, File>,
   file: unknown,
   allDrugs: Drug[],
 ): Loaded<(File & { drugs: PromptedDrug[] }) | null> {
-  const { data, error } = schema.safeParse(file);
-  if (error) return { value: null, errors: [z.prettifyError(error)] };
+  const { value: data, reason } = validateInput(schema, file);
+  if (reason !== null) return { value: null, errors: [reason] };
 
   // An invalid IM drug must not block the arrest protocol, which never prompts it.
   const drugIds = getAllActions(data)

@@ -1,6 +1,7 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { CLOCK_SKEW_TOLERANCE_MS, type ClockReading, getSkewMs } from '@/lib/clock-change';
+import { finiteSchema } from '@/models/primitives';
 import { logFailure } from '@/services/log-failure';
 import type { Storage } from '@/services/types';
 
@@ -8,10 +9,10 @@ const CLOCK_KEY = 'clock';
 /** Below the tolerance, so that accumulated drift never reads as a change at the next launch. */
 const MAX_STORED_SKEW_MS = CLOCK_SKEW_TOLERANCE_MS / 4;
 
-const storedReadingSchema = z.object({
-  bootId: z.string(),
-  wallMs: z.number(),
-  monotonicMs: z.number(),
+const storedReadingSchema = v.object({
+  bootId: v.string(),
+  wallMs: finiteSchema,
+  monotonicMs: finiteSchema,
 });
 
 /** A stored reading of both clocks, which reveals a change made while the app was not running. */
@@ -35,7 +36,7 @@ export function createClockCheckpoint(storage: Storage, bootId: string | null): 
       if (bootId === null) return null;
       try {
         const text = storage.openArea('active').getString(CLOCK_KEY);
-        const reading = text === undefined ? null : storedReadingSchema.parse(JSON.parse(text));
+        const reading = text === undefined ? null : v.parse(storedReadingSchema, JSON.parse(text));
         storedReading = reading?.bootId === bootId ? reading : null;
       } catch (error) {
         logFailure('Loading the clock reading', error);

@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { createDamagedSession, type DamagedSession } from '@/lib/report/damaged-session';
 import type { HistoryItem } from '@/lib/report/history-rows';
 import {
@@ -26,7 +28,7 @@ function parseMetadata(id: string, sessionText: string | undefined): SessionMeta
   if (sessionText === undefined) return defaults;
   const session = validateRecord(`session:${id}`, sessionText, parseSession);
   if (!session) return { ...defaults, unreadableRecord: sessionText };
-  return sessionMetadataSchema.parse(session);
+  return v.parse(sessionMetadataSchema, session);
 }
 
 function recoverSession(logText = '', sessionText = ''): DamagedSession | null {

@@ -33,7 +33,7 @@ it.each([
   ['a duplicate step', (acls) => acls.steps.push(acls.steps[0]), 'Duplicate step id'],
   ['an unknown field', (acls) => (acls.timing.warningSec = 5), 'warningSec'],
   ['another name', (acls) => (acls.name = 'Code blue'), 'name'],
-  ['a renamed action', (acls) => (findAction(acls, 'access').id = 'iv_access'), 'Invalid option'],
+  ['a renamed action', (acls) => (findAction(acls, 'access').id = 'iv_access'), 'id: expected'],
   [
     'timerEffects without nextStepId',
     (acls) => (findAction(acls, 'access').timerEffects = [{ timerId: 'cpr', op: 'reset' }]),
