@@ -1,11 +1,9 @@
 import { useStore } from 'zustand';
 
-import { getButtons } from '@/lib/display/buttons';
-import { canCardShowDetails, type DetailOffer, getDetailOffer } from '@/lib/display/detail-offer';
-import { getPrompt } from '@/lib/prompts/get-prompt';
-import { createRuleContext } from '@/lib/rules/context';
+import { canCardShowDetails, type DetailOffer } from '@/lib/display/detail-offer';
 import { CARD_ROW } from '@/models/action';
 
+import { selectButtons, selectContext, selectDetailOffer, selectPrompt } from './shared-rules';
 import { useApp } from './use-app';
 import { useLayout } from './use-layout';
 import { useSessionValue } from './use-session';
@@ -20,12 +18,12 @@ export function useDetailOffer(position: DetailPosition): DetailOffer | null {
   // On a phone in landscape the card is too narrow for four choices beside a button.
   const isCardNarrow = hasTwoColumns && size === 'tight';
   return useSessionValue((record, nowMs) => {
-    const offer = getDetailOffer(record, { content, settings }, nowMs);
-    const context = offer && createRuleContext(record, { content, settings }, nowMs);
+    const offer = selectDetailOffer(record, content, settings, nowMs);
+    const context = offer && selectContext(record, content, settings, nowMs);
     if (!context) return null;
-    const cardButtons = getButtons(context).filter((button) => button.position.row === CARD_ROW);
+    const cardButtons = selectButtons(context).filter((button) => button.position.row === CARD_ROW);
     const isInCard =
-      !isCardNarrow && canCardShowDetails(getPrompt(context), cardButtons, record.state);
+      !isCardNarrow && canCardShowDetails(selectPrompt(context), cardButtons, record.state);
     return isInCard === (position === 'card') ? offer : null;
   });
 }

@@ -2,10 +2,11 @@ import isEqual from 'fast-deep-equal';
 import { useStore } from 'zustand';
 import { useStoreWithEqualityFn } from 'zustand/traditional';
 
-import { createRuleContext, type RuleContext } from '@/lib/rules/context';
+import type { RuleContext } from '@/lib/rules/context';
 import type { SessionRecord } from '@/lib/session/record';
 import type { SessionActions } from '@/stores/session/types';
 
+import { selectContext } from './shared-rules';
 import { useApp } from './use-app';
 
 export function useSessionActions(): SessionActions {
@@ -37,7 +38,7 @@ export function useRule<Value>(rule: (context: RuleContext) => Value): Value | n
   const { content, settingsStore } = useApp();
   const settings = useStore(settingsStore, (state) => state.settings);
   return useSessionValue((record, nowMs) => {
-    const context = createRuleContext(record, { content, settings }, nowMs);
+    const context = selectContext(record, content, settings, nowMs);
     return context && rule(context);
   });
 }

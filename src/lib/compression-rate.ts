@@ -1,5 +1,7 @@
 import { MAX_BPM, MIN_BPM } from '@/models/settings';
 
+import { MINUTE_MS } from './time';
+
 export const MIN_TAP_COUNT = 5;
 /** Older taps are dropped, so that the rate follows a compressor who corrects it. */
 const MAX_TAP_COUNT = 10;
@@ -9,7 +11,6 @@ const MIN_INTERVAL_MS = 250;
 const MAX_INTERVAL_MS = 2000;
 /** An interval that differs from the median by a larger fraction spans a missed or an extra tap. */
 const MAX_DEVIATION = 0.3;
-const MINUTE_MS = 60_000;
 
 /** Ignores a double tap, and starts a new measurement after a pause. */
 export function addTap(tapTimesMs: number[], timeMs: number): number[] {

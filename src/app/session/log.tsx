@@ -10,19 +10,16 @@ import { Screen, ScreenHeader } from '@/components/common/screen';
 import { HandoverCard } from '@/components/log/handover-card';
 import { LogView } from '@/components/log/log-view';
 import { TimerStrip } from '@/components/session/timer-strip';
-import { SheetBoundsContext } from '@/components/ui/sheet';
+import { SheetBoundsContext } from '@/components/ui/sheet-bounds';
+import { selectHeadline } from '@/hooks/shared-rules';
 import { useActiveRecord, useRule, useSessionActions } from '@/hooks/use-session';
-import { getPrompt } from '@/lib/prompts/get-prompt';
 import { formatAlgorithms } from '@/lib/session/labels';
-import { isSessionIdle } from '@/lib/session/lifecycle';
 import { preventDoseWrapping } from '@/lib/text';
 
 export default function LiveLogScreen(): ReactNode {
   const { t } = useTranslation();
   const record = useActiveRecord();
-  const headline = useRule((context) =>
-    isSessionIdle(context.state, context.nowMs) ? null : getPrompt(context).headline,
-  );
+  const headline = useRule(selectHeadline);
   const { dispatch } = useSessionActions();
   const { top } = useSafeAreaInsets();
   const [headerHeight, setHeaderHeight] = useState(0);

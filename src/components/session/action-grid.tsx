@@ -2,9 +2,9 @@ import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { selectButtons } from '@/hooks/shared-rules';
 import { useLayout } from '@/hooks/use-layout';
 import { useRule } from '@/hooks/use-session';
-import { getButtons } from '@/lib/display/buttons';
 import { isInArrest } from '@/lib/session/state';
 import { CARD_ROW } from '@/models/action';
 
@@ -42,7 +42,7 @@ export const ActionGrid = memo(function ActionGrid({ onOpenSheet }: ActionGridPr
   const { size, hasTwoColumns } = useLayout();
   const styles = gridStyle({ size, fillsColumn: hasTwoColumns && size === 'tight' });
   const grid = useRule((context) => ({
-    buttons: getButtons(context)
+    buttons: selectButtons(context)
       .filter(({ position }) => position.row !== CARD_ROW)
       .sort(
         (left, right) =>

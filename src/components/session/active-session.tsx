@@ -9,7 +9,7 @@ import { HandoverCard } from '@/components/log/handover-card';
 import { CaseLineInCardContext } from '@/components/practice/case-body';
 import { PracticeEndSheet } from '@/components/practice/practice-end-sheet';
 import { Card } from '@/components/ui/card';
-import { SheetBoundsContext } from '@/components/ui/sheet';
+import { SheetBoundsContext } from '@/components/ui/sheet-bounds';
 import { TextScale } from '@/components/ui/text';
 import { useLayout } from '@/hooks/use-layout';
 import { useIsSheetOpen } from '@/hooks/use-open-sheets';

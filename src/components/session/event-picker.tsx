@@ -1,5 +1,5 @@
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,6 +7,8 @@ import { Banner } from '@/components/common/banner';
 import { Button } from '@/components/ui/button';
 import { SectionTitle } from '@/components/ui/card';
 import { TextScale } from '@/components/ui/text';
+import { useIsFirstRender } from '@/hooks/use-first-render';
+import { useLayout } from '@/hooks/use-layout';
 import type { EventOption } from '@/lib/rules/events';
 import type { Phase } from '@/models/clinical';
 
@@ -42,6 +44,9 @@ const GROUP_ORDER: Record<Phase, Group[]> = {
   ],
 };
 
+/** With more groups than this, all but the first are rendered while the sheet opens. */
+const MAX_EAGER_GROUP_COUNT = 2;
+
 const cellStyle = tva({ base: 'w-1/3 p-[3px]', variants: { isWide: { true: 'w-1/2' } } });
 
 interface EventPickerProps {
@@ -53,31 +58,56 @@ interface EventPickerProps {
 
 export function EventPicker({ options, phase, onSelect }: EventPickerProps): ReactNode {
   const { t } = useTranslation();
+  const isFirstRender = useIsFirstRender();
+  const { size } = useLayout();
   if (options.length === 0) return <Banner text={t('events.unavailable')} />;
 
-  return GROUP_ORDER[phase].map((group) => {
-    const groupOptions = options.filter((option) => option.group === group);
-    if (groupOptions.length === 0) return null;
-    const hasPulse = groupOptions.some(({ needsConfirmation }) => needsConfirmation);
-    return (
-      <TextScale limit="fixed" key={group}>
-        <View className="gap-1.5">
-          <SectionTitle title={t(hasPulse ? 'events.withPulse' : `events.group.${group}`)} />
-          <View className="-m-[3px] flex-row flex-wrap">
-            {groupOptions.map((option) => (
-              <View key={option.id} className={cellStyle({ isWide: group === 'infusion' })}>
-                <Button
-                  label={option.label}
-                  caption={option.caption}
-                  sizeClassName="min-h-11 grow px-0.5"
-                  labelClassName="text-sm leading-4"
-                  onPress={() => onSelect(option)}
-                />
-              </View>
-            ))}
-          </View>
-        </View>
-      </TextScale>
-    );
-  });
+  const groups = GROUP_ORDER[phase].filter((group) =>
+    options.some((option) => option.group === group),
+  );
+  // A tablet can show every group, so its sheet takes its height from them.
+  const isPartial = isFirstRender && size !== 'large' && groups.length > MAX_EAGER_GROUP_COUNT;
+  return (
+    <>
+      {(isPartial ? groups.slice(0, 1) : groups).map((group) => (
+        <EventGroup key={group} group={group} options={options} onSelect={onSelect} />
+      ))}
+      {/* Opens the sheet at its full height, so that the other groups move no button. */}
+      {isPartial && <View className="h-screen" />}
+    </>
+  );
 }
+
+interface EventGroupProps extends Omit<EventPickerProps, 'phase'> {
+  group: Group;
+}
+
+const EventGroup = memo(function EventGroup({
+  group,
+  options,
+  onSelect,
+}: EventGroupProps): ReactNode {
+  const { t } = useTranslation();
+  const groupOptions = options.filter((option) => option.group === group);
+  const hasPulse = groupOptions.some(({ needsConfirmation }) => needsConfirmation);
+  return (
+    <TextScale limit="fixed">
+      <View className="gap-1.5">
+        <SectionTitle title={t(hasPulse ? 'events.withPulse' : `events.group.${group}`)} />
+        <View className="-m-[3px] flex-row flex-wrap">
+          {groupOptions.map((option) => (
+            <View key={option.id} className={cellStyle({ isWide: group === 'infusion' })}>
+              <Button
+                label={option.label}
+                caption={option.caption}
+                sizeClassName="min-h-11 grow px-0.5"
+                labelClassName="text-sm leading-4"
+                onPress={() => onSelect(option)}
+              />
+            </View>
+          ))}
+        </View>
+      </View>
+    </TextScale>
+  );
+});

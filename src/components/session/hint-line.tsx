@@ -7,9 +7,9 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { selectPrompt } from '@/hooks/shared-rules';
 import { useLayout } from '@/hooks/use-layout';
 import { useRule } from '@/hooks/use-session';
-import { getPrompt } from '@/lib/prompts/get-prompt';
 import { preventDoseWrapping } from '@/lib/text';
 
 const ICONS = { look_ahead: CornerDownRight, due: Syringe, caution: TriangleAlert };
@@ -39,7 +39,7 @@ interface HintLineProps {
 /** Reads the prompt itself, because its countdown is the only part of the card that ticks. */
 export function HintLine({ isBesideButton }: HintLineProps): ReactNode {
   const { size } = useLayout();
-  const hint = useRule((context) => getPrompt(context).hint);
+  const hint = useRule((context) => selectPrompt(context).hint);
   const isLookAhead = hint?.variant === 'look_ahead';
   const tint = isLookAhead ? 'blue' : 'amber';
   const classNames = useMemo(() => {

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
+import { selectMainTimer } from '@/hooks/shared-rules';
 import type { LayoutSize } from '@/hooks/use-layout';
 import { useRule } from '@/hooks/use-session';
-import { formatMainTimer, getMainTimer } from '@/lib/display/main-timer';
+import { formatMainTimer } from '@/lib/display/main-timer';
 
 import { formatTimerLabel } from './panel-display';
 
@@ -37,7 +38,7 @@ interface MainTimerViewProps {
 
 export function MainTimerView({ size }: MainTimerViewProps): ReactNode {
   const { t } = useTranslation();
-  const timer = useRule(getMainTimer);
+  const timer = useRule(selectMainTimer);
   const hasBar = timer?.remainingFraction !== undefined;
   const isAlert = timer?.variant === 'alert';
   const classNames = useMemo(() => {

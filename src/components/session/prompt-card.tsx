@@ -9,12 +9,12 @@ import { ModeSwitch } from '@/components/common/mode-switch';
 import { CaseBody } from '@/components/practice/case-body';
 import { Card, SectionTitle } from '@/components/ui/card';
 import { Text, TextScale } from '@/components/ui/text';
+import { selectButtons, selectPrompt } from '@/hooks/shared-rules';
 import { useDetailOffer } from '@/hooks/use-detail-offer';
 import { useLayout } from '@/hooks/use-layout';
 import { useRule, useSessionActions } from '@/hooks/use-session';
-import { type ButtonModel, getButtons } from '@/lib/display/buttons';
+import { type ButtonModel } from '@/lib/display/buttons';
 import { getChecklist } from '@/lib/prompts/checklist';
-import { getPrompt } from '@/lib/prompts/get-prompt';
 import type { Hint } from '@/lib/prompts/types';
 import { preventDoseWrapping } from '@/lib/text';
 import { CARD_ROW } from '@/models/action';
@@ -118,8 +118,8 @@ export const PromptCard = memo(function PromptCard({ onOpenSheet }: PromptCardPr
   const { dispatch } = useSessionActions();
   const detailOffer = useDetailOffer('card');
   const card = useRule((context) => {
-    const { hint, ...prompt } = getPrompt(context);
-    const buttons = getButtons(context).filter(({ position }) => position.row === CARD_ROW);
+    const { hint, ...prompt } = selectPrompt(context);
+    const buttons = selectButtons(context).filter(({ position }) => position.row === CARD_ROW);
     const { mode } = context.state;
     const checklist = mode === 'guided' ? null : getChecklist(context);
     return { prompt, hintVariant: hint?.variant, buttons, mode, checklist };

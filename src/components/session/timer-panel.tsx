@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TextScale } from '@/components/ui/text';
+import { selectMainTimer } from '@/hooks/shared-rules';
 import { useLayout } from '@/hooks/use-layout';
 import { useRule } from '@/hooks/use-session';
-import { getMainTimer } from '@/lib/display/main-timer';
 
 import { MainTimerView } from './main-timer-view';
 import { MetronomeBar } from './metronome-bar';
@@ -44,7 +44,7 @@ export const TimerPanel = memo(function TimerPanel({
 }: TimerPanelProps): ReactNode {
   const { size, hasTwoColumns } = useLayout();
   const { top } = useSafeAreaInsets();
-  const variant = useRule((context) => getMainTimer(context).variant);
+  const variant = useRule((context) => selectMainTimer(context).variant);
   const styles = panelStyle({ size, hasTwoColumns });
 
   return (

@@ -7,8 +7,9 @@ import { PracticeBadge } from '@/components/practice/practice-badge';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text, TextScale } from '@/components/ui/text';
+import { selectMainTimer } from '@/hooks/shared-rules';
 import { useRule, useSessionValue } from '@/hooks/use-session';
-import { formatMainTimer, getMainTimer } from '@/lib/display/main-timer';
+import { formatMainTimer } from '@/lib/display/main-timer';
 import { isSessionIdle } from '@/lib/session/lifecycle';
 
 import { formatTimerLabel, panelFillStyle } from './panel-display';
@@ -23,7 +24,7 @@ interface TimerStripProps {
 export function TimerStrip({ title, subtitle, onPress }: TimerStripProps): ReactNode {
   const { t } = useTranslation();
   const timer = useRule((context) =>
-    isSessionIdle(context.state, context.nowMs) ? null : getMainTimer(context),
+    isSessionIdle(context.state, context.nowMs) ? null : selectMainTimer(context),
   );
   const isPractice = useSessionValue(({ state }) => state.isPractice);
   return (

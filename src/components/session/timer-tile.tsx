@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
+import { selectTiles } from '@/hooks/shared-rules';
 import type { LayoutSize } from '@/hooks/use-layout';
 import { useRule } from '@/hooks/use-session';
-import { getTiles } from '@/lib/display/tiles';
 import type { Tile } from '@/lib/rules/drugs/types';
 import { formatTimer } from '@/lib/time';
 
@@ -56,7 +56,7 @@ interface TimerTileProps {
 
 export function TimerTile({ index, size }: TimerTileProps): ReactNode {
   const { t } = useTranslation();
-  const tile = useRule((context) => getTiles(context)[index]);
+  const tile = useRule((context) => selectTiles(context)[index]);
   const urgency = tile?.urgency;
   const value = tile?.seconds === undefined ? tile?.value : formatTimer(tile.seconds);
   const hasValue = value !== undefined;

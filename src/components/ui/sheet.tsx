@@ -7,7 +7,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
-import { createContext, type ReactNode, useContext } from 'react';
+import { type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,6 +18,7 @@ import { useSheetRegistration } from '@/hooks/use-open-sheets';
 import { IconButton } from './button';
 import { IconTile } from './icon';
 import { Pressable } from './pressable';
+import { SheetBoundsContext } from './sheet-bounds';
 import { Text, TextScale } from './text';
 import type { Tint } from './variants';
 
@@ -28,14 +29,6 @@ const containerStyle = tva({
   base: 'flex-1',
   variants: { isCentered: { true: 'w-full max-w-[560px] self-center' } },
 });
-
-export interface SheetBounds {
-  top: number;
-  left: number;
-}
-
-/** The window edges that a sheet and its backdrop must leave uncovered, for a running timer. */
-export const SheetBoundsContext = createContext<SheetBounds>({ top: 0, left: 0 });
 
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
   return (
