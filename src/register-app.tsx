@@ -12,6 +12,7 @@ import { type ReactNode, useEffect } from 'react';
 
 import { AppProvider } from '@/components/common/app-provider';
 import type { ProtocolFiles } from '@/lib/protocols/load-content';
+import { preloadLibraries } from '@/preload-libraries';
 import type { Services } from '@/services/types';
 import { createApp } from '@/stores/create-app';
 
@@ -35,7 +36,9 @@ export function registerApp(services: Services, protocolFiles?: ProtocolFiles): 
     const isReady = areFontsLoaded || fontError !== null;
     useEffect(() => handleMount(), []);
     useEffect(() => {
-      if (isReady) SplashScreen.hide();
+      if (!isReady) return;
+      SplashScreen.hide();
+      preloadLibraries();
     }, [isReady]);
     return <AppProvider app={app}>{isReady && <ExpoRoot context={routes} />}</AppProvider>;
   }

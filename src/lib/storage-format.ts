@@ -1,7 +1,13 @@
 import * as v from 'valibot';
 
 import { type LogEntry, logSchema } from '@/models/log-entry';
-import { type Session, sessionSchema, type TimerState } from '@/models/session';
+import {
+  type Session,
+  sessionSchema,
+  type SessionSummary,
+  sessionSummarySchema,
+  type TimerState,
+} from '@/models/session';
 import { type Settings, settingsSchema } from '@/models/settings';
 
 import { validateInput, type ValidationResult } from './validation';
@@ -16,6 +22,7 @@ const STRING_OR_BRACE_PATTERN = /"(?:[^"\\]|\\.)*"|[{}]/g;
 const versionField = { formatVersion: v.literal(FORMAT_VERSION) };
 const storedLogSchema = v.object({ ...versionField, entries: logSchema });
 const storedSessionSchema = v.object({ ...sessionSchema.entries, ...versionField });
+const storedSummarySchema = v.object({ ...sessionSummarySchema.entries, ...versionField });
 const storedSettingsSchema = v.object({ ...settingsSchema.entries, ...versionField });
 const storedDraftSchema = v.object({ ...versionField, text: v.string() });
 
@@ -47,6 +54,10 @@ export function parseLog(text: string): ValidationResult<{ entries: LogEntry[] }
 
 export function parseSession(text: string): ValidationResult<Session> {
   return parseRecord(storedSessionSchema, text);
+}
+
+export function parseSessionSummary(text: string): ValidationResult<SessionSummary> {
+  return parseRecord(storedSummarySchema, text);
 }
 
 export function parseSettings(text: string): ValidationResult<Settings> {

@@ -70,9 +70,23 @@ export const sessionSchema = v.object({
   outcome: v.nullable(outcomeSchema),
 });
 
+/** What History lists. Validating only these keeps a long history quick to open. */
+export const sessionSummarySchema = v.pick(sessionSchema, [
+  'protocolId',
+  'protocolIds',
+  'isPractice',
+  'startedAt',
+  'endedAt',
+  'timeZone',
+  'firstRhythm',
+  'shockCount',
+  'outcome',
+]);
+
 export type Narration = v.InferOutput<typeof narrationSchema>;
 export type SessionMetadata = v.InferOutput<typeof sessionMetadataSchema>;
 export type Session = v.InferOutput<typeof sessionSchema>;
+export type SessionSummary = v.InferOutput<typeof sessionSummarySchema>;
 
 /** A projection of the log. It is saved and never read back, so it has no schema. */
 export interface TimerState {

@@ -12,6 +12,7 @@ import { createTurboModuleGlobals, SAFE_AREA } from './turbo-modules.mjs';
 const WARNING_LOG_LEVEL = 2;
 /** Longer than the double-tap guards. */
 const PRESS_INTERVAL_MS = 1100;
+const RENDER_TIMEOUT_MS = 1000;
 
 function createDevice() {
   return {
@@ -62,7 +63,10 @@ function createRuntime(device, clock, fabric) {
   return runtime;
 }
 
-/** Runs `script`, an exported release bundle, on stub native modules and a fake clock. */
+/**
+ * Runs `script`, an exported release bundle, on stub native modules and a fake clock. Returns as soon
+ * as the Run tab is rendered.
+ */
 export async function launchBundle(script) {
   const device = createDevice();
   const clock = FakeTimers.createClock(Date.UTC(2027, 0, 10, 14));
@@ -70,17 +74,22 @@ export async function launchBundle(script) {
   const runtime = createRuntime(device, clock, fabric);
   let rootTag = 0;
 
+  /** Runs the timers until a node satisfies `isExpected`, and returns that node. */
+  async function waitForNode(isExpected) {
+    for (let elapsedMs = 0; elapsedMs < RENDER_TIMEOUT_MS; elapsedMs += 1) {
+      await clock.tickAsync(1);
+      const node = fabric.listNodes().find(isExpected);
+      if (node) return node;
+    }
+    assert.fail(`No node satisfies ${isExpected}. errors=${device.errors}`);
+  }
+
   async function mountRoot() {
     rootTag += 1;
     runtime.RN$AppRegistry.runApplication('main', { rootTag, initialProps: {}, fabric: true });
-    await clock.tickAsync(500);
-    fabric
-      .listNodes()
-      .filter(({ type }) => type === 'RNCSafeAreaProvider')
-      .forEach((node) =>
-        fabric.dispatchEvent(node, 'topInsetsChange', copyToRuntime(SAFE_AREA, runtime)),
-      );
-    await clock.tickAsync(500);
+    const provider = await waitForNode(({ type }) => type === 'RNCSafeAreaProvider');
+    fabric.dispatchEvent(provider, 'topInsetsChange', copyToRuntime(SAFE_AREA, runtime));
+    await waitForNode(({ props }) => props.accessible && props.role);
   }
 
   /** Presses the last button whose accessible name starts with `label`. */
@@ -101,6 +110,7 @@ export async function launchBundle(script) {
 
   return {
     device,
+    runTimers: (durationMs) => clock.tickAsync(durationMs),
     async pressButtons(...labels) {
       for (const label of labels) await pressButton(label);
     },
@@ -115,6 +125,7 @@ export async function launchBundle(script) {
       await clock.tickAsync(500);
       device.isKeptAwake = false;
       await mountRoot();
+      await clock.tickAsync(500);
     },
   };
 }

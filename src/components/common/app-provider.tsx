@@ -1,5 +1,5 @@
 import { vars } from 'nativewind';
-import { type ReactNode, useEffect, useMemo } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -18,10 +18,7 @@ interface AppProviderProps {
 /** Sits above the router, so that the beat and the reminders outlive a render error. */
 export function AppProvider({ app, children }: AppProviderProps): ReactNode {
   const colors = useColors();
-  const style = useMemo(
-    () => [vars(getColorVariables(colors)), { flex: 1, backgroundColor: colors.page }],
-    [colors],
-  );
+  const style = [vars(getColorVariables(colors)), { flex: 1, backgroundColor: colors.page }];
   useEffect(() => connectDevice(app), [app]);
   return (
     <AppContext value={app}>

@@ -1,10 +1,11 @@
 import type { ListRenderItem } from '@shopify/flash-list';
 import { format } from 'date-fns/format';
-import { type ReactNode, useCallback, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DeleteSessionSheet } from '@/components/common/delete-session-sheet';
 import { ListCell, SectionTitle } from '@/components/ui/card';
+import { useIsFirstRender } from '@/hooks/use-first-render';
 import {
   getItemIdentity,
   groupByMonth,
@@ -26,29 +27,32 @@ interface HistoryListProps {
 
 export function HistoryList({ items }: HistoryListProps): ReactNode {
   const { t } = useTranslation();
-  const rows = useMemo(() => groupByMonth(items), [items]);
+  const rows = groupByMonth(items);
+  const isFirstRender = useIsFirstRender();
   const todayMs = useTodayMs();
   const [itemToDelete, setItemToDelete] = useState<HistoryItem | null>(null);
   const closeSheet = (): void => setItemToDelete(null);
 
-  const renderRow = useCallback<ListRenderItem<HistoryRow>>(
-    ({ item: row }) =>
-      row.type === 'heading' ? (
-        <SectionTitle
-          title={
-            row.monthStartMs === null
-              ? t('history.attentionHeading')
-              : format(row.monthStartMs, 'MMMM yyyy')
-          }
-          className="px-1 pb-2 pt-4"
+  const renderRow: ListRenderItem<HistoryRow> = ({ item: row }) =>
+    row.type === 'heading' ? (
+      <SectionTitle
+        title={
+          row.monthStartMs === null
+            ? t('history.attentionHeading')
+            : format(row.monthStartMs, 'MMMM yyyy')
+        }
+        className="px-1 pb-2 pt-4"
+      />
+    ) : (
+      <ListCell isFirst={row.isFirst} isLast={row.isLast}>
+        <HistoryRowView
+          item={row.item}
+          todayMs={todayMs}
+          isSwipeable={!isFirstRender}
+          onDelete={setItemToDelete}
         />
-      ) : (
-        <ListCell isFirst={row.isFirst} isLast={row.isLast}>
-          <HistoryRowView item={row.item} todayMs={todayMs} onDelete={setItemToDelete} />
-        </ListCell>
-      ),
-    [t, todayMs],
-  );
+      </ListCell>
+    );
 
   return (
     <>

@@ -17,10 +17,17 @@ import { HistoryRowContent } from './history-row-content';
 interface HistoryRowViewProps {
   item: HistoryItem;
   todayMs: number;
+  /** False for the list's first render, since the swipe is over half of a row's cost. */
+  isSwipeable: boolean;
   onDelete: (item: HistoryItem) => void;
 }
 
-export function HistoryRowView({ item, todayMs, onDelete }: HistoryRowViewProps): ReactNode {
+export function HistoryRowView({
+  item,
+  todayMs,
+  isSwipeable,
+  onDelete,
+}: HistoryRowViewProps): ReactNode {
   const { t } = useTranslation();
   const { id } = item;
   const swipeable = useRef<SwipeableMethods>(null);
@@ -60,6 +67,20 @@ export function HistoryRowView({ item, todayMs, onDelete }: HistoryRowViewProps)
       </View>
     );
   }
+  const row = (
+    <View className="bg-card">
+      <Pressable
+        accessibilityActions={[{ name: 'delete', label: t('deletion.button') }]}
+        onAccessibilityAction={({ nativeEvent }) => {
+          if (nativeEvent.actionName === 'delete') handleDelete();
+        }}
+        onPress={handleOpen}
+      >
+        <HistoryRowContent item={item} todayMs={todayMs} />
+      </Pressable>
+    </View>
+  );
+  if (!isSwipeable) return row;
   return (
     <ReanimatedSwipeable
       ref={swipeable}
@@ -68,17 +89,7 @@ export function HistoryRowView({ item, todayMs, onDelete }: HistoryRowViewProps)
       onSwipeableOpenStartDrag={() => setSwipedId(id)}
       onSwipeableClose={() => setSwipedId(null)}
     >
-      <View className="bg-card">
-        <Pressable
-          accessibilityActions={[{ name: 'delete', label: t('deletion.button') }]}
-          onAccessibilityAction={({ nativeEvent }) => {
-            if (nativeEvent.actionName === 'delete') handleDelete();
-          }}
-          onPress={handleOpen}
-        >
-          <HistoryRowContent item={item} todayMs={todayMs} />
-        </Pressable>
-      </View>
+      {row}
     </ReanimatedSwipeable>
   );
 }

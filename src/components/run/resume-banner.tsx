@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,7 +13,9 @@ export function ResumeBanner(): ReactNode {
     protocolId,
     startedAtMs,
   }));
-  if (!session) return null;
+  // Under the live screen its timer would render every second, unseen.
+  const isCovered = usePathname().startsWith('/session');
+  if (!session || isCovered) return null;
   const name = formatAlgorithms([session.protocolId]);
   return (
     <TimerStrip

@@ -27,6 +27,8 @@ interface EventSheetProps {
 
 /** "Log event" in the active session. */
 export function EventSheet({ state, group, optionId, onClose }: EventSheetProps): ReactNode {
+  // It reads the time as it renders, which the compiler would cache.
+  'use no memo';
   const { t } = useTranslation();
   const { sessionStore } = useApp();
   const record = useActiveRecord();

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { RateStepper } from '@/components/common/rate-stepper';
+import { DeferredView } from '@/components/ui/deferred-view';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
@@ -52,7 +53,7 @@ export function MetronomeBar({ size, onOpenSheet }: MetronomeBarProps): ReactNod
   const ratioLabel = t(`metronome.${metronome.ratio}`);
 
   return (
-    <View className="flex-row items-center rounded-xl bg-on-panel/10">
+    <DeferredView className="h-11 flex-row items-center rounded-xl bg-on-panel/10">
       <Pressable
         aria-label={t(isPaused ? 'metronome.playLabel' : 'metronome.pauseLabel')}
         className="h-11 flex-row items-center gap-1.5 pl-2 pr-1"
@@ -88,6 +89,6 @@ export function MetronomeBar({ size, onOpenSheet }: MetronomeBarProps): ReactNod
         isOnPanel
         onStep={(deltaBpm) => dispatch({ type: 'adjust_metronome_rate', deltaBpm })}
       />
-    </View>
+    </DeferredView>
   );
 }

@@ -12,6 +12,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { DeferredView } from '@/components/ui/deferred-view';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
@@ -28,7 +29,7 @@ import type { SessionSheetName } from './session-sheets';
 
 const toolStyle = tva({
   slots: {
-    button: 'h-12 flex-1',
+    toolbar: 'h-12 flex-row',
     content: 'flex-1 items-center justify-center',
     iconRow: 'h-6 flex-row items-center gap-1',
     text: 'text-center font-semibold text-xs',
@@ -37,7 +38,7 @@ const toolStyle = tva({
     color: { ink: { text: 'text-ink' }, blue: { text: 'text-blue' }, red: { text: 'text-red' } },
     isDisabled: { true: { content: 'opacity-40' } },
     // Leaves room for a label of two lines in a narrow column.
-    isTight: { true: { button: 'h-11', iconRow: 'h-[18px]', text: 'leading-[13px]' } },
+    isTight: { true: { toolbar: 'h-11', iconRow: 'h-[18px]', text: 'leading-[13px]' } },
   },
 });
 
@@ -61,12 +62,7 @@ function ToolbarButton({
   const isTight = useLayout().size === 'tight';
   const styles = toolStyle({ color, isDisabled, isTight });
   return (
-    <Pressable
-      aria-label={label}
-      disabled={isDisabled}
-      className={styles.button()}
-      onPress={onPress}
-    >
+    <Pressable aria-label={label} disabled={isDisabled} className="flex-1" onPress={onPress}>
       <View className={styles.content()}>
         <View className={styles.iconRow()}>
           <Icon icon={icon} color={color} size={isTight ? 17 : 20} />
@@ -154,8 +150,9 @@ export const SessionToolbar = memo(function SessionToolbar({
 }: SessionToolbarProps): ReactNode {
   const { t } = useTranslation();
   const isPractice = useSessionValue(({ state }) => state.isPractice);
+  const styles = toolStyle({ isTight: useLayout().size === 'tight' });
   return (
-    <View className="flex-row">
+    <DeferredView className={styles.toolbar()}>
       <UndoButton />
       <ToolbarButton
         icon={PenLine}
@@ -181,6 +178,6 @@ export const SessionToolbar = memo(function SessionToolbar({
         color="red"
         onPress={() => onOpenSheet('end')}
       />
-    </View>
+    </DeferredView>
   );
 });

@@ -12,7 +12,7 @@ import { Text } from './text';
 const buttonStyle = tva({
   slots: {
     root: 'items-center justify-center rounded-xl border',
-    label: 'shrink text-center font-bold',
+    label: 'max-w-full text-center font-bold',
     caption: 'text-center font-semibold',
   },
   variants: {
@@ -77,16 +77,23 @@ export function Button({
 }: ButtonProps): ReactNode {
   const shownVariant = props.disabled ? 'disabled' : variant;
   const styles = buttonStyle({ variant: shownVariant });
+  const labelText = (
+    <Text className={styles.label({ class: [labelClassName, icon && 'shrink'] })}>{label}</Text>
+  );
   return (
     <Pressable
       aria-label={caption ? `${label}, ${caption}` : label}
       className={styles.root({ class: [sizeClassName, className] })}
       {...props}
     >
-      <View className="max-w-full flex-row items-center gap-2">
-        {icon && <Icon icon={icon} color={ICON_COLORS[shownVariant]} />}
-        <Text className={styles.label({ class: labelClassName })}>{label}</Text>
-      </View>
+      {icon ? (
+        <View className="max-w-full flex-row items-center gap-2">
+          <Icon icon={icon} color={ICON_COLORS[shownVariant]} />
+          {labelText}
+        </View>
+      ) : (
+        labelText
+      )}
       {caption ? (
         <Text className={styles.caption({ class: captionClassName })}>{caption}</Text>
       ) : null}

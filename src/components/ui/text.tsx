@@ -1,5 +1,5 @@
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
-import { createContext, type ReactNode, useContext, useMemo } from 'react';
+import { createContext, type ReactNode, useContext } from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -38,32 +38,37 @@ interface TextProps extends Omit<NativeTextProps, 'style'> {
   scale?: number;
 }
 
+function Announcement({ text }: { text: string }): null {
+  useAnnouncement(text);
+  return null;
+}
+
 /**
  * Scales the font size and the line height itself. Android applies `maxFontSizeMultiplier` to the font
  * size only, so native scaling would let the line height grow without limit.
  */
-function ScaledText({ className, isNumeric, scale, ...props }: TextProps): ReactNode {
+export function Text({
+  className,
+  isNumeric,
+  scale,
+  'aria-live': liveMode,
+  ...props
+}: TextProps): ReactNode {
   const systemScale = useTextScale();
   const factor = scale ?? systemScale;
-  const styleProps = useMemo(() => {
-    const mergedClassName = textStyle({ class: className });
-    const metrics =
-      factor === 1 ? null : scaleFontMetrics(parseFontMetrics(mergedClassName), factor);
-    return {
-      className: mergedClassName,
-      style: metrics || isNumeric ? { ...metrics, ...(isNumeric && NUMERIC_STYLE) } : undefined,
-    };
-  }, [className, factor, isNumeric]);
-  return <NativeText allowFontScaling={false} {...styleProps} {...props} />;
-}
-
-function LiveText(props: TextProps): ReactNode {
-  useAnnouncement(props['aria-label'] ?? String(props.children));
-  return <ScaledText {...props} />;
-}
-
-export function Text({ 'aria-live': liveMode = 'off', ...props }: TextProps): ReactNode {
-  return liveMode === 'off' ? <ScaledText {...props} /> : <LiveText {...props} />;
+  const mergedClassName = textStyle({ class: className });
+  const metrics = factor === 1 ? null : scaleFontMetrics(parseFontMetrics(mergedClassName), factor);
+  const style = metrics || isNumeric ? { ...metrics, ...(isNumeric && NUMERIC_STYLE) } : undefined;
+  const text = (
+    <NativeText allowFontScaling={false} className={mergedClassName} style={style} {...props} />
+  );
+  if (liveMode === undefined || liveMode === 'off') return text;
+  return (
+    <>
+      {text}
+      <Announcement text={props['aria-label'] ?? String(props.children)} />
+    </>
+  );
 }
 
 interface TextScaleProps {

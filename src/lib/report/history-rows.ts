@@ -3,7 +3,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 
 import { formatCount } from '@/lib/text';
 import { formatClockMinute, getCalendarDay, getElapsedSec } from '@/lib/time';
-import type { Session } from '@/models/session';
+import type { SessionSummary } from '@/models/session';
 
 import { getSessionIdentity, type SessionIdentity } from './session-identity';
 
@@ -12,7 +12,7 @@ import { getSessionIdentity, type SessionIdentity } from './session-identity';
  * of the session is readable.
  */
 export type HistoryItem =
-  | { id: string; status: 'saved' | 'unsaved'; session: Session }
+  | { id: string; status: 'saved' | 'unsaved'; session: SessionSummary }
   | {
       id: string;
       status: 'damaged' | 'undeleted';
@@ -29,7 +29,7 @@ export function getItemIdentity(item: HistoryItem): SessionIdentity | null {
   return item.session ? getSessionIdentity(item.session) : item.identity;
 }
 
-function getMonthStartMs(session: Session | null): number | null {
+function getMonthStartMs(session: SessionSummary | null): number | null {
   if (!session) return null;
   const startedAt = getCalendarDay(Date.parse(session.startedAt), session.timeZone);
   return new Date(startedAt.getFullYear(), startedAt.getMonth()).getTime();
@@ -59,7 +59,7 @@ export function groupByMonth(items: HistoryItem[]): HistoryRow[] {
 
 /** "Today, 13:58 · 11 min" */
 export function formatSessionTimes(
-  { startedAt, endedAt, timeZone }: Session,
+  { startedAt, endedAt, timeZone }: SessionSummary,
   todayMs: number,
 ): string {
   const startedAtMs = Date.parse(startedAt);
@@ -75,7 +75,7 @@ export function formatArrestFacts({
   protocolIds,
   firstRhythm,
   shockCount,
-}: Session): string | null {
+}: SessionSummary): string | null {
   if (!protocolIds.includes('acls') && shockCount === 0) return null;
   const shocks = shockCount === 0 ? 'No shocks' : formatCount(shockCount, 'shock');
   return firstRhythm ? `${firstRhythm} · ${shocks}` : shocks;

@@ -4,7 +4,7 @@ import { formatAlgorithms } from '@/lib/session/labels';
 import type { SessionRecord } from '@/lib/session/record';
 import type { SessionState } from '@/lib/session/state';
 import { formatClockMinute, getCalendarDay } from '@/lib/time';
-import type { Session, SessionMetadata } from '@/models/session';
+import type { SessionMetadata, SessionSummary } from '@/models/session';
 
 /** The fields that name a session in a title or a question. */
 export type SessionIdentity = Pick<SessionState, 'isPractice' | 'protocolIds' | 'startedAtMs'> &
@@ -15,7 +15,7 @@ export function getSessionIdentity({
   protocolIds,
   startedAt,
   timeZone,
-}: Session): SessionIdentity {
+}: SessionSummary): SessionIdentity {
   return { isPractice, protocolIds, startedAtMs: Date.parse(startedAt), timeZone };
 }
 

@@ -8,7 +8,12 @@ import {
   projectSession,
   type SessionRecord,
 } from '@/lib/session/record';
-import { parseLog, parseSession, recoverLogEntries } from '@/lib/storage-format';
+import {
+  parseLog,
+  parseSession,
+  parseSessionSummary,
+  recoverLogEntries,
+} from '@/lib/storage-format';
 import { type SessionMetadata, sessionMetadataSchema } from '@/models/session';
 import { DEFAULT_SETTINGS } from '@/models/settings';
 import type { Storage, StorageArea } from '@/services/types';
@@ -57,7 +62,7 @@ export function createDamagedItem(id: string, damaged: DamagedSession | null): H
 
 /** Parses the log only if the session record is unreadable, since a log takes far longer. */
 export function readHistoryItem(storage: Storage, id: string): HistoryItem {
-  const session = parseSession(readSessionText(storage.openArea('history'), id) ?? '').value;
+  const session = parseSessionSummary(readSessionText(storage.openArea('history'), id) ?? '').value;
   if (session) return { id, status: 'saved', session };
   const result = readFromArea(storage, 'history', id);
   if (result.status === 'found')
