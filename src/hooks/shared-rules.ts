@@ -1,4 +1,4 @@
-import { memoizeOne } from 'memoize-one';
+import memoizeOne from 'memoize-one';
 
 import { getButtons } from '@/lib/display/buttons';
 import { getDetailOffer } from '@/lib/display/detail-offer';

@@ -1,21 +1,19 @@
 import * as v from 'valibot';
 
-import { nonEmptyStringSchema } from './primitives';
-
 export const PLACEHOLDER_PATTERN = /\{(\w+)\}/g;
+const BRACE_PATTERN = /[{}]/;
 
 export type TextSchema = v.GenericSchema<string>;
 
 /** Non-empty text whose only braces are the given `{placeholders}`. */
 export function createTextSchema(...placeholders: string[]): TextSchema {
+  const removeKnownPlaceholders = (text: string): string =>
+    text.replace(PLACEHOLDER_PATTERN, (match, name) => (placeholders.includes(name) ? '' : match));
   const hasOnlyKnownPlaceholders = (text: string): boolean =>
-    !/[{}]/.test(
-      text.replace(PLACEHOLDER_PATTERN, (match, name) =>
-        placeholders.includes(name) ? '' : match,
-      ),
-    );
+    !BRACE_PATTERN.test(text) || !BRACE_PATTERN.test(removeKnownPlaceholders(text));
   return v.pipe(
-    nonEmptyStringSchema,
+    v.string(),
+    v.nonEmpty(),
     v.check(hasOnlyKnownPlaceholders, `Unknown placeholder; allowed: [${placeholders.join(', ')}]`),
   );
 }

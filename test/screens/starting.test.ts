@@ -133,6 +133,20 @@ describe('Run tab', () => {
     expect(audioCues.metronome).not.toBeNull();
   });
 
+  test('requests the beat before the session screen renders', async () => {
+    const { audioCues } = await launchApp();
+    const wasScreenRendered: boolean[] = [];
+    jest
+      .spyOn(audioCues, 'startMetronome')
+      .mockImplementation(() =>
+        wasScreenRendered.push(screen.queryByTestId('active-session') !== null),
+      );
+
+    await press('Cardiac arrest');
+
+    expect(wasScreenRendered).toEqual([false]);
+  });
+
   test('sets the mode of the next session', async () => {
     await launchApp();
 
