@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ValueTable } from '@/components/common/value-table';
 import { LinkButton } from '@/components/ui/button';
 import { Card, SectionTitle } from '@/components/ui/card';
 import { useApp } from '@/hooks/use-app';
@@ -10,8 +11,6 @@ import { useCopyText } from '@/hooks/use-copy-text';
 import { useSessionValue } from '@/hooks/use-session';
 import { formatHandover } from '@/lib/report/copy-text';
 import { getHandoverItems } from '@/lib/report/handover';
-
-import { HandoverTable } from './handover-table';
 
 /** The handover of the active session. */
 export function HandoverCard(): ReactNode {
@@ -31,7 +30,7 @@ export function HandoverCard(): ReactNode {
         <SectionTitle title={t('liveLog.handover')} />
         <LinkButton label={t('liveLog.copyHandover')} icon={Copy} onPress={handleCopy} />
       </View>
-      <HandoverTable items={items} />
+      <ValueTable items={items} />
     </Card>
   );
 }

@@ -2,14 +2,13 @@ import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ValueTable } from '@/components/common/value-table';
 import { Button } from '@/components/ui/button';
 import { Sheet, SheetHeader } from '@/components/ui/sheet';
 import { useCopyText } from '@/hooks/use-copy-text';
 import { formatHandover } from '@/lib/report/copy-text';
 import { getHandoverItems } from '@/lib/report/handover';
 import type { SessionRecord } from '@/lib/session/record';
-
-import { HandoverTable } from './handover-table';
 
 interface HandoverSheetProps {
   record: SessionRecord;
@@ -24,7 +23,7 @@ export function HandoverSheet({ record, endedAtMs, onClose }: HandoverSheetProps
   return (
     <Sheet hasStickyHeader label={title} onClose={onClose}>
       <SheetHeader title={title} onClose={onClose} />
-      <HandoverTable items={getHandoverItems(record, endedAtMs)} />
+      <ValueTable items={getHandoverItems(record, endedAtMs)} />
       <Button
         label={t('liveLog.copyHandover')}
         icon={Copy}

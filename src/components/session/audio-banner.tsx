@@ -12,12 +12,26 @@ import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { useApp, useSetting } from '@/hooks/use-app';
+import { useLayout } from '@/hooks/use-layout';
 import { useSessionActions, useSessionValue } from '@/hooks/use-session';
 import { isSessionIdle } from '@/lib/session/lifecycle';
 
 const noticeStyle = tva({
-  base: 'flex-row items-center justify-center gap-1.5 rounded-xl bg-due px-2 py-1',
-  variants: { isPressable: { true: 'min-h-11' } },
+  slots: {
+    notice: 'flex-row items-center justify-center gap-1.5 rounded-xl bg-due px-2 py-1',
+    text: 'shrink font-semibold text-on-due',
+  },
+  variants: {
+    // A `tight` banner can take its height from the card, so it is as low as it can be.
+    size: {
+      tight: { text: 'text-xs' },
+      compact: { notice: 'min-h-11', text: 'text-sm' },
+      regular: { notice: 'min-h-11', text: 'text-sm' },
+      large: { notice: 'min-h-16 gap-2.5 px-3', text: 'text-lg' },
+    },
+    isPressable: { true: {} },
+  },
+  compoundVariants: [{ size: 'tight', isPressable: true, class: { notice: 'min-h-11' } }],
 });
 
 interface AudioNoticeProps {
@@ -27,10 +41,12 @@ interface AudioNoticeProps {
 }
 
 function AudioNotice({ text, icon = VolumeX, onPress }: AudioNoticeProps): ReactNode {
+  const { size } = useLayout();
+  const styles = noticeStyle({ size, isPressable: onPress !== undefined });
   const notice = (
-    <View role="alert" className={noticeStyle({ isPressable: onPress !== undefined })}>
+    <View role="alert" className={styles.notice()}>
       <Icon icon={icon} color="on-due" size={16} />
-      <Text className="shrink font-semibold text-xs text-on-due">{text}</Text>
+      <Text className={styles.text()}>{text}</Text>
     </View>
   );
   return onPress ? <Pressable onPress={onPress}>{notice}</Pressable> : notice;

@@ -1,5 +1,6 @@
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import Check from 'lucide-react-native/icons/check';
+import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -61,6 +62,25 @@ export function Checklist({ rows, grid }: ChecklistProps): ReactNode {
           </Pressable>
         </View>
       ))}
+    </View>
+  );
+}
+
+interface HiddenItemCountProps {
+  count: number;
+}
+
+/** Drawn over the bottom right corner of the checklist's viewport. */
+export function HiddenItemCount({ count }: HiddenItemCountProps): ReactNode {
+  return (
+    <View
+      aria-hidden
+      className="pointer-events-none absolute bottom-0 right-1 flex-row items-center"
+    >
+      <Text scale={1} className="font-bold text-[13px] leading-4 text-blue">
+        {count}
+      </Text>
+      <Icon icon={ChevronsDown} color="blue" size={14} />
     </View>
   );
 }

@@ -1,15 +1,14 @@
-import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import { type ReactNode, useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
-import { Text, TextScale, useTextScale } from '@/components/ui/text';
+import { TextScale, useTextScale } from '@/components/ui/text';
 import { useLayout } from '@/hooks/use-layout';
 import type { ChecklistRow } from '@/lib/prompts/checklist';
 import type { Prompt } from '@/lib/prompts/types';
 
-import { Checklist } from './checklist';
+import { Checklist, HiddenItemCount } from './checklist';
 import { Dialogue } from './dialogue';
 import { getChecklistGrid, MIN_INSTRUCTION_HEIGHT, type Viewport } from './prompt-fit';
 import type { SessionSheetName } from './session-sheets';
@@ -17,11 +16,24 @@ import type { SessionSheetName } from './session-sheets';
 /** Used until the first layout event. */
 const INITIAL_AREA: Viewport = { width: 340, height: 132 };
 
+const detailStyle = tva({
+  variants: { size: { tight: 'py-px', compact: 'py-px', regular: 'pb-px pt-1', large: 'pt-3' } },
+});
+const leadDetailStyle = tva({
+  variants: { size: { tight: 'py-px', compact: 'py-px', regular: 'pb-1', large: 'pb-3 pt-1' } },
+});
+
+/** The height of the view that takes the returned handler as `onLayout`, or 0 while it is not shown. */
+function useHeight(isShown: boolean): [number, (event: LayoutChangeEvent) => void] {
+  const [height, setHeight] = useState(0);
+  return [isShown ? height : 0, ({ nativeEvent }) => setHeight(nativeEvent.layout.height)];
+}
+
 interface PromptBodyProps {
   prompt: Omit<Prompt, 'hint'>;
   /** Null in Guided mode. */
   checklist: ChecklistRow[] | null;
-  /** Experienced mode's safety cue. The checklist is omitted if both do not fit. */
+  /** Experienced mode's safety cue. */
   cue: ReactNode;
   detail: ReactNode;
   hint: ReactNode;
@@ -29,8 +41,10 @@ interface PromptBodyProps {
 }
 
 /**
- * The instruction, which is the only part of the screen that scrolls. `detail` and `hint` are fixed
- * below it, unless that would leave it under `MIN_INSTRUCTION_HEIGHT`; then they scroll with it.
+ * The instruction, which is the only part of the screen that scrolls. Its notes are fixed below it,
+ * unless that would leave it too little room; then they scroll with it. In Guided mode the notes are
+ * `detail` and `hint`. In Experienced mode `cue` and `detail` lead the checklist, which is omitted if
+ * they leave no room for a row.
  */
 export function PromptBody({
   prompt,
@@ -42,51 +56,45 @@ export function PromptBody({
 }: PromptBodyProps): ReactNode {
   const { size } = useLayout();
   const textScale = useTextScale();
-  const { hintSheet } = prompt;
+  const { hintSheet, dialogue, targets } = prompt;
   const scrollView = useRef<ScrollView>(null);
   const [area, setArea] = useState(INITIAL_AREA);
-  const [detailHeight, setDetailHeight] = useState(0);
-  const [cueHeight, setCueHeight] = useState(0);
-  const [hintHeight, setHintHeight] = useState(0);
-  const heightAboveNotes = area.height - (detail ? detailHeight : 0) - (hint ? hintHeight : 0);
-  const areNotesFixed = heightAboveNotes >= MIN_INSTRUCTION_HEIGHT;
-  const viewport = { width: area.width, height: areNotesFixed ? heightAboveNotes : area.height };
-  const checklistViewport = { ...viewport, height: viewport.height - (cue ? cueHeight : 0) };
-  const hasChecklistRoom = !cue || checklistViewport.height >= MIN_INSTRUCTION_HEIGHT;
+  const hasLead = checklist !== null && Boolean(cue || detail);
+  const hasDetailNote = checklist === null && Boolean(detail);
+  const [leadHeight, handleLeadLayout] = useHeight(hasLead);
+  const [detailHeight, handleDetailLayout] = useHeight(hasDetailNote);
+  const [hintHeight, handleHintLayout] = useHeight(Boolean(hint));
+  const notesHeight = detailHeight + hintHeight;
+  const areNotesFixed = area.height - notesHeight >= Math.max(MIN_INSTRUCTION_HEIGHT, leadHeight);
+  const viewport = { ...area, height: area.height - (areNotesFixed ? notesHeight : 0) };
+  const checklistViewport = { ...viewport, height: viewport.height - leadHeight };
+  const hasChecklistRoom = !hasLead || checklistViewport.height >= MIN_INSTRUCTION_HEIGHT;
   const labels = checklist?.map(({ label }) => label);
   const grid =
     labels && hasChecklistRoom
       ? getChecklistGrid(labels, checklistViewport, size, textScale)
       : null;
+  const dialogueRoom = {
+    ...viewport,
+    notesHeight: areNotesFixed ? 0 : notesHeight,
+    canFill: targets.length === 0,
+  };
 
-  const detailNote = detail && (
-    <View
-      className="py-px"
-      onLayout={({ nativeEvent }) => setDetailHeight(nativeEvent.layout.height)}
-    >
+  const detailNote = hasDetailNote && (
+    <View className={detailStyle({ size })} onLayout={handleDetailLayout}>
       {detail}
     </View>
   );
-  const isDetailInDialogue = !areNotesFixed && !checklist;
-  const notes = (
-    <>
-      {!isDetailInDialogue && detailNote}
-      <View className="grow" />
-      {hint && (
-        <View
-          className="pt-0.5"
-          onLayout={({ nativeEvent }) => setHintHeight(nativeEvent.layout.height)}
-        >
-          {hintSheet ? (
-            <Pressable className="min-h-11 justify-end" onPress={() => onOpenSheet(hintSheet)}>
-              {hint}
-            </Pressable>
-          ) : (
-            hint
-          )}
-        </View>
+  const hintNote = hint && (
+    <View className="pt-0.5" onLayout={handleHintLayout}>
+      {hintSheet ? (
+        <Pressable className="min-h-11 justify-end" onPress={() => onOpenSheet(hintSheet)}>
+          {hint}
+        </Pressable>
+      ) : (
+        hint
       )}
-    </>
+    </View>
   );
 
   return (
@@ -107,36 +115,29 @@ export function PromptBody({
           // These show that the text overflows: the first on Android, the second on iOS.
           persistentScrollbar
           onContentSizeChange={() => scrollView.current?.flashScrollIndicators()}
-          snapToInterval={grid?.hiddenCount && !cue ? grid.rowHeight : undefined}
+          snapToInterval={grid?.hiddenCount && !hasLead ? grid.rowHeight : undefined}
         >
-          {cue && (
-            <View onLayout={({ nativeEvent }) => setCueHeight(nativeEvent.layout.height)}>
+          {hasLead && (
+            <View onLayout={handleLeadLayout}>
               {cue}
+              {detail && <View className={leadDetailStyle({ size })}>{detail}</View>}
             </View>
           )}
           {checklist && grid && <Checklist rows={checklist} grid={grid} />}
           {!checklist && (
             <TextScale limit="reading">
-              <Dialogue dialogue={prompt.dialogue} targets={prompt.targets} viewport={viewport}>
-                {isDetailInDialogue && detailNote}
+              <Dialogue dialogue={dialogue} targets={targets} room={dialogueRoom}>
+                {!areNotesFixed && detailNote}
               </Dialogue>
             </TextScale>
           )}
-          {!areNotesFixed && notes}
+          {!areNotesFixed && hintNote}
         </ScrollView>
-        {grid && grid.hiddenCount > 0 && (
-          <View
-            aria-hidden
-            className="pointer-events-none absolute bottom-0 right-1 flex-row items-center"
-          >
-            <Text scale={1} className="font-bold text-[13px] leading-4 text-blue">
-              {grid.hiddenCount}
-            </Text>
-            <Icon icon={ChevronsDown} color="blue" size={14} />
-          </View>
-        )}
+        {grid && grid.hiddenCount > 0 && <HiddenItemCount count={grid.hiddenCount} />}
       </View>
-      {areNotesFixed && notes}
+      {areNotesFixed && detailNote}
+      <View className="grow" />
+      {areNotesFixed && hintNote}
     </View>
   );
 }

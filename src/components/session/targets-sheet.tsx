@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SourceNote } from '@/components/causes/source-note';
+import { ValueTable } from '@/components/common/value-table';
 import { HandoverCard } from '@/components/log/handover-card';
 import { Sheet, SheetHeader } from '@/components/ui/sheet';
-import { Text, TextScale } from '@/components/ui/text';
+import { TextScale } from '@/components/ui/text';
 import { useApp } from '@/hooks/use-app';
 import { getStep } from '@/lib/protocols/steps';
-import { preventDoseWrapping } from '@/lib/text';
 
 interface TargetsSheetProps {
   onClose: () => void;
@@ -26,12 +26,7 @@ export function TargetsSheet({ onClose }: TargetsSheetProps): ReactNode {
       <SheetHeader icon={Target} tint="green" title={t('targets.title')} onClose={onClose} />
       <TextScale limit="row">
         <View testID="targets">
-          {targets.map(({ label, value }) => (
-            <View key={label} accessible className="flex-row gap-3 border-t border-line py-2">
-              <Text className="w-[36%] text-md text-muted">{label}</Text>
-              <Text className="flex-1 font-semibold text-md">{preventDoseWrapping(value)}</Text>
-            </View>
-          ))}
+          <ValueTable items={targets} size="medium" />
           <SourceNote source={acls.postArrest.source} />
         </View>
         <HandoverCard />
