@@ -101,6 +101,16 @@ describe('a case', () => {
     expect(within(access).getByText('Missed')).toBeVisible();
   });
 
+  test('gives an action the time that the measures give it', async () => {
+    const code = startCase('vf').advanceTime(600).wait(10).press('shockable', 'shock_delivered');
+    code.advanceTime(122_600).press('shockable').endSession('terminated');
+
+    await launchInto(code, { initialUrl: `/debrief/${code.record.id}` });
+
+    expectText('Slowest 0:03 · target 0:30');
+    expect(screen.getByLabelText(/^Longest wait for a rhythm: 0:03/)).toBeVisible();
+  });
+
   test('that is ended early goes to the debrief too', async () => {
     await launchInto(startCase('asystole').deliverShocks('0:10'));
 

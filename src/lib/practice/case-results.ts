@@ -55,7 +55,7 @@ function gradeMilestone(
   const event = isDoseMistaken ? first : events.find((candidate) => !mistakes.has(candidate));
   if (!event) return { status: 'missed', reason: first ? 'mistake' : 'notLogged' };
   if (shockNumber && event.atMs < fromMs) return { status: 'missed', reason: 'tooEarly' };
-  return gradeTime('took', getSecondsSince(fromMs, event.atMs), withinSec);
+  return gradeTime('took', getElapsedSec(fromMs, event.atMs), withinSec);
 }
 
 /** Grades the slowest of `checks`. The first look at the monitor has no target, as pads go on then. */
@@ -68,7 +68,7 @@ function gradeChecks(
   const delaysSec: number[] = [];
   for (const check of checks) {
     const doneAtMs = getDoneAtMs(check);
-    if (doneAtMs !== null && check.endsCycle) delaysSec.push(getSecondsSince(check.atMs, doneAtMs));
+    if (doneAtMs !== null && check.endsCycle) delaysSec.push(getElapsedSec(check.atMs, doneAtMs));
     // A session that ends during a check leaves no time to answer it.
     if (doneAtMs === null && getSecondsSince(check.atMs, nowMs) > withinSec)
       return { status: 'missed', reason: 'unansweredCheck' };
@@ -89,7 +89,7 @@ function gradeEpinephrine({ patient, content, mistakes, nowMs }: GradingContext)
   if (!lastDose || getSecondsSince(lastDose.atMs, arrestEndMs) > maxSec)
     return { status: 'missed', reason: 'notRepeated' };
   const intervalsSec = repeats.map(({ atMs }, index) =>
-    getSecondsSince((doses[index] ?? firstDose).atMs, atMs),
+    getElapsedSec((doses[index] ?? firstDose).atMs, atMs),
   );
   return gradeTime('longestInterval', Math.max(...intervalsSec), maxSec);
 }
