@@ -1,6 +1,5 @@
 import type { ScriptStep, SessionScript } from '../../dev/run-script';
-
-type StoredSession = SessionScript & { elapsedSec: number };
+import { createShocks, type StoredSession } from './stored-sessions';
 
 /** The session one second after the last of `presses`. */
 function createState(
@@ -10,10 +9,7 @@ function createState(
   return { protocolId, presses, elapsedSec: Math.max(...presses.map(([atSec]) => atSec)) + 1 };
 }
 
-const FIRST_SHOCK: ScriptStep[] = [
-  [10, 'shockable'],
-  [14, 'shock_delivered'],
-];
+const FIRST_SHOCK = createShocks(14);
 
 /** The live screen while it offers each kind of detail. The rhythms and joules are in other states. */
 export const DETAIL_STATES = {

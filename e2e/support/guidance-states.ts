@@ -4,25 +4,8 @@ import type { SituationId } from '@/models/findings';
 import type { Measurements } from '@/models/measurements';
 
 import type { ScriptStep } from '../../dev/run-script';
-import type { OpenOptions } from './app';
+import { createArrest, createReaction, createShocks, type StoredSession } from './stored-sessions';
 
-type StoredSession = NonNullable<OpenOptions['session']>;
-
-const createArrest = (elapsedSec: number, ...presses: ScriptStep[]): StoredSession => ({
-  protocolId: 'acls',
-  elapsedSec,
-  presses,
-});
-const createReaction = (elapsedSec: number, ...presses: ScriptStep[]): StoredSession => ({
-  protocolId: 'anaphylaxis',
-  elapsedSec,
-  presses: [[20, 'epinephrine_im'], ...presses],
-});
-const createShocks = (...timesSec: number[]) =>
-  timesSec.flatMap((timeSec): ScriptStep[] => [
-    [timeSec - 4, 'shockable'],
-    [timeSec, 'shock_delivered'],
-  ]);
 const createMark = (situationId: SituationId): ScriptStep => [
   5,
   { type: 'mark_situation', situationId, isPresent: true },
@@ -32,6 +15,7 @@ const createVitals = (timeSec: number, measurements: Measurements): ScriptStep =
   { type: 'log_vitals', measurements, agoSec: 0 },
 ];
 
+const FIRST_IM_DOSE: ScriptStep = [20, 'epinephrine_im'];
 const PEA: ScriptStep[] = [
   [12, 'nonshockable'],
   [60, 'epinephrine_iv'],
@@ -82,12 +66,13 @@ export const GUIDANCE_SESSION_STATES = {
   ),
   'rosc-after-anaphylaxis': createReaction(
     383,
+    FIRST_IM_DOSE,
     [200, 'cardiac_arrest'],
     [210, 'nonshockable'],
     [380, 'rosc'],
   ),
-  'not-improving': createReaction(124, [120, 'not_improving']),
-  'second-im-dose': createReaction(334, [330, 'epinephrine_im']),
+  'not-improving': createReaction(124, FIRST_IM_DOSE, [120, 'not_improving']),
+  'second-im-dose': createReaction(334, FIRST_IM_DOSE, [330, 'epinephrine_im']),
 } satisfies Record<string, StoredSession>;
 
 const session = createArrest(
@@ -118,6 +103,10 @@ export const GUIDANCE_SHEET_STATES = {
   'session-dose-amount': {
     session: GUIDANCE_SESSION_STATES['reduced-dose'],
     presses: ['Epinephrine given', '5', '0'],
+  },
+  'session-dose-without-amount': {
+    session: GUIDANCE_SESSION_STATES['reduced-dose'],
+    presses: ['Epinephrine given', 'Close'],
   },
   'session-excluded-drug': {
     session: GUIDANCE_SESSION_STATES['lidocaine-due'],

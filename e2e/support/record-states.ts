@@ -21,7 +21,13 @@ async function chooseEach(page: Page, ...names: string[]) {
 
 /** The forms of "Log event", and the screens of an ended session. */
 export const RECORD_STATES: Record<string, ScreenState> = {
-  'record-events': { session, presses: ['Log event'] },
+  'record-events-anaphylaxis': { session: SESSION_STATES.support, presses: ['Log event'] },
+  'record-events-unavailable': {
+    path: '/session?invalid-protocol=events',
+    session,
+    presses: ['Log event'],
+  },
+  'record-start-refused': { session, presses: ['Log event', 'Arrest began'] },
   'record-events-after-rosc': { session: SESSION_STATES['post-arrest'], presses: ['Log event'] },
   'record-other-drug': {
     session,

@@ -22,6 +22,7 @@ export interface ScreenState extends OpenOptions {
 
 const session = SESSION_STATES['rhythm-check'];
 const SAMPLE_LOG = '/log/sample-0?sample-history';
+const waitForBanner = (page: Page) => page.getByRole('alert').waitFor();
 const openEntry = (text: string) => (page: Page) =>
   page.getByRole('button', { name: text }).last().click();
 
@@ -31,6 +32,11 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
   run: {},
   'run-session-open': { path: '/', session: SESSION_STATES['look-ahead'] },
   'run-end-or-resume': { path: '/', session, presses: ['Anaphylaxis'] },
+  'run-open-session-outcome': {
+    path: '/',
+    session,
+    presses: ['Anaphylaxis', 'End it and start new'],
+  },
   'run-practice-refused': { path: '/', session, presses: ['Practice a code'] },
   'run-exact-alarms-denied': { path: '/?exact-alarms-denied' },
   'run-events-unavailable': { path: '/?invalid-protocol=events' },
@@ -40,6 +46,11 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
   'session-early-dose': { session, presses: ['Epinephrine given'] },
   'session-second-antiarrhythmic': { session, presses: ['Lidocaine given'] },
   'session-outcome': { session, presses: ['End code'] },
+  'session-outcome-anaphylaxis': { session: SESSION_STATES.observe, presses: ['End code'] },
+  'session-set-energy': {
+    session: SESSION_STATES.shock,
+    settings: { shockEnergiesJ: [120, 150, 200] },
+  },
   'session-add-note': { session, presses: ['Add note'] },
   ...GUIDANCE_SHEET_STATES,
   'session-log-event': { session, presses: ['Log event'] },
@@ -60,12 +71,17 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
   'session-muted': {
     path: '/session?muted',
     session: SESSION_STATES.shock,
-    prepare: (page) => page.getByRole('alert').waitFor(),
+    prepare: waitForBanner,
   },
   'session-playback-stopped': {
     path: '/session?stalled-audio',
     session,
-    prepare: (page) => page.getByRole('alert').waitFor(),
+    prepare: waitForBanner,
+  },
+  'session-playback-stopped-at-shock': {
+    path: '/session?stalled-audio',
+    session: SESSION_STATES['shock-deferred'],
+    prepare: waitForBanner,
   },
   'session-save-failed': {
     path: '/session?failing-storage',
@@ -83,13 +99,13 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
   'session-earbuds': {
     path: '/session?earbuds',
     session,
-    prepare: (page) => page.getByRole('alert').waitFor(),
+    prepare: waitForBanner,
   },
   'session-speech-stopped': {
     path: '/session?failing-speech',
     session: SESSION_STATES['start-cpr'],
     presses: ['Shockable'],
-    prepare: (page) => page.getByRole('alert').waitFor(),
+    prepare: waitForBanner,
   },
   'live-log': { path: '/session/log', session },
   log: { path: SAMPLE_LOG },
@@ -108,6 +124,25 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
       await pressButtons(page, 'Change time', '10 s later');
     },
   },
+  'log-dose-amount': {
+    path: SAMPLE_LOG,
+    async prepare(page) {
+      await openEntry('Amiodarone 300')(page);
+      await advanceTime(page, 1);
+      await pressButtons(page, 'Amount and route');
+    },
+  },
+  'log-struck-entry': {
+    path: SAMPLE_LOG,
+    async prepare(page) {
+      await openEntry('IV/IO access placed')(page);
+      await advanceTime(page, 1);
+      await pressButtons(page, 'Strike out');
+      await openEntry('IV/IO access placed')(page);
+    },
+  },
+  'log-change-outcome': { path: SAMPLE_LOG, presses: ['Outcome'] },
+  'log-missing': { path: '/log/no-such-session' },
   'log-note-too-long': {
     path: SAMPLE_LOG,
     presses: ['Edit note'],
@@ -138,12 +173,17 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
     settings: { shockEnergiesJ: [120, 150, 200] },
     presses: ['Defibrillator energies'],
   },
+  'settings-energy-keypad': {
+    path: '/settings',
+    presses: ['Defibrillator energies', 'First shock', '9', '0', '0'],
+  },
   'settings-sound': { path: '/settings', presses: ['Metronome sound'] },
   'settings-disclaimer': { path: '/settings', presses: ['Disclaimer'] },
   'sound-check': {
     path: '/sound-check',
     prepare: (page) => getButton(page, 'Play the check').click(),
   },
+  'sound-check-session-open': { path: '/sound-check', session },
   'sound-check-denied': { path: '/sound-check?notifications-denied&muted' },
   'sound-check-earbuds': { path: '/sound-check?earbuds&exact-alarms-denied' },
   ...PRACTICE_SCREEN_STATES,
