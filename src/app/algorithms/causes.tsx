@@ -13,8 +13,8 @@ export default function CausesScreen(): ReactNode {
   return (
     <ReferenceScreen title={t('algorithms.causes')} subtitle={t('algorithms.causesSubtitle')}>
       {acls ? (
-        <ScrollView contentContainerClassName="w-full max-w-[720px] gap-4 self-center px-3 pb-6">
-          <CausesReference />
+        <ScrollView contentContainerClassName="w-full max-w-[720px] gap-4 self-center px-3 pb-6 pt-2">
+          <CausesReference protocol={acls} />
         </ScrollView>
       ) : (
         <UnavailableState />

@@ -13,7 +13,7 @@ const rowStyle = tva({
     isStacked: {
       false: { row: 'flex-row items-center gap-2', label: 'w-[104px]', value: 'flex-1' },
     },
-    isDose: { true: { value: 'font-extrabold text-lg' } },
+    isDose: { true: { value: 'font-extrabold text-xl tracking-tight' } },
   },
 });
 
@@ -26,7 +26,10 @@ export function TableView({ table: { title, rows } }: TableViewProps): ReactNode
   if (rows.length === 0) return null;
   return (
     <TextScale limit="row">
-      <RowGroup title={title}>
+      <RowGroup>
+        <Text role="heading" className="bg-well px-3 py-2.5 font-bold text-lg">
+          {title}
+        </Text>
         {rows.map(({ label, value, isDose }) => {
           const styles = rowStyle({ isStacked, isDose });
           return (

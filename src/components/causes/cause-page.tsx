@@ -17,7 +17,7 @@ import { OptionList } from './option-list';
 import { SITUATION_ICONS } from './situation-icons';
 import { SourceNote } from './source-note';
 import { TabBar } from './tab-bar';
-import { useIsSheetNarrow } from './use-narrow-sheet';
+import { useIsSheetNarrow } from './use-sheet-size';
 
 const STATUSES = ['ruled_out', 'considered', 'treated'] as const;
 
@@ -107,9 +107,7 @@ export function CausePage({
           <Icon icon={SITUATION_ICONS[situationId]} color="blue" />
           <View className="flex-1">
             <Text className="font-bold text-md text-blue">{situations[situationId].name}</Text>
-            <Text className="text-[13px] leading-4 text-blue">
-              {situations[situationId].summary}
-            </Text>
+            <Text className="text-sm text-blue">{situations[situationId].summary}</Text>
           </View>
           <Icon icon={ChevronRight} color="blue" size={18} />
         </Pressable>

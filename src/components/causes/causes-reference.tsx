@@ -5,18 +5,13 @@ import { View } from 'react-native';
 import { RowGroup } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { useApp } from '@/hooks/use-app';
 import { type SituationId, situationIdSchema } from '@/models/findings';
-import type { Situation, TreatmentOption } from '@/models/patient-guidance';
-import type { Cause } from '@/models/protocol';
+import type { Situation } from '@/models/patient-guidance';
+import type { AclsProtocol, Cause } from '@/models/protocol';
 
 import { GuidanceList } from './guidance-list';
 import { SITUATION_ICONS } from './situation-icons';
 import { SourceNote } from './source-note';
-
-function formatOption({ label, detail }: TreatmentOption): string {
-  return detail ? `${label}. ${detail}` : label;
-}
 
 interface HeadingProps {
   title: string;
@@ -42,11 +37,11 @@ function CauseEntry({ name, clue, response, optionGroups }: Cause): ReactNode {
       {optionGroups.map(({ variant, caution, options, source }) => (
         <View key={variant ?? name} className="gap-1">
           {(variant ?? caution) && (
-            <Text className="font-bold text-xs uppercase tracking-wider text-muted">
+            <Text className="pt-1.5 font-bold text-xs uppercase tracking-wider text-muted">
               {[variant, caution].filter(Boolean).join(' · ')}
             </Text>
           )}
-          <GuidanceList lines={options.map(formatOption)} />
+          <GuidanceList items={options} />
           <SourceNote source={source} />
         </View>
       ))}
@@ -62,37 +57,39 @@ interface SituationEntryProps {
 function SituationEntry({ id, situation }: SituationEntryProps): ReactNode {
   const { t } = useTranslation();
   const { name, criterion, guidance, options, changes, source } = situation;
-  const drugLines = options
+  const drugItems = options
     .filter(({ dose }) => dose)
-    .map((option) => t('situations.option', { option: formatOption(option) }));
+    .map(({ label, detail }) => ({ label: t('situations.option', { option: label }), detail }));
   return (
     <View className="gap-1.5 p-3.5">
       <View className="flex-row items-center gap-2.5">
         <IconTile icon={SITUATION_ICONS[id]} tint="blue" size="small" />
         <Heading title={name} subtitle={criterion} />
       </View>
-      <GuidanceList lines={[...guidance, ...drugLines]} />
+      <GuidanceList items={[...guidance.map((label) => ({ label })), ...drugItems]} />
       <Text className="text-sm text-body">{`${t('situations.changes')}: ${changes}`}</Text>
       <SourceNote source={source} />
     </View>
   );
 }
 
+interface CausesReferenceProps {
+  protocol: AclsProtocol;
+}
+
 /** The causes and the special situations, for reading. It needs no session and does not scroll. */
-export function CausesReference(): ReactNode {
+export function CausesReference({ protocol }: CausesReferenceProps): ReactNode {
   const { t } = useTranslation();
-  const { acls } = useApp().content.protocols;
-  if (!acls) return <Text className="text-muted">{t('common.protocolUnavailable')}</Text>;
   return (
     <View className="gap-5">
       <RowGroup title={t('causes.title')}>
-        {acls.causes.map((cause) => (
+        {protocol.causes.map((cause) => (
           <CauseEntry key={cause.id} {...cause} />
         ))}
       </RowGroup>
       <RowGroup title={t('situations.title')}>
         {situationIdSchema.options.map((id) => (
-          <SituationEntry key={id} id={id} situation={acls.situations[id]} />
+          <SituationEntry key={id} id={id} situation={protocol.situations[id]} />
         ))}
       </RowGroup>
     </View>

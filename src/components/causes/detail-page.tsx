@@ -1,11 +1,13 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/button';
 import { Text, TextScale } from '@/components/ui/text';
+
+import { CloseButton } from './close-button';
+import { useIsSheetSpacious } from './use-sheet-size';
 
 /**
  * The double-tap radius of a button that logs a finding, in points. Such a button can appear where
@@ -33,6 +35,7 @@ export function DetailPage({
 }: DetailPageProps): ReactNode {
   const { t } = useTranslation();
   const scrollView = useRef<ScrollView>(null);
+  const isSpacious = useIsSheetSpacious();
   return (
     <>
       <View className="-ml-3 flex-row items-center">
@@ -43,13 +46,7 @@ export function DetailPage({
           </Text>
           <Text className="text-sm text-muted">{subtitle}</Text>
         </View>
-        <IconButton
-          icon={X}
-          label={t('common.close')}
-          color="muted"
-          className="bg-well"
-          onPress={onClose}
-        />
+        <CloseButton onPress={onClose} />
       </View>
       <TextScale limit="row">
         <ScrollView
@@ -57,7 +54,7 @@ export function DetailPage({
           nestedScrollEnabled
           persistentScrollbar
           className="flex-1"
-          contentContainerClassName="gap-1.5"
+          contentContainerClassName={isSpacious ? 'gap-2.5 pt-1.5' : 'gap-1.5'}
           onContentSizeChange={() => scrollView.current?.flashScrollIndicators()}
         >
           {children}

@@ -64,8 +64,8 @@ export function CauseGrid({ causes, onOpen }: CauseGridProps): ReactNode {
     return { ...tile, ...STATUS_APPEARANCES[status], caption };
   }
 
-  const sorted = [...causes].sort((left, right) => getRowIndex(left) - getRowIndex(right));
-  return <TileGrid tiles={sorted.map(createTile)} />;
+  const causesByRow = [...causes].sort((left, right) => getRowIndex(left) - getRowIndex(right));
+  return <TileGrid tiles={causesByRow.map(createTile)} />;
 }
 
 interface SituationGridProps {

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import { useLayout } from '@/hooks/use-layout';
 import type { ColorToken } from '@/theme';
 
-import { useIsSheetNarrow } from './use-narrow-sheet';
+import { useIsSheetNarrow } from './use-sheet-size';
 
 const tileStyle = tva({
   slots: {

@@ -1,3 +1,4 @@
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +13,21 @@ import { preventDoseWrapping } from '@/lib/text';
 import type { TreatmentOption } from '@/models/patient-guidance';
 
 import { FINDING_TAP_RADIUS } from './detail-page';
+import { useIsSheetSpacious } from './use-sheet-size';
+
+const optionStyle = tva({
+  slots: {
+    row: 'flex-row items-center gap-2 border-t border-line',
+    label: 'font-bold',
+    detail: 'text-muted',
+  },
+  variants: {
+    isSpacious: {
+      true: { row: 'min-h-[58px] py-1', label: 'text-base', detail: 'text-md' },
+      false: { row: 'min-h-[50px] py-0.5', label: 'text-md', detail: 'text-[13px] leading-4' },
+    },
+  },
+});
 
 interface OptionRowProps {
   option: TreatmentOption;
@@ -23,15 +39,14 @@ function OptionRow({ option }: OptionRowProps): ReactNode {
   const progress = useSessionValue(({ state }, nowMs) => getOptionProgress(state, option, nowMs));
   const buttonLabel = progress ? t('causes.again') : t(`causes.verb.${option.verb}`);
   const loggedAt = progress ? t('causes.loggedAt', { time: progress.time }) : undefined;
+  const styles = optionStyle({ isSpacious: useIsSheetSpacious() });
 
   return (
-    <View className="min-h-[50px] flex-row items-center gap-2 border-t border-line py-0.5">
+    <View className={styles.row()}>
       <View accessible className="flex-1">
-        <Text className="font-bold text-md">{preventDoseWrapping(option.label)}</Text>
+        <Text className={styles.label()}>{preventDoseWrapping(option.label)}</Text>
         {option.detail && (
-          <Text className="text-[13px] leading-4 text-muted">
-            {preventDoseWrapping(option.detail)}
-          </Text>
+          <Text className={styles.detail()}>{preventDoseWrapping(option.detail)}</Text>
         )}
       </View>
       <TextScale limit="fixed">

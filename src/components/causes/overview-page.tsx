@@ -1,13 +1,12 @@
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconButton } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import type { SituationId } from '@/models/findings';
 import type { AclsProtocol, Cause } from '@/models/protocol';
 
+import { CloseButton } from './close-button';
 import { CauseGrid, SituationGrid } from './finding-grids';
 import { TabBar } from './tab-bar';
 
@@ -43,13 +42,7 @@ export function OverviewPage({
           value={tab}
           onChange={onChangeTab}
         />
-        <IconButton
-          icon={X}
-          label={t('common.close')}
-          color="muted"
-          className="bg-well"
-          onPress={onClose}
-        />
+        <CloseButton onPress={onClose} />
       </View>
       {tab === 'causes' ? (
         <CauseGrid causes={protocol.causes} onOpen={onOpenCause} />

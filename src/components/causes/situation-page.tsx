@@ -14,6 +14,7 @@ import { DetailPage, FINDING_TAP_RADIUS } from './detail-page';
 import { GuidanceList } from './guidance-list';
 import { OptionList } from './option-list';
 import { SourceNote } from './source-note';
+import { useIsSheetSpacious } from './use-sheet-size';
 
 interface SituationPageProps {
   id: SituationId;
@@ -26,6 +27,7 @@ export function SituationPage({ id, situation, onBack, onClose }: SituationPageP
   const { t } = useTranslation();
   const { dispatch } = useSessionActions();
   const isPresent = useSessionValue(({ state }) => isSituationPresent(state, id)) ?? false;
+  const isSpacious = useIsSheetSpacious();
   const { name, criterion, guidance, changes, options, source } = situation;
   const styles = tintStyle({ tint: isPresent ? 'amber' : 'neutral' });
   const markButton = (
@@ -46,7 +48,7 @@ export function SituationPage({ id, situation, onBack, onClose }: SituationPageP
       onBack={onBack}
       onClose={onClose}
     >
-      <GuidanceList lines={guidance} />
+      <GuidanceList items={guidance.map((label) => ({ label }))} isSpacious={isSpacious} />
       {options.length > 0 && <OptionList options={options} />}
       <View accessible className={styles.fill({ class: 'rounded-xl px-3 py-1.5' })}>
         <Text className={styles.text({ class: 'font-bold text-xs uppercase tracking-wider' })}>

@@ -33,7 +33,11 @@ const FIELD_BY_ERROR: Partial<Record<DoseFormError, Field>> = {
 
 const inputStyle = tva({
   base: 'min-h-11 border-line',
-  variants: { isAmount: { true: 'w-24 font-bold' }, isInvalid: { true: 'border-red' } },
+  variants: {
+    isAmount: { true: 'font-bold' },
+    isNarrow: { true: 'w-24' },
+    isInvalid: { true: 'border-red' },
+  },
 });
 
 interface DoseSheetProps {
@@ -130,18 +134,24 @@ function DoseForm({
         )}
         <View className="gap-1.5">
           <SectionTitle title={formatLabel(amountLabel)} />
-          <View className="flex-row items-start gap-2">
+          {/* The units of a rate are too long to stand beside the field. */}
+          <View className={subject.isInfusion ? 'gap-1.5' : 'flex-row items-start gap-2'}>
             <SheetTextInput
               aria-label={amountLabel}
               inputMode="decimal"
               selectTextOnFocus
               textAlignVertical="center"
-              className={inputStyle({ isAmount: true, isInvalid: invalidField === 'amount' })}
+              className={inputStyle({
+                isAmount: true,
+                isNarrow: !subject.isInfusion,
+                isInvalid: invalidField === 'amount',
+              })}
               value={draft.amount}
               // The unit is fixed with the number, so that a change of name cannot reinterpret it.
               onChangeText={(amount) => updateDraft({ amount, unit })}
             />
             <ChoiceGroup
+              fillsRow={subject.isInfusion}
               label={t('dose.unit')}
               choices={ranges.map((range) => ({
                 value: range.unit,

@@ -26,7 +26,10 @@ const STATUS_ICONS: Record<Measure['status'], { icon: LucideIcon; color: ColorTo
 
 const valueStyle = tva({
   base: 'font-extrabold text-lg',
-  variants: { isMissing: { true: 'font-semibold text-md text-muted' } },
+  variants: {
+    isInline: { false: 'pt-1 font-bold text-md' },
+    isMissing: { true: 'font-semibold text-md text-muted' },
+  },
 });
 
 interface MeasureRowProps {
@@ -50,7 +53,7 @@ export function MeasureRow({ measure: { id, status, valuesSec } }: MeasureRowPro
     ...(hasTarget ? [t(`debrief.status.${status}`)] : []),
   ];
   const isInline = valuesSec.length <= MAX_INLINE_VALUE_COUNT;
-  const valueText = <Text className={valueStyle({ isMissing })}>{value}</Text>;
+  const valueText = <Text className={valueStyle({ isInline, isMissing })}>{value}</Text>;
 
   return (
     <TextScale limit="fixed">

@@ -102,3 +102,29 @@ export function SpanLane({ label, spans, axisSec }: SpanLaneProps): ReactNode {
     </Lane>
   );
 }
+
+interface MinuteAxisProps {
+  axisMinutes: number[];
+  axisSec: number;
+}
+
+export function MinuteAxis({ axisMinutes, axisSec }: MinuteAxisProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View aria-hidden className="h-6 flex-row items-end">
+      <Text className="w-[104px] font-semibold text-xs text-muted">{t('debrief.minutes')}</Text>
+      <View className="h-6 flex-1">
+        {axisMinutes.map((minute) => (
+          <View
+            key={minute}
+            className="absolute -ml-5 w-10 items-center gap-0.5"
+            style={{ left: `${getPercent(minute * 60, axisSec)}%` }}
+          >
+            <View className="h-1.5 w-px bg-muted" />
+            <Text className="text-xs text-muted">{minute}</Text>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
-import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,6 +21,7 @@ import {
 import { formatSessionTitle, formatStartTime } from '@/lib/report/session-identity';
 
 import { LogList } from './log-list';
+import { PracticeBanner } from './record-banners';
 
 interface FieldProps {
   label: string;
@@ -58,7 +58,7 @@ export function DamagedLog({ sessionId, damaged }: DamagedLogProps): ReactNode {
 
   const summary = (
     <>
-      {identity.isPractice && <Banner icon={GraduationCap} tint="blue" text={t('log.practice')} />}
+      {identity.isPractice && <PracticeBanner />}
       <Banner text={t('log.damaged.warning')} />
       <Card className="gap-2 px-3.5 py-2.5">
         <View className="flex-row flex-wrap gap-3">

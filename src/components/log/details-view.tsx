@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { ActionRow } from '@/components/common/action-row';
 import { ChoiceGroup } from '@/components/common/choice-group';
 import { RowGroup } from '@/components/ui/card';
 import { LinkRow, Row } from '@/components/ui/row';
@@ -108,7 +109,7 @@ export function DetailsView({ record, endedAtMs, onCommand }: DetailsViewProps):
           />
         )}
         {deathAtMs !== null && (
-          <LinkRow
+          <ActionRow
             icon={Eraser}
             label={t('details.clearTime')}
             onPress={() => saveDetails({ timeOfDeath: undefined })}

@@ -7,6 +7,7 @@ import Syringe from 'lucide-react-native/icons/syringe';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ActionRow } from '@/components/common/action-row';
 import { ChoiceGroup } from '@/components/common/choice-group';
 import { DoseSheet } from '@/components/common/dose-sheet';
 import { NumberSheet } from '@/components/common/number-sheet';
@@ -137,7 +138,7 @@ export function EntrySheet({ record, row, onCorrect, onClose }: EntrySheetProps)
             />
           )}
           {detailInput && entry.detail !== undefined && (
-            <LinkRow
+            <ActionRow
               icon={Eraser}
               label={t('correction.removeDetail')}
               onPress={() => submitCorrection({ type: 'detail', entryId, detail: undefined })}
@@ -151,7 +152,7 @@ export function EntrySheet({ record, row, onCorrect, onClose }: EntrySheetProps)
             />
           )}
           {canStrike && (
-            <LinkRow
+            <ActionRow
               icon={Strikethrough}
               tint="red"
               label={t('correction.strike')}
@@ -159,7 +160,7 @@ export function EntrySheet({ record, row, onCorrect, onClose }: EntrySheetProps)
             />
           )}
           {canRestore && (
-            <LinkRow
+            <ActionRow
               icon={RotateCcw}
               tint="blue"
               label={t('correction.restore')}

@@ -5,6 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { Banner, StorageBanner } from '@/components/common/banner';
 import type { SessionRecord } from '@/lib/session/record';
 
+export function PracticeBanner(): ReactNode {
+  const { t } = useTranslation();
+  return <Banner icon={GraduationCap} tint="blue" text={t('log.practice')} />;
+}
+
 interface RecordBannersProps {
   record: SessionRecord;
 }
@@ -14,7 +19,7 @@ export function RecordBanners({ record: { state, metadata } }: RecordBannersProp
   return (
     <>
       <StorageBanner />
-      {state.isPractice && <Banner icon={GraduationCap} tint="blue" text={t('log.practice')} />}
+      {state.isPractice && <PracticeBanner />}
       {metadata.unreadableRecord !== undefined && <Banner text={t('log.partlyUnreadable')} />}
     </>
   );

@@ -21,7 +21,7 @@ interface StatisticProps {
 
 function Statistic({ label, value }: StatisticProps): ReactNode {
   return (
-    <View accessible aria-label={`${label}: ${value}`} className="w-1/3 border-l border-line pl-2">
+    <View accessible aria-label={`${label}: ${value}`} className="w-1/3 pr-1">
       <Text isNumeric className="font-extrabold text-xl tracking-tight">
         {value}
       </Text>
@@ -44,47 +44,51 @@ export function SummaryCard({ record, endedAtMs, onChangeOutcome }: SummaryCardP
     endedAtMs,
   );
   const firstShock = measureFirstShock(groupByEpisode(log, state));
-  const formatTime = (timeSec: number | null | undefined): string =>
+  const formatOptionalTimer = (timeSec: number | null | undefined): string =>
     typeof timeSec === 'number' ? formatTimer(timeSec) : t('summary.none');
 
   return (
-    <Card testID="session-summary" className="gap-2.5 px-3.5 pb-3">
-      <Pressable
-        aria-label={t('log.changeOutcome', { outcome: formatOutcome(state.outcome) })}
-        className="min-h-11 flex-row flex-wrap content-center items-center gap-2 border-b border-line"
-        onPress={onChangeOutcome}
-      >
-        <Text className="text-sm text-muted">{t('summary.outcome')}</Text>
-        <OutcomeBadge outcome={state.outcome} />
-        <Text className="grow text-right font-semibold text-md text-blue">
-          {t('summary.change')}
-        </Text>
-      </Pressable>
+    <Card testID="session-summary" className="px-3.5">
       <TextScale limit="fixed">
-        <View className="flex-row flex-wrap gap-y-2.5">
+        <View className="flex-row items-center py-2.5">
           <Statistic label={t('summary.duration')} value={formatElapsed(durationSec)} />
-          {hasArrested(state) && (
-            <Statistic label={t('summary.shocks')} value={shockTimesSec.length} />
-          )}
-          {drugs.map(({ drugId, name, count }) => (
-            <Statistic key={drugId} label={name} value={count} />
-          ))}
+          <Pressable
+            aria-label={t('log.changeOutcome', { outcome: formatOutcome(state.outcome) })}
+            className="min-h-11 flex-1 flex-row items-center justify-between gap-2"
+            onPress={onChangeOutcome}
+          >
+            <View className="shrink items-start gap-0.5">
+              <OutcomeBadge outcome={state.outcome} />
+              <Text className="text-xs text-muted">{t('summary.outcome')}</Text>
+            </View>
+            <Text className="font-semibold text-md text-blue">{t('summary.change')}</Text>
+          </Pressable>
         </View>
-        <View className="flex-row border-t border-line pt-2.5">
+        {(hasArrested(state) || drugs.length > 0) && (
+          <View className="flex-row flex-wrap gap-y-2.5 border-t border-line py-2.5">
+            {hasArrested(state) && (
+              <Statistic label={t('summary.shocks')} value={shockTimesSec.length} />
+            )}
+            {drugs.map(({ drugId, name, count }) => (
+              <Statistic key={drugId} label={name} value={count} />
+            ))}
+          </View>
+        )}
+        <View className="flex-row border-t border-line py-2.5">
           {firstShock && (
             <Statistic
               label={t(
                 firstShock.id === 'onset_to_shock' ? 'summary.firstShock' : 'summary.shockDelay',
               )}
-              value={formatTime(firstShock.valuesSec[0])}
+              value={formatOptionalTimer(firstShock.valuesSec[0])}
             />
           )}
           <Statistic
             label={t('summary.firstEpinephrine')}
-            value={formatTime(firstEpinephrineSec)}
+            value={formatOptionalTimer(firstEpinephrineSec)}
           />
           {hasArrested(state) && (
-            <Statistic label={t('summary.rosc')} value={formatTime(roscTimesSec[0])} />
+            <Statistic label={t('summary.rosc')} value={formatOptionalTimer(roscTimesSec[0])} />
           )}
         </View>
       </TextScale>

@@ -32,8 +32,8 @@ export function CaseBody({ children }: CaseBodyProps): ReactNode {
   if (!view) return children;
 
   const { waveformId, message } = view;
-  const line = message && (message.type === 'feedback' ? 'feedback' : 'finding');
-  const fit = getCaseFit(area.height, size, waveformId !== null, line);
+  const lineKind = message && (message.type === 'feedback' ? 'feedback' : 'finding');
+  const fit = getCaseFit(area.height, size, waveformId !== null, lineKind);
   return (
     <View
       className="flex-1 overflow-hidden"

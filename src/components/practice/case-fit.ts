@@ -47,16 +47,16 @@ export function getCaseFit(
   height: number,
   size: LayoutSize,
   hasStrip: boolean,
-  line: 'feedback' | 'finding' | null,
+  lineKind: 'feedback' | 'finding' | null,
 ): CaseFit {
-  const remainder = height - (line ? CARD_LINE_HEIGHTS[size] + CASE_GAP : 0);
+  const remainder = height - (lineKind ? CARD_LINE_HEIGHTS[size] + CASE_GAP : 0);
   if (!hasStrip) {
     const isRoomForBoth = remainder >= MIN_INSTRUCTION_HEIGHT;
     const hasLine =
-      line !== null && (isRoomForBoth || (line === 'feedback' && remainder >= -CASE_GAP));
+      lineKind !== null && (isRoomForBoth || (lineKind === 'feedback' && remainder >= -CASE_GAP));
     return { stripHeight: 0, hasLine, hasInstruction: isRoomForBoth || !hasLine };
   }
-  const hasLine = line !== null && remainder >= MIN_STRIP_HEIGHT / 2;
+  const hasLine = lineKind !== null && remainder >= MIN_STRIP_HEIGHT / 2;
   const stripRoom = (hasLine ? remainder : height) - CASE_GAP;
   const hasInstruction = stripRoom >= MIN_STRIP_HEIGHT + MIN_INSTRUCTION_HEIGHT;
   const sharedHeight = Math.min(

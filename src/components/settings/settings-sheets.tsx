@@ -4,20 +4,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DisclaimerPoints } from '@/components/common/disclaimer-points';
-import { RowGroup } from '@/components/ui/card';
-import { RadioRow } from '@/components/ui/row';
 import { Sheet, SheetHeader } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useApp, useSetting } from '@/hooks/use-app';
 import { MODE_LABELS } from '@/lib/session/labels';
 import { antiarrhythmicIdSchema } from '@/models/clinical';
-import {
-  type MetronomeSound,
-  metronomeSoundSchema,
-  type Mode,
-  modeSchema,
-  type Settings,
-} from '@/models/settings';
+import { metronomeSoundSchema, modeSchema } from '@/models/settings';
+
+import { ChoiceSheet } from './choice-sheet';
 
 interface SettingsSheetProps {
   onClose: () => void;
@@ -26,85 +20,65 @@ interface SettingsSheetProps {
 export function DefaultModeSheet({ onClose }: SettingsSheetProps): ReactNode {
   const { t } = useTranslation();
   const { updateSettings } = useApp().settingsStore.getState();
-  const defaultMode = useSetting('defaultMode');
-
-  function handleSelect(mode: Mode): void {
-    updateSettings({ defaultMode: mode });
-    onClose();
-  }
-
   return (
-    <Sheet label={t('settings.defaultMode')} onClose={onClose}>
-      <SheetHeader title={t('settings.defaultMode')} onClose={onClose} />
-      <RowGroup>
-        {modeSchema.options.map((mode) => (
-          <RadioRow
-            key={mode}
-            label={MODE_LABELS[mode]}
-            description={t(`mode.${mode}`)}
-            isSelected={mode === defaultMode}
-            onPress={() => handleSelect(mode)}
-          />
-        ))}
-      </RowGroup>
-    </Sheet>
+    <ChoiceSheet
+      title={t('settings.defaultMode')}
+      choices={modeSchema.options.map((value) => ({
+        value,
+        label: MODE_LABELS[value],
+        description: t(`mode.${value}`),
+      }))}
+      selectedValue={useSetting('defaultMode')}
+      onSelect={(defaultMode) => {
+        updateSettings({ defaultMode });
+        onClose();
+      }}
+      onClose={onClose}
+    />
   );
 }
 
 export function AntiarrhythmicSheet({ onClose }: SettingsSheetProps): ReactNode {
   const { t } = useTranslation();
   const { updateSettings } = useApp().settingsStore.getState();
-  const preferredId = useSetting('preferredAntiarrhythmic');
-
-  function handleSelect(preferredAntiarrhythmic: Settings['preferredAntiarrhythmic']): void {
-    updateSettings({ preferredAntiarrhythmic });
-    onClose();
-  }
-
   return (
-    <Sheet label={t('settings.antiarrhythmic.title')} onClose={onClose}>
-      <SheetHeader title={t('settings.antiarrhythmic.title')} onClose={onClose} />
-      <RowGroup>
-        {antiarrhythmicIdSchema.options.map((id) => (
-          <RadioRow
-            key={id}
-            label={t(`settings.antiarrhythmic.${id}`)}
-            isSelected={id === preferredId}
-            onPress={() => handleSelect(id)}
-          />
-        ))}
-      </RowGroup>
-      <Text className="text-sm text-muted">{t('settings.antiarrhythmic.description')}</Text>
-    </Sheet>
+    <ChoiceSheet
+      title={t('settings.antiarrhythmic.title')}
+      choices={antiarrhythmicIdSchema.options.map((value) => ({
+        value,
+        label: t(`settings.antiarrhythmic.${value}`),
+      }))}
+      selectedValue={useSetting('preferredAntiarrhythmic')}
+      footnote={t('settings.antiarrhythmic.description')}
+      onSelect={(preferredAntiarrhythmic) => {
+        updateSettings({ preferredAntiarrhythmic });
+        onClose();
+      }}
+      onClose={onClose}
+    />
   );
 }
 
+/** Stays open after a choice, so that the sounds can be compared. */
 export function MetronomeSoundSheet({ onClose }: SettingsSheetProps): ReactNode {
   const { t } = useTranslation();
   const { settingsStore, services } = useApp();
-  const selectedSound = useSetting('metronomeSound');
-
-  function handleSelect(sound: MetronomeSound): void {
-    settingsStore.getState().updateSettings({ metronomeSound: sound });
-    services.audioCues.tick(sound);
-  }
-
   return (
-    <Sheet label={t('settings.metronomeSound')} onClose={onClose}>
-      <SheetHeader title={t('settings.metronomeSound')} onClose={onClose} />
-      <RowGroup>
-        {metronomeSoundSchema.options.map((sound) => (
-          <RadioRow
-            key={sound}
-            icon={Play}
-            label={t(`settings.sounds.${sound}`)}
-            isSelected={sound === selectedSound}
-            onPress={() => handleSelect(sound)}
-          />
-        ))}
-      </RowGroup>
-      <Text className="text-sm text-muted">{t('settings.previewHint')}</Text>
-    </Sheet>
+    <ChoiceSheet
+      title={t('settings.metronomeSound')}
+      choices={metronomeSoundSchema.options.map((value) => ({
+        value,
+        label: t(`settings.sounds.${value}`),
+        icon: Play,
+      }))}
+      selectedValue={useSetting('metronomeSound')}
+      footnote={t('settings.previewHint')}
+      onSelect={(metronomeSound) => {
+        settingsStore.getState().updateSettings({ metronomeSound });
+        services.audioCues.tick(metronomeSound);
+      }}
+      onClose={onClose}
+    />
   );
 }
 

@@ -3,6 +3,7 @@ import Zap from 'lucide-react-native/icons/zap';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ActionRow } from '@/components/common/action-row';
 import { NumberSheet } from '@/components/common/number-sheet';
 import { RowGroup } from '@/components/ui/card';
 import { LinkRow } from '@/components/ui/row';
@@ -27,10 +28,10 @@ export function ShockEnergiesSheet({ onClose }: ShockEnergiesSheetProps): ReactN
 
   /** A later shock is never weaker, so it rises with `joules`. */
   function saveEnergy(index: number, joules: number): void {
-    const shockEnergiesJ = SHOCK_NAMES.map((_name, other) =>
-      other === index ? joules : Math.max(energiesJ[other] ?? 0, other > index ? joules : 0),
-    );
-    updateSettings({ shockEnergiesJ });
+    const laterEnergiesJ = SHOCK_NAMES.map((_name, other) =>
+      Math.max(energiesJ[other] ?? 0, joules),
+    ).slice(index + 1);
+    updateSettings({ shockEnergiesJ: [...energiesJ.slice(0, index), joules, ...laterEnergiesJ] });
     setEditedIndex(null);
   }
 
@@ -61,7 +62,7 @@ export function ShockEnergiesSheet({ onClose }: ShockEnergiesSheetProps): ReactN
           />
         ))}
         {energiesJ.length > 0 && (
-          <LinkRow
+          <ActionRow
             icon={Eraser}
             label={t('settings.energies.clear')}
             onPress={() => updateSettings({ shockEnergiesJ: [] })}

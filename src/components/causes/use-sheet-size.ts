@@ -5,3 +5,9 @@ export function useIsSheetNarrow(): boolean {
   const { hasTwoColumns, size } = useLayout();
   return hasTwoColumns && size === 'tight';
 }
+
+/** True where a cause's or a situation's page has room for larger type and wider gaps. */
+export function useIsSheetSpacious(): boolean {
+  const { size } = useLayout();
+  return size === 'regular' || size === 'large';
+}
