@@ -17,10 +17,7 @@ import type { SessionSheetName } from './session-sheets';
 const INITIAL_AREA: Viewport = { width: 340, height: 132 };
 
 const detailStyle = tva({
-  variants: { size: { tight: 'py-px', compact: 'py-px', regular: 'pb-px pt-1', large: 'pt-3' } },
-});
-const leadDetailStyle = tva({
-  variants: { size: { tight: 'py-px', compact: 'py-px', regular: 'pb-1', large: 'pb-3 pt-1' } },
+  variants: { size: { tight: 'py-px', compact: 'py-px', regular: 'py-[3px]', large: 'py-2' } },
 });
 
 /** The height of the view that takes the returned handler as `onLayout`, or 0 while it is not shown. */
@@ -59,12 +56,12 @@ export function PromptBody({
   const { hintSheet, dialogue, targets } = prompt;
   const scrollView = useRef<ScrollView>(null);
   const [area, setArea] = useState(INITIAL_AREA);
-  const hasLead = checklist !== null && Boolean(cue || detail);
-  const hasDetailNote = checklist === null && Boolean(detail);
-  const [leadHeight, handleLeadLayout] = useHeight(hasLead);
-  const [detailHeight, handleDetailLayout] = useHeight(hasDetailNote);
+  const [cueHeight, handleCueLayout] = useHeight(Boolean(cue));
+  const [detailHeight, handleDetailLayout] = useHeight(Boolean(detail));
   const [hintHeight, handleHintLayout] = useHeight(Boolean(hint));
-  const notesHeight = detailHeight + hintHeight;
+  const hasLead = checklist !== null && Boolean(cue || detail);
+  const leadHeight = checklist ? cueHeight + detailHeight : 0;
+  const notesHeight = checklist ? hintHeight : detailHeight + hintHeight;
   const areNotesFixed = area.height - notesHeight >= Math.max(MIN_INSTRUCTION_HEIGHT, leadHeight);
   const viewport = { ...area, height: area.height - (areNotesFixed ? notesHeight : 0) };
   const checklistViewport = { ...viewport, height: viewport.height - leadHeight };
@@ -80,7 +77,7 @@ export function PromptBody({
     canFill: targets.length === 0,
   };
 
-  const detailNote = hasDetailNote && (
+  const detailNote = detail && (
     <View className={detailStyle({ size })} onLayout={handleDetailLayout}>
       {detail}
     </View>
@@ -117,12 +114,8 @@ export function PromptBody({
           onContentSizeChange={() => scrollView.current?.flashScrollIndicators()}
           snapToInterval={grid?.hiddenCount && !hasLead ? grid.rowHeight : undefined}
         >
-          {hasLead && (
-            <View onLayout={handleLeadLayout}>
-              {cue}
-              {detail && <View className={leadDetailStyle({ size })}>{detail}</View>}
-            </View>
-          )}
+          {cue && <View onLayout={handleCueLayout}>{cue}</View>}
+          {checklist && detailNote}
           {checklist && grid && <Checklist rows={checklist} grid={grid} />}
           {!checklist && (
             <TextScale limit="reading">
@@ -135,7 +128,7 @@ export function PromptBody({
         </ScrollView>
         {grid && grid.hiddenCount > 0 && <HiddenItemCount count={grid.hiddenCount} />}
       </View>
-      {areNotesFixed && detailNote}
+      {areNotesFixed && !checklist && detailNote}
       <View className="grow" />
       {areNotesFixed && hintNote}
     </View>
