@@ -17,7 +17,7 @@ export const LOG_LINE_HEIGHTS: Record<LayoutSize, number> = {
   large: 84,
 };
 
-const MIN_STRIP_HEIGHT = 56;
+const MIN_STRIP_HEIGHT = 52;
 const MAX_STRIP_HEIGHTS: Record<LayoutSize, number> = {
   tight: 80,
   compact: 80,

@@ -19,7 +19,7 @@ const checklistStyle = tva({
     box: 'h-6 w-6 items-center justify-center rounded-md border-2 border-muted',
   },
   variants: {
-    hasOneLine: { true: { row: 'border-t-0', box: 'h-4 w-4 rounded' } },
+    isRowReduced: { true: { row: 'border-t-0', box: 'h-4 w-4 rounded' } },
     // Leaves room for the count of hidden items.
     hasHiddenItems: { true: { row: 'pr-6' } },
     isChecked: { true: { box: 'border-green bg-green' } },
@@ -32,9 +32,9 @@ interface ChecklistProps {
 }
 
 export function Checklist({ rows, grid }: ChecklistProps): ReactNode {
-  const { columnCount, rowHeight, textScale, maxLineCount, hiddenCount } = grid;
+  const { columnCount, rowHeight, textScale, maxLineCount, isRowReduced, hiddenCount } = grid;
   const { dispatch } = useSessionActions();
-  const styles = checklistStyle({ hasOneLine: maxLineCount === 1 });
+  const styles = checklistStyle({ isRowReduced });
 
   return (
     <View className="flex-row flex-wrap">

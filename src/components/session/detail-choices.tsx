@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Text, TextScale } from '@/components/ui/text';
 import type { DetailPosition } from '@/hooks/use-detail-offer';
+import { useLayout } from '@/hooks/use-layout';
 import { useSessionActions } from '@/hooks/use-session';
 import { CHOICE_COLUMN_COUNT, type DetailOffer } from '@/lib/display/detail-offer';
 import type { Command } from '@/lib/session/commands';
@@ -21,6 +22,7 @@ const choicesStyle = tva({
       card: { row: 'grow', choice: 'flex-1 px-0' },
       mini_log: { row: 'pl-1', choice: 'px-2', label: 'text-sm' },
     },
+    isLarge: { true: { choice: 'min-h-14', label: 'text-lg leading-5' } },
     // The tint tells a choice from a button that logs an entry.
     isSelected: { false: { choice: 'border-blue/30 bg-blue-tint' } },
   },
@@ -36,8 +38,9 @@ interface DetailChoicesProps {
 export function DetailChoices({ offer, position, hasLabel }: DetailChoicesProps): ReactNode {
   const { t } = useTranslation();
   const { dispatch, isPositionLocked } = useSessionActions();
+  const { size } = useLayout();
   const subject = t(`detail.subject.${offer.subject}`);
-  const styles = choicesStyle({ position });
+  const styles = choicesStyle({ position, isLarge: size === 'large' && position === 'card' });
 
   function handleSelect(command: Command): void {
     // The joules appear where "Shock delivered" was.

@@ -92,6 +92,8 @@ export interface ChecklistGrid {
   rowHeight: number;
   textScale: number;
   maxLineCount: number;
+  /** The viewport is lower than one full row. */
+  isRowReduced: boolean;
   /** The items beyond the last row of `viewport`. */
   hiddenCount: number;
 }
@@ -126,5 +128,5 @@ export function getChecklistGrid(
   if (isRowReduced) fontSize = REDUCED_ROW_FONT_SIZE;
   const textScale = fontSize / ITEM_FONT_SIZE;
   const maxLineCount = Math.max(1, Math.floor(rowHeight / (ITEM_LINE_HEIGHT * textScale)));
-  return { columnCount, rowHeight, textScale, maxLineCount, hiddenCount };
+  return { columnCount, rowHeight, textScale, maxLineCount, isRowReduced, hiddenCount };
 }

@@ -34,6 +34,13 @@ describe('the dialogue', () => {
   });
 });
 
+test('a checklist row of one line is reduced only if it is lower than a touch target', () => {
+  const isRowReduced = (height: number) =>
+    getChecklistGrid(['Monitor'], { width: 540, height }, 'large', 1).isRowReduced;
+
+  expect([43, 44].map(isRowReduced)).toEqual([true, false]);
+});
+
 describe('a checklist with more items than rows', () => {
   const getColumnCount = (item: string) =>
     getChecklistGrid(['Expert help', item], { width: 340, height: 50 }, 'regular', 1).columnCount;
