@@ -1,5 +1,6 @@
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import Check from 'lucide-react-native/icons/check';
+import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -18,7 +19,7 @@ const checklistStyle = tva({
     box: 'h-6 w-6 items-center justify-center rounded-md border-2 border-muted',
   },
   variants: {
-    hasOneLine: { true: { row: 'border-t-0', box: 'h-4 w-4 rounded' } },
+    isRowReduced: { true: { row: 'border-t-0', box: 'h-4 w-4 rounded' } },
     // Leaves room for the count of hidden items.
     hasHiddenItems: { true: { row: 'pr-6' } },
     isChecked: { true: { box: 'border-green bg-green' } },
@@ -31,9 +32,9 @@ interface ChecklistProps {
 }
 
 export function Checklist({ rows, grid }: ChecklistProps): ReactNode {
-  const { columnCount, rowHeight, textScale, maxLineCount, hiddenCount } = grid;
+  const { columnCount, rowHeight, textScale, maxLineCount, isRowReduced, hiddenCount } = grid;
   const { dispatch } = useSessionActions();
-  const styles = checklistStyle({ hasOneLine: maxLineCount === 1 });
+  const styles = checklistStyle({ isRowReduced });
 
   return (
     <View className="flex-row flex-wrap">
@@ -61,6 +62,25 @@ export function Checklist({ rows, grid }: ChecklistProps): ReactNode {
           </Pressable>
         </View>
       ))}
+    </View>
+  );
+}
+
+interface HiddenItemCountProps {
+  count: number;
+}
+
+/** Drawn over the bottom right corner of the checklist's viewport. */
+export function HiddenItemCount({ count }: HiddenItemCountProps): ReactNode {
+  return (
+    <View
+      aria-hidden
+      className="pointer-events-none absolute bottom-0 right-1 flex-row items-center"
+    >
+      <Text scale={1} className="font-bold text-[13px] leading-4 text-blue">
+        {count}
+      </Text>
+      <Icon icon={ChevronsDown} color="blue" size={14} />
     </View>
   );
 }
