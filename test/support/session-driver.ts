@@ -142,7 +142,7 @@ export class SessionDriver {
   getReminders(pattern = /./) {
     return this.record.log
       .filter(({ kind, text, undone }) => kind === 'reminder' && !undone && pattern.test(text))
-      .map(({ at, text }) => `${formatTimer((Date.parse(at) - this.startMs) / 1000)} ${text}`);
+      .map(({ at, text }) => `${this.formatTime(Date.parse(at))} ${text}`);
   }
 
   /** The last recorded entry whose text starts with `textStart`. */
@@ -156,6 +156,11 @@ export class SessionDriver {
   getTimeMs(time: string) {
     const [minutes, seconds] = time.replace('-', '').split(':').map(Number);
     return this.startMs + (time.startsWith('-') ? -1000 : 1000) * (minutes * 60 + seconds);
+  }
+
+  /** Converts epoch milliseconds to a time such as '2:40'. */
+  formatTime(timeMs: number) {
+    return formatTimer((timeMs - this.startMs) / 1000);
   }
 
   /** Moves the clock in one step and ticks once, as after a suspension. */
@@ -175,6 +180,13 @@ export class SessionDriver {
 
   waitUntil(time: string) {
     return this.wait((this.getTimeMs(time) - this.nowMs) / 1000);
+  }
+
+  /** Goes to `time` in one step. It is much faster than `waitUntil`, and skips what sounds on the way. */
+  skipTo(time: string) {
+    const durationMs = this.getTimeMs(time) - this.nowMs;
+    if (durationMs < 0) throw new Error(`time=${time} is in the past`);
+    return this.advanceTime(durationMs);
   }
 
   /** Gives `command` to the active or the ended session, and returns its result. */
@@ -209,6 +221,12 @@ export class SessionDriver {
   /** Presses "Shockable", then "Shock delivered", at each of `times`. */
   deliverShocks(...times: string[]) {
     for (const time of times) this.waitUntil(time).press('shockable', 'shock_delivered');
+    return this;
+  }
+
+  /** As `deliverShocks`, with `skipTo` in place of `waitUntil`. */
+  skipThroughShocks(...times: string[]) {
+    for (const time of times) this.skipTo(time).press('shockable', 'shock_delivered');
     return this;
   }
 

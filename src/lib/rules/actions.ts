@@ -80,21 +80,20 @@ export function findOfferedAction(
   context: RuleContext,
   actionId: string | undefined,
 ): OfferedAction | undefined {
-  if (actionId === undefined) return undefined;
   return getOfferedActions(context).find(({ action }) => action.id === actionId);
 }
 
 /** The dose whose confirmation sheet is open. */
 export function getPendingDose(context: RuleContext): DrugStatus | undefined {
-  return findOfferedAction(context, context.metadata.pendingActionId)?.drugStatus;
+  const { pendingActionId } = context.metadata;
+  return pendingActionId ? findOfferedAction(context, pendingActionId)?.drugStatus : undefined;
 }
 
 /** Why logging the next dose needs a confirmation, or null if it needs none. */
 export function getDoseWarning(status: DrugStatus, nowMs: number): DoseWarning | null {
   const { drug, lastDoseAtMs, hasAlternativeDose, excludedBy } = status;
   if (excludedBy) return 'excluded';
-  if (lastDoseAtMs !== null && getSecondsSince(lastDoseAtMs, nowMs) < drug.minIntervalSec)
-    return 'early';
+  if (getSecondsSince(lastDoseAtMs ?? -Infinity, nowMs) < drug.minIntervalSec) return 'early';
   return hasAlternativeDose ? 'second_antiarrhythmic' : null;
 }
 

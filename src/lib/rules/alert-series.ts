@@ -90,14 +90,14 @@ export function getNotLoggedMessage(
   { protocol, state }: RuleContext,
   { condition }: DrugStatus,
 ): Message {
-  if (protocol.id === 'acls' && condition) return protocol.messages.conditionalDoseNotLogged;
-  return protocol.id === 'anaphylaxis' && state.stepId !== 'treat'
-    ? protocol.messages.repeatDoseNotLogged
-    : protocol.messages.doseNotLogged;
+  const { doseNotLogged } = protocol.messages;
+  if (protocol.id === 'acls')
+    return condition ? protocol.messages.conditionalDoseNotLogged : doseNotLogged;
+  return state.stepId === 'treat' ? doseNotLogged : protocol.messages.repeatDoseNotLogged;
 }
 
 function getDrugSeries(context: RuleContext, status: DrugStatus): AlertSeries[] {
-  const { drug, window, doseCount: subject } = status;
+  const { drug, window, condition, doseCount: subject } = status;
   if (!window) return [];
   const { dueAtMs, overdueAtMs } = window;
   const dose = capitalizeText(formatDoseWithRoute(status));
@@ -112,7 +112,7 @@ function getDrugSeries(context: RuleContext, status: DrugStatus): AlertSeries[] 
         ? formatReminder('due')
         : fillPlaceholders(formatMessage(getNotLoggedMessage(context, status)), {
             drug: dose,
-            condition: status.condition ?? '',
+            ...(condition && { condition }),
           });
     return addPulseCondition(context, text, atMs);
   };

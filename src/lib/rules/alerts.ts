@@ -69,7 +69,8 @@ export function selectAlert(before: RuleContext | null, after: RuleContext | nul
   const previous = listCurrentAlerts(before);
   const newAlerts = listCurrentAlerts(after).filter(
     ({ series, atMs }) =>
-      atMs > (before?.nowMs ?? -Infinity) ||
+      !before ||
+      atMs > before.nowMs ||
       !previous.some(
         (other) => other.series.kind === series.kind && other.series.subject === series.subject,
       ),

@@ -14,7 +14,7 @@ import type { LogEntryInput } from '@/lib/session/record';
 import { countCharacters, joinSentences } from '@/lib/text';
 import { IV_EPINEPHRINE_ID } from '@/models/clinical';
 import type { PromptedDrug } from '@/models/drug';
-import type { LogEntry } from '@/models/log-entry';
+import type { Effects, LogEntry } from '@/models/log-entry';
 import type { Quantity } from '@/models/quantity';
 
 import { type DoseSubject, getEntrySubject } from './dose-subjects';
@@ -23,6 +23,8 @@ import { type DoseSubject, getEntrySubject } from './dose-subjects';
 const MIN_FIRST_LIDOCAINE_MG = 60;
 const MIN_FIRST_LIDOCAINE_MG_PER_KG = 1;
 const CORRECTED_REMARK = '[amount corrected]';
+
+type LoggedDose = NonNullable<Effects['dose']>;
 
 export type DoseError =
   | 'name_missing'
@@ -65,7 +67,7 @@ export function createBolusInput(
   { drugId, name, promptedDrug }: DoseSubject,
   { quantity, route }: { quantity?: Quantity; route?: string },
   amountRange?: string,
-): LogEntryInput {
+): LogEntryInput & { effects: { dose: LoggedDose } } {
   const amount = quantity ? formatQuantity(quantity) : amountRange;
   return {
     kind: 'action',
@@ -118,27 +120,27 @@ export function getEntryQuantity({ quantity, detail, effects }: LogEntry): Quant
 function getBolusChanges(
   subject: DoseSubject,
   entry: LogEntry,
+  logged: LoggedDose,
   fields: DoseFields,
 ): Partial<LogEntry> {
   const previous = getEntryQuantity(entry);
-  const logged = entry.effects?.dose;
   // The form can show neither a range nor a route such as "IV/IO", so an empty field keeps them.
-  const keptRoute = subject.routes.some((route) => route === logged?.route)
+  const keptRoute = subject.routes.some((route) => route === logged.route)
     ? undefined
-    : logged?.route;
+    : logged.route;
   const { text, quantity, effects } = createBolusInput(
     subject,
     { quantity: fields.quantity, route: fields.route ?? keptRoute },
-    previous ? undefined : logged?.amount,
+    previous ? undefined : logged.amount,
   );
   const isCorrected =
     (previous !== undefined && !isEqual(previous, quantity)) ||
     entry.text.endsWith(CORRECTED_REMARK);
   const template = joinSentences(text, isCorrected && CORRECTED_REMARK);
-  const dose = effects?.dose;
+  const { dose } = effects;
   // Lidocaine is dosed by weight, so milligrams do not show which dose it was.
-  if (dose && subject.drugId === 'lidocaine' && quantity?.unit === 'mg')
-    dose.isFirstDoseAmount = logged?.isFirstDoseAmount;
+  if (subject.drugId === 'lidocaine' && quantity?.unit === 'mg')
+    dose.isFirstDoseAmount = logged.isFirstDoseAmount;
   return { template, quantity, detail: undefined, effects: { ...entry.effects, dose } };
 }
 
@@ -148,12 +150,12 @@ export function getDoseChanges(
   entry: LogEntry,
   { quantity, route }: DoseFields,
 ): Partial<LogEntry> | null {
+  const logged = entry.effects?.dose;
   const subject = getEntrySubject(content, entry);
   if (!subject || findDoseError(subject, { quantity })) return null;
   if (route && !subject.routes.includes(route)) return null;
   const isSameQuantity = isEqual(quantity, getEntryQuantity(entry));
-  if (isSameQuantity && route === entry.effects?.dose?.route) return null;
-  return subject.isInfusion
-    ? { quantity, detail: quantity && formatQuantity(quantity) }
-    : getBolusChanges(subject, entry, { quantity, route });
+  if (isSameQuantity && route === logged?.route) return null;
+  if (logged) return getBolusChanges(subject, entry, logged, { quantity, route });
+  return { quantity, detail: quantity && formatQuantity(quantity) };
 }

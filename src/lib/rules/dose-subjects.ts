@@ -92,10 +92,10 @@ function getBolusSubject({ drugs }: Content, drugId: string, name: string): Dose
   return drug.category === 'unprompted' ? { ...getDrugSubject(drug), name } : getDrugSubject(drug);
 }
 
-/** The prompted drug that `name` and `route` stand for. A drug for the airway is not one. */
-function findPromptedId(name: string, route: Route | undefined): string | undefined {
+/** The id of the known drug that `name` and `route` stand for. A drug for the airway has none. */
+function findBolusId(name: string, route: Route | undefined): string | undefined {
   const knownId = findKnownDrugId(name);
-  if (route === 'nasal' || route === 'nebulized' || knownId === 'norepinephrine') return undefined;
+  if (route === 'nasal' || route === 'nebulized') return undefined;
   if (knownId !== 'epinephrine') return knownId;
   return route === 'IM' ? IM_EPINEPHRINE_ID : IV_EPINEPHRINE_ID;
 }
@@ -103,12 +103,12 @@ function findPromptedId(name: string, route: Route | undefined): string | undefi
 /** A typed name of a drug in the table resolves to that drug, so that its timers count the dose. */
 export function resolveTypedDrug(content: Content, fields: DoseFields): DoseSubject {
   const name = cleanDrugName(fields.name ?? '');
-  const promptedId = findPromptedId(name, fields.route);
-  const drug = content.drugs.find((other) =>
-    other.category === 'unprompted' && !promptedId
-      ? getNameKey(other.name) === getNameKey(name)
-      : other.id === promptedId,
-  );
+  const bolusId = findBolusId(name, fields.route);
+  const drug =
+    content.drugs.find(({ id }) => id === bolusId) ??
+    content.drugs.find(
+      (other) => other.category === 'unprompted' && getNameKey(other.name) === getNameKey(name),
+    );
   const subject = drug
     ? getDrugSubject(drug)
     : getBolusSubject(content, createTypedDrugId(name), name);

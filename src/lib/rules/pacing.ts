@@ -44,11 +44,10 @@ export function getUnansweredCheckMs(context: AclsContext): number | null {
 
 /** The time of a stacked shock, which calls for a rhythm check, until a press answers it. */
 export function getStackedCheckMs({ state }: AclsContext): number | null {
-  const { cprStartedBy, cprStartedAtMs } = state;
-  if (cprStartedBy !== 'shock' || !isStackingShocks(state)) return null;
+  if (state.cprStartedBy !== 'shock' || !isStackingShocks(state)) return null;
+  const shockAtMs = Math.max(...state.arrestShockTimesMs);
   // A shock from before the situation was marked has already been followed by "Resume CPR".
-  const markedAtMs = getSituationChangeMs(state, 'heart_surgery');
-  return cprStartedAtMs !== null && cprStartedAtMs >= markedAtMs ? cprStartedAtMs : null;
+  return shockAtMs >= getSituationChangeMs(state, 'heart_surgery') ? shockAtMs : null;
 }
 
 /** True from a stacked shock until its rhythm check is answered or times out. */
@@ -98,11 +97,12 @@ export function isPrecharged(context: AclsContext): boolean {
 
 /** Whether a pre-charge or a shock order may have left the defibrillator charged. */
 export function needsDisarming(context: AclsContext): boolean {
-  const { state, protocol } = context;
+  const { lastCheck } = context.state;
+  if (!lastCheck) return false;
   const delaySec = getLastCheckDelaySec(context) ?? -Infinity;
   const wasPrecharged =
-    delaySec >= -protocol.timing.prechargeSec && !state.lastCheck?.wasShockDeferred;
-  return wasPrecharged || (state.lastCheck?.followsShockOrder ?? false);
+    delaySec >= -context.protocol.timing.prechargeSec && !lastCheck.wasShockDeferred;
+  return wasPrecharged || lastCheck.followsShockOrder;
 }
 
 /** True for the first seconds of a cycle, or after the press that began the episode. */

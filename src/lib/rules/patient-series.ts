@@ -44,9 +44,9 @@ export function getPulseCheckSeries(context: RuleContext): AlertSeries | null {
 
 /** "Reassess", while an infusion that began in the current reaction runs. Null otherwise. */
 export function getInfusionSeries({ state, protocol }: RuleContext): AlertSeries | null {
-  const isInReaction = state.episode.phase === 'reaction' && state.endedAtMs === null;
+  const isOver = state.episode.phase === 'observation' || state.endedAtMs !== null;
   const startedAtMs = getCompletionTimeMs(state, 'infusion');
-  if (protocol.id !== 'anaphylaxis' || !isInReaction || startedAtMs === null) return null;
+  if (protocol.id !== 'anaphylaxis' || isOver || startedAtMs === null) return null;
   const { infusionReassessSec } = protocol.timing;
   return createCue(protocol.messages.infusionReassess.headline, {
     kind: 'infusion_reassess',

@@ -24,14 +24,17 @@ interface Progress extends Pick<PostArrestTopic, 'id' | 'isOpen' | 'canClose'> {
 function listTimesSinceRosc(state: SessionState, ...interventions: Intervention[]): number[] {
   return interventions
     .flatMap((intervention) => state.interventionTimesMs[intervention] ?? [])
-    .filter((atMs) => atMs >= state.episode.startedAtMs)
-    .sort((left, right) => left - right);
+    .filter((atMs) => atMs >= state.episode.startedAtMs);
+}
+
+function listAirwayAssessmentTimes(state: SessionState): number[] {
+  return listTimesSinceRosc(state, 'airway_confirmed', 'airway_adequate');
 }
 
 /** An airway that was confirmed during the arrest is assessed again, since it may have moved. */
 export function isAirwayAssessed(state: SessionState): boolean {
-  const lastMs = listTimesSinceRosc(state, 'airway_confirmed', 'airway_adequate').at(-1);
-  return lastMs !== undefined && lastMs >= (getInterventionTimeMs(state, 'airway') ?? -Infinity);
+  const placedAtMs = getInterventionTimeMs(state, 'airway') ?? -Infinity;
+  return listAirwayAssessmentTimes(state).some((atMs) => atMs >= placedAtMs);
 }
 
 /** Whether a button of post-arrest care has done its job. It then stays, disabled. */
@@ -52,11 +55,7 @@ function getProgress(context: AclsContext): Progress[] {
     firstClosedAtMs,
   });
   return [
-    create(
-      'airway',
-      !isAirwayAssessed(state),
-      listTimesSinceRosc(state, 'airway_confirmed', 'airway_adequate')[0],
-    ),
+    create('airway', !isAirwayAssessed(state), Math.min(...listAirwayAssessmentTimes(state))),
     create(
       'oxygen',
       spo2.at(-1)?.level !== 'in_range',
@@ -79,13 +78,12 @@ function getProgress(context: AclsContext): Progress[] {
  */
 export function getPostArrestTopics(context: AclsContext): PostArrestTopic[] {
   const { state, protocol } = context;
-  const progress = getProgress(context);
   const { startedAtMs, recordedAtMs } = state.episode;
   let turnEndMs = Math.min(
     addSeconds(Math.max(startedAtMs, recordedAtMs), protocol.postArrest.openingSec),
-    progress[0]?.firstClosedAtMs ?? Infinity,
+    ...listAirwayAssessmentTimes(state),
   );
-  return progress.map(({ firstClosedAtMs = Infinity, ...topic }) => {
+  return getProgress(context).map(({ firstClosedAtMs = Infinity, ...topic }) => {
     const turnStartMs = turnEndMs;
     turnEndMs = Math.min(
       addSeconds(turnStartMs, protocol.timing.topicSec),

@@ -21,9 +21,12 @@ export function doPositionsOverlap(left: Position, right: Position): boolean {
   );
 }
 
+function isPosition(target: PressTarget): target is Position {
+  return typeof target !== 'string';
+}
+
 function doTargetsOverlap(left: PressTarget, right: PressTarget): boolean {
-  if (typeof left === 'string' || typeof right === 'string') return left === right;
-  return doPositionsOverlap(left, right);
+  return isPosition(left) && isPosition(right) ? doPositionsOverlap(left, right) : left === right;
 }
 
 export function removeExpiredLocks(locks: PressLock[], nowMs: number): PressLock[] {

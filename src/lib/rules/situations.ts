@@ -25,10 +25,10 @@ export function listSituations({ protocol }: Pick<RuleContext, 'protocol'>): Ide
 /** The marked situations. They alter the prompts of an arrest only. */
 export function getActiveSituations(context: RuleContext): IdentifiedSituation[] {
   const { state } = context;
-  if (!isInArrest(state)) return [];
+  if (!isAclsContext(context) || !isInArrest(state)) return [];
   return situationIdSchema.options
     .filter((id) => isSituationPresent(state, id))
-    .flatMap((id) => (isAclsContext(context) ? { ...context.protocol.situations[id], id } : []));
+    .map((id) => ({ ...context.protocol.situations[id], id }));
 }
 
 /** The situation's fields if it is marked, otherwise null. */

@@ -37,3 +37,9 @@ it('stores only the IM timer in anaphylaxis', () => {
     { timerId: 'epi_im', durationSec: 300, running: true },
   ]);
 });
+
+it('runs the antiarrhythmic timer while the interval to the second dose runs', () => {
+  const driver = startArrest().logEvent('amiodarone_1').skipThroughShocks('0:10', '1:20', '2:30');
+
+  expect(getTimers(driver)[2]).toMatchObject({ durationSec: 180, running: true });
+});

@@ -1,4 +1,4 @@
-import { findVitalsError } from '@/lib/rules/vitals';
+import { findVitalsError, VITAL_RANGES } from '@/lib/rules/vitals';
 
 import { logVitals } from '../../../../test/support/record-commands';
 import { startArrest } from '../../../../test/support/session-driver';
@@ -18,6 +18,7 @@ describe.each([
   [{ spo2: 101 }, 'out_of_range', 'spo2'],
   [{ spo2: 0 }, 'out_of_range', 'spo2'],
   [{ systolic: 1200, diastolic: 80 }, 'out_of_range', 'systolic'],
+  [{ systolic: 250, diastolic: 201 }, 'out_of_range', 'diastolic'],
   [{ systolic: 120, spo2: 95 }, 'pressure_incomplete', 'diastolic'],
   [{ diastolic: 80 }, 'pressure_incomplete', 'systolic'],
   [{ systolic: 80, diastolic: 80 }, 'diastolic_too_high', 'diastolic'],
@@ -32,4 +33,19 @@ describe.each([
       'ignored',
     );
   });
+});
+
+it.each([
+  { systolic: 30, diastolic: 10, spo2: 20 },
+  { systolic: 300, diastolic: 200, spo2: 100 },
+])('accepts the limits %j', (measurements) => {
+  expect(findVitalsError(measurements)).toBeNull();
+});
+
+it.each([
+  ['systolic', 'mm Hg'],
+  ['diastolic', 'mm Hg'],
+  ['spo2', '%'],
+])('asks for %s in %s', (field, unit) => {
+  expect(VITAL_RANGES[field].unit).toBe(unit);
 });

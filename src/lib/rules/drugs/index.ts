@@ -36,8 +36,8 @@ function getDrugStatus(context: RuleContext, drug: PromptedDrug): DrugStatus {
   const plan = getDrugRule(drug).planDose(context, drug);
   const [firstAmount, laterAmount = firstAmount] = drug.doseText;
   return {
-    ...plan,
     drug,
+    ...plan,
     urgency: getUrgency(plan.window, context.nowMs),
     amount: plan.reducedDose?.amount ?? (doses.length === 0 ? firstAmount : laterAmount),
     doseCount: doses.length,
@@ -50,7 +50,7 @@ function getDrugStatus(context: RuleContext, drug: PromptedDrug): DrugStatus {
 function listDrugs({ state, protocol }: RuleContext): PromptedDrug[] {
   const isAfterAnaphylaxis =
     state.episode.phase === 'post_arrest' && state.protocolIds.includes('anaphylaxis');
-  return protocol.id === 'acls' && protocol.imEpinephrine && isAfterAnaphylaxis
+  return 'imEpinephrine' in protocol && protocol.imEpinephrine && isAfterAnaphylaxis
     ? [...protocol.drugs, protocol.imEpinephrine]
     : protocol.drugs;
 }

@@ -13,7 +13,7 @@ type IvEpinephrine = DrugOf<'iv_epinephrine'>;
 
 /** The onset of the first arrest, or of the last one that followed a sustained ROSC. */
 function getSeriesStartMs(state: SessionState, drug: IvEpinephrine): number {
-  let seriesStartMs = -Infinity;
+  let seriesStartMs = state.startedAtMs;
   let pulseSinceMs = -Infinity;
   for (const { startedAtMs, endedAtMs } of getArrests(state)) {
     if (startedAtMs >= addSeconds(pulseSinceMs, drug.sustainedRoscSec)) seriesStartMs = startedAtMs;
