@@ -139,7 +139,7 @@ function getBolusChanges(
   const template = joinSentences(text, isCorrected && CORRECTED_REMARK);
   const { dose } = effects;
   // Lidocaine is dosed by weight, so milligrams do not show which dose it was.
-  if (subject.drugId === 'lidocaine' && quantity?.unit === 'mg')
+  if (quantity?.unit === 'mg' && subject.drugId === 'lidocaine')
     dose.isFirstDoseAmount = logged.isFirstDoseAmount;
   return { template, quantity, detail: undefined, effects: { ...entry.effects, dose } };
 }

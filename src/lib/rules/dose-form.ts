@@ -19,10 +19,11 @@ export type DoseFormError = DoseError | AmountError;
 
 export function createEntryDraft({ routes }: DoseSubject, entry: LogEntry): DoseDraft {
   const quantity = getEntryQuantity(entry);
+  const loggedRoute = entry.effects?.dose?.route;
   return {
     amount: quantity ? String(quantity.value) : '',
     unit: quantity?.unit,
-    route: routes.find((route) => route === entry.effects?.dose?.route),
+    route: routes.find((route) => route === loggedRoute),
   };
 }
 

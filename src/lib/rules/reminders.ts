@@ -11,12 +11,14 @@ import { getAlertSeries } from './alert-series';
 import { createRuleContext, type RuleContext, type RuleInputs } from './context';
 import type { AlertSeries } from './series';
 
+type ReminderSeries = AlertSeries & { logText: string };
+
 /** The series whose first occurrence time has reached, and that the log does not hold yet. */
-function listUnloggedSeries(context: RuleContext): (AlertSeries & { logText: string })[] {
+function listUnloggedSeries(context: RuleContext): ReminderSeries[] {
   const { state, nowMs } = context;
-  return getAlertSeries(context).flatMap(({ logText, ...series }) => {
+  return getAlertSeries(context).filter((series): series is ReminderSeries => {
     const isLogged = (state.lastReminderAtMs[series.kind] ?? -Infinity) >= series.firstAtMs;
-    return logText === null || isLogged || series.firstAtMs > nowMs ? [] : { ...series, logText };
+    return series.logText !== null && !isLogged && series.firstAtMs <= nowMs;
   });
 }
 

@@ -1,4 +1,4 @@
-import { findOfferedAction, getOfferedActions } from '@/lib/rules/actions';
+import { findOfferedAction, getOfferedActions, getPendingDose } from '@/lib/rules/actions';
 import { doPositionsOverlap } from '@/lib/rules/press-lock';
 
 import { startAnaphylaxis, startArrest } from '../../../../test/support/session-driver';
@@ -85,6 +85,14 @@ describe('the IM button after ROSC', () => {
   it('is absent otherwise', () => {
     expect(listActionIds(startAfterRosc())).not.toContain('epinephrine_im');
   });
+});
+
+it('a dose is no longer pending once its button is gone', () => {
+  const driver = startArrest().press('epinephrine_iv').skipTo('1:00');
+  driver.press('rosc').skipTo('1:20').press('pulse_lost');
+  driver.tryPress('epinephrine_iv');
+
+  expect(getPendingDose(driver.undoLast().context)).toBeUndefined();
 });
 
 describe('the entry of a press', () => {

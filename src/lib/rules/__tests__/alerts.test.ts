@@ -101,6 +101,14 @@ describe('the upcoming alerts', () => {
   });
 });
 
+it('names the condition of an epinephrine dose after heart surgery', () => {
+  const { context } = startArrest().markSituations('heart_surgery').press('nonshockable');
+
+  expect(selectAlert(null, context).text).toBe(
+    'Epinephrine 1 mg IV/IO due, only on a senior’s order',
+  );
+});
+
 describe('the words of an IM alert', () => {
   it('ask about a first dose without a condition', () => {
     expect(listTexts(startAnaphylaxis(), 1)).toEqual([

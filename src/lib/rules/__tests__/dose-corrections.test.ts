@@ -1,4 +1,4 @@
-import { getDoseChanges } from '@/lib/rules/dose-entry';
+import { getDoseChanges, getEntryQuantity } from '@/lib/rules/dose-entry';
 
 import {
   createDose,
@@ -32,7 +32,22 @@ it('a typed IM dose is totalled under the name that holds its route', () => {
   expect(getLastDose(driver).name).toBe('Epinephrine IM');
 });
 
+it.each([
+  ['a note', () => startArrest().addNote('Family called')],
+  ['an infusion without a rate', () => startArrest().logEvent('epinephrine_infusion')],
+])('%s has no quantity', (_name, startSession) => {
+  expect(getEntryQuantity(startSession().record.log.at(-1))).toBeUndefined();
+});
+
 describe('a corrected amount', () => {
+  it('of IV epinephrine needs no route', () => {
+    const driver = setDose(startArrest().press('epinephrine_iv'), 'Epi', createDose(0.5, 'mg'));
+
+    expect(driver.actionTexts).toEqual([
+      'Epinephrine 0.5 mg IV/IO given (dose 1) [amount corrected]',
+    ]);
+  });
+
   it.each([
     ['amiodarone_1', 150, 'mg', false],
     ['amiodarone_2', 300, 'mg', true],

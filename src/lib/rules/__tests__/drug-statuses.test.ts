@@ -8,8 +8,7 @@ const getStatus = ({ context }, drugId: string) =>
 const listDrugIds = ({ context }) => getDrugStatuses(context).map(({ drug }) => drug.id);
 const ARREST_DRUG_IDS = ['epinephrine_iv', 'amiodarone', 'lidocaine'];
 
-const startAtThirdShock = (settings = {}) =>
-  startArrest({ settings }).skipThroughShocks('0:00', '2:00', '4:00');
+const startAtThirdShock = () => startArrest().skipThroughShocks('0:00', '2:00', '4:00');
 
 describe('in an arrest that followed anaphylaxis', () => {
   it('IM epinephrine has no status', () => {
@@ -40,6 +39,54 @@ it('IM epinephrine is overdue 15 minutes after a dose at the instant of the star
   const driver = startAnaphylaxis().press('epinephrine_im');
 
   expect(getStatus(driver, 'epinephrine_im').window.overdueAtMs).toBe(driver.getTimeMs('15:00'));
+});
+
+describe('IV epinephrine', () => {
+  const getIvStatus = (driver) => getStatus(driver, 'epinephrine_iv');
+  /** Two shocks and a dose, then ROSC at 3:00. */
+  const startReArrest = (time: string) =>
+    startArrest()
+      .skipThroughShocks('0:00', '2:00')
+      .press('epinephrine_iv')
+      .skipTo('3:00')
+      .press('rosc')
+      .skipTo(time)
+      .press('pulse_lost');
+
+  it('is due at "Pulse lost" after less than 20 minutes with a pulse', () => {
+    const driver = startReArrest('22:59');
+
+    expect(getIvStatus(driver).window.dueAtMs).toBe(driver.getTimeMs('22:59'));
+  });
+
+  it('waits for two new shocks after 20 minutes with a pulse', () => {
+    expect(getIvStatus(startReArrest('23:00'))).toMatchObject({
+      window: null,
+      awaitedShockNumber: 4,
+    });
+  });
+
+  it('still waits for shock 2 after shock 1', () => {
+    expect(getIvStatus(startArrest().skipThroughShocks('0:00')).awaitedShockNumber).toBe(2);
+  });
+
+  it('is due from shock 2', () => {
+    const driver = startArrest().skipThroughShocks('0:00', '2:00');
+
+    expect(getIvStatus(driver).window.dueAtMs).toBe(driver.getTimeMs('2:00'));
+  });
+
+  it('follows the first-dose rule in a first arrest, after an IV dose that was given with a pulse', () => {
+    const driver = startAnaphylaxis().logEvent('epinephrine_iv_1').skipTo('10:00');
+
+    expect(driver.press('cardiac_arrest').dueDoses).toEqual([]);
+  });
+
+  it('is due from the end of a temperature under 30 °C', () => {
+    const driver = startArrest().markSituations('hypothermia').press('nonshockable').skipTo('5:00');
+
+    expect(getIvStatus(driver.clearSituation('hypothermia')).window.dueAtMs).toBe(driver.nowMs);
+  });
 });
 
 describe('an antiarrhythmic', () => {
@@ -80,6 +127,12 @@ describe('an antiarrhythmic', () => {
     expect(getDueTimes(driver.skipTo('10:30').markSituations('torsades'), 'lidocaine').due).toBe(
       '10:00',
     );
+  });
+
+  it('is due anew from the end of its exclusion', () => {
+    const driver = startAtThirdShock().markSituations('torsades').skipTo('5:00');
+
+    expect(getDueTimes(driver.clearSituation('torsades'), 'amiodarone').firstDue).toBe('5:00');
   });
 
   it('is not offered after the end', () => {

@@ -54,6 +54,12 @@ it('reconciling returns the same record if every reminder was due', () => {
   expect(reconcileReminders(driver.record, getInputs(driver))).toBe(driver.record);
 });
 
+it('reconciling strikes out a reminder although another is due at its time', () => {
+  const driver = startArrest().press('nonshockable').skipTo('2:10').logEvent('nonshockable', 40);
+
+  expect(driver.getReminders()).toEqual(['2:00 Epinephrine 1 mg IV/IO overdue']);
+});
+
 describe('reconciling without a valid protocol', () => {
   const listTexts = (record, driver) =>
     reconcileReminders(record, getInputsWithoutProtocol(driver))

@@ -1,4 +1,4 @@
-import { findVitalsError, VITAL_RANGES } from '@/lib/rules/vitals';
+import { createVitalsInput, findVitalsError, VITAL_RANGES } from '@/lib/rules/vitals';
 
 import { logVitals } from '../../../../test/support/record-commands';
 import { startArrest } from '../../../../test/support/session-driver';
@@ -11,6 +11,14 @@ it.each([
   const entry = logVitals(startArrest(), measurements).record.log.at(-1);
 
   expect([entry?.text, entry?.effects]).toEqual([text, { measurements }]);
+});
+
+it('makes an action of the SpO2 alone if the pressure is incomplete', () => {
+  expect(createVitalsInput({ systolic: 120, spo2: 95 })).toEqual({
+    kind: 'action',
+    text: 'SpO2 95%',
+    effects: { measurements: { spo2: 95 } },
+  });
 });
 
 describe.each([
