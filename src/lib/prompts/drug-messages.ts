@@ -24,8 +24,8 @@ export interface DrugMessage extends Message {
 
 /** The last rhythm check, whether a rhythm answered it or not. */
 export function getLastCheckMs(context: RuleContext): number {
-  if (!isAclsContext(context)) return -Infinity;
-  return getUnansweredCheckMs(context) ?? context.state.lastCheck?.atMs ?? -Infinity;
+  const unansweredMs = isAclsContext(context) ? getUnansweredCheckMs(context) : null;
+  return unansweredMs ?? context.state.lastCheck?.atMs ?? -Infinity;
 }
 
 /** When the team was last due to be asked about an ordered dose. Null during the order itself. */

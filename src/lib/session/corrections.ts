@@ -38,7 +38,7 @@ function findNeighbors(
 ): { previous?: PhaseChange; next?: PhaseChange } {
   const index = log.findIndex(({ id }) => id === entry.id);
   const listChanges = (entries: LogEntry[]): PhaseChange[] =>
-    entries.filter(isPhaseChange).flatMap((other) => findPhaseChange(state, other) ?? []);
+    entries.flatMap((other) => findPhaseChange(state, other) ?? []);
   return {
     previous: listChanges(log.slice(0, index)).at(-1),
     next: listChanges(log.slice(index + 1))[0],
@@ -50,13 +50,10 @@ export function getUndoTarget(
   { log }: SessionRecord,
   nowMs: number,
 ): { entry: LogEntry; expiresAtMs: number } | null {
-  for (let index = log.length - 1; index >= 0; index -= 1) {
-    const entry = log[index];
-    if (!entry || entry.undone || !isUserEntry(entry)) continue;
-    const expiresAtMs = getRecordedAtMs(entry) + UNDO_WINDOW_MS;
-    return nowMs < expiresAtMs ? { entry, expiresAtMs } : null;
-  }
-  return null;
+  const entry = log.filter((other) => isUserEntry(other) && !other.undone).at(-1);
+  if (!entry) return null;
+  const expiresAtMs = getRecordedAtMs(entry) + UNDO_WINDOW_MS;
+  return nowMs < expiresAtMs ? { entry, expiresAtMs } : null;
 }
 
 export function canStrikeEntry(record: SessionRecord, entry: LogEntry): boolean {
@@ -64,7 +61,8 @@ export function canStrikeEntry(record: SessionRecord, entry: LogEntry): boolean 
   if (!isPhaseChange(entry) || record.state.endedAtMs !== null) return true;
   const { previous, next } = findNeighbors(record, entry);
   if (next || !previous) return false;
-  if (!record.log.find(({ id }) => id === previous.entryId)?.effects?.end) return true;
+  const isReopening = record.log.some(({ id, effects }) => effects?.end && id === previous.entryId);
+  if (!isReopening) return true;
   // Without the reopening, the earlier end is final again and no entry may follow it.
   const otherEntries = record.log.filter(({ id }) => id !== entry.id);
   return getLatestEntryAtMs({ ...record, log: otherEntries }) <= previous.atMs;

@@ -18,18 +18,17 @@ export function getReminderKind({ reminderKey = '' }: LogEntry): string {
 
 /** A change of the device's clock is not the user's activity. In a practice, a shift is a skip. */
 function getLastActivityAtMs(log: readonly LogEntry[], isPractice: boolean): number {
-  const activity = log.filter(
-    ({ kind, effects }) => kind !== 'reminder' && (isPractice || !effects?.clockShiftMs),
-  );
-  return Math.max(...activity.slice(-1).map(getRecordedAtMs));
+  const lastActivity = log
+    .filter(({ kind, effects }) => kind !== 'reminder' && (isPractice || !effects?.clockShiftMs))
+    .at(-1);
+  return lastActivity ? getRecordedAtMs(lastActivity) : -Infinity;
 }
 
 function createInitialState(log: readonly LogEntry[], [start]: TimedEntry[]): SessionState {
-  const stepId = start?.entry.effects?.stepId;
+  const { stepId, isPractice = false } = start?.entry.effects ?? {};
   if (!start || !stepId) throw new Error('log must begin with a start entry that has a stepId');
   const { entry, atMs } = start;
   const { protocolId, phase } = STEP_TRAITS[stepId];
-  const isPractice = entry.effects?.isPractice ?? false;
   const episode: Episode = {
     phase,
     entryId: entry.id,

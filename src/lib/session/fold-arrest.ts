@@ -52,7 +52,7 @@ export function reviseShockRequest(state: SessionState, atMs: number): void {
 
 function applyShockable(state: SessionState, atMs: number): void {
   const { lastShockAtMs } = state;
-  const followsShock = lastShockAtMs !== null && atMs - lastShockAtMs <= RECENT_SHOCK_WINDOW_MS;
+  const followsShock = atMs - (lastShockAtMs ?? -Infinity) <= RECENT_SHOCK_WINDOW_MS;
   const isQuestion = followsShock && !isStackingShocks(state);
   // The recent shock has already begun this cycle.
   if (!isQuestion || state.rhythm !== 'shockable') beginCycle(state, 'shockable', atMs);

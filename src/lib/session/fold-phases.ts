@@ -37,7 +37,7 @@ function beginEpisode(state: SessionState, phase: Phase, { entry, atMs }: TimedE
 
 export function applyPhaseChange(state: SessionState, change: TimedEntry): void {
   const { entry, atMs } = change;
-  const end = entry.effects?.end;
+  const { end } = entry.effects ?? {};
   state.phaseChanges.push({
     entryId: entry.id,
     atMs,

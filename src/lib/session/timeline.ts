@@ -56,6 +56,10 @@ function compareTimes(left: TimedEntry, right: TimedEntry): number {
   return left.atMs - right.atMs || left.order - right.order;
 }
 
+function isBefore(left: TimedEntry, right: TimedEntry): boolean {
+  return compareTimes(left, right) < 0;
+}
+
 /** Dates each phase change at the first treatment of its phase, if one precedes it. */
 function moveOnsetsBack(changes: TimedEntry[], events: TimedEntry[]): void {
   changes.forEach((change, index) => {
@@ -68,16 +72,17 @@ function moveOnsetsBack(changes: TimedEntry[], events: TimedEntry[]): void {
       (event) =>
         event.atMs >= earliestMs &&
         isTreatmentOf(phase, event.entry) &&
-        (!previous || previous === changes[0] || compareTimes(previous, event) < 0),
+        (!previous || previous === changes[0] || isBefore(previous, event)),
     );
-    if (!treatment || compareTimes(change, treatment) < 0) return;
+    if (!treatment || isBefore(change, treatment)) return;
     change.atMs = treatment.atMs;
     change.order = -1;
   });
   // Striking out a treatment can leave an onset after the phase change that follows it.
-  for (let index = changes.length - 2; index >= 0; index -= 1) {
-    const [change, next] = [changes[index], changes[index + 1]];
-    if (change && next) change.atMs = Math.min(change.atMs, next.atMs);
+  let nextAtMs = Infinity;
+  for (const change of [...changes].reverse()) {
+    change.atMs = Math.min(change.atMs, nextAtMs);
+    nextAtMs = change.atMs;
   }
 }
 
@@ -86,11 +91,7 @@ function mergeByTime(changes: TimedEntry[], events: TimedEntry[]): TimedEntry[] 
   const timeline = changes.slice(0, 1);
   let eventIndex = 0;
   for (const change of changes.slice(1)) {
-    for (
-      let event;
-      (event = events[eventIndex]) && compareTimes(event, change) < 0;
-      eventIndex += 1
-    )
+    for (let event; (event = events[eventIndex]) && isBefore(event, change); eventIndex += 1)
       timeline.push(event);
     timeline.push(change);
   }

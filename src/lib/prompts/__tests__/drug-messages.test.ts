@@ -59,6 +59,27 @@ describe('an order', () => {
   });
 });
 
+it('a dose that is not due has no follow-up', () => {
+  expect(getMessage(startArrest().skipTo('5:00')).isOrder).toBe(true);
+});
+
+describe('the key that the record stores, so that a relaunch repeats nothing,', () => {
+  it('names the episode, the dose count and the dose of an order', () => {
+    const driver = startDue();
+
+    expect(getMessage(driver).key).toBe(
+      `${driver.state.episode.entryId}:0:epinephrine 1 mg IV/IO::order`,
+    );
+  });
+
+  it('tells a question from an order', () => {
+    const driver = startDue().press('epinephrine_iv').skipTo('0:30');
+    driver.tryPress('epinephrine_iv');
+
+    expect(getMessage(driver).key).toMatch(/:1:epinephrine 1 mg IV\/IO::question$/);
+  });
+});
+
 describe('a dose that is not logged', () => {
   it('is asked about once it is overdue', () => {
     const driver = startDue().skipTo('2:00');

@@ -1,4 +1,6 @@
-import { deriveSessionState } from '@/lib/session/derive-state';
+import { deriveSessionState, getReminderKind } from '@/lib/session/derive-state';
+import { createClockChangeInput } from '@/lib/session/entry-inputs';
+import { appendEntries } from '@/lib/session/record';
 
 import { startArrest } from '../../../../test/support/session-driver';
 
@@ -17,6 +19,28 @@ it('reads a start entry that holds only its step as a real, guided session', () 
     isPractice: false,
     mode: 'guided',
   });
+});
+
+describe('a change of the device’s clock', () => {
+  function getStateAfterChange() {
+    const driver = startArrest();
+    const inputs = [createClockChangeInput(60_000)];
+    return appendEntries(driver.record, inputs, driver.getTimeMs('0:30'), () => 'change').state;
+  }
+
+  it('is cancelled by the offset', () => {
+    expect(getStateAfterChange().clockOffsetMs).toBe(-60_000);
+  });
+
+  it('is no activity', () => {
+    const { lastActivityAtMs, startedAtMs } = getStateAfterChange();
+
+    expect(lastActivityAtMs).toBe(startedAtMs);
+  });
+});
+
+it('gives a reminder without a key no kind', () => {
+  expect(getReminderKind({ kind: 'reminder' })).toBe('');
 });
 
 it('rejects an empty log', () => {

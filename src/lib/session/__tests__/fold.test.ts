@@ -27,6 +27,10 @@ describe('the rhythm', () => {
     expect(driver.state.rhythmSinceMs).toBe(driver.getTimeMs('2:00'));
   });
 
+  it('starts the cycle if it is non-shockable', () => {
+    expect(startArrest().press('nonshockable').state.cprStartedBy).toBe('rhythm');
+  });
+
   it('is kept at ROSC', () => {
     expect(startWithShock().press('rosc').state.rhythm).toBe('shockable');
   });
@@ -145,6 +149,20 @@ it.each([
 );
 
 describe('a phase change', () => {
+  it('is recorded from the start on', () => {
+    const { state, record } = startArrest().press('rosc');
+
+    expect(state.phaseChanges.map(({ entryId }) => entryId)).toEqual(
+      record.log.map(({ id }) => id),
+    );
+  });
+
+  it('into the current phase, once ROSC is struck out, begins no second arrest', () => {
+    const driver = startArrest().press('rosc').skipTo('1:00').press('pulse_lost');
+
+    expect(driver.endSession('terminated').strikeEntry('ROSC').state.episodes).toHaveLength(1);
+  });
+
   it('lists each protocol once', () => {
     const driver = startArrest().press('rosc').skipTo('1:00').press('pulse_lost');
 
@@ -202,6 +220,12 @@ it('a stop of an infusion whose start is struck out has no time', () => {
   driver.logEvent('infusion_stopped').strikeEntry('Epinephrine infusion started');
 
   expect(driver.state.infusionStoppedAtMs).toBeNull();
+});
+
+it('only an intervention has an intervention time', () => {
+  const { state, nowMs } = startArrest().press('access', 'epinephrine_iv');
+
+  expect(state.interventionTimesMs).toEqual({ access: [nowMs] });
 });
 
 it('only an entry with a value is a measurement', () => {

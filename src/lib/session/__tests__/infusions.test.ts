@@ -29,6 +29,13 @@ it('a change without a rate keeps the last rate', () => {
   ]);
 });
 
+it('each drug has its own run, which another entry does not stop', () => {
+  expect(listInfusions(startInfusion().logEvent('epinephrine_infusion').press('access'))).toEqual([
+    ['Dopamine', '1:00', null, '5 mcg/kg/min'],
+    ['Epinephrine', '2:00', null, undefined],
+  ]);
+});
+
 it('a start after a stop is a new run', () => {
   const driver = startInfusion().logEvent('infusion_stopped:dopamine').skipTo('3:00');
 

@@ -56,10 +56,10 @@ describe('entries with equal times', () => {
   });
 
   it('come before the final end, even if they were added after it', () => {
-    const driver = startArrest().skipTo('0:30').endSession('terminated');
+    const driver = startArrest().press('rosc').skipTo('0:30').endSession('terminated');
     driver.runCommand({ type: 'log_event', optionId: 'pads', agoSec: 0, atMs: driver.nowMs });
 
-    expect(listTimeline(driver).slice(1)).toEqual(['0:30 Pads on', '0:30 Code ended: Terminated']);
+    expect(listTimeline(driver).slice(2)).toEqual(['0:30 Pads on', '0:30 Code ended: Terminated']);
   });
 });
 
@@ -112,6 +112,14 @@ it('a phase change that repeats the phase, once ROSC is struck out, moves nothin
   driver.skipTo('1:30').press('pulse_lost').endSession('terminated').strikeEntry('ROSC');
 
   expect(listTimeline(driver).at(-2)).toBe('1:30 Pulse lost');
+});
+
+it('an onset is not later than the next phase change, once its treatment is struck out', () => {
+  const driver = startArrest().logEvent('shock', 300).press('rosc').retimeEntry('ROSC', '-2:00');
+
+  expect(driver.strikeEntry('Shock 1').state.episodes[0].startedAtMs).toBe(
+    driver.getTimeMs('-2:00'),
+  );
 });
 
 describe('a slip', () => {
