@@ -1,6 +1,6 @@
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
+import Bell from 'lucide-react-native/icons/bell';
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
-import Syringe from 'lucide-react-native/icons/syringe';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
@@ -12,7 +12,7 @@ import { useLayout } from '@/hooks/use-layout';
 import { useRule } from '@/hooks/use-session';
 import { preventDoseWrapping } from '@/lib/text';
 
-const ICONS = { look_ahead: CornerDownRight, due: Syringe, caution: TriangleAlert };
+const ICONS = { look_ahead: CornerDownRight, due: Bell, caution: TriangleAlert };
 
 const hintStyle = tva({
   slots: { box: 'flex-row items-center gap-1.5 rounded-lg px-2', text: 'font-semibold' },

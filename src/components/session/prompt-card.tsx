@@ -77,9 +77,9 @@ const cardStyle = tva({
       },
       large: {
         card: 'gap-2 px-5 pb-5 pt-2',
-        headline: 'text-3xl',
-        cue: 'text-xl',
-        detail: 'text-lg',
+        headline: 'text-4xl',
+        cue: 'pb-2 text-2xl',
+        detail: 'text-xl',
         footer: 'gap-2',
         buttonRow: 'min-h-24',
         buttons: 'h-24',
