@@ -6,16 +6,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen, ScreenHeader } from '@/components/common/screen';
 import { TimerStrip } from '@/components/session/timer-strip';
+import { selectHeadline } from '@/hooks/shared-rules';
 import { useHasActiveSession, useRule } from '@/hooks/use-session';
-import { getPrompt } from '@/lib/prompts/get-prompt';
-import { isSessionIdle } from '@/lib/session/lifecycle';
 import { preventDoseWrapping } from '@/lib/text';
 
 function SessionStrip(): ReactNode {
   const { t } = useTranslation();
-  const headline = useRule((context) =>
-    isSessionIdle(context.state, context.nowMs) ? null : getPrompt(context).headline,
-  );
+  const headline = useRule(selectHeadline);
   return (
     <TimerStrip
       title={preventDoseWrapping(headline ?? t('common.resumeSession'))}

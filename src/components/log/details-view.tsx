@@ -69,6 +69,8 @@ interface DetailsViewProps {
 }
 
 export function DetailsView({ record, endedAtMs, onCommand }: DetailsViewProps): ReactNode {
+  // It reads the time as it renders, which the compiler would cache.
+  'use no memo';
   const { t } = useTranslation();
   const { clock } = useApp().services;
   const [isEditingTime, setEditingTime] = useState(false);

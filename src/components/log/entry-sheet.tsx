@@ -41,6 +41,8 @@ interface EntrySheetProps {
 }
 
 export function EntrySheet({ record, row, onCorrect, onClose }: EntrySheetProps): ReactNode {
+  // It reads the time as it renders, which the compiler would cache.
+  'use no memo';
   const { t } = useTranslation();
   const { services, content } = useApp();
   const shockEnergiesJ = useSetting('shockEnergiesJ');

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Text, TextScale } from '@/components/ui/text';
 import type { DetailPosition } from '@/hooks/use-detail-offer';
+import { useIsFirstRender } from '@/hooks/use-first-render';
 import { useLayout } from '@/hooks/use-layout';
 import { useSessionActions } from '@/hooks/use-session';
 import { CHOICE_COLUMN_COUNT, type DetailOffer } from '@/lib/display/detail-offer';
@@ -16,13 +17,17 @@ import { CARD_ROW } from '@/models/action';
 const CARD_POSITION = { row: CARD_ROW, column: 0, span: CHOICE_COLUMN_COUNT };
 
 const choicesStyle = tva({
-  slots: { row: 'flex-row gap-1', choice: 'min-h-11 min-w-11', label: 'text-md leading-[18px]' },
+  slots: {
+    row: 'min-h-11 flex-row gap-1',
+    choice: 'min-w-11',
+    label: 'text-md leading-[18px]',
+  },
   variants: {
     position: {
       card: { row: 'grow', choice: 'flex-1 px-0' },
       mini_log: { row: 'pl-1', choice: 'px-2', label: 'text-sm' },
     },
-    isLarge: { true: { choice: 'min-h-14', label: 'text-lg leading-5' } },
+    isLarge: { true: { row: 'min-h-14', label: 'text-lg leading-5' } },
     // The tint tells a choice from a button that logs an entry.
     isSelected: { false: { choice: 'border-blue/30 bg-blue-tint' } },
   },
@@ -41,6 +46,8 @@ export function DetailChoices({ offer, position, hasLabel }: DetailChoicesProps)
   const { size } = useLayout();
   const subject = t(`detail.subject.${offer.subject}`);
   const styles = choicesStyle({ position, isLarge: size === 'large' && position === 'card' });
+  // The press that offers them shows its own result first.
+  const choices = useIsFirstRender() ? [] : offer.choices;
 
   function handleSelect(command: Command): void {
     // The joules appear where "Shock delivered" was.
@@ -61,7 +68,7 @@ export function DetailChoices({ offer, position, hasLabel }: DetailChoicesProps)
             <Text className="text-[13px] leading-4 text-muted">{t('detail.optionalLabel')}</Text>
           </View>
         )}
-        {offer.choices.map(({ label, unit, isSelected, command }) => (
+        {choices.map(({ label, unit, isSelected, command }) => (
           <Button
             key={label}
             role="radio"
