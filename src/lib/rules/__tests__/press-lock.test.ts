@@ -7,6 +7,12 @@ it('ignores the same button for 1 s', () => {
   expect(driver.advanceTime(1).tryPress('nonshockable')).toBe('applied');
 });
 
+it('counts that second from the press, however long the app has run', () => {
+  const driver = startArrest().skipTo('0:30').press('nonshockable');
+
+  expect(driver.advanceTime(999).tryPress('nonshockable')).toBe('ignored');
+});
+
 it('ignores a button that appears in the same position', () => {
   expect(startArrest().press('rosc').tryPress('pulse_lost')).toBe('ignored');
 });
