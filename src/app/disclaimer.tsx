@@ -1,7 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { DisclaimerPoints } from '@/components/common/disclaimer-points';
@@ -14,9 +13,9 @@ import { useApp } from '@/hooks/use-app';
 import { useSessionActions } from '@/hooks/use-session';
 import { toIsoTime } from '@/lib/time';
 import { protocolIdSchema } from '@/models/clinical';
+import { t } from '@/translations';
 
 export default function DisclaimerScreen(): ReactNode {
-  const { t } = useTranslation();
   const { settingsStore, services } = useApp();
   const { startSession } = useSessionActions();
   const params = useLocalSearchParams<{

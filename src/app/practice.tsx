@@ -1,7 +1,6 @@
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Syringe from 'lucide-react-native/icons/syringe';
 import { type ReactNode, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -18,6 +17,7 @@ import { isCasePlayable } from '@/lib/practice/case-context';
 import { getBundledCases } from '@/lib/practice/load-cases';
 import { protocolIdSchema } from '@/models/clinical';
 import { logFailure } from '@/services/log-failure';
+import { t } from '@/translations';
 
 const PROTOCOL_ICONS = { acls: HeartPulse, anaphylaxis: Syringe };
 
@@ -28,7 +28,6 @@ function logInvalidCases(): void {
 }
 
 export default function PracticeScreen(): ReactNode {
-  const { t } = useTranslation();
   const { content } = useApp();
   const { bottom } = useSafeAreaInsets();
   const hasActiveSession = useHasActiveSession();

@@ -1,7 +1,6 @@
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { Banner } from '@/components/common/banner';
@@ -12,9 +11,9 @@ import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';
 import { useHasActiveSession } from '@/hooks/use-session';
 import { SOUND_CHECK_STAGES, useSoundCheck } from '@/hooks/use-sound-check';
+import { t } from '@/translations';
 
 export default function SoundCheckScreen(): ReactNode {
-  const { t } = useTranslation();
   const { isRunning, getStageStatus, toggleCheck } = useSoundCheck();
   // A sample dose spoken during a code would be a wrong prompt.
   const hasActiveSession = useHasActiveSession();

@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { formatDoseWithRoute } from '@/lib/rules/drugs';
 import { expandForSpeech } from '@/lib/speech';
 import { SECOND_MS } from '@/lib/time';
 import type { AudioCues, CueEvent, Unsubscribe } from '@/services/types';
+import { t } from '@/translations';
 
 import { useApp, useSetting } from './use-app';
 
@@ -57,7 +57,6 @@ function subscribeToStage(
 
 /** Plays the beat, a tone and a spoken dose in turn, except those that the settings turn off. */
 export function useSoundCheck(): SoundCheck {
-  const { t } = useTranslation();
   const { services, content, settingsStore } = useApp();
   const [stage, setStage] = useState<SoundCheckStage | null>(null);
   const [outcomes, setOutcomes] = useState<Outcomes>({});
@@ -101,7 +100,7 @@ export function useSoundCheck(): SoundCheck {
       if (stage === 'beat') audioCues.stopMetronome();
       if (stage === 'speech') audioCues.stopSpeech();
     };
-  }, [content, nextStage, services, settingsStore, stage, t]);
+  }, [content, nextStage, services, settingsStore, stage]);
 
   return {
     isRunning: stage !== null,

@@ -4,7 +4,7 @@ import { getUpcomingAlerts } from '@/lib/rules/alerts';
 import type { ReminderNotification, Unsubscribe } from '@/services/types';
 import type { App } from '@/stores/create-app';
 import { isSoundAudible } from '@/stores/device/store';
-import { i18n } from '@/translations';
+import { t } from '@/translations';
 
 import {
   combineSubscriptions,
@@ -19,11 +19,11 @@ const MAX_NOTIFICATION_COUNT = 60;
 function getNotifications({ context, settings }: RunningSession): ReminderNotification[] {
   if (!context) return [];
   const { isPractice, clockOffsetMs } = context.state;
-  const body = i18n.t('notification.body');
+  const body = t('notification.body');
   return getUpcomingAlerts(context, MAX_NOTIFICATION_COUNT).map(({ key, dueAtMs, text }) => ({
     id: key,
     dueAtMs: dueAtMs - clockOffsetMs,
-    title: isPractice ? i18n.t('notification.practiceTitle', { text }) : text,
+    title: isPractice ? t('notification.practiceTitle', { text }) : text,
     body,
     isAudible: settings.reminderSoundOn,
   }));

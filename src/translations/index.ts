@@ -1,5 +1,4 @@
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
 
 import { en } from './en';
 
@@ -9,11 +8,14 @@ declare module 'i18next' {
   }
 }
 
-export const i18n = createInstance({
+const i18n = createInstance({
   lng: 'en',
   resources: { en: { translation: en } },
   initAsync: false,
   interpolation: { escapeValue: false },
-}).use(initReactI18next);
+});
 
 void i18n.init();
+
+/** The language is fixed for a launch, so no component subscribes to it. */
+export const { t } = i18n;

@@ -1,7 +1,6 @@
 import { router, useFocusEffect } from 'expo-router';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -12,9 +11,9 @@ import { HistoryList } from '@/components/history/history-list';
 import { useLogValidation } from '@/components/history/use-log-validation';
 import { Button, LinkButton } from '@/components/ui/button';
 import { useApp } from '@/hooks/use-app';
+import { t } from '@/translations';
 
 export default function HistoryScreen(): ReactNode {
-  const { t } = useTranslation();
   const { historyStore } = useApp();
   const { loadItems } = historyStore.getState();
   const items = useStore(historyStore, (state) => state.items);

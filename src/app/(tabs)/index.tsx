@@ -3,7 +3,6 @@ import Activity from 'lucide-react-native/icons/activity';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { Screen, ScreenTitle } from '@/components/common/screen';
@@ -18,9 +17,9 @@ import { Icon } from '@/components/ui/icon';
 import { useApp } from '@/hooks/use-app';
 import { useLayout } from '@/hooks/use-layout';
 import { protocolIdSchema } from '@/models/clinical';
+import { t } from '@/translations';
 
 export default function RunScreen(): ReactNode {
-  const { t } = useTranslation();
   const { content, sessionStore } = useApp();
   const { acls } = content.protocols;
   const { size, hasTwoColumns } = useLayout();

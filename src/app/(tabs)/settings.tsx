@@ -1,12 +1,12 @@
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { StorageBanner } from '@/components/common/banner';
 import { Screen, ScreenTitle } from '@/components/common/screen';
 import { AboutSettings, CodeSettings, SoundSettings } from '@/components/settings/settings-groups';
 import { useLayout } from '@/hooks/use-layout';
+import { t } from '@/translations';
 
 const screenStyle = tva({
   slots: { columns: 'gap-4', column: 'gap-4' },
@@ -15,7 +15,6 @@ const screenStyle = tva({
 
 /** Each group has the same parent in both orientations, so rotation keeps its sheet open. */
 export default function SettingsScreen(): ReactNode {
-  const { t } = useTranslation();
   const { hasTwoColumns } = useLayout();
   const styles = screenStyle({ hasTwoColumns });
   return (

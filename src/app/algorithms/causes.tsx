@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { ReferenceScreen } from '@/components/algorithms/reference-screen';
 import { UnavailableState } from '@/components/algorithms/unavailable-state';
 import { CausesReference } from '@/components/causes/causes-reference';
 import { useApp } from '@/hooks/use-app';
+import { t } from '@/translations';
 
 export default function CausesScreen(): ReactNode {
-  const { t } = useTranslation();
   const { acls } = useApp().content.protocols;
   return (
     <ReferenceScreen title={t('algorithms.causes')} subtitle={t('algorithms.causesSubtitle')}>

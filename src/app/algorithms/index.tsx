@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PageView } from '@/components/algorithms/page-view';
@@ -10,9 +9,9 @@ import { useApp, useSetting } from '@/hooks/use-app';
 import { useRule } from '@/hooks/use-session';
 import { getCurrentNode, getReferencePage } from '@/lib/reference/pages';
 import { PAGE_IDS } from '@/lib/reference/types';
+import { t } from '@/translations';
 
 export default function AlgorithmsScreen(): ReactNode {
-  const { t } = useTranslation();
   const { content } = useApp();
   const current = useRule(getCurrentNode);
   const [pageId, setPageId] = useState(current?.pageId ?? 'arrest');

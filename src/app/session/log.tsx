@@ -1,6 +1,5 @@
 import { router, useFocusEffect } from 'expo-router';
 import { type ReactNode, useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,9 +14,9 @@ import { selectHeadline } from '@/hooks/shared-rules';
 import { useActiveRecord, useRule, useSessionActions } from '@/hooks/use-session';
 import { formatAlgorithms } from '@/lib/session/labels';
 import { preventDoseWrapping } from '@/lib/text';
+import { t } from '@/translations';
 
 export default function LiveLogScreen(): ReactNode {
-  const { t } = useTranslation();
   const record = useActiveRecord();
   const headline = useRule(selectHeadline);
   const { dispatch } = useSessionActions();

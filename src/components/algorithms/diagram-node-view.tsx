@@ -4,7 +4,6 @@ import HeartOff from 'lucide-react-native/icons/heart-off';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode, Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
@@ -12,6 +11,7 @@ import { Text } from '@/components/ui/text';
 import type { DiagramNode } from '@/lib/reference/types';
 import { preventDoseWrapping } from '@/lib/text';
 import type { ColorToken } from '@/theme';
+import { t } from '@/translations';
 
 const nodeStyle = tva({
   slots: {
@@ -46,7 +46,6 @@ interface DiagramNodeViewProps {
 }
 
 export function DiagramNodeView({ node, isCurrent, ref }: DiagramNodeViewProps): ReactNode {
-  const { t } = useTranslation();
   const styles = nodeStyle({ variant: node.variant, isCurrent });
   const icon = ICONS[node.variant];
   return (

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { type ReactNode, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { RowGroup, SectionTitle } from '@/components/ui/card';
 import { LinkRow } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import type { ReferencePage } from '@/lib/reference/types';
+import { t } from '@/translations';
 
 import { DiagramView } from './diagram-view';
 import { TableView } from './table-view';
@@ -19,7 +19,6 @@ interface PageViewProps {
 
 /** Opens with the current node in view, and does not move when that node changes. */
 export function PageView({ page, currentNodeId }: PageViewProps): ReactNode {
-  const { t } = useTranslation();
   const scrollView = useRef<ScrollView>(null);
   const contentView = useRef<View>(null);
   const currentNode = useRef<View>(null);

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,9 +8,9 @@ import { TimerStrip } from '@/components/session/timer-strip';
 import { selectHeadline } from '@/hooks/shared-rules';
 import { useHasActiveSession, useRule } from '@/hooks/use-session';
 import { preventDoseWrapping } from '@/lib/text';
+import { t } from '@/translations';
 
 function SessionStrip(): ReactNode {
-  const { t } = useTranslation();
   const headline = useRule(selectHeadline);
   return (
     <TimerStrip

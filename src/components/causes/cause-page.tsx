@@ -1,6 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -11,6 +10,7 @@ import { Text } from '@/components/ui/text';
 import { useSessionActions, useSessionValue } from '@/hooks/use-session';
 import type { SituationId } from '@/models/findings';
 import type { AclsProtocol, Cause } from '@/models/protocol';
+import { t } from '@/translations';
 
 import { DetailPage, FINDING_TAP_RADIUS } from './detail-page';
 import { OptionList } from './option-list';
@@ -27,7 +27,6 @@ interface StatusButtonsProps {
 
 /** Pressing the selected status clears it. */
 function StatusButtons({ causeId }: StatusButtonsProps): ReactNode {
-  const { t } = useTranslation();
   const { dispatch } = useSessionActions();
   const currentStatus = useSessionValue(({ state }) => state.causeStatuses[causeId]);
   const isNarrow = useIsSheetNarrow();
@@ -67,7 +66,6 @@ export function CausePage({
   onBack,
   onClose,
 }: CausePageProps): ReactNode {
-  const { t } = useTranslation();
   const { id, name, clue, response, optionGroups, situationIds = [] } = cause;
   const treatedVariant = useSessionValue(({ state }) => state.causeVariants[id]);
   const [shownVariant, setShownVariant] = useState(treatedVariant);

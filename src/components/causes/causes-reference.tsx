@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RowGroup } from '@/components/ui/card';
@@ -8,6 +7,7 @@ import { Text } from '@/components/ui/text';
 import { type SituationId, situationIdSchema } from '@/models/findings';
 import type { Situation } from '@/models/patient-guidance';
 import type { AclsProtocol, Cause } from '@/models/protocol';
+import { t } from '@/translations';
 
 import { GuidanceList } from './guidance-list';
 import { SITUATION_ICONS } from './situation-icons';
@@ -55,7 +55,6 @@ interface SituationEntryProps {
 }
 
 function SituationEntry({ id, situation }: SituationEntryProps): ReactNode {
-  const { t } = useTranslation();
   const { name, criterion, guidance, options, changes, source } = situation;
   const drugItems = options
     .filter(({ dose }) => dose)
@@ -79,7 +78,6 @@ interface CausesReferenceProps {
 
 /** The causes and the special situations, for reading. It needs no session and does not scroll. */
 export function CausesReference({ protocol }: CausesReferenceProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <View className="gap-5">
       <RowGroup title={t('causes.title')}>

@@ -1,15 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/button';
+import { t } from '@/translations';
 
 interface CloseButtonProps {
   onPress: () => void;
 }
 
 export function CloseButton({ onPress }: CloseButtonProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <IconButton
       icon={X}

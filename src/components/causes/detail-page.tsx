@@ -1,10 +1,10 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { type ReactNode, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/button';
 import { Text, TextScale } from '@/components/ui/text';
+import { t } from '@/translations';
 
 import { CloseButton } from './close-button';
 import { useIsSheetSpacious } from './use-sheet-size';
@@ -33,7 +33,6 @@ export function DetailPage({
   onBack,
   onClose,
 }: DetailPageProps): ReactNode {
-  const { t } = useTranslation();
   const scrollView = useRef<ScrollView>(null);
   const isSpacious = useIsSheetSpacious();
   return (

@@ -2,13 +2,13 @@ import Check from 'lucide-react-native/icons/check';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { useSessionValue } from '@/hooks/use-session';
 import { formatElapsed, getElapsedSec } from '@/lib/time';
 import { type SituationId, situationIdSchema } from '@/models/findings';
 import type { AclsProtocol, Cause } from '@/models/protocol';
+import { t } from '@/translations';
 
 import { FindingTile, type FindingTileProps } from './finding-tile';
 import { SITUATION_ICONS } from './situation-icons';
@@ -47,7 +47,6 @@ interface CauseGridProps {
 
 /** The Hs on the left, and the Ts on the right. */
 export function CauseGrid({ causes, onOpen }: CauseGridProps): ReactNode {
-  const { t } = useTranslation();
   const statuses = useSessionValue(({ state }) => state.causeStatuses);
   const variants = useSessionValue(({ state }) => state.causeVariants);
   const getRowIndex = (cause: Cause): number =>
@@ -74,7 +73,6 @@ interface SituationGridProps {
 }
 
 export function SituationGrid({ situations, onOpen }: SituationGridProps): ReactNode {
-  const { t } = useTranslation();
   const marks = useSessionValue(({ state }) => state.situations);
   const startedAtMs = useSessionValue(({ state }) => state.startedAtMs) ?? 0;
 

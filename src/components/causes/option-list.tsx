@@ -1,7 +1,6 @@
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -11,6 +10,7 @@ import { useSessionActions, useSessionValue } from '@/hooks/use-session';
 import { getOptionProgress } from '@/lib/display/option-progress';
 import { preventDoseWrapping } from '@/lib/text';
 import type { TreatmentOption } from '@/models/patient-guidance';
+import { t } from '@/translations';
 
 import { FINDING_TAP_RADIUS } from './detail-page';
 import { useIsSheetSpacious } from './use-sheet-size';
@@ -34,7 +34,6 @@ interface OptionRowProps {
 }
 
 function OptionRow({ option }: OptionRowProps): ReactNode {
-  const { t } = useTranslation();
   const { dispatch } = useSessionActions();
   const progress = useSessionValue(({ state }, nowMs) => getOptionProgress(state, option, nowMs));
   const buttonLabel = progress ? t('causes.again') : t(`causes.verb.${option.verb}`);

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import type { SituationId } from '@/models/findings';
 import type { AclsProtocol, Cause } from '@/models/protocol';
+import { t } from '@/translations';
 
 import { CloseButton } from './close-button';
 import { CauseGrid, SituationGrid } from './finding-grids';
@@ -29,7 +29,6 @@ export function OverviewPage({
   onOpenSituation,
   onClose,
 }: OverviewPageProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <>
       <View className="flex-row items-center gap-1.5">

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -9,6 +8,7 @@ import { useSessionActions, useSessionValue } from '@/hooks/use-session';
 import { isSituationPresent } from '@/lib/session/situations';
 import type { SituationId } from '@/models/findings';
 import type { Situation } from '@/models/patient-guidance';
+import { t } from '@/translations';
 
 import { DetailPage, FINDING_TAP_RADIUS } from './detail-page';
 import { GuidanceList } from './guidance-list';
@@ -24,7 +24,6 @@ interface SituationPageProps {
 }
 
 export function SituationPage({ id, situation, onBack, onClose }: SituationPageProps): ReactNode {
-  const { t } = useTranslation();
   const { dispatch } = useSessionActions();
   const isPresent = useSessionValue(({ state }) => isSituationPresent(state, id)) ?? false;
   const isSpacious = useIsSheetSpacious();

@@ -1,6 +1,5 @@
 import { vars } from 'nativewind';
 import { type ReactNode, useEffect } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -8,7 +7,6 @@ import { AppContext } from '@/hooks/use-app';
 import type { App } from '@/stores/create-app';
 import { connectDevice } from '@/subscriptions/connect-device';
 import { getColorVariables, useColors } from '@/theme';
-import { i18n } from '@/translations';
 
 interface AppProviderProps {
   app: App;
@@ -22,11 +20,9 @@ export function AppProvider({ app, children }: AppProviderProps): ReactNode {
   useEffect(() => connectDevice(app), [app]);
   return (
     <AppContext value={app}>
-      <I18nextProvider i18n={i18n}>
-        <GestureHandlerRootView>
-          <View style={style}>{children}</View>
-        </GestureHandlerRootView>
-      </I18nextProvider>
+      <GestureHandlerRootView>
+        <View style={style}>{children}</View>
+      </GestureHandlerRootView>
     </AppContext>
   );
 }

@@ -1,7 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -9,6 +8,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { getTintColor, type Tint, tintStyle } from '@/components/ui/variants';
 import { useApp } from '@/hooks/use-app';
+import { t } from '@/translations';
 
 interface BannerProps {
   text: string;
@@ -35,7 +35,6 @@ export function Banner({
 }
 
 export function StorageBanner(): ReactNode {
-  const { t } = useTranslation();
   const isFailing = useStore(useApp().storageStore, (state) => state.isFailing);
   return isFailing ? <Banner text={t('common.storageFailing')} /> : null;
 }

@@ -1,12 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Sheet, SheetHeader } from '@/components/ui/sheet';
 import { Text, TextScale } from '@/components/ui/text';
 import { preventDoseWrapping } from '@/lib/text';
+import { t } from '@/translations';
 
 interface ConfirmSheetProps {
   icon: LucideIcon;
@@ -27,7 +27,6 @@ export function ConfirmSheet({
   onConfirm,
   onCancel,
 }: ConfirmSheetProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <Sheet label={title} onClose={onCancel}>
       <SheetHeader icon={icon} tint={variant === 'due' ? 'amber' : 'red'} title={title} />

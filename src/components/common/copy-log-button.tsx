@@ -1,19 +1,18 @@
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { useApp } from '@/hooks/use-app';
 import { useCopyText } from '@/hooks/use-copy-text';
 import { formatSessionLog } from '@/lib/report/copy-text';
 import type { SessionRecord } from '@/lib/session/record';
+import { t } from '@/translations';
 
 interface CopyLogButtonProps {
   record: SessionRecord;
 }
 
 export function CopyLogButton({ record }: CopyLogButtonProps): ReactNode {
-  const { t } = useTranslation();
   const { sessionStore } = useApp();
   const copyText = useCopyText();
   const { endedAtMs } = record.state;

@@ -1,6 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useApp } from '@/hooks/use-app';
 import {
@@ -8,6 +7,7 @@ import {
   formatStartTime,
   type SessionIdentity,
 } from '@/lib/report/session-identity';
+import { t } from '@/translations';
 
 import { ConfirmSheet } from './confirm-sheet';
 
@@ -25,7 +25,6 @@ export function DeleteSessionSheet({
   onDeleted,
   onCancel,
 }: DeleteSessionSheetProps): ReactNode {
-  const { t } = useTranslation();
   const { historyStore, toastStore } = useApp();
 
   function getSessionLabel(): string {

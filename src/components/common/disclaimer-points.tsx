@@ -3,10 +3,10 @@ import Lock from 'lucide-react-native/icons/lock';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
+import { t } from '@/translations';
 
 const POINTS = [
   { name: 'judgment', icon: Stethoscope },
@@ -16,7 +16,6 @@ const POINTS = [
 ] as const;
 
 export function DisclaimerPoints(): ReactNode {
-  const { t } = useTranslation();
   return (
     <RowGroup>
       {POINTS.map(({ name, icon }) => (

@@ -1,6 +1,5 @@
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -19,6 +18,7 @@ import type { DoseSubject } from '@/lib/rules/dose-subjects';
 import type { DoseFields } from '@/lib/session/commands';
 import { MAX_DRUG_NAME_LENGTH } from '@/lib/session/drug-names';
 import { preventDoseWrapping } from '@/lib/text';
+import { t } from '@/translations';
 
 import { ChoiceGroup } from './choice-group';
 
@@ -61,7 +61,6 @@ function DoseForm({
   onSubmit,
   onClose,
 }: DoseSheetProps): ReactNode {
-  const { t } = useTranslation();
   const [draft, setDraft] = useState(initialDraft);
   const [error, setError] = useState<DoseFormError | null>(null);
   const subject = getSubject(draft);

@@ -1,11 +1,11 @@
 import { type ErrorBoundaryProps, router } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { TextScale } from '@/components/ui/text';
 import { useActiveRecord } from '@/hooks/use-session';
+import { t } from '@/translations';
 
 import { CopyLogButton } from './copy-log-button';
 import { MessageState } from './message-state';
@@ -13,7 +13,6 @@ import { Screen } from './screen';
 import { ToastHost } from './toast-host';
 
 export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
-  const { t } = useTranslation();
   const record = useActiveRecord();
 
   async function handleRetry(): Promise<void> {

@@ -1,7 +1,6 @@
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import Delete from 'lucide-react-native/icons/delete';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -9,6 +8,7 @@ import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { useLayout } from '@/hooks/use-layout';
 import type { KeypadKey } from '@/lib/keypad';
+import { t } from '@/translations';
 
 const DIGIT_ROWS = [
   ['1', '2', '3'],
@@ -37,7 +37,6 @@ export function Keypad({
   onKeyPress,
   onSubmit,
 }: KeypadProps): ReactNode {
-  const { t } = useTranslation();
   const styles = keypadStyle({ isTight: useLayout().size === 'tight' });
 
   const renderKey = (key: KeypadKey): ReactNode => (

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { MODE_LABELS } from '@/lib/session/labels';
 import { type Mode, modeSchema } from '@/models/settings';
+import { t } from '@/translations';
 
 const OPTIONS = modeSchema.options.map((value) => ({ value, label: MODE_LABELS[value] }));
 
@@ -14,7 +14,6 @@ interface ModeSwitchProps {
 }
 
 export function ModeSwitch({ mode, size, onChange }: ModeSwitchProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <SegmentedControl
       label={t('mode.label')}

@@ -1,6 +1,5 @@
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -11,6 +10,7 @@ import { Text, TextScale } from '@/components/ui/text';
 import { useApp } from '@/hooks/use-app';
 import { countCharacters } from '@/lib/text';
 import { MAX_NOTE_LENGTH } from '@/models/session';
+import { t } from '@/translations';
 
 const inputStyle = tva({
   base: 'h-[72px] border-line',
@@ -41,7 +41,6 @@ function NoteEditor({
   onSave,
   onClose,
 }: NoteSheetProps): ReactNode {
-  const { t } = useTranslation();
   const { draftsStore } = useApp();
   const { setDraft } = draftsStore.getState();
   const text = useStore(draftsStore, ({ textByKey }) => textByKey[draftKey]) ?? savedText;

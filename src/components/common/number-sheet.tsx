@@ -1,6 +1,5 @@
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Sheet, SheetHeader } from '@/components/ui/sheet';
@@ -8,6 +7,7 @@ import { Text, TextScale } from '@/components/ui/text';
 import { useLayout } from '@/hooks/use-layout';
 import { applyKey } from '@/lib/keypad';
 import type { ValueRange } from '@/models/event-catalog';
+import { t } from '@/translations';
 
 import { Keypad } from './keypad';
 
@@ -38,7 +38,6 @@ export function NumberSheet({
   onSubmit,
   onClose,
 }: NumberSheetProps): ReactNode {
-  const { t } = useTranslation();
   const [digits, setDigits] = useState('');
   const value = Number(digits);
   const isOutOfRange = digits !== '' && (value < range.min || value > range.max);

@@ -4,7 +4,6 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Square from 'lucide-react-native/icons/square';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
@@ -14,6 +13,7 @@ import { Sheet, SheetHeader } from '@/components/ui/sheet';
 import type { Tint } from '@/components/ui/variants';
 import { formatOutcome } from '@/lib/session/labels';
 import type { Outcome } from '@/models/clinical';
+import { t } from '@/translations';
 
 const OUTCOME_STYLES: Record<Outcome, { icon: LucideIcon; tint: Tint }> = {
   rosc: { icon: HeartPulse, tint: 'green' },
@@ -51,7 +51,6 @@ export function OutcomeSheet({
   onClose,
   children,
 }: OutcomeSheetProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <Sheet label={title} onClose={onClose}>
       <SheetHeader title={title} />

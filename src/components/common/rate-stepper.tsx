@@ -2,11 +2,11 @@ import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/button';
 import { Text, TextScale } from '@/components/ui/text';
+import { t } from '@/translations';
 
 const rateStyle = tva({
   base: 'px-0.5 font-bold text-lg',
@@ -20,7 +20,6 @@ interface RateStepperProps {
 }
 
 export function RateStepper({ bpm, isOnPanel, onStep }: RateStepperProps): ReactNode {
-  const { t } = useTranslation();
   const buttonProps = isOnPanel ? ({ color: 'on-panel' } as const) : { className: 'bg-well' };
   return (
     <TextScale limit={isOnPanel ? 'none' : 'fixed'}>

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/button';
 import { Text, TextScale } from '@/components/ui/text';
 import { useIsSheetOpen } from '@/hooks/use-open-sheets';
+import { t } from '@/translations';
 
 interface ScreenProps {
   children: ReactNode;
@@ -63,7 +63,6 @@ interface ScreenHeaderProps {
 }
 
 export function ScreenHeader({ title, subtitle, children }: ScreenHeaderProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <TextScale limit="fixed">
       <View className="min-h-14 flex-row items-center gap-1 px-1.5 py-1">

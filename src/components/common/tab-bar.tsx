@@ -4,13 +4,13 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, View, type ViewProps } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text, TextScale } from '@/components/ui/text';
 import { useIsSheetOpen } from '@/hooks/use-open-sheets';
+import { t } from '@/translations';
 
 const TABS = [
   { name: 'index', icon: HeartPulse, labelKey: 'tabs.run' },
@@ -29,7 +29,6 @@ const labelStyle = tva({
 });
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
-  const { t } = useTranslation();
   const isSheetOpen = useIsSheetOpen();
   return (
     <TextScale limit="fixed">

@@ -2,7 +2,6 @@ import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -11,6 +10,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text, TextScale } from '@/components/ui/text';
 import { useApp } from '@/hooks/use-app';
 import { useLayout } from '@/hooks/use-layout';
+import { t } from '@/translations';
 
 const SUCCESS_DURATION_MS = 2500;
 const FAILURE_DURATION_MS = 6000;
@@ -34,7 +34,6 @@ const toastStyle = tva({
 });
 
 export function ToastHost(): ReactNode {
-  const { t } = useTranslation();
   const { toastStore } = useApp();
   const toast = useStore(toastStore, (state) => state.toast);
   const { bottom, right } = useSafeAreaInsets();
@@ -49,7 +48,7 @@ export function ToastHost(): ReactNode {
       isSuccess ? SUCCESS_DURATION_MS : FAILURE_DURATION_MS,
     );
     return () => clearTimeout(timeout);
-  }, [isSuccess, t, toast, toastStore]);
+  }, [isSuccess, toast, toastStore]);
 
   if (!toast) return null;
   const isSaveFailure = toast.message === 'saveFailed';

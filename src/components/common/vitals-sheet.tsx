@@ -1,6 +1,5 @@
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Pressable } from '@/components/ui/pressable';
@@ -16,6 +15,7 @@ import {
   type VitalsError,
 } from '@/lib/rules/vitals';
 import type { Measurements } from '@/models/measurements';
+import { t } from '@/translations';
 
 import { Keypad } from './keypad';
 
@@ -38,7 +38,6 @@ interface VitalsSheetProps {
 }
 
 export function VitalsSheet({ onSubmit, onClose }: VitalsSheetProps): ReactNode {
-  const { t } = useTranslation();
   const [digitsByField, setDigitsByField] = useState({ systolic: '', diastolic: '', spo2: '' });
   const [selectedField, setSelectedField] = useState<VitalField>('systolic');
   const [error, setError] = useState<VitalsError | null>(null);

@@ -1,5 +1,4 @@
 import { type ReactNode, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { RecordBanners } from '@/components/log/record-banners';
@@ -9,6 +8,7 @@ import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { getDebrief } from '@/lib/report/debrief';
 import type { SessionRecord } from '@/lib/session/record';
+import { t } from '@/translations';
 
 import { MeasureRow } from './measure-row';
 import { TimelineCard } from './timeline-card';
@@ -21,7 +21,6 @@ interface DebriefViewProps {
 }
 
 export function DebriefView({ record, endedAtMs }: DebriefViewProps): ReactNode {
-  const { t } = useTranslation();
   const debrief = useMemo(() => getDebrief(record, endedAtMs), [record, endedAtMs]);
   return (
     <ScrollView

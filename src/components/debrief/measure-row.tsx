@@ -5,7 +5,6 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
@@ -13,6 +12,7 @@ import { Text, TextScale } from '@/components/ui/text';
 import type { Measure } from '@/lib/report/measures';
 import { formatTimer } from '@/lib/time';
 import type { ColorToken } from '@/theme';
+import { t } from '@/translations';
 
 /** More values than this take a line of their own. */
 const MAX_INLINE_VALUE_COUNT = 2;
@@ -37,7 +37,6 @@ interface MeasureRowProps {
 }
 
 export function MeasureRow({ measure: { id, status, valuesSec } }: MeasureRowProps): ReactNode {
-  const { t } = useTranslation();
   const isMissing = status === 'not_logged';
   const isConfirmation = id === 'airway_confirmed' && !isMissing;
   const times = valuesSec.map(formatTimer).join(' · ');

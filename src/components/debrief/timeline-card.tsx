@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/card';
 import { TextScale } from '@/components/ui/text';
 import type { Debrief } from '@/lib/report/debrief';
 import { IM_EPINEPHRINE_ID, IV_EPINEPHRINE_ID } from '@/models/clinical';
+import { t } from '@/translations';
 
 import { MarkLane, MinuteAxis, SpanLane } from './timeline-lanes';
 import { PeriodLane, PeriodLegend } from './timeline-periods';
@@ -16,7 +16,6 @@ interface TimelineCardProps {
 }
 
 export function TimelineCard({ debrief }: TimelineCardProps): ReactNode {
-  const { t } = useTranslation();
   const { axisMinutes, periods, drugs, infusions } = debrief;
   const axisSec = (axisMinutes.at(-1) ?? 1) * 60;
 

@@ -1,11 +1,11 @@
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import type { Span } from '@/lib/report/debrief';
 import { formatTimer } from '@/lib/time';
+import { t } from '@/translations';
 
 const markStyle = tva({
   base: 'absolute -ml-[7px] h-3.5 w-3.5 rounded-full border border-card',
@@ -37,7 +37,6 @@ interface LaneProps {
 }
 
 export function Lane({ label, description, children }: LaneProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <View
       accessible
@@ -86,7 +85,6 @@ interface SpanLaneProps {
 }
 
 export function SpanLane({ label, spans, axisSec }: SpanLaneProps): ReactNode {
-  const { t } = useTranslation();
   const times = spans.map(({ fromSec, toSec }) =>
     t('debrief.span', { from: formatTimer(fromSec), to: formatTimer(toSec) }),
   );
@@ -109,7 +107,6 @@ interface MinuteAxisProps {
 }
 
 export function MinuteAxis({ axisMinutes, axisSec }: MinuteAxisProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <View aria-hidden className="h-6 flex-row items-end">
       <Text className="w-[104px] font-semibold text-xs text-muted">{t('debrief.minutes')}</Text>

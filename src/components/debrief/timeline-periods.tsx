@@ -1,11 +1,11 @@
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import type { Debrief } from '@/lib/report/debrief';
 import { formatTimer } from '@/lib/time';
+import { t } from '@/translations';
 
 import { getSpanStyle, Lane } from './timeline-lanes';
 
@@ -33,7 +33,6 @@ interface PeriodLaneProps {
 
 /** The rhythms of an arrest, or the course of a reaction. A period is named if its name fits. */
 export function PeriodLane({ periods, axisSec }: PeriodLaneProps): ReactNode {
-  const { t } = useTranslation();
   const hasReaction = periods.some(({ kind }) => kind === 'reaction');
   const labelledPeriods = periods.map((period) => ({
     ...period,
@@ -72,7 +71,6 @@ export function PeriodLane({ periods, axisSec }: PeriodLaneProps): ReactNode {
 }
 
 export function PeriodLegend({ periods }: Pick<PeriodLaneProps, 'periods'>): ReactNode {
-  const { t } = useTranslation();
   const kinds = [...new Set(periods.map(({ kind }) => kind))];
   return (
     <View

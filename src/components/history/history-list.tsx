@@ -1,7 +1,6 @@
 import type { ListRenderItem } from '@shopify/flash-list';
 import { format } from 'date-fns/format';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DeleteSessionSheet } from '@/components/common/delete-session-sheet';
 import { ListCell, SectionTitle } from '@/components/ui/card';
@@ -12,6 +11,7 @@ import {
   type HistoryItem,
   type HistoryRow,
 } from '@/lib/report/history-rows';
+import { t } from '@/translations';
 
 import { HistoryRowView } from './history-row-view';
 import { PositionKeepingList } from './position-keeping-list';
@@ -26,7 +26,6 @@ interface HistoryListProps {
 }
 
 export function HistoryList({ items }: HistoryListProps): ReactNode {
-  const { t } = useTranslation();
   const rows = groupByMonth(items);
   const isFirstRender = useIsFirstRender();
   const todayMs = useTodayMs();

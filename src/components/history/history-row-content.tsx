@@ -5,7 +5,6 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Syringe from 'lucide-react-native/icons/syringe';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { OutcomeBadge } from '@/components/common/outcome';
@@ -19,6 +18,7 @@ import {
   type HistoryItem,
 } from '@/lib/report/history-rows';
 import { formatSessionTitle, formatStartTime } from '@/lib/report/session-identity';
+import { t } from '@/translations';
 
 function getItemIcon({ status, session }: HistoryItem): { icon: LucideIcon; tint: Tint } {
   if (!session) return { icon: status === 'undeleted' ? Trash : FileX, tint: 'amber' };
@@ -34,7 +34,6 @@ interface HistoryRowContentProps {
 }
 
 export function HistoryRowContent({ item, todayMs }: HistoryRowContentProps): ReactNode {
-  const { t } = useTranslation();
   const { status, session } = item;
   const identity = getItemIdentity(item);
 

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -11,6 +10,7 @@ import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text, TextScale } from '@/components/ui/text';
 import type { HistoryItem } from '@/lib/report/history-rows';
+import { t } from '@/translations';
 
 import { HistoryRowContent } from './history-row-content';
 
@@ -28,7 +28,6 @@ export function HistoryRowView({
   isSwipeable,
   onDelete,
 }: HistoryRowViewProps): ReactNode {
-  const { t } = useTranslation();
   const { id } = item;
   const swipeable = useRef<SwipeableMethods>(null);
   const [swipedId, setSwipedId] = useState<string | null>(null);

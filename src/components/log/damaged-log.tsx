@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Banner } from '@/components/common/banner';
@@ -19,6 +18,7 @@ import {
   getRecordedResult,
 } from '@/lib/report/damaged-session';
 import { formatSessionTitle, formatStartTime } from '@/lib/report/session-identity';
+import { t } from '@/translations';
 
 import { LogList } from './log-list';
 import { PracticeBanner } from './record-banners';
@@ -44,7 +44,6 @@ interface DamagedLogProps {
 
 /** Read-only, since a save would replace the stored text with the intact entries alone. */
 export function DamagedLog({ sessionId, damaged }: DamagedLogProps): ReactNode {
-  const { t } = useTranslation();
   const copyText = useCopyText();
   const [isDeleting, setDeleting] = useState(false);
   const rows = useMemo(() => getIntactRows(damaged), [damaged]);

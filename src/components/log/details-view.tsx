@@ -1,7 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Eraser from 'lucide-react-native/icons/eraser';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { ActionRow } from '@/components/common/action-row';
@@ -24,6 +23,7 @@ import type { Command } from '@/lib/session/commands';
 import type { SessionRecord } from '@/lib/session/record';
 import { formatClockTime } from '@/lib/time';
 import { detailChoicesSchema, type SessionDetails } from '@/models/session-details';
+import { t } from '@/translations';
 
 import { RecordBanners } from './record-banners';
 import { TimeSheet } from './time-sheet';
@@ -71,7 +71,6 @@ interface DetailsViewProps {
 export function DetailsView({ record, endedAtMs, onCommand }: DetailsViewProps): ReactNode {
   // It reads the time as it renders, which the compiler would cache.
   'use no memo';
-  const { t } = useTranslation();
   const { clock } = useApp().services;
   const [isEditingTime, setEditingTime] = useState(false);
   const { state, metadata } = record;

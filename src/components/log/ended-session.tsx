@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CopyLogButton } from '@/components/common/copy-log-button';
@@ -22,6 +21,7 @@ import {
 } from '@/lib/report/session-identity';
 import type { Command } from '@/lib/session/commands';
 import type { SessionRecord } from '@/lib/session/record';
+import { t } from '@/translations';
 
 import { DetailsView } from './details-view';
 import { SessionLog } from './session-log';
@@ -37,7 +37,6 @@ interface EndedSessionProps {
 
 /** The log, the debrief and the details of one record. */
 export function EndedSession({ initialRecord, initialView }: EndedSessionProps): ReactNode {
-  const { t } = useTranslation();
   const { dispatchToInactive } = useSessionActions();
   const { toastStore } = useApp();
   const copyText = useCopyText();

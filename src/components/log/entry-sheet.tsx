@@ -5,7 +5,6 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Strikethrough from 'lucide-react-native/icons/strikethrough';
 import Syringe from 'lucide-react-native/icons/syringe';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ActionRow } from '@/components/common/action-row';
 import { ChoiceGroup } from '@/components/common/choice-group';
@@ -26,6 +25,7 @@ import { canRestoreEntry, canStrikeEntry, getRetimeRange } from '@/lib/session/c
 import { getDetailInput } from '@/lib/session/entry-details';
 import type { SessionRecord } from '@/lib/session/record';
 import { joinSentences } from '@/lib/text';
+import { t } from '@/translations';
 
 import { LogRowView } from './log-row-view';
 import { TimeSheet } from './time-sheet';
@@ -43,7 +43,6 @@ interface EntrySheetProps {
 export function EntrySheet({ record, row, onCorrect, onClose }: EntrySheetProps): ReactNode {
   // It reads the time as it renders, which the compiler would cache.
   'use no memo';
-  const { t } = useTranslation();
   const { services, content } = useApp();
   const shockEnergiesJ = useSetting('shockEnergiesJ');
   const [editor, setEditor] = useState<'time' | 'number' | 'dose' | null>(null);

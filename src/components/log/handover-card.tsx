@@ -1,6 +1,5 @@
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ValueTable } from '@/components/common/value-table';
@@ -11,10 +10,10 @@ import { useCopyText } from '@/hooks/use-copy-text';
 import { useSessionValue } from '@/hooks/use-session';
 import { formatHandover } from '@/lib/report/copy-text';
 import { getHandoverItems } from '@/lib/report/handover';
+import { t } from '@/translations';
 
 /** The handover of the active session. */
 export function HandoverCard(): ReactNode {
-  const { t } = useTranslation();
   const { sessionStore } = useApp();
   const copyText = useCopyText();
   const items = useSessionValue(getHandoverItems) ?? [];

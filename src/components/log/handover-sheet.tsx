@@ -1,6 +1,5 @@
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ValueTable } from '@/components/common/value-table';
 import { Button } from '@/components/ui/button';
@@ -9,6 +8,7 @@ import { useCopyText } from '@/hooks/use-copy-text';
 import { formatHandover } from '@/lib/report/copy-text';
 import { getHandoverItems } from '@/lib/report/handover';
 import type { SessionRecord } from '@/lib/session/record';
+import { t } from '@/translations';
 
 interface HandoverSheetProps {
   record: SessionRecord;
@@ -17,7 +17,6 @@ interface HandoverSheetProps {
 }
 
 export function HandoverSheet({ record, endedAtMs, onClose }: HandoverSheetProps): ReactNode {
-  const { t } = useTranslation();
   const copyText = useCopyText();
   const title = t('liveLog.handover');
   return (

@@ -14,7 +14,6 @@ import Play from 'lucide-react-native/icons/play';
 import Syringe from 'lucide-react-native/icons/syringe';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
@@ -26,6 +25,7 @@ import { joinSentences, preventDoseWrapping } from '@/lib/text';
 import { formatClockTime, formatElapsed } from '@/lib/time';
 import type { LogEntry } from '@/models/log-entry';
 import type { ColorToken } from '@/theme';
+import { t } from '@/translations';
 
 const entryStyle = tva({
   base: 'text-left text-md',
@@ -54,7 +54,6 @@ interface LogRowViewProps {
 }
 
 export function LogRowView({ row, maxLineCount, onPress }: LogRowViewProps): ReactNode {
-  const { t } = useTranslation();
   const { entry } = row;
   const [icon, color] = getEntryIcon(entry);
   const text = formatEntryText(entry);

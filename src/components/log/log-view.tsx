@@ -1,10 +1,10 @@
 import { type ReactNode, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getLogRows, type LogRow } from '@/lib/report/log-rows';
 import type { Command } from '@/lib/session/commands';
 import { isCorrectable } from '@/lib/session/corrections';
 import type { SessionRecord } from '@/lib/session/record';
+import { t } from '@/translations';
 
 import { EntrySheet } from './entry-sheet';
 import { LogList } from './log-list';
@@ -18,7 +18,6 @@ interface LogViewProps {
 }
 
 export function LogView({ record, summary, isNewestFirst, onCorrect }: LogViewProps): ReactNode {
-  const { t } = useTranslation();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const rows = useMemo(
     () => (isNewestFirst ? getLogRows(record).reverse() : getLogRows(record)),

@@ -1,6 +1,5 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EventFlow } from '@/components/session/event-flow';
 import { IconButton } from '@/components/ui/button';
@@ -8,6 +7,7 @@ import { SheetHeader } from '@/components/ui/sheet';
 import type { Command } from '@/lib/session/commands';
 import type { SessionRecord } from '@/lib/session/record';
 import { formatClockTime } from '@/lib/time';
+import { t } from '@/translations';
 
 import { TimeSheet } from './time-sheet';
 
@@ -25,7 +25,6 @@ export function MissedEntrySheet({
   onLog,
   onClose,
 }: MissedEntrySheetProps): ReactNode {
-  const { t } = useTranslation();
   const { startedAtMs } = record.state;
   const { timeZone } = record.metadata;
   const [atMs, setAtMs] = useState(startedAtMs);

@@ -1,6 +1,5 @@
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -10,6 +9,7 @@ import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useApp } from '@/hooks/use-app';
 import { getEntryDraftKey, getNoteDraftKey } from '@/stores/drafts/store';
+import { t } from '@/translations';
 
 const labelStyle = tva({
   base: 'text-xs text-muted',
@@ -24,7 +24,6 @@ interface NoteCardProps {
 }
 
 export function NoteCard({ sessionId, note, onSave }: NoteCardProps): ReactNode {
-  const { t } = useTranslation();
   const { draftsStore } = useApp();
   const [isEditing, setEditing] = useState(false);
   const entryKey = getEntryDraftKey(sessionId);

@@ -1,12 +1,11 @@
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner, StorageBanner } from '@/components/common/banner';
 import type { SessionRecord } from '@/lib/session/record';
+import { t } from '@/translations';
 
 export function PracticeBanner(): ReactNode {
-  const { t } = useTranslation();
   return <Banner icon={GraduationCap} tint="blue" text={t('log.practice')} />;
 }
 
@@ -15,7 +14,6 @@ interface RecordBannersProps {
 }
 
 export function RecordBanners({ record: { state, metadata } }: RecordBannersProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <>
       <StorageBanner />

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import HeartOff from 'lucide-react-native/icons/heart-off';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { type ReactNode, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { useApp } from '@/hooks/use-app';
@@ -12,13 +11,13 @@ import { getSessionTimeMs } from '@/lib/commands/session-time';
 import { canReopenSession } from '@/lib/session/lifecycle';
 import type { SessionRecord } from '@/lib/session/record';
 import { SECOND_MS } from '@/lib/time';
+import { t } from '@/translations';
 
 interface ReopenButtonProps {
   record: SessionRecord;
 }
 
 export function ReopenButton({ record }: ReopenButtonProps): ReactNode {
-  const { t } = useTranslation();
   const {
     services: { clock },
     content,

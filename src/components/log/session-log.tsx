@@ -1,7 +1,6 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { OutcomeSheet } from '@/components/common/outcome';
@@ -10,6 +9,7 @@ import { TextScale } from '@/components/ui/text';
 import type { Command } from '@/lib/session/commands';
 import { getOutcomeChoices } from '@/lib/session/lifecycle';
 import type { SessionRecord } from '@/lib/session/record';
+import { t } from '@/translations';
 
 import { HandoverSheet } from './handover-sheet';
 import { LogView } from './log-view';
@@ -26,7 +26,6 @@ interface SessionLogProps {
 }
 
 export function SessionLog({ record, endedAtMs, onCommand }: SessionLogProps): ReactNode {
-  const { t } = useTranslation();
   const [sheet, setSheet] = useState<'outcome' | 'missed_entry' | 'handover' | null>(null);
   const closeSheet = (): void => setSheet(null);
 

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { OutcomeBadge } from '@/components/common/outcome';
@@ -13,6 +12,7 @@ import type { SessionRecord } from '@/lib/session/record';
 import { groupByEpisode } from '@/lib/session/rhythm-periods';
 import { hasArrested } from '@/lib/session/state';
 import { formatElapsed, formatTimer } from '@/lib/time';
+import { t } from '@/translations';
 
 interface StatisticProps {
   label: string;
@@ -37,7 +37,6 @@ interface SummaryCardProps {
 }
 
 export function SummaryCard({ record, endedAtMs, onChangeOutcome }: SummaryCardProps): ReactNode {
-  const { t } = useTranslation();
   const { log, state } = record;
   const { durationSec, drugs, shockTimesSec, roscTimesSec, firstEpinephrineSec } = getSummary(
     state,

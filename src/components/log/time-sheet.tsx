@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -9,6 +8,7 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 import type { TimeRange } from '@/lib/session/corrections';
 import { formatClockTime, SECOND_MS } from '@/lib/time';
 import type { TimeZone } from '@/models/time-zone';
+import { t } from '@/translations';
 
 const STEPS_SEC = [300, 60, 10, 1];
 
@@ -37,7 +37,6 @@ export function TimeSheet({
   onSubmit,
   onClose,
 }: TimeSheetProps): ReactNode {
-  const { t } = useTranslation();
   const [atMs, setAtMs] = useState(initialAtMs);
   const clockTime = formatClockTime(atMs, timeZone);
   useAnnouncement(clockTime);

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import FileX from 'lucide-react-native/icons/file-x';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DeleteSessionSheet } from '@/components/common/delete-session-sheet';
 import { MessageState } from '@/components/common/message-state';
 import { Screen, ScreenHeader } from '@/components/common/screen';
 import { Button } from '@/components/ui/button';
+import { t } from '@/translations';
 
 interface UnopenedLogProps {
   sessionId: string;
@@ -15,7 +15,6 @@ interface UnopenedLogProps {
 }
 
 export function UnopenedLog({ sessionId, status, onRetry }: UnopenedLogProps): ReactNode {
-  const { t } = useTranslation();
   const [isDeleting, setDeleting] = useState(false);
 
   function handleDeleted(): void {

@@ -1,7 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
@@ -11,6 +10,7 @@ import { Row } from '@/components/ui/row';
 import { Text, TextScale } from '@/components/ui/text';
 import { formatAlgorithms } from '@/lib/session/labels';
 import type { PracticeCase } from '@/models/practice-case';
+import { t } from '@/translations';
 
 interface CaseCardProps {
   practiceCase: PracticeCase;
@@ -19,7 +19,6 @@ interface CaseCardProps {
 }
 
 export function CaseCard({ practiceCase, number, onPress }: CaseCardProps): ReactNode {
-  const { t } = useTranslation();
   const { title, story, level, protocolId } = practiceCase;
   const caption = `${formatAlgorithms([protocolId])} · ${t(`practice.level.${level}`)}`;
   return (
@@ -49,7 +48,6 @@ export function CaseCard({ practiceCase, number, onPress }: CaseCardProps): Reac
 }
 
 export function UnavailableCaseCard({ number }: Pick<CaseCardProps, 'number'>): ReactNode {
-  const { t } = useTranslation();
   return (
     <Card className="shrink grow basis-[340px] justify-center">
       <Row

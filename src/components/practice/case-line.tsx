@@ -1,9 +1,7 @@
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
-import type { TFunction } from 'i18next';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
@@ -12,6 +10,7 @@ import { useLayout } from '@/hooks/use-layout';
 import type { CaseMessage } from '@/lib/practice/case-view';
 import type { Mistake } from '@/lib/practice/mistakes';
 import { preventDoseWrapping } from '@/lib/text';
+import { t } from '@/translations';
 
 const lineStyle = tva({
   slots: { box: 'flex-row items-center gap-1.5 rounded-lg px-2', text: 'flex-1 font-semibold' },
@@ -29,15 +28,15 @@ const lineStyle = tva({
   },
 });
 
-export function formatMistake(t: TFunction, { kind, drug, amount }: Mistake): string {
+export function formatMistake({ kind, drug, amount }: Mistake): string {
   return t(`practice.mistake.${kind}`, { drug, amount });
 }
 
-function formatMessage(t: TFunction, message: CaseMessage): string {
+function formatMessage(message: CaseMessage): string {
   if (message.type !== 'feedback') return t(`practice.${message.type}`, { text: message.text });
   const { mistake } = message;
   const remedy = t(`practice.remedy.${mistake.kind}`, { amount: mistake.amount });
-  return `${formatMistake(t, mistake)} ${remedy}`;
+  return `${formatMistake(mistake)} ${remedy}`;
 }
 
 interface CaseLineProps {
@@ -47,7 +46,6 @@ interface CaseLineProps {
 
 /** What the team reports, or the feedback on a mistake. Its height is fixed, so that it moves nothing. */
 export function CaseLine({ message, height }: CaseLineProps): ReactNode {
-  const { t } = useTranslation();
   const { size } = useLayout();
   const isFeedback = message.type === 'feedback';
   const styles = lineStyle({ size, isFeedback });
@@ -61,7 +59,7 @@ export function CaseLine({ message, height }: CaseLineProps): ReactNode {
         />
       )}
       <Text aria-live="polite" scale={1} testID="case-message" className={styles.text()}>
-        {preventDoseWrapping(formatMessage(t, message))}
+        {preventDoseWrapping(formatMessage(message))}
       </Text>
     </View>
   );

@@ -1,10 +1,8 @@
-import type { TFunction } from 'i18next';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import { type ReactNode, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
@@ -17,6 +15,7 @@ import { createCaseContext } from '@/lib/practice/case-context';
 import { type ActionResult, getCaseResults } from '@/lib/practice/case-results';
 import { getLastChangedAtMs, type SessionRecord } from '@/lib/session/record';
 import { formatElapsed, formatTimer } from '@/lib/time';
+import { t } from '@/translations';
 
 import { formatMistake } from './case-line';
 
@@ -26,7 +25,7 @@ const STATUS_STYLES = {
   missed: { icon: CircleX, tint: 'red' },
 } as const;
 
-function formatReason(t: TFunction, action: ActionResult): string {
+function formatReason(action: ActionResult): string {
   if (!('seconds' in action)) return t(`practice.reason.${action.reason}`);
   const times = { time: formatTimer(action.seconds), target: formatTimer(action.targetSec) };
   return t(`practice.reason.${action.reason}`, times);
@@ -38,7 +37,6 @@ interface CaseResultsCardProps {
 
 /** The answer to a practice case, its critical actions and the mistakes. Null with no case. */
 export function CaseResultsCard({ record }: CaseResultsCardProps): ReactNode {
-  const { t } = useTranslation();
   const { content } = useApp();
   const results = useMemo(() => {
     const context = createCaseContext(record, content, getLastChangedAtMs(record));
@@ -69,7 +67,7 @@ export function CaseResultsCard({ record }: CaseResultsCardProps): ReactNode {
             <Row
               {...STATUS_STYLES[action.status]}
               label={action.label}
-              description={formatReason(t, action)}
+              description={formatReason(action)}
             >
               <Badge
                 label={t(`practice.status.${action.status}`)}
@@ -86,7 +84,7 @@ export function CaseResultsCard({ record }: CaseResultsCardProps): ReactNode {
               <Text isNumeric className="font-bold text-md text-red">
                 {formatElapsed(mistake.elapsedSec)}
               </Text>
-              <Text className="flex-1 text-md">{formatMistake(t, mistake)}</Text>
+              <Text className="flex-1 text-md">{formatMistake(mistake)}</Text>
             </View>
           ))}
         </RowGroup>

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { OutcomeSheet } from '@/components/common/outcome';
@@ -9,6 +8,7 @@ import { useSessionActions, useSessionValue } from '@/hooks/use-session';
 import { formatAlgorithms } from '@/lib/session/labels';
 import { getOutcomeChoices, isSessionIdle } from '@/lib/session/lifecycle';
 import { type ProtocolId, protocolIdSchema } from '@/models/clinical';
+import { t } from '@/translations';
 
 interface PracticeEndSheetProps {
   onClose: () => void;
@@ -16,7 +16,6 @@ interface PracticeEndSheetProps {
 
 /** Ends a practice with an outcome, or replaces it with a real code and asks for none. */
 export function PracticeEndSheet({ onClose }: PracticeEndSheetProps): ReactNode {
-  const { t } = useTranslation();
   const { content, sessionStore } = useApp();
   const { dispatch, startSession } = useSessionActions();
   const session = useSessionValue(({ state }, nowMs) => ({

@@ -1,5 +1,4 @@
 import { memo, type ReactNode, useEffect, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, {
   cancelAnimation,
@@ -17,6 +16,7 @@ import { WAVEFORM_PERIOD_SEC } from '@/lib/practice/waveforms';
 import { SECOND_MS } from '@/lib/time';
 import type { WaveformId } from '@/models/practice-case';
 import { useColors } from '@/theme';
+import { t } from '@/translations';
 
 const PERIOD_WIDTH = WAVEFORM_PERIOD_SEC * POINTS_PER_SEC;
 
@@ -35,7 +35,6 @@ export const RhythmStrip = memo(function RhythmStrip({
   width,
   height,
 }: RhythmStripProps): ReactNode {
-  const { t } = useTranslation();
   const colors = useColors();
   const isAnimated = !useReducedMotion();
   const offset = useSharedValue(0);

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ModeSwitch } from '@/components/common/mode-switch';
 import { Card } from '@/components/ui/card';
@@ -8,10 +7,10 @@ import { useApp, useSetting } from '@/hooks/use-app';
 import { useSessionActions, useSessionValue } from '@/hooks/use-session';
 import { isSessionIdle } from '@/lib/session/lifecycle';
 import type { Mode } from '@/models/settings';
+import { t } from '@/translations';
 
 /** Shows the current mode: that of the running session if there is one, otherwise the default. */
 export function ModeCard(): ReactNode {
-  const { t } = useTranslation();
   const { settingsStore } = useApp();
   const { dispatch } = useSessionActions();
   const defaultMode = useSetting('defaultMode');

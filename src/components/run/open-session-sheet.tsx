@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import Timer from 'lucide-react-native/icons/timer';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EndSheet } from '@/components/session/end-sheet';
 import { Button } from '@/components/ui/button';
@@ -10,6 +9,7 @@ import { Text } from '@/components/ui/text';
 import { useApp } from '@/hooks/use-app';
 import { useActiveRecord, useSessionActions } from '@/hooks/use-session';
 import type { CommandOf } from '@/lib/session/commands';
+import { t } from '@/translations';
 
 interface OpenSessionSheetProps {
   isPracticeRequested: boolean;
@@ -23,7 +23,6 @@ export function OpenSessionSheet({
   onEnded,
   onClose,
 }: OpenSessionSheetProps): ReactNode {
-  const { t } = useTranslation();
   const { sessionStore } = useApp();
   const record = useActiveRecord();
   const { dispatch } = useSessionActions();

@@ -1,14 +1,13 @@
 import { format } from 'date-fns/format';
 import { router, usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { TimerStrip } from '@/components/session/timer-strip';
 import { useSessionValue } from '@/hooks/use-session';
 import { formatAlgorithms } from '@/lib/session/labels';
+import { t } from '@/translations';
 
 export function ResumeBanner(): ReactNode {
-  const { t } = useTranslation();
   const session = useSessionValue(({ state: { protocolId, startedAtMs } }) => ({
     protocolId,
     startedAtMs,

@@ -2,16 +2,15 @@ import { router } from 'expo-router';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { Banner, StorageBanner } from '@/components/common/banner';
 import { LinkButton } from '@/components/ui/button';
 import { useApp } from '@/hooks/use-app';
 import { useHasActiveSession } from '@/hooks/use-session';
+import { t } from '@/translations';
 
 export function RunNotices(): ReactNode {
-  const { t } = useTranslation();
   const { sessionStore, deviceStore, content, services } = useApp();
   const hasUnreadableSession = useStore(sessionStore, (state) => state.hasUnreadableSession);
   const permission = useStore(deviceStore, (state) => state.notificationPermission);

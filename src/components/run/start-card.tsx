@@ -4,7 +4,6 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Syringe from 'lucide-react-native/icons/syringe';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
@@ -14,6 +13,7 @@ import { useApp } from '@/hooks/use-app';
 import { useLayout } from '@/hooks/use-layout';
 import { formatAlgorithms } from '@/lib/session/labels';
 import type { ProtocolId } from '@/models/clinical';
+import { t } from '@/translations';
 
 import { HeartbeatLine } from './heartbeat-line';
 
@@ -67,7 +67,6 @@ interface StartCardProps {
 }
 
 export function StartCard({ protocolId, onPress }: StartCardProps): ReactNode {
-  const { t } = useTranslation();
   const isAvailable = useApp().content.protocols[protocolId] !== null;
   const variant = isAvailable ? protocolId : 'unavailable';
   const isPrimary = protocolId === 'acls';

@@ -3,7 +3,6 @@ import isEqual from 'fast-deep-equal';
 import HeartOff from 'lucide-react-native/icons/heart-off';
 import Zap from 'lucide-react-native/icons/zap';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -12,6 +11,7 @@ import { useLayout } from '@/hooks/use-layout';
 import { useSessionActions } from '@/hooks/use-session';
 import type { ButtonModel } from '@/lib/display/buttons';
 import { GRID_COLUMN_COUNT, type Position } from '@/models/action';
+import { t } from '@/translations';
 
 import type { SessionSheetName } from './session-sheets';
 
@@ -89,7 +89,6 @@ export const ActionButton = memo(function ActionButton({
   button,
   onOpenSheet,
 }: ActionButtonProps): ReactNode {
-  const { t } = useTranslation();
   const { size } = useLayout();
   const { dispatch, isPositionLocked } = useSessionActions();
   const { label, position, urgency, icon } = button;

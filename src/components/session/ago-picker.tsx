@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { TextScale } from '@/components/ui/text';
+import { t } from '@/translations';
 
 const AGO_OPTIONS_SEC = [0, 30, 60, 120, 180, 240, 300, 360, 480, 600, 900, 1200];
 
@@ -14,7 +14,6 @@ interface AgoPickerProps {
 
 /** One row, which scrolls sideways to the earlier times. */
 export function AgoPicker({ agoSec, onChange }: AgoPickerProps): ReactNode {
-  const { t } = useTranslation();
   const formatOption = (seconds: number): string =>
     seconds < 60
       ? t('events.seconds', { seconds })

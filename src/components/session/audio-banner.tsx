@@ -4,7 +4,6 @@ import Headphones from 'lucide-react-native/icons/headphones';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -15,6 +14,7 @@ import { useApp, useSetting } from '@/hooks/use-app';
 import { useLayout } from '@/hooks/use-layout';
 import { useSessionActions, useSessionValue } from '@/hooks/use-session';
 import { isSessionIdle } from '@/lib/session/lifecycle';
+import { t } from '@/translations';
 
 const noticeStyle = tva({
   slots: {
@@ -54,7 +54,6 @@ function AudioNotice({ text, icon = VolumeX, onPress }: AudioNoticeProps): React
 
 /** Shows one audio problem at most. Those that silence every sound come first. */
 export function AudioBanner(): ReactNode {
-  const { t } = useTranslation();
   const app = useApp();
   const isStalled = useStore(app.deviceStore, (state) => state.isPlaybackStalled);
   const isMuted = useStore(app.deviceStore, (state) => state.isMuted);

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { useLayout } from '@/hooks/use-layout';
+import { t } from '@/translations';
 
 interface CardTitleProps {
   title: string;
@@ -15,7 +15,6 @@ interface CardTitleProps {
 
 /** Opens the algorithm at the current step. */
 export function CardTitle({ title, className }: CardTitleProps): ReactNode {
-  const { t } = useTranslation();
   const { size, hasTwoColumns } = useLayout();
   // On a phone in landscape the longest title needs the icon's width.
   const hasIcon = !(hasTwoColumns && size === 'tight');

@@ -1,5 +1,4 @@
 import { type ReactNode, useContext, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,6 +12,7 @@ import { useApp } from '@/hooks/use-app';
 import { useLayout } from '@/hooks/use-layout';
 import type { SituationId } from '@/models/findings';
 import type { Cause } from '@/models/protocol';
+import { t } from '@/translations';
 
 /** The sheet's handle and its bottom padding. */
 const SHEET_INSET = 29;
@@ -34,7 +34,6 @@ interface CausesSheetProps {
 }
 
 export function CausesSheet({ initialTab, onClose }: CausesSheetProps): ReactNode {
-  const { t } = useTranslation();
   const { acls } = useApp().content.protocols;
   const { size } = useLayout();
   const height = usePageHeight();

@@ -1,6 +1,5 @@
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -13,6 +12,7 @@ import { CHOICE_COLUMN_COUNT, type DetailOffer } from '@/lib/display/detail-offe
 import type { Command } from '@/lib/session/commands';
 import { joinSentences } from '@/lib/text';
 import { CARD_ROW } from '@/models/action';
+import { t } from '@/translations';
 
 const CARD_POSITION = { row: CARD_ROW, column: 0, span: CHOICE_COLUMN_COUNT };
 
@@ -41,7 +41,6 @@ interface DetailChoicesProps {
 }
 
 export function DetailChoices({ offer, position, hasLabel }: DetailChoicesProps): ReactNode {
-  const { t } = useTranslation();
   const { dispatch, isPositionLocked } = useSessionActions();
   const { size } = useLayout();
   const subject = t(`detail.subject.${offer.subject}`);

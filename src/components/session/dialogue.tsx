@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ValueTable } from '@/components/common/value-table';
@@ -9,6 +8,7 @@ import { useLayout } from '@/hooks/use-layout';
 import { useSessionActions } from '@/hooks/use-session';
 import type { Prompt } from '@/lib/prompts/types';
 import { preventDoseWrapping } from '@/lib/text';
+import { t } from '@/translations';
 
 import { type DialogueRoom, getDialogueScale } from './prompt-fit';
 
@@ -19,7 +19,6 @@ interface DialogueProps extends Pick<Prompt, 'dialogue' | 'targets'> {
 }
 
 export function Dialogue({ dialogue, targets, room, children }: DialogueProps): ReactNode {
-  const { t } = useTranslation();
   const { dispatch } = useSessionActions();
   const { size } = useLayout();
   const text = `“${preventDoseWrapping(dialogue)}”`;

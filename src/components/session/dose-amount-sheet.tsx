@@ -1,11 +1,11 @@
 import Syringe from 'lucide-react-native/icons/syringe';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/common/confirm-sheet';
 import { NumberSheet } from '@/components/common/number-sheet';
 import { useSessionActions } from '@/hooks/use-session';
 import type { ReducedDose } from '@/models/patient-guidance';
+import { t } from '@/translations';
 
 interface DoseAmountSheetProps {
   drugName: string;
@@ -14,7 +14,6 @@ interface DoseAmountSheetProps {
 
 /** Asks for the amount of a reduced dose. Closing it offers to log the dose without one. */
 export function DoseAmountSheet({ drugName, range }: DoseAmountSheetProps): ReactNode {
-  const { t } = useTranslation();
   const { dispatch } = useSessionActions();
   const [isKeypadClosed, setKeypadClosed] = useState(false);
 

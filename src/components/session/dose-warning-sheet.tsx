@@ -1,9 +1,7 @@
-import type { TFunction } from 'i18next';
 import Syringe from 'lucide-react-native/icons/syringe';
 import Timer from 'lucide-react-native/icons/timer';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/common/confirm-sheet';
 import { useRule, useSessionActions } from '@/hooks/use-session';
@@ -13,6 +11,7 @@ import type { DrugStatus } from '@/lib/rules/drugs/types';
 import { capitalizeText, joinSentences } from '@/lib/text';
 import { formatTimer, getSecondsSince } from '@/lib/time';
 import type { ReducedDose } from '@/models/patient-guidance';
+import { t } from '@/translations';
 
 import { DoseAmountSheet } from './dose-amount-sheet';
 
@@ -23,7 +22,7 @@ const ICONS = {
   on_time: Syringe,
 };
 
-function formatInterval(t: TFunction, status: DrugStatus, nowMs: number): string {
+function formatInterval(status: DrugStatus, nowMs: number): string {
   const { name, minIntervalSec, maxIntervalSec } = status.drug;
   const dose = capitalizeText(formatDoseWithRoute(status));
   const minMinutes = minIntervalSec / 60;
@@ -49,7 +48,7 @@ interface Question {
   reducedDose: ReducedDose | undefined;
 }
 
-function createQuestion(t: TFunction, status: DrugStatus, nowMs: number): Question {
+function createQuestion(status: DrugStatus, nowMs: number): Question {
   const { drug, doseCount, excludedBy, reducedDose } = status;
   const reason = getDoseWarning(status, nowMs) ?? 'on_time';
   const fields = { number: doseCount + 1, drugName: drug.name, reducedDose };
@@ -61,7 +60,7 @@ function createQuestion(t: TFunction, status: DrugStatus, nowMs: number): Questi
   const description =
     reason === 'second_antiarrhythmic'
       ? t('doseWarning.otherAntiarrhythmic', { dose: capitalizeText(formatDoseWithRoute(status)) })
-      : formatInterval(t, status, nowMs);
+      : formatInterval(status, nowMs);
   const title = t(`doseWarning.title.${reason}`, { number: fields.number });
   return { ...fields, reason, title, description };
 }
@@ -71,7 +70,6 @@ interface QuestionSheetProps {
 }
 
 function QuestionSheet({ question }: QuestionSheetProps): ReactNode {
-  const { t } = useTranslation();
   const { dispatch } = useSessionActions();
   const { reason, title, description, number, drugName, reducedDose } = question;
   const [isConfirmed, setConfirmed] = useState(reason === 'on_time');
@@ -93,10 +91,9 @@ function QuestionSheet({ question }: QuestionSheetProps): ReactNode {
 
 /** Follows the clock: once the dose is no longer early, it asks only whether it was given. */
 export function DoseWarningSheet(): ReactNode {
-  const { t } = useTranslation();
   const question = useRule((context) => {
     const status = getPendingDose(context);
-    return status ? createQuestion(t, status, context.nowMs) : null;
+    return status ? createQuestion(status, context.nowMs) : null;
   });
   return question && <QuestionSheet question={question} />;
 }

@@ -1,6 +1,5 @@
 import { format } from 'date-fns/format';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { OutcomeSheet } from '@/components/common/outcome';
 import { RowGroup } from '@/components/ui/card';
@@ -8,6 +7,7 @@ import { RadioRow } from '@/components/ui/row';
 import { useSessionValue } from '@/hooks/use-session';
 import type { CommandOf } from '@/lib/session/commands';
 import { getLastEntryEndMs, getOutcomeChoices, isSessionIdle } from '@/lib/session/lifecycle';
+import { t } from '@/translations';
 
 interface EndSheetProps {
   title: string;
@@ -17,7 +17,6 @@ interface EndSheetProps {
 
 /** Asks for the active session's outcome and, if it is idle, for its end time. */
 export function EndSheet({ title, onEnd, onClose }: EndSheetProps): ReactNode {
-  const { t } = useTranslation();
   const [prefersLastEntry, setPrefersLastEntry] = useState(true);
   const session = useSessionValue((record, nowMs) => ({
     outcomes: getOutcomeChoices(record.state),

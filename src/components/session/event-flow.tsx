@@ -1,6 +1,5 @@
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/common/confirm-sheet';
 import { DoseSheet } from '@/components/common/dose-sheet';
@@ -15,6 +14,7 @@ import { type EventOption, getFormSubject, getOptionsAt, getPhaseAt } from '@/li
 import type { CommandOf, DoseFields, EventTime } from '@/lib/session/commands';
 import type { SessionRecord } from '@/lib/session/record';
 import { joinSentences } from '@/lib/text';
+import { t } from '@/translations';
 
 import { EventPicker } from './event-picker';
 
@@ -53,7 +53,6 @@ export function EventFlow({
   onLog,
   onClose,
 }: EventFlowProps): ReactNode {
-  const { t } = useTranslation();
   const { content } = useApp();
   const [openId, setOpenId] = useState(optionId);
   const [unconfirmed, setUnconfirmed] = useState<UnconfirmedEvent | null>(null);

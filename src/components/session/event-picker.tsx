@@ -1,6 +1,5 @@
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Banner } from '@/components/common/banner';
@@ -11,6 +10,7 @@ import { useIsFirstRender } from '@/hooks/use-first-render';
 import { useLayout } from '@/hooks/use-layout';
 import type { EventOption } from '@/lib/rules/events';
 import type { Phase } from '@/models/clinical';
+import { t } from '@/translations';
 
 type Group = EventOption['group'];
 
@@ -57,7 +57,6 @@ interface EventPickerProps {
 }
 
 export function EventPicker({ options, phase, onSelect }: EventPickerProps): ReactNode {
-  const { t } = useTranslation();
   const isFirstRender = useIsFirstRender();
   const { size } = useLayout();
   if (options.length === 0) return <Banner text={t('events.unavailable')} />;
@@ -87,7 +86,6 @@ const EventGroup = memo(function EventGroup({
   options,
   onSelect,
 }: EventGroupProps): ReactNode {
-  const { t } = useTranslation();
   const groupOptions = options.filter((option) => option.group === group);
   const hasPulse = groupOptions.some(({ needsConfirmation }) => needsConfirmation);
   return (

@@ -1,6 +1,5 @@
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Banner } from '@/components/common/banner';
@@ -12,6 +11,7 @@ import type { EventOption } from '@/lib/rules/events';
 import type { Command } from '@/lib/session/commands';
 import type { SessionState } from '@/lib/session/state';
 import { addSeconds } from '@/lib/time';
+import { t } from '@/translations';
 
 import { AgoPicker } from './ago-picker';
 import { EventFlow } from './event-flow';
@@ -29,7 +29,6 @@ interface EventSheetProps {
 export function EventSheet({ state, group, optionId, onClose }: EventSheetProps): ReactNode {
   // It reads the time as it renders, which the compiler would cache.
   'use no memo';
-  const { t } = useTranslation();
   const { sessionStore } = useApp();
   const record = useActiveRecord();
   const { dispatch } = useSessionActions();

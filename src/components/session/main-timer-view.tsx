@@ -1,6 +1,5 @@
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import { type ReactNode, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
@@ -37,7 +36,6 @@ interface MainTimerViewProps {
 }
 
 export function MainTimerView({ size }: MainTimerViewProps): ReactNode {
-  const { t } = useTranslation();
   const timer = useRule(selectMainTimer);
   const hasBar = timer?.remainingFraction !== undefined;
   const isAlert = timer?.variant === 'alert';
@@ -56,7 +54,7 @@ export function MainTimerView({ size }: MainTimerViewProps): ReactNode {
         numberOfLines={1}
         className="font-bold text-[13px] leading-4 uppercase tracking-wide text-on-panel-muted"
       >
-        {formatTimerLabel(t, timer)}
+        {formatTimerLabel(timer)}
       </Text>
       <Text
         isNumeric

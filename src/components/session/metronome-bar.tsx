@@ -3,7 +3,6 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Wind from 'lucide-react-native/icons/wind';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -18,6 +17,7 @@ import { useSessionActions, useSessionValue } from '@/hooks/use-session';
 import { getBreathRatio, getMetronomeConfig } from '@/lib/metronome';
 import { isSessionIdle } from '@/lib/session/lifecycle';
 import { isInArrest } from '@/lib/session/state';
+import { t } from '@/translations';
 
 import { BeatPulse } from './beat-pulse';
 
@@ -36,7 +36,6 @@ interface MetronomeBarProps {
 }
 
 export function MetronomeBar({ size, onOpenSheet }: MetronomeBarProps): ReactNode {
-  const { t } = useTranslation();
   const settings = useStore(useApp().settingsStore, (state) => state.settings);
   const { dispatch } = useSessionActions();
   const metronome = useSessionValue((record, nowMs) =>

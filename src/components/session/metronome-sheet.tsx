@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/card';
 import { SwitchRow } from '@/components/ui/row';
@@ -8,6 +7,7 @@ import { Sheet, SheetHeader } from '@/components/ui/sheet';
 import { useApp, useSetting } from '@/hooks/use-app';
 import { useSessionActions } from '@/hooks/use-session';
 import { metronomeSoundSchema } from '@/models/settings';
+import { t } from '@/translations';
 
 import { TapPad } from './tap-pad';
 
@@ -16,7 +16,6 @@ interface MetronomeSheetProps {
 }
 
 export function MetronomeSheet({ onClose }: MetronomeSheetProps): ReactNode {
-  const { t } = useTranslation();
   const { updateSettings } = useApp().settingsStore.getState();
   const { dispatch } = useSessionActions();
   const breathCuesOn = useSetting('breathCuesOn');

@@ -4,7 +4,6 @@ import Bell from 'lucide-react-native/icons/bell';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import List from 'lucide-react-native/icons/list';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
@@ -15,6 +14,7 @@ import { useLayout } from '@/hooks/use-layout';
 import { useActiveRecord } from '@/hooks/use-session';
 import { formatEntryText } from '@/lib/report/log-rows';
 import { formatElapsed } from '@/lib/time';
+import { t } from '@/translations';
 
 import { DetailChoices } from './detail-choices';
 
@@ -45,7 +45,6 @@ interface MiniLogProps {
 }
 
 export function MiniLog({ isCollapsed }: MiniLogProps): ReactNode {
-  const { t } = useTranslation();
   const styles = miniLogStyle({ size: useLayout().size, isCollapsed });
   const detailOffer = useDetailOffer('mini_log');
   const entries = useActiveRecord()?.log.slice(-ENTRY_COUNT) ?? [];

@@ -1,7 +1,7 @@
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
-import type { TFunction } from 'i18next';
 
 import type { MainTimer, PanelVariant } from '@/lib/display/main-timer';
+import { t } from '@/translations';
 
 export const panelFillStyle = tva({
   variants: {
@@ -14,6 +14,6 @@ export const panelFillStyle = tva({
   defaultVariants: { variant: 'running' },
 });
 
-export function formatTimerLabel(t: TFunction, { label, cycleNumber }: MainTimer): string {
+export function formatTimerLabel({ label, cycleNumber }: MainTimer): string {
   return t(`timer.${label}`, { cycleNumber });
 }

@@ -1,7 +1,6 @@
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MessageState } from '@/components/common/message-state';
@@ -18,6 +17,7 @@ import { getChecklist } from '@/lib/prompts/checklist';
 import type { Hint } from '@/lib/prompts/types';
 import { preventDoseWrapping } from '@/lib/text';
 import { CARD_ROW } from '@/models/action';
+import { t } from '@/translations';
 
 import { ActionButton } from './action-button';
 import { CardTitle } from './card-title';
@@ -79,7 +79,7 @@ const cardStyle = tva({
         card: 'gap-2 px-5 pb-5 pt-2',
         headline: 'text-4xl',
         cue: 'pb-2 text-2xl',
-        detail: 'text-xl',
+        detail: 'text-[19px] leading-6',
         footer: 'gap-2',
         buttonRow: 'min-h-24',
         buttons: 'h-24',
@@ -113,7 +113,6 @@ interface PromptCardProps {
 }
 
 export const PromptCard = memo(function PromptCard({ onOpenSheet }: PromptCardProps): ReactNode {
-  const { t } = useTranslation();
   const { size } = useLayout();
   const { dispatch } = useSessionActions();
   const detailOffer = useDetailOffer('card');

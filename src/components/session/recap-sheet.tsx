@@ -1,6 +1,5 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Sheet, SheetHeader } from '@/components/ui/sheet';
@@ -8,13 +7,13 @@ import { Text } from '@/components/ui/text';
 import { useRule } from '@/hooks/use-session';
 import { getRecapLines } from '@/lib/prompts/recap';
 import { preventDoseWrapping } from '@/lib/text';
+import { t } from '@/translations';
 
 interface RecapSheetProps {
   onClose: () => void;
 }
 
 export function RecapSheet({ onClose }: RecapSheetProps): ReactNode {
-  const { t } = useTranslation();
   const lines = useRule(getRecapLines) ?? [t('session.unavailable')];
   return (
     <Sheet label={t('session.recap')} onClose={onClose}>

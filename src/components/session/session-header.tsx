@@ -4,7 +4,6 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PracticeBadge } from '@/components/practice/practice-badge';
@@ -16,6 +15,7 @@ import type { LayoutSize } from '@/hooks/use-layout';
 import { useSessionActions, useSessionValue } from '@/hooks/use-session';
 import { getDoses, getDurationSec } from '@/lib/session/state';
 import { formatElapsed } from '@/lib/time';
+import { t } from '@/translations';
 
 const chipStyle = tva({
   base: 'h-7 flex-row items-center gap-1 rounded-full bg-on-panel/10',
@@ -70,7 +70,6 @@ interface SessionHeaderProps {
 }
 
 export function SessionHeader({ size, onOpenRecap }: SessionHeaderProps): ReactNode {
-  const { t } = useTranslation();
   const { dispatch } = useSessionActions();
   const header = useSessionValue(({ state }) => ({
     protocolId: state.protocolId,

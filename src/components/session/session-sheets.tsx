@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { NoteSheet } from '@/components/common/note-sheet';
 import { useActiveRecord, useSessionActions } from '@/hooks/use-session';
 import type { SheetButton } from '@/models/action';
 import { getEntryDraftKey } from '@/stores/drafts/store';
+import { t } from '@/translations';
 
 import { CausesSheet } from './causes-sheet';
 import { EndSheet } from './end-sheet';
@@ -22,7 +22,6 @@ interface SessionSheetProps {
 }
 
 export function SessionSheet({ name, onClose }: SessionSheetProps): ReactNode {
-  const { t } = useTranslation();
   const record = useActiveRecord();
   const { dispatch } = useSessionActions();
   if (!record) return null;

@@ -9,7 +9,6 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import Square from 'lucide-react-native/icons/square';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DeferredView } from '@/components/ui/deferred-view';
@@ -24,6 +23,7 @@ import { getCaseOutcome } from '@/lib/practice/case-view';
 import { getSkipTargetMs } from '@/lib/practice/skip-target';
 import { getUndoTarget } from '@/lib/session/corrections';
 import { getSecondsUntil } from '@/lib/time';
+import { t } from '@/translations';
 
 import type { SessionSheetName } from './session-sheets';
 
@@ -85,7 +85,6 @@ function ToolbarButton({
 }
 
 function UndoButton(): ReactNode {
-  const { t } = useTranslation();
   const { dispatch } = useSessionActions();
   const remainingSec = useSessionValue((record, nowMs) => {
     const target = getUndoTarget(record, nowMs);
@@ -104,7 +103,6 @@ function UndoButton(): ReactNode {
 }
 
 function SkipButton(): ReactNode {
-  const { t } = useTranslation();
   const { dispatch } = useSessionActions();
   const { content, settingsStore } = useApp();
   const canSkip = useSessionValue((record, nowMs) => {
@@ -124,7 +122,6 @@ function SkipButton(): ReactNode {
 
 /** "Skip ahead", until a case is complete and "Debrief" ends it. */
 function PracticeButton(): ReactNode {
-  const { t } = useTranslation();
   const { dispatch } = useSessionActions();
   const outcome = useCase(getCaseOutcome);
   if (!outcome) return <SkipButton />;
@@ -148,7 +145,6 @@ export const SessionToolbar = memo(function SessionToolbar({
   hasLogButton,
   onOpenSheet,
 }: SessionToolbarProps): ReactNode {
-  const { t } = useTranslation();
   const isPractice = useSessionValue(({ state }) => state.isPractice);
   const styles = toolStyle({ isTight: useLayout().size === 'tight' });
   return (

@@ -4,7 +4,6 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Check from 'lucide-react-native/icons/check';
 import Pointer from 'lucide-react-native/icons/pointer';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -13,6 +12,7 @@ import { Text, TextScale } from '@/components/ui/text';
 import { useLayout } from '@/hooks/use-layout';
 import { addTap, getRateAdvice, measureRate, MIN_TAP_COUNT } from '@/lib/compression-rate';
 import { MAX_BPM, MIN_BPM } from '@/models/settings';
+import { t } from '@/translations';
 
 const ICONS = {
   none: { icon: Pointer, color: 'blue' },
@@ -42,7 +42,6 @@ interface TapPadProps {
 
 /** Times each touch by its own timestamp, which a busy JS thread does not delay. */
 export function TapPad({ onLogRate }: TapPadProps): ReactNode {
-  const { t } = useTranslation();
   const [tapTimesMs, setTapTimesMs] = useState<number[]>([]);
   const rate = measureRate(tapTimesMs);
   const advice = rate === null ? null : getRateAdvice(rate);

@@ -1,6 +1,5 @@
 import Target from 'lucide-react-native/icons/target';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SourceNote } from '@/components/causes/source-note';
@@ -10,13 +9,13 @@ import { Sheet, SheetHeader } from '@/components/ui/sheet';
 import { TextScale } from '@/components/ui/text';
 import { useApp } from '@/hooks/use-app';
 import { getStep } from '@/lib/protocols/steps';
+import { t } from '@/translations';
 
 interface TargetsSheetProps {
   onClose: () => void;
 }
 
 export function TargetsSheet({ onClose }: TargetsSheetProps): ReactNode {
-  const { t } = useTranslation();
   const { acls } = useApp().content.protocols;
   if (!acls) return null;
   const { targets = [] } = getStep(acls, 'post_arrest');

@@ -1,6 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PracticeBadge } from '@/components/practice/practice-badge';
@@ -22,7 +21,6 @@ interface TimerStripProps {
 
 /** The running session in one line, for the screens that cover it. */
 export function TimerStrip({ title, subtitle, onPress }: TimerStripProps): ReactNode {
-  const { t } = useTranslation();
   const timer = useRule((context) =>
     isSessionIdle(context.state, context.nowMs) ? null : selectMainTimer(context),
   );
@@ -50,7 +48,7 @@ export function TimerStrip({ title, subtitle, onPress }: TimerStripProps): React
               {formatMainTimer(timer)}
             </Text>
             <Text isNumeric className="text-xs text-on-panel-muted">
-              {formatTimerLabel(t, timer)}
+              {formatTimerLabel(timer)}
             </Text>
           </View>
         )}

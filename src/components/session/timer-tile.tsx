@@ -1,6 +1,5 @@
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import { type ReactNode, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
@@ -9,6 +8,7 @@ import type { LayoutSize } from '@/hooks/use-layout';
 import { useRule } from '@/hooks/use-session';
 import type { Tile } from '@/lib/rules/drugs/types';
 import { formatTimer } from '@/lib/time';
+import { t } from '@/translations';
 
 const tileStyle = tva({
   slots: {
@@ -55,7 +55,6 @@ interface TimerTileProps {
 }
 
 export function TimerTile({ index, size }: TimerTileProps): ReactNode {
-  const { t } = useTranslation();
   const tile = useRule((context) => selectTiles(context)[index]);
   const urgency = tile?.urgency;
   const value = tile?.seconds === undefined ? tile?.value : formatTimer(tile.seconds);

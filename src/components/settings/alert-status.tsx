@@ -6,7 +6,6 @@ import Volume1 from 'lucide-react-native/icons/volume-1';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { LinkButton } from '@/components/ui/button';
@@ -14,6 +13,7 @@ import { RowGroup } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
 import { useApp } from '@/hooks/use-app';
 import { useHasActiveSession } from '@/hooks/use-session';
+import { t } from '@/translations';
 
 const LOW_VOLUME = 0.5;
 
@@ -31,7 +31,6 @@ function getVolumeLevel(volume: number | null): keyof typeof VOLUME_STYLES {
 }
 
 export function AlertStatus(): ReactNode {
-  const { t } = useTranslation();
   const {
     deviceStore,
     services: { notifications },

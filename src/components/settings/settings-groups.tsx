@@ -14,7 +14,6 @@ import Weight from 'lucide-react-native/icons/weight';
 import Wind from 'lucide-react-native/icons/wind';
 import Zap from 'lucide-react-native/icons/zap';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { RateStepper } from '@/components/common/rate-stepper';
@@ -26,6 +25,7 @@ import { clampBpm } from '@/lib/metronome';
 import { formatAlgorithms, MODE_LABELS } from '@/lib/session/labels';
 import { protocolIdSchema } from '@/models/clinical';
 import { weightUnitSchema } from '@/models/settings';
+import { t } from '@/translations';
 
 import {
   AntiarrhythmicSheet,
@@ -44,7 +44,6 @@ interface SettingSwitchProps {
 }
 
 function SettingSwitch({ name, icon, description }: SettingSwitchProps): ReactNode {
-  const { t } = useTranslation();
   const { updateSettings } = useApp().settingsStore.getState();
   const isOn = useSetting(name);
   return (
@@ -59,7 +58,6 @@ function SettingSwitch({ name, icon, description }: SettingSwitchProps): ReactNo
 }
 
 export function CodeSettings(): ReactNode {
-  const { t } = useTranslation();
   const { updateSettings } = useApp().settingsStore.getState();
   const defaultMode = useSetting('defaultMode');
   const weightUnit = useSetting('weightUnit');
@@ -113,7 +111,6 @@ export function CodeSettings(): ReactNode {
 }
 
 export function SoundSettings(): ReactNode {
-  const { t } = useTranslation();
   const { settingsStore, deviceStore } = useApp();
   const bpm = useSetting('metronomeBpm');
   const sound = useSetting('metronomeSound');
@@ -156,7 +153,6 @@ export function SoundSettings(): ReactNode {
 }
 
 export function AboutSettings(): ReactNode {
-  const { t } = useTranslation();
   const { protocols } = useApp().content;
   const [isSheetOpen, setSheetOpen] = useState(false);
   const versions = protocolIdSchema.options.map(

@@ -1,7 +1,6 @@
 import Play from 'lucide-react-native/icons/play';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DisclaimerPoints } from '@/components/common/disclaimer-points';
 import { Sheet, SheetHeader } from '@/components/ui/sheet';
@@ -10,6 +9,7 @@ import { useApp, useSetting } from '@/hooks/use-app';
 import { MODE_LABELS } from '@/lib/session/labels';
 import { antiarrhythmicIdSchema } from '@/models/clinical';
 import { metronomeSoundSchema, modeSchema } from '@/models/settings';
+import { t } from '@/translations';
 
 import { ChoiceSheet } from './choice-sheet';
 
@@ -18,7 +18,6 @@ interface SettingsSheetProps {
 }
 
 export function DefaultModeSheet({ onClose }: SettingsSheetProps): ReactNode {
-  const { t } = useTranslation();
   const { updateSettings } = useApp().settingsStore.getState();
   return (
     <ChoiceSheet
@@ -39,7 +38,6 @@ export function DefaultModeSheet({ onClose }: SettingsSheetProps): ReactNode {
 }
 
 export function AntiarrhythmicSheet({ onClose }: SettingsSheetProps): ReactNode {
-  const { t } = useTranslation();
   const { updateSettings } = useApp().settingsStore.getState();
   return (
     <ChoiceSheet
@@ -61,7 +59,6 @@ export function AntiarrhythmicSheet({ onClose }: SettingsSheetProps): ReactNode 
 
 /** Stays open after a choice, so that the sounds can be compared. */
 export function MetronomeSoundSheet({ onClose }: SettingsSheetProps): ReactNode {
-  const { t } = useTranslation();
   const { settingsStore, services } = useApp();
   return (
     <ChoiceSheet
@@ -83,7 +80,6 @@ export function MetronomeSoundSheet({ onClose }: SettingsSheetProps): ReactNode 
 }
 
 export function DisclaimerSheet({ onClose }: SettingsSheetProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <Sheet label={t('settings.disclaimer')} onClose={onClose}>
       <SheetHeader

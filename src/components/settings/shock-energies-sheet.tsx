@@ -1,7 +1,6 @@
 import Eraser from 'lucide-react-native/icons/eraser';
 import Zap from 'lucide-react-native/icons/zap';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ActionRow } from '@/components/common/action-row';
 import { NumberSheet } from '@/components/common/number-sheet';
@@ -11,6 +10,7 @@ import { Sheet, SheetHeader } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useApp, useSetting } from '@/hooks/use-app';
 import { MAX_SHOCK_JOULES, MIN_SHOCK_JOULES } from '@/models/settings';
+import { t } from '@/translations';
 
 const SHOCK_NAMES = ['first', 'second', 'later'] as const;
 
@@ -19,7 +19,6 @@ interface ShockEnergiesSheetProps {
 }
 
 export function ShockEnergiesSheet({ onClose }: ShockEnergiesSheetProps): ReactNode {
-  const { t } = useTranslation();
   const { updateSettings } = useApp().settingsStore.getState();
   const energiesJ = useSetting('shockEnergiesJ');
   const [editedIndex, setEditedIndex] = useState<number | null>(null);

@@ -2,12 +2,12 @@ import Activity from 'lucide-react-native/icons/activity';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Speech from 'lucide-react-native/icons/speech';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/badge';
 import { Row } from '@/components/ui/row';
 import { useSetting } from '@/hooks/use-app';
 import type { SoundCheckStage, StageStatus } from '@/hooks/use-sound-check';
+import { t } from '@/translations';
 
 const STAGE_ICONS = { beat: Activity, tone: BellRing, speech: Speech };
 const STATUS_TINTS = { off: 'amber', starting: 'neutral', playing: 'blue', failed: 'red' } as const;
@@ -18,7 +18,6 @@ interface SoundCheckRowProps {
 }
 
 export function SoundCheckRow({ stage, status }: SoundCheckRowProps): ReactNode {
-  const { t } = useTranslation();
   const defaultMode = useSetting('defaultMode');
   const tint = status ? STATUS_TINTS[status] : 'neutral';
 

@@ -8,12 +8,12 @@ import BottomSheet, {
 import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useContext } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '@/hooks/use-layout';
 import { useSheetRegistration } from '@/hooks/use-open-sheets';
+import { t } from '@/translations';
 
 import { IconButton } from './button';
 import { IconTile } from './icon';
@@ -53,7 +53,6 @@ interface SheetProps {
 
 /** Open while mounted. It is drawn in the app's own window, because a native Modal hides toasts. */
 export function Sheet({ label, hasStickyHeader, children, onClose }: SheetProps): ReactNode {
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const bounds = useContext(SheetBoundsContext);
   const isCentered = useLayout().hasTwoColumns && bounds.left === 0;
@@ -120,7 +119,6 @@ interface SheetHeaderProps {
 }
 
 export function SheetHeader({ title, icon, tint, children, onClose }: SheetHeaderProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <TextScale limit="fixed">
       <View className="min-h-11 flex-row items-center gap-3 bg-card">
