@@ -68,6 +68,7 @@ export const SESSION_STATES = {
   'refractory-dose-due': createReaction(635, ...REFRACTORY),
   infusion: createReaction(520, ...REFRACTORY, [480, 'infusion']),
   observe: createReaction(900, ...FIRST_IM_DOSE, [240, 'improving']),
+  'observe-without-dose': createReaction(60, [20, 'improving']),
   'anaphylaxis-arrest': createReaction(203, ...FIRST_IM_DOSE, [200, 'cardiac_arrest']),
   ...DETAIL_STATES,
   ...GUIDANCE_SESSION_STATES,

@@ -196,6 +196,7 @@ export const anaphylaxisFileSchema = v.strictObject({
     observeProlonged: detailedMessageSchema,
     observeStandard: detailedMessageSchema,
     observeSingleDose: detailedMessageSchema,
+    observeWithoutDose: doseMessageSchema,
   }),
   weightCaution: v.strictObject({ kg: plainTextSchema, lb: plainTextSchema }),
 });

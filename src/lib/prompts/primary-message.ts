@@ -14,6 +14,11 @@ import { getCurrentTopic } from './coaching';
 import { getDeadlineMessage } from './situation-messages';
 import type { PrimaryMessage } from './types';
 
+/** After a sentence about a shock, the "it" of a text that names no drug could be read as the shock. */
+function addDrugName(text: string, { drug: { name } }: DrugStatus): string {
+  return text.toLowerCase().includes(name.toLowerCase()) ? text : `${name}: ${text}`;
+}
+
 /** The first that applies: shock, rhythm check, pre-charge, a drug, a missing shock, a deadline, coaching. */
 export function getPrimaryMessage(context: AclsContext, [topDrug]: DrugStatus[]): PrimaryMessage {
   const { state, protocol } = context;
@@ -28,11 +33,12 @@ export function getPrimaryMessage(context: AclsContext, [topDrug]: DrugStatus[])
   const resume = getResumeMessage(context);
   if (topDrug) {
     const { headline, dialogue, cue } = getArrestDrugMessage(context, topDrug);
+    if (!resume) return { kind: 'drug', headline, dialogue, cue };
     return {
       kind: 'drug',
       headline,
-      dialogue: joinSentences(resume?.dialogue, dialogue),
-      cue: joinSentences(resume?.cue, cue),
+      dialogue: joinSentences(resume.dialogue, addDrugName(dialogue, topDrug)),
+      cue: joinSentences(resume.cue, cue && addDrugName(cue, topDrug)),
     };
   }
   if (getShockStage(context) === 'unanswered')

@@ -17,7 +17,8 @@ export type AnaphylaxisContext = RuleContext<AnaphylaxisProtocol>;
 const MAX_STANDARD_DOSE_COUNT = 2;
 
 /** Counts the doses of the whole session. A relapse rules out the fast track. */
-function getObservationMessage({ state, protocol }: AnaphylaxisContext): KeyedMessage {
+function getObservationMessage(context: AnaphylaxisContext): KeyedMessage {
+  const { state, protocol } = context;
   const { observeProlonged, observeSingleDose, observeStandard } = protocol.messages;
   const doseCount = getDoses(state, IM_EPINEPHRINE_ID).length;
   const hadInfusion =
@@ -25,6 +26,15 @@ function getObservationMessage({ state, protocol }: AnaphylaxisContext): KeyedMe
   const hasRelapsed = state.episodes.filter(({ phase }) => phase === 'reaction').length > 1;
   if (hadInfusion || doseCount > MAX_STANDARD_DOSE_COUNT)
     return { ...observeProlonged, key: 'observe_prolonged' };
+  const [status] = getDrugStatuses(context);
+  // "Improving" may have been a mistake, and it has stopped the reminders.
+  if (status && doseCount === 0) {
+    const drug = formatDose(status);
+    return {
+      ...fillMessage(protocol.messages.observeWithoutDose, { drug }),
+      key: 'observe_without_dose',
+    };
+  }
   const message = doseCount === 1 && !hasRelapsed ? observeSingleDose : observeStandard;
   return { ...message, key: 'observe' };
 }

@@ -10,6 +10,15 @@ const startWithBothDue = (options = {}) =>
     .press('epinephrine_iv')
     .deliverShocks('2:00', '4:00');
 
+describe('a question about a dose that follows "Resume CPR"', () => {
+  const getPrompt = () =>
+    startArrest().press('nonshockable').waitUntil('2:05').press('nonshockable').prompt;
+
+  it.each(['dialogue', 'cue'])('names the drug in its %s', (field) => {
+    expect(getPrompt()[field]).toMatch(/^No shock\..* Epinephrine: If given, log it\./);
+  });
+});
+
 describe('the headline', () => {
   it('is a shock before a rhythm check', () => {
     const driver = startArrest().deliverShocks('0:00').waitUntil('2:05').press('shockable');

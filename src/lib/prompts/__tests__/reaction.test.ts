@@ -87,6 +87,13 @@ describe('the observation', () => {
     expect(observe(start()).headline).toBe(headline);
   });
 
+  it('says so if no dose is logged, and when one is needed', () => {
+    expect(observe(startAnaphylaxis())).toMatchObject({
+      headline: 'No dose logged',
+      cue: 'Any airway, breathing or circulation problem needs epinephrine 0.5 mg IM.',
+    });
+  });
+
   it('offers the fast track after a single dose only', () => {
     expect([1, 2].map((count) => observe(giveDoses(count)).detail.includes('fast-track'))).toEqual([
       true,
