@@ -56,6 +56,10 @@ describe('striking out', () => {
     expect(canStrike(startReArrest().addNote('Family called'), 'Pulse lost')).toBe(true);
   });
 
+  it('is allowed for a phase change after a reopening, although an entry follows it', () => {
+    expect(canStrike(startReopened().skipTo('3:00').press('rosc', 'ecg'), 'ROSC')).toBe(true);
+  });
+
   it('is allowed for a reopening if no entry is later than the end', () => {
     expect(canStrike(startReopened().logEvent('pads', 60), 'Code reopened')).toBe(true);
   });

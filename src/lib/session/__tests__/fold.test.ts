@@ -31,6 +31,12 @@ describe('the rhythm', () => {
     expect(startArrest().press('nonshockable').state.cprStartedBy).toBe('rhythm');
   });
 
+  it('is unknown again after "Pulse lost"', () => {
+    const driver = startWithShock().press('rosc').skipTo('5:00').press('pulse_lost');
+
+    expect(driver.state.rhythm).toBe('unknown');
+  });
+
   it('is kept at ROSC', () => {
     expect(startWithShock().press('rosc').state.rhythm).toBe('shockable');
   });
@@ -220,6 +226,10 @@ it('a stop of an infusion whose start is struck out has no time', () => {
   driver.logEvent('infusion_stopped').strikeEntry('Epinephrine infusion started');
 
   expect(driver.state.infusionStoppedAtMs).toBeNull();
+});
+
+it('the mode is the last that was chosen', () => {
+  expect(startArrest().setMode('experienced').state.mode).toBe('experienced');
 });
 
 it('only an intervention has an intervention time', () => {
