@@ -22,7 +22,7 @@ export default {
 
   ignorePatterns: ['/android', '/ios', '/build'],
   tempDirName: 'build/stryker',
-  incrementalFile: 'build/mutation-incremental.json',
+  cleanTempDir: 'always',
   reporters: ['progress', 'clear-text', 'html'],
   clearTextReporter: { reportTests: false, logTests: false },
   htmlReporter: { fileName: 'build/mutation-report.html' },
