@@ -149,6 +149,7 @@ export const aclsFileSchema = v.strictObject({
     arrestAfterAnaphylaxis: plainTextSchema,
     roscAfterAnaphylaxis: plainTextSchema,
     ifNoPulse: createTextSchema('text'),
+    aboutDrug: createTextSchema('text'),
     dueDrugs: createTextSchema('drugs'),
     noRhythmLogged: plainTextSchema,
     noDoseLogged: drugTextSchema,

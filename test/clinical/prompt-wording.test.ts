@@ -73,6 +73,7 @@ function simulateAnaphylaxis() {
   for (const actionId of ['infusion', 'improving', 'symptoms_returned'])
     simulateInterval(driver, 300).press(actionId);
   simulateInterval(driver, 420);
+  simulateInterval(startAnaphylaxis().wait(20).press('improving'), 30);
 }
 
 function simulateFindings() {

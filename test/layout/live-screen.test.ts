@@ -1,5 +1,5 @@
 /** @jest-environment <rootDir>/test/layout/environment.js */
-import { act } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import type { Prompt } from '@/lib/prompts/types';
 
@@ -8,6 +8,8 @@ import { DEVICES } from '../support/devices';
 import { findFaultsOnDevices } from './check-devices';
 import { isInView } from './find-faults';
 import { layOutScreen, renderLiveScreen, setDevice } from './render-live-screen';
+
+const sharedRules = jest.requireActual('@/hooks/shared-rules');
 
 test.each(Object.entries(SESSION_STATES))('%s fits every device', async (_name, session) => {
   const app = await renderLiveScreen(session);
@@ -31,25 +33,27 @@ describe('the longest wording', () => {
   ].map((label) => ({ id: label, label, isChecked: false }));
 
   function overridePrompt(fields: Partial<Prompt>) {
-    const prompts = jest.requireActual('@/lib/prompts/get-prompt');
-    const { getPrompt } = prompts;
+    const { selectPrompt } = sharedRules;
     jest
-      .spyOn(prompts, 'getPrompt')
-      .mockImplementation((...args) => ({ ...getPrompt(...args), ...fields }));
+      .spyOn(sharedRules, 'selectPrompt')
+      .mockImplementation((...args) => ({ ...selectPrompt(...args), ...fields }));
     jest
       .spyOn(jest.requireActual('@/lib/prompts/checklist'), 'getChecklist')
       .mockReturnValue(LONGEST_CHECKLIST);
   }
 
   afterEach(() => {
-    jest.requireActual('@/lib/prompts/get-prompt').getPrompt.mockRestore();
+    sharedRules.selectPrompt.mockRestore();
     jest.requireActual('@/lib/prompts/checklist').getChecklist.mockRestore();
   });
 
   test('fits every device', async () => {
     overridePrompt(LONGEST_PROMPT);
 
-    expect(findFaultsOnDevices(await renderLiveScreen(SESSION_STATES['rhythm-check']))).toEqual({});
+    const app = await renderLiveScreen(SESSION_STATES['rhythm-check']);
+
+    expect(screen.getByTestId('prompt-headline')).toHaveTextContent(/amiodarone/);
+    expect(findFaultsOnDevices(app)).toEqual({});
   });
 
   test('fits every device above "Shock delivered", with a headline of one line', async () => {
@@ -79,14 +83,14 @@ test.each(Object.entries(SESSION_STATES))(
 );
 
 test('a main timer of six characters fits every device', async () => {
-  const panel = jest.requireActual('@/lib/display/main-timer');
-  const getMainTimer = jest
-    .spyOn(panel, 'getMainTimer')
+  const selectMainTimer = jest
+    .spyOn(sharedRules, 'selectMainTimer')
     .mockReturnValue({ label: 'sinceRosc', variant: 'pulse', seconds: 125 * 60 });
 
   const faults = findFaultsOnDevices(await renderLiveScreen(SESSION_STATES['rhythm-check']));
-  getMainTimer.mockRestore();
+  selectMainTimer.mockRestore();
 
+  expect(screen.getByTestId('cpr-timer')).toHaveTextContent('125:00');
   expect(faults).toEqual({});
 });
 

@@ -1,3 +1,4 @@
+/* global describe, it */
 const { expect } = require('expect');
 const { bind } = require('jest-each');
 

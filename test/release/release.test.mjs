@@ -15,6 +15,7 @@ const filterUris = (uris, name) => [...uris].filter((uri) => uri.includes(name))
 /** Runs a code to its first rhythm check, which raises an alert. */
 async function launchToRhythmCheck(script) {
   const app = await launchBundle(script);
+  await app.runTimers(1000);
   await app.pressButtons('Cardiac arrest', 'I understand', 'Non-shockable', 'Epinephrine given');
   await app.skipTime(CYCLE_MS);
   return app;

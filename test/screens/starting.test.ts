@@ -199,7 +199,7 @@ describe('an invalid protocol', () => {
   test('has the reason logged', async () => {
     const warnings = await captureWarnings(() => launchApp({ protocolFiles: createFiles('acls') }));
 
-    expect(warnings).toEqual([expect.stringMatching(/acls\.json.*at guidelineVersion/s)]);
+    expect(warnings).toEqual([expect.stringMatching(/acls\.json.*guidelineVersion: /)]);
   });
 
   test('an invalid event catalog is reported at launch', async () => {

@@ -151,9 +151,9 @@ describe.each(DAMAGES)('a %s', (_kind, damage) => {
 });
 
 test.each([
-  ['active', 'log', /^Validating log:\S+ failed .*entries\[0\]\.at$/s],
-  ['active', 'session', /^Validating session:\S+ failed .*startedAt$/s],
-  ['settings', 'settings', /^Validating settings failed .*disclaimerAcceptedAt$/s],
+  ['active', 'log', /^Validating log:\S+ failed entries\.0\.at: /],
+  ['active', 'session', /^Validating session:\S+ failed startedAt: /],
+  ['settings', 'settings', /^Validating settings failed disclaimerAcceptedAt: /],
 ] as const)('the invalid field is logged: %s area, %s record', async (areaName, key, warning) => {
   await launchDamaged(areaName, key, invalidateFirstTime);
 

@@ -2,7 +2,7 @@ import { getStep } from '@/lib/protocols/steps';
 import type { AclsContext } from '@/lib/rules/context';
 import type { DrugStatus } from '@/lib/rules/drugs/types';
 import { getShockStage } from '@/lib/rules/pacing';
-import { joinSentences } from '@/lib/text';
+import { fillPlaceholders, joinSentences } from '@/lib/text';
 
 import {
   getAnaphylaxisAddition,
@@ -13,11 +13,6 @@ import {
 import { getCurrentTopic } from './coaching';
 import { getDeadlineMessage } from './situation-messages';
 import type { PrimaryMessage } from './types';
-
-/** After a sentence about a shock, the "it" of a text that names no drug could be read as the shock. */
-function addDrugName(text: string, { drug: { name } }: DrugStatus): string {
-  return text.toLowerCase().includes(name.toLowerCase()) ? text : `${name}: ${text}`;
-}
 
 /** The first that applies: shock, rhythm check, pre-charge, a drug, a missing shock, a deadline, coaching. */
 export function getPrimaryMessage(context: AclsContext, [topDrug]: DrugStatus[]): PrimaryMessage {
@@ -32,13 +27,17 @@ export function getPrimaryMessage(context: AclsContext, [topDrug]: DrugStatus[])
 
   const resume = getResumeMessage(context);
   if (topDrug) {
-    const { headline, dialogue, cue } = getArrestDrugMessage(context, topDrug);
+    const { headline, dialogue, cue, isOrder } = getArrestDrugMessage(context, topDrug);
     if (!resume) return { kind: 'drug', headline, dialogue, cue };
+    // After a sentence about the shock, "give it now" or a condition could be read as about that.
+    const addSubject = (text: string): string =>
+      fillPlaceholders(protocol.phrases.aboutDrug, { text });
+    const isPlainOrder = isOrder && !topDrug.condition;
     return {
       kind: 'drug',
       headline,
-      dialogue: joinSentences(resume.dialogue, addDrugName(dialogue, topDrug)),
-      cue: joinSentences(resume.cue, cue && addDrugName(cue, topDrug)),
+      dialogue: joinSentences(resume.dialogue, isOrder ? dialogue : addSubject(dialogue)),
+      cue: joinSentences(resume.cue, isPlainOrder ? cue : cue && addSubject(cue)),
     };
   }
   if (getShockStage(context) === 'unanswered')

@@ -14,8 +14,10 @@ describe('a question about a dose that follows "Resume CPR"', () => {
   const getPrompt = () =>
     startArrest().press('nonshockable').waitUntil('2:05').press('nonshockable').prompt;
 
-  it.each(['dialogue', 'cue'])('names the drug in its %s', (field) => {
-    expect(getPrompt()[field]).toMatch(/^No shock\..* Epinephrine: If given, log it\./);
+  it.each(['dialogue', 'cue'])('says in its %s that it is about the drug', (field) => {
+    expect(getPrompt()[field]).toMatch(
+      /^No shock\..* Drug: If given, log it\. If not, give it now\.$/,
+    );
   });
 });
 
