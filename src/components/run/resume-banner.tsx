@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import { router, usePathname } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 
 import { TimerStrip } from '@/components/session/timer-strip';
 import { useSessionValue } from '@/hooks/use-session';
@@ -14,7 +14,9 @@ export function ResumeBanner(): ReactNode {
   }));
   // Under the live screen its timer would render every second, unseen.
   const isCovered = usePathname().startsWith('/session');
-  if (!session || isCovered) return null;
+  // A start changes the store just before the route, and must not wait for this to render.
+  const hasSession = useDeferredValue(session !== null);
+  if (!session || !hasSession || isCovered) return null;
   const name = formatAlgorithms([session.protocolId]);
   return (
     <TimerStrip

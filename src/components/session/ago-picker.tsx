@@ -3,9 +3,12 @@ import { ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { TextScale } from '@/components/ui/text';
+import { useIsFirstRender } from '@/hooks/use-first-render';
 import { t } from '@/translations';
 
 const AGO_OPTIONS_SEC = [0, 30, 60, 120, 180, 240, 300, 360, 480, 600, 900, 1200];
+/** About as many as a phone shows before the row is scrolled. */
+const EAGER_OPTION_COUNT = 6;
 
 interface AgoPickerProps {
   agoSec: number;
@@ -14,6 +17,9 @@ interface AgoPickerProps {
 
 /** One row, which scrolls sideways to the earlier times. */
 export function AgoPicker({ agoSec, onChange }: AgoPickerProps): ReactNode {
+  const optionsSec = useIsFirstRender()
+    ? AGO_OPTIONS_SEC.slice(0, EAGER_OPTION_COUNT)
+    : AGO_OPTIONS_SEC;
   const formatOption = (seconds: number): string =>
     seconds < 60
       ? t('events.seconds', { seconds })
@@ -23,7 +29,7 @@ export function AgoPicker({ agoSec, onChange }: AgoPickerProps): ReactNode {
     <TextScale limit="fixed">
       <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-4 grow-0">
         <View role="radiogroup" aria-label={t('events.when')} className="flex-row gap-1.5 px-4">
-          {AGO_OPTIONS_SEC.map((seconds) => (
+          {optionsSec.map((seconds) => (
             <Button
               key={seconds}
               role="radio"

@@ -1,6 +1,7 @@
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import { type ReactNode, useState } from 'react';
 
+import { Banner } from '@/components/common/banner';
 import { ConfirmSheet } from '@/components/common/confirm-sheet';
 import { DoseSheet } from '@/components/common/dose-sheet';
 import { NumberSheet } from '@/components/common/number-sheet';
@@ -88,6 +89,9 @@ export function EventFlow({
     return (
       <Sheet hasStickyHeader label={title} onClose={onClose}>
         {header}
+        {options.length > 0 && content.errors.events.length > 0 && (
+          <Banner text={t('run.eventsFailed')} />
+        )}
         <EventPicker
           options={options.filter(({ group }) => !groups || groups.includes(group))}
           phase={phase}
