@@ -1,3 +1,4 @@
+/** @jest-environment <rootDir>/test/layout/environment.js */
 import { act } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 

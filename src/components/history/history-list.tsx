@@ -4,7 +4,6 @@ import { type ReactNode, useState } from 'react';
 
 import { DeleteSessionSheet } from '@/components/common/delete-session-sheet';
 import { ListCell, SectionTitle } from '@/components/ui/card';
-import { useIsFirstRender } from '@/hooks/use-first-render';
 import {
   getItemIdentity,
   groupByMonth,
@@ -27,7 +26,6 @@ interface HistoryListProps {
 
 export function HistoryList({ items }: HistoryListProps): ReactNode {
   const rows = groupByMonth(items);
-  const isFirstRender = useIsFirstRender();
   const todayMs = useTodayMs();
   const [itemToDelete, setItemToDelete] = useState<HistoryItem | null>(null);
   const closeSheet = (): void => setItemToDelete(null);
@@ -44,12 +42,7 @@ export function HistoryList({ items }: HistoryListProps): ReactNode {
       />
     ) : (
       <ListCell isFirst={row.isFirst} isLast={row.isLast}>
-        <HistoryRowView
-          item={row.item}
-          todayMs={todayMs}
-          isSwipeable={!isFirstRender}
-          onDelete={setItemToDelete}
-        />
+        <HistoryRowView item={row.item} todayMs={todayMs} onDelete={setItemToDelete} />
       </ListCell>
     );
 

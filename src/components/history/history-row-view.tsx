@@ -17,17 +17,10 @@ import { HistoryRowContent } from './history-row-content';
 interface HistoryRowViewProps {
   item: HistoryItem;
   todayMs: number;
-  /** False for the list's first render, since the swipe is over half of a row's cost. */
-  isSwipeable: boolean;
   onDelete: (item: HistoryItem) => void;
 }
 
-export function HistoryRowView({
-  item,
-  todayMs,
-  isSwipeable,
-  onDelete,
-}: HistoryRowViewProps): ReactNode {
+export function HistoryRowView({ item, todayMs, onDelete }: HistoryRowViewProps): ReactNode {
   const { id } = item;
   const swipeable = useRef<SwipeableMethods>(null);
   const [swipedId, setSwipedId] = useState<string | null>(null);
@@ -66,20 +59,6 @@ export function HistoryRowView({
       </View>
     );
   }
-  const row = (
-    <View className="bg-card">
-      <Pressable
-        accessibilityActions={[{ name: 'delete', label: t('deletion.button') }]}
-        onAccessibilityAction={({ nativeEvent }) => {
-          if (nativeEvent.actionName === 'delete') handleDelete();
-        }}
-        onPress={handleOpen}
-      >
-        <HistoryRowContent item={item} todayMs={todayMs} />
-      </Pressable>
-    </View>
-  );
-  if (!isSwipeable) return row;
   return (
     <ReanimatedSwipeable
       ref={swipeable}
@@ -88,7 +67,17 @@ export function HistoryRowView({
       onSwipeableOpenStartDrag={() => setSwipedId(id)}
       onSwipeableClose={() => setSwipedId(null)}
     >
-      {row}
+      <View className="bg-card">
+        <Pressable
+          accessibilityActions={[{ name: 'delete', label: t('deletion.button') }]}
+          onAccessibilityAction={({ nativeEvent }) => {
+            if (nativeEvent.actionName === 'delete') handleDelete();
+          }}
+          onPress={handleOpen}
+        >
+          <HistoryRowContent item={item} todayMs={todayMs} />
+        </Pressable>
+      </View>
     </ReanimatedSwipeable>
   );
 }
