@@ -4,6 +4,7 @@ import type { RuleContext } from '@/lib/rules/context';
 import { formatDose, getDrugStatuses } from '@/lib/rules/drugs';
 import { getInfusionSeries } from '@/lib/rules/patient-series';
 import { getDoses, getInterventionTimeMs } from '@/lib/session/state';
+import { joinSentences } from '@/lib/text';
 import { addSeconds, formatTimer, getSecondsUntil } from '@/lib/time';
 import { IM_EPINEPHRINE_ID } from '@/models/clinical';
 import type { AnaphylaxisProtocol } from '@/models/protocol';
@@ -32,6 +33,7 @@ function getObservationMessage(context: AnaphylaxisContext): KeyedMessage {
     const drug = formatDose(status);
     return {
       ...fillMessage(protocol.messages.observeWithoutDose, { drug }),
+      detail: joinSentences(`${observeStandard.headline}.`, observeStandard.detail),
       key: 'observe_without_dose',
     };
   }

@@ -94,6 +94,10 @@ describe('the observation', () => {
     });
   });
 
+  it('gives the observation time if no dose is logged', () => {
+    expect(observe(startAnaphylaxis()).detail).toMatch(/^Observe at least 6 hours\..* 12 hours/);
+  });
+
   it('offers the fast track after a single dose only', () => {
     expect([1, 2].map((count) => observe(giveDoses(count)).detail.includes('fast-track'))).toEqual([
       true,
